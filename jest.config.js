@@ -1,0 +1,69 @@
+const ES_MODULE_PACKAGES = [
+  '@ant-design',
+  '@formatjs',
+  '@react-native[^/]*',
+  '@reduxjs',
+  '@sayem314',
+  '@shopify',
+  'immer',
+  'intl-messageformat',
+  'lodash-es',
+  'react-intl',
+  'react-native[^/]*',
+  'react-redux',
+  'redux-persist',
+  'suncalc',
+  'uuid',
+];
+
+const baseProject = {
+  modulePathIgnorePatterns: ['<rootDir>/build/'],
+  transform: {'\\.(m?js|tsx?)$': 'babel-jest'},
+  transformIgnorePatterns: [
+    `node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`,
+  ],
+};
+
+module.exports = {
+  testTimeout: 60000,
+  projects: [
+    {
+      ...baseProject,
+      displayName: 'unit',
+      testMatch: ['<rootDir>/(domain|formats|store|dev)/**/*.test.ts'],
+    },
+    {
+      ...baseProject,
+      displayName: 'screens',
+      preset: '@react-native/jest-preset',
+      // Metro takes this entry point's source. Its compiled form has no worklets.
+      moduleNameMapper: {
+        '^react-native-gesture-handler/ReanimatedSwipeable$':
+          'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+      },
+      resolver: 'react-native-worklets/jest/resolver.js',
+      setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+      setupFilesAfterEnv: ['<rootDir>/test/setUpScreenTests.ts'],
+      testMatch: [
+        '<rootDir>/(app|components|helpers|platform|views)/**/*.test.ts?(x)',
+        '<rootDir>/test/(acceptance|phone)/**/*.test.ts?(x)',
+      ],
+    },
+    {
+      ...baseProject,
+      displayName: 'browser',
+      globalSetup: '<rootDir>/test/browser/globalSetup.ts',
+      testMatch: ['<rootDir>/test/browser/**/*.test.ts'],
+    },
+    {
+      ...baseProject,
+      displayName: 'corpus',
+      testMatch: ['<rootDir>/test/corpus/**/*.test.ts'],
+    },
+    {
+      ...baseProject,
+      displayName: 'interop',
+      testMatch: ['<rootDir>/test/interop/**/*.test.ts'],
+    },
+  ],
+};
