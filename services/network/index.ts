@@ -1,0 +1,5 @@
+import type {ShowNetwork} from './ShowNetwork';
+
+export interface NetworkServices {
+  showNetwork: ShowNetwork;
+}

@@ -1,0 +1,1 @@
+export type NoProps = Record<never, never>;

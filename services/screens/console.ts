@@ -1,0 +1,6 @@
+import type {NoProps} from './NoProps';
+
+export interface ConsoleScreenProps {
+  Console: {patchEntryId?: string};
+  Curves: NoProps;
+}

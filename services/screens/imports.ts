@@ -1,0 +1,5 @@
+import type {NamedFile} from '../FileStore';
+
+export interface ImportsScreenProps {
+  Import: {file: NamedFile};
+}

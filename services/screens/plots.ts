@@ -1,0 +1,6 @@
+import type {NoProps} from './NoProps';
+
+export interface PlotsScreenProps {
+  Plots: NoProps;
+  PlotEditor: {plotId: string};
+}

@@ -1,0 +1,5 @@
+import type {NoProps} from './NoProps';
+
+export interface ScoutsScreenProps {
+  Scouts: NoProps;
+}
