@@ -1,0 +1,7 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const calculatorsSlice = createSlice({
+  name: 'calculators',
+  initialState: {},
+  reducers: {},
+});

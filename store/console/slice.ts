@@ -1,0 +1,7 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const consoleSlice = createSlice({
+  name: 'console',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,7 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const networkSlice = createSlice({
+  name: 'network',
+  initialState: {},
+  reducers: {},
+});
