@@ -1,0 +1,19 @@
+import {Children, type PropsWithChildren} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {spacing} from '../helpers/tokens';
+
+/** Gives its buttons equal widths. */
+export function ButtonRow({children}: PropsWithChildren) {
+  return (
+    <View style={styles.row}>
+      {Children.map(children, child =>
+        child ? <View style={styles.cell}>{child}</View> : null,
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  cell: {flex: 1},
+});
