@@ -1,0 +1,14 @@
+import type {Toast} from '../helpers/toast';
+import type {Services} from '../services/Services';
+import type {AppStore} from '../store/createAppStore';
+import type {Persistence} from '../store/persistence/Persistence';
+
+interface BackgroundContext {
+  services: Services;
+  store: AppStore;
+  persistence: Persistence;
+  showToast: (toast: Toast) => void;
+}
+
+/** Starts the work that belongs to no screen. It runs once, after the stored state has loaded. */
+export function startBackgroundWork(_context: BackgroundContext): void {}
