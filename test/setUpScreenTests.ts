@@ -1,0 +1,29 @@
+import {configure} from '@testing-library/react-native';
+import {setUpTests} from 'react-native-reanimated';
+
+setUpTests();
+configure({asyncUtilTimeout: 10_000});
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// Jest has no layout engine, so a list is told the size of a phone and of its rows.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const listLayout = {x: 0, y: 0, width: 390, height: 844};
+  return {
+    ...jest.requireActual(
+      '@shopify/flash-list/dist/recyclerview/utils/measureLayout',
+    ),
+    measureParentSize: () => listLayout,
+    measureFirstChildLayout: () => listLayout,
+    measureItemLayout: () => ({...listLayout, height: 60}),
+  };
+});
+
+// The navigation mock calls connect(), which remx has deprecated in favor of observer.
+jest.mock('remx', () => {
+  const remx = jest.requireActual('remx');
+  return {...remx, connect: () => remx.observer};
+});
