@@ -7,4 +7,5 @@ export const calculatorsScreens: ScreenList<CalculatorsScreenProps> = {
   Dip: {getComponent: () => () => null},
   Cct: {getComponent: () => () => null},
   Photometrics: {getComponent: () => () => null},
+  IesImport: {getComponent: () => () => null, isModal: true},
 };

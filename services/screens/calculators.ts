@@ -1,8 +1,11 @@
+import type {NamedFile} from '../FileStore';
 import type {NoProps} from './NoProps';
 
 export interface CalculatorsScreenProps {
   Timecode: NoProps;
-  Dip: NoProps;
+  Dip: {address?: number; footprint?: number};
   Cct: NoProps;
-  Photometrics: NoProps;
+  /** fixtureTypeId selects that fixture's beam data in the solver. */
+  Photometrics: {fixtureTypeId?: string};
+  IesImport: {file: NamedFile};
 }

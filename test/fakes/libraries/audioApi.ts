@@ -1,0 +1,319 @@
+// Replaces react-native-audio-api. Tests drive it through `audioDevice`.
+
+type Listener = (event: never) => void;
+
+interface DeviceInfo {
+  id: string;
+  name: string;
+  category: string;
+}
+
+function createDeviceState() {
+  return {
+    sampleRate: 48000,
+    sessionOptions: {iosCategory: 'playback'} as {
+      iosCategory?: string;
+      iosMode?: string;
+    },
+    isSessionActive: false,
+    isObservingInterruptions: false,
+    /** Makes session activation reject, as during a phone call. */
+    activationError: null as Error | null,
+    /** Makes a recorder's start resolve to an error result. */
+    recorderStartError: null as string | null,
+    /** What a recorder with file output reports when it stops. size is in MB. */
+    recordedFile: {
+      paths: ['file:///cache/AudioAPI/recording.wav'],
+      size: 0.03,
+      duration: 1,
+    },
+    /** The audio that decodeAudioData finds at each file:// URI. */
+    files: new Map<string, AudioBuffer>(),
+    devicesInfo: {
+      availableInputs: [] as DeviceInfo[],
+      availableOutputs: [] as DeviceInfo[],
+      currentInputs: [] as DeviceInfo[],
+      currentOutputs: [] as DeviceInfo[],
+    },
+    contexts: [] as AudioContext[],
+    recorders: [] as AudioRecorder[],
+    listeners: new Set<{name: string; listener: Listener}>(),
+  };
+}
+
+export const audioDevice = createDeviceState();
+
+export function resetAudioDevice(): void {
+  Object.assign(audioDevice, createDeviceState());
+}
+
+export function emitSystemEvent(
+  name: 'interruption' | 'routeChange',
+  event: object,
+): void {
+  if (name === 'interruption' && !audioDevice.isObservingInterruptions) {
+    return;
+  }
+  [...audioDevice.listeners]
+    .filter(entry => entry.name === name)
+    .forEach(({listener}) => listener(event as never));
+}
+
+export const FileFormat = {Wav: 0, Caf: 1, M4A: 2, Flac: 3};
+export const FileDirectory = {Document: 0, Cache: 1};
+export const BitDepth = {Bit16: 0, Bit24: 1, Bit32: 2};
+export const IOSAudioQuality = {Min: 0, Low: 1, Medium: 2, High: 3, Max: 4};
+export const FlacCompressionLevel = {L0: 0, L5: 5};
+
+export const AudioManager = {
+  getDevicePreferredSampleRate: () => audioDevice.sampleRate,
+  getDevicesInfo: async () => audioDevice.devicesInfo,
+  setAudioSessionOptions(options: typeof audioDevice.sessionOptions) {
+    audioDevice.sessionOptions = options;
+  },
+  async setAudioSessionActivity(isActive: boolean) {
+    if (isActive && audioDevice.activationError) {
+      throw audioDevice.activationError;
+    }
+    audioDevice.isSessionActive = isActive;
+  },
+  observeAudioInterruptions(isEnabled: boolean) {
+    audioDevice.isObservingInterruptions = isEnabled;
+  },
+  addSystemEventListener(name: string, listener: Listener) {
+    const entry = {name, listener};
+    audioDevice.listeners.add(entry);
+    return {remove: () => audioDevice.listeners.delete(entry)};
+  },
+};
+
+export class AudioBuffer {
+  readonly length: number;
+  readonly sampleRate: number;
+  readonly duration: number;
+  private readonly samples: Float32Array;
+
+  constructor({length, sampleRate}: {length: number; sampleRate: number}) {
+    this.length = length;
+    this.sampleRate = sampleRate;
+    this.duration = length / sampleRate;
+    this.samples = new Float32Array(length);
+  }
+
+  getChannelData() {
+    return this.samples;
+  }
+
+  copyToChannel(source: Float32Array) {
+    this.samples.set(source);
+  }
+}
+
+/** Stands for both the buffer source and the buffer queue source. */
+class SourceNode {
+  buffer: AudioBuffer | null = null;
+  queue: {bufferId: string; buffer: AudioBuffer}[] = [];
+  isConnected = false;
+  isPlaying = false;
+  startTime = 0;
+  startOffset = 0;
+  onEnded: (() => void) | null = null;
+  onBufferEnded:
+    ((event: {bufferId: string; isLastBufferInQueue: boolean}) => void) | null =
+    null;
+  private enqueuedCount = 0;
+
+  constructor(private readonly defaultOffset: number) {}
+
+  connect() {
+    this.isConnected = true;
+  }
+
+  disconnect() {
+    this.isConnected = false;
+  }
+
+  start(when = 0, offset = this.defaultOffset) {
+    if (offset < 0) {
+      throw new RangeError(
+        `offset must be a finite non-negative number: ${offset}`,
+      );
+    }
+    this.isPlaying = true;
+    this.startTime = when;
+    this.startOffset = offset;
+  }
+
+  stop() {
+    this.isPlaying = false;
+  }
+
+  enqueueBuffer(buffer: AudioBuffer) {
+    const bufferId = String(this.enqueuedCount++);
+    this.queue.push({bufferId, buffer});
+    return bufferId;
+  }
+
+  clearBuffers() {
+    this.queue = [];
+  }
+
+  /** Plays bufferCount buffers before any event reaches JavaScript, and returns their samples. */
+  playBuffers(bufferCount: number): Float32Array[] {
+    const played =
+      this.isPlaying && this.isConnected
+        ? this.queue.splice(0, bufferCount)
+        : [];
+    const isDrained = this.queue.length === 0;
+    played.forEach(({bufferId}, index) =>
+      this.onBufferEnded?.({
+        bufferId,
+        isLastBufferInQueue: isDrained && index === played.length - 1,
+      }),
+    );
+    return played.map(({buffer}) => buffer.getChannelData());
+  }
+}
+
+export async function decodeAudioData(uri: string): Promise<AudioBuffer> {
+  // An Android release build reads a bare path as a bundled asset.
+  const buffer = uri.startsWith('file://') && audioDevice.files.get(uri);
+  if (!buffer) {
+    throw new Error(`Failed to decode ${uri}`);
+  }
+  return buffer;
+}
+
+export class AudioContext {
+  readonly sampleRate: number;
+  readonly destination = {};
+  readonly sources: SourceNode[] = [];
+  readonly decodeAudioData = decodeAudioData;
+  currentTime = 0;
+  state = 'suspended';
+
+  constructor({sampleRate = audioDevice.sampleRate} = {}) {
+    this.sampleRate = sampleRate;
+    audioDevice.contexts.push(this);
+  }
+
+  createBuffer(_channelCount: number, length: number, sampleRate: number) {
+    return new AudioBuffer({length, sampleRate});
+  }
+
+  createBufferSource() {
+    return this.addSource(new SourceNode(0));
+  }
+
+  /** The library's default offset for this node is -1, which its own start rejects. */
+  createBufferQueueSource() {
+    return this.addSource(new SourceNode(-1));
+  }
+
+  async resume() {
+    this.state = 'running';
+  }
+
+  async suspend() {
+    this.state = 'suspended';
+  }
+
+  async close() {
+    this.state = 'closed';
+  }
+
+  private addSource(source: SourceNode) {
+    this.sources.push(source);
+    return source;
+  }
+}
+
+export class AudioRecorder {
+  fileOptions: object | null = null;
+  private isActive = false;
+  private deliveredSeconds = 0;
+  private audioListener:
+    | ((event: {buffer: AudioBuffer; numFrames: number; when: number}) => void)
+    | null = null;
+  private errorListener: ((event: {message: string}) => void) | null = null;
+
+  constructor() {
+    audioDevice.recorders.push(this);
+  }
+
+  enableFileOutput(options: object = {}) {
+    this.fileOptions = options;
+    return {status: 'success'};
+  }
+
+  onAudioReady(_preferences: object, listener: typeof this.audioListener) {
+    this.audioListener = listener;
+    return {status: 'success'};
+  }
+
+  clearOnAudioReady() {
+    this.audioListener = null;
+  }
+
+  onError(listener: typeof this.errorListener) {
+    this.errorListener = listener;
+  }
+
+  clearOnError() {
+    this.errorListener = null;
+  }
+
+  /** A failure resolves; it does not reject. */
+  async start() {
+    const canRecord =
+      audioDevice.isSessionActive &&
+      audioDevice.sessionOptions.iosCategory === 'playAndRecord';
+    const message = canRecord
+      ? audioDevice.recorderStartError
+      : 'The session cannot record';
+    this.isActive = message === null;
+    return message === null ? {status: 'success'} : {status: 'error', message};
+  }
+
+  async stop() {
+    if (!this.isActive) {
+      return {status: 'error', message: 'Recorder is not in recording state.'};
+    }
+    this.isActive = false;
+    return {
+      status: 'success',
+      ...(this.fileOptions
+        ? audioDevice.recordedFile
+        : {paths: [], size: 0, duration: 0}),
+    };
+  }
+
+  isRecording() {
+    return this.isActive;
+  }
+
+  getCurrentDuration() {
+    return this.deliveredSeconds;
+  }
+
+  /** Delivers samples at the device's rate, whatever rate was requested. */
+  emitSamples(samples: Float32Array) {
+    const buffer = new AudioBuffer({
+      length: samples.length,
+      sampleRate: audioDevice.sampleRate,
+    });
+    buffer.copyToChannel(samples);
+    if (this.isActive) {
+      this.audioListener?.({
+        buffer,
+        numFrames: samples.length,
+        when: this.deliveredSeconds,
+      });
+      this.deliveredSeconds += buffer.duration;
+    }
+  }
+
+  emitError(message: string) {
+    this.errorListener?.({message});
+  }
+}
