@@ -11,6 +11,9 @@ export interface NetworkInterface {
 
 /** Wi-Fi and Ethernet count as a show network, with or without internet. */
 export interface ShowNetwork {
+  interfaces: Observable<NetworkInterface[]>;
   /** The interface that sockets use. Null when there is none. */
   activeInterface: Observable<NetworkInterface | null>;
+  /** Uses this interface whenever it is connected. */
+  selectInterface(name: string): void;
 }

@@ -1,17 +1,14 @@
-import {createObservable} from '../../../domain/events/Observable';
+import {WIFI_INTERFACE} from '../../../dev/stand-ins/network/interfaces';
+import {createShowNetwork} from '../../../domain/network/createShowNetwork';
 import type {CoreServices} from '../../../services/CoreServices';
 import type {NetworkServices} from '../../../services/network';
-import type {NetworkInterface} from '../../../services/network/ShowNetwork';
+import {createFakeTransport} from './FakeTransport';
 
-export function createNetworkFakes(_core: CoreServices) {
+export function createNetworkFakes(_core?: CoreServices) {
+  const showNetwork = createShowNetwork();
+  showNetwork.setInterfaces([WIFI_INTERFACE]);
   return {
-    showNetwork: {
-      activeInterface: createObservable<NetworkInterface | null>({
-        name: 'en0',
-        kind: 'wifi',
-        address: '10.101.50.12',
-        prefixLength: 16,
-      }),
-    },
+    showNetwork,
+    transport: createFakeTransport(showNetwork),
   } satisfies NetworkServices;
 }
