@@ -1,12 +1,14 @@
-import {createObservable} from '../../domain/events/Observable';
+import {createShowNetwork} from '../../domain/network/createShowNetwork';
 import type {CoreServices} from '../../services/CoreServices';
 import type {NetworkServices} from '../../services/network';
-import type {NetworkInterface} from '../../services/network/ShowNetwork';
 
 export function createNetworkServices(_core: CoreServices): NetworkServices {
   return {
-    showNetwork: {
-      activeInterface: createObservable<NetworkInterface | null>(null),
+    showNetwork: createShowNetwork(),
+    transport: {
+      openSocket(port) {
+        throw new Error(`UDP port ${port} needs an active interface`);
+      },
     },
   };
 }
