@@ -1,0 +1,42 @@
+import {
+  listUniverses,
+  resolvePatch,
+  type FixtureTypesById,
+  type PatchFixture,
+} from './PatchFixture';
+import type {PatchEntry} from './records';
+import {
+  findPatchWarnings,
+  groupWarningsByEntry,
+  type PatchWarning,
+} from './warnings';
+
+export const MAX_FIXTURE_COUNT = 20_000;
+
+/** A show's fixtures with everything that screens and reports derive from them. */
+export interface Patch {
+  /** In order of import or creation. */
+  fixtures: PatchFixture[];
+  fixturesById: Map<string, PatchFixture>;
+  universes: number[];
+  warnings: PatchWarning[];
+  /** Has no key for a fixture without warnings. */
+  warningsByEntryId: Map<string, PatchWarning[]>;
+}
+
+export function createPatch(
+  entries: readonly PatchEntry[],
+  fixtureTypes: FixtureTypesById,
+): Patch {
+  const fixtures = resolvePatch(entries, fixtureTypes);
+  const fixturesById = new Map<string, PatchFixture>();
+  fixtures.forEach(fixture => fixturesById.set(fixture.entry.id, fixture));
+  const warnings = findPatchWarnings(fixtures);
+  return {
+    fixtures,
+    fixturesById,
+    universes: listUniverses(fixtures),
+    warnings,
+    warningsByEntryId: groupWarningsByEntry(warnings),
+  };
+}

@@ -1,0 +1,155 @@
+import {
+  findMode,
+  getModeFootprint,
+  type FixtureMode,
+  type FixtureType,
+} from '../fixtures/FixtureType';
+import {formatAddress, getEndAddress} from './address';
+import type {BreakAddress, PatchEntry} from './records';
+
+export type FixtureTypesById = Readonly<
+  Record<string, FixtureType | undefined>
+>;
+
+/** Why the footprint of a fixture is unknown. */
+export type TypeIssue = 'missingType' | 'unmatchedMode' | 'placeholder';
+
+/** The slots that one break of a fixture occupies. */
+export interface SlotSpan extends BreakAddress {
+  entryId: string;
+  /** Above address when the lowest offset of the break is above 1. */
+  firstSlot: number;
+  /** Exceeds SLOT_COUNT on overflow. */
+  lastSlot: number;
+  /** Null when unknown. The span then covers only the start address. */
+  footprint: number | null;
+}
+
+/** A patch entry with its type and mode resolved. */
+export interface PatchFixture {
+  entry: PatchEntry;
+  fixtureType: FixtureType | undefined;
+  /** Undefined whenever typeIssue is set. */
+  mode: FixtureMode | undefined;
+  typeIssue: TypeIssue | null;
+  /** Summed over all breaks. Null whenever typeIssue is set. */
+  footprint: number | null;
+  /** Empty when the fixture is unpatched or its mode has no slots. */
+  spans: SlotSpan[];
+}
+
+function findTypeIssue(
+  fixtureType: FixtureType | undefined,
+  mode: FixtureMode | undefined,
+): TypeIssue | null {
+  if (!fixtureType) {
+    return 'missingType';
+  }
+  if (fixtureType.source === 'placeholder') {
+    return 'placeholder';
+  }
+  return mode ? null : 'unmatchedMode';
+}
+
+function createSlotSpan(
+  entryId: string,
+  {dmxBreak, universe, address}: BreakAddress,
+  mode: FixtureMode | undefined,
+): SlotSpan {
+  const modeBreak = mode?.breaks.find(other => other.dmxBreak === dmxBreak);
+  return {
+    entryId,
+    dmxBreak,
+    universe,
+    address,
+    firstSlot: getEndAddress(address, modeBreak?.firstOffset ?? 1),
+    lastSlot: getEndAddress(address, modeBreak?.footprint ?? 1),
+    footprint: modeBreak?.footprint ?? null,
+  };
+}
+
+export function resolveFixture(
+  entry: PatchEntry,
+  fixtureTypes: FixtureTypesById,
+): PatchFixture {
+  const fixtureType =
+    entry.fixtureTypeId === null
+      ? undefined
+      : fixtureTypes[entry.fixtureTypeId];
+  const namedMode = findMode(fixtureType, entry.modeName);
+  const typeIssue = findTypeIssue(fixtureType, namedMode);
+  const mode = typeIssue ? undefined : namedMode;
+  const footprint = mode ? getModeFootprint(mode) : null;
+  const spans =
+    footprint === 0
+      ? []
+      : entry.addresses.map(address => createSlotSpan(entry.id, address, mode));
+  return {entry, fixtureType, mode, typeIssue, footprint, spans};
+}
+
+/** Returns the fixtures in order of import or creation. */
+export function resolvePatch(
+  entries: readonly PatchEntry[],
+  fixtureTypes: FixtureTypesById,
+): PatchFixture[] {
+  return entries
+    .map(entry => resolveFixture(entry, fixtureTypes))
+    .sort((first, second) => first.entry.sortIndex - second.entry.sortIndex);
+}
+
+/** Returns the universes that have a patched fixture, in ascending order. */
+export function listUniverses(fixtures: readonly PatchFixture[]): number[] {
+  const universes = new Set<number>();
+  for (const {entry} of fixtures) {
+    entry.addresses.forEach(({universe}) => universes.add(universe));
+  }
+  return [...universes].sort((first, second) => first - second);
+}
+
+/** Returns each universe's spans, ordered by first slot. */
+export function groupSpansByUniverse(
+  fixtures: readonly PatchFixture[],
+): Map<number, SlotSpan[]> {
+  const groups = new Map<number, SlotSpan[]>();
+  for (const {spans} of fixtures) {
+    for (const span of spans) {
+      const group = groups.get(span.universe);
+      if (group) {
+        group.push(span);
+      } else {
+        groups.set(span.universe, [span]);
+      }
+    }
+  }
+  groups.forEach(group =>
+    group.sort((first, second) => first.firstSlot - second.firstSlot),
+  );
+  return groups;
+}
+
+export function getTypeName({entry, fixtureType}: PatchFixture): string {
+  return fixtureType?.name ?? entry.missingTypeName;
+}
+
+/** Returns "102 Spot SL". The type name replaces an empty label. */
+export function getFixtureTitle(fixture: PatchFixture): string {
+  const {fixtureNumber, label} = fixture.entry;
+  return `${fixtureNumber} ${label || getTypeName(fixture)}`.trim();
+}
+
+/** Returns the shortest text that identifies a fixture, usually its number. */
+export function getShortName(fixture: PatchFixture): string {
+  return fixture.entry.fixtureNumber || getFixtureTitle(fixture);
+}
+
+/** Returns "1/17", or "1/17, 2/1" for two breaks. Empty when unpatched. */
+export function formatAddresses(entry: PatchEntry): string {
+  return entry.addresses.map(formatAddress).join(', ');
+}
+
+export function formatSlotRange({
+  firstSlot,
+  lastSlot,
+}: Pick<SlotSpan, 'firstSlot' | 'lastSlot'>): string {
+  return firstSlot === lastSlot ? `${firstSlot}` : `${firstSlot}–${lastSlot}`;
+}
