@@ -5,4 +5,5 @@ import type {ScreenList} from './ScreenList';
 export const plotsScreens: ScreenList<PlotsScreenProps> = {
   Plots: {getComponent: () => () => null},
   PlotEditor: {getComponent: () => () => null},
+  RoomScanImport: {getComponent: () => () => null},
 };

@@ -1,6 +1,8 @@
+import type {NamedFile} from '../FileStore';
 import type {NoProps} from './NoProps';
 
 export interface PlotsScreenProps {
   Plots: NoProps;
   PlotEditor: {plotId: string};
+  RoomScanImport: {file: NamedFile};
 }
