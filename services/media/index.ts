@@ -1,1 +1,7 @@
-export interface MediaServices {}
+import type {ImageProcessor} from './ImageProcessor';
+import type {MediaPicker} from './MediaPicker';
+
+export interface MediaServices {
+  imageProcessor: ImageProcessor;
+  mediaPicker: MediaPicker;
+}

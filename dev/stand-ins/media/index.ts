@@ -1,6 +1,10 @@
 import type {CoreServices} from '../../../services/CoreServices';
 import type {MediaServices} from '../../../services/media';
+import {createBrowserMediaPicker, createCanvasImageProcessor} from './images';
 
-export function createMediaStandIns(_core: CoreServices): MediaServices {
-  return {};
+export function createMediaStandIns({fileStore}: CoreServices): MediaServices {
+  return {
+    imageProcessor: createCanvasImageProcessor(fileStore),
+    mediaPicker: createBrowserMediaPicker(fileStore),
+  };
 }

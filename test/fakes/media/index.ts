@@ -1,6 +1,10 @@
 import type {CoreServices} from '../../../services/CoreServices';
 import type {MediaServices} from '../../../services/media';
+import {createFakeImageProcessor, createFakeMediaPicker} from './images';
 
-export function createMediaFakes(_core: CoreServices) {
-  return {} satisfies MediaServices;
+export function createMediaFakes({fileStore}: CoreServices) {
+  return {
+    imageProcessor: createFakeImageProcessor(fileStore),
+    mediaPicker: createFakeMediaPicker(fileStore),
+  } satisfies MediaServices;
 }

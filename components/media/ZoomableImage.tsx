@@ -1,0 +1,83 @@
+import type {ReactNode} from 'react';
+import {Image, StyleSheet, View} from 'react-native';
+import {Gesture, GestureDetector} from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import {fitAspectRatio} from '../../domain/scout/fitSize';
+import {createThemedStyles} from '../../helpers/theme';
+import {useLayoutSize} from '../../helpers/useLayoutSize';
+import {createDrawGesture, type DrawHandlers} from './drawGesture';
+import {useZoom} from './useZoom';
+
+interface ZoomableImageProps {
+  uri: string;
+  label: string;
+  /** Upright width over height. With it, children cover exactly the image. */
+  aspectRatio?: number;
+  /** Makes one finger draw, in the coordinates of children. Two fingers still zoom and pan. */
+  drawHandlers?: DrawHandlers;
+  /** Receives 1 for the next image and -1 for the previous one. */
+  onSwipe?: (step: 1 | -1) => void;
+  onError?: () => void;
+  children?: ReactNode;
+}
+
+/** Fills its parent with an image that can be pinched, panned and double-tapped. */
+export function ZoomableImage({
+  uri,
+  label,
+  aspectRatio,
+  drawHandlers,
+  onSwipe,
+  onError,
+  children,
+}: ZoomableImageProps) {
+  const styles = useThemedStyles();
+  const {onLayout, ...viewport} = useLayoutSize();
+  const content = aspectRatio
+    ? fitAspectRatio(aspectRatio, viewport)
+    : viewport;
+  const isDrawing = drawHandlers !== undefined;
+  const zoom = useZoom({
+    viewport,
+    content,
+    needsTwoFingers: isDrawing,
+    onSwipe,
+  });
+  const draw = createDrawGesture({
+    onPoint: point => drawHandlers?.onPoint(zoom.convertToContentPoint(point)),
+    onFinish: isCompleted => drawHandlers?.onFinish(isCompleted),
+  }).enabled(isDrawing);
+
+  return (
+    <GestureDetector gesture={Gesture.Simultaneous(draw, ...zoom.gestures)}>
+      <View collapsable={false} onLayout={onLayout} style={styles.viewport}>
+        <Animated.View style={[styles.content, content, zoom.contentStyle]}>
+          <Image
+            accessible
+            aria-label={label}
+            source={{uri}}
+            resizeMode="contain"
+            // Android would otherwise decode only enough pixels for the unzoomed view.
+            resizeMethod="resize"
+            resizeMultiplier={3}
+            onError={onError}
+            style={styles.image}
+          />
+          {children}
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const useThemedStyles = createThemedStyles(colors => ({
+  viewport: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.bar,
+    overflow: 'hidden',
+  },
+  content: {position: 'absolute', pointerEvents: 'none'},
+  image: StyleSheet.absoluteFill,
+}));
