@@ -36,17 +36,20 @@ export function ZoomableImage({
   const content = aspectRatio
     ? fitAspectRatio(aspectRatio, viewport)
     : viewport;
-  const isDrawing = drawHandlers !== undefined;
   const zoom = useZoom({
     viewport,
     content,
-    needsTwoFingers: isDrawing,
+    needsTwoFingers: drawHandlers !== undefined,
+    onPinchStart: drawHandlers?.onCancel,
     onSwipe,
   });
-  const draw = createDrawGesture({
-    onPoint: point => drawHandlers?.onPoint(zoom.convertToContentPoint(point)),
-    onFinish: isCompleted => drawHandlers?.onFinish(isCompleted),
-  }).enabled(isDrawing);
+  const draw = createDrawGesture(
+    drawHandlers && {
+      ...drawHandlers,
+      onStart: point => drawHandlers.onStart(zoom.convertToContentPoint(point)),
+      onMove: point => drawHandlers.onMove(zoom.convertToContentPoint(point)),
+    },
+  );
 
   return (
     <GestureDetector gesture={Gesture.Simultaneous(draw, ...zoom.gestures)}>
@@ -58,8 +61,7 @@ export function ZoomableImage({
             source={{uri}}
             resizeMode="contain"
             // Android would otherwise decode only enough pixels for the unzoomed view.
-            resizeMethod="resize"
-            resizeMultiplier={3}
+            resizeMethod="scale"
             onError={onError}
             style={styles.image}
           />

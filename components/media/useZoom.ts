@@ -15,6 +15,7 @@ interface ZoomOptions {
   content: Size;
   /** Leaves one-finger touches to another gesture. */
   needsTwoFingers: boolean;
+  onPinchStart?: () => void;
   onSwipe?: (step: 1 | -1) => void;
 }
 
@@ -23,6 +24,7 @@ export function useZoom({
   viewport,
   content,
   needsTwoFingers,
+  onPinchStart,
   onSwipe,
 }: ZoomOptions) {
   const transform = useSharedValue(IDENTITY);
@@ -48,9 +50,15 @@ export function useZoom({
     );
   }
 
-  const pinch = Gesture.Pinch().onChange(({focalX, focalY, scaleChange}) => {
-    zoomAround({x: focalX, y: focalY}, transform.get().scale * scaleChange);
-  });
+  const pinch = Gesture.Pinch()
+    .onStart(() => {
+      if (onPinchStart) {
+        scheduleOnRN(onPinchStart);
+      }
+    })
+    .onChange(({focalX, focalY, scaleChange}) => {
+      zoomAround({x: focalX, y: focalY}, transform.get().scale * scaleChange);
+    });
   const pan = Gesture.Pan()
     .minPointers(needsTwoFingers ? 2 : 1)
     .averageTouches(true)
