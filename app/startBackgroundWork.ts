@@ -2,6 +2,7 @@ import type {Toast} from '../helpers/toast';
 import type {Services} from '../services/Services';
 import type {AppStore} from '../store/createAppStore';
 import type {Persistence} from '../store/persistence/Persistence';
+import {watchEntitlement} from '../store/subscription/thunks';
 
 interface BackgroundContext {
   services: Services;
@@ -11,4 +12,6 @@ interface BackgroundContext {
 }
 
 /** Starts the work that belongs to no screen. It runs once, after the stored state has loaded. */
-export function startBackgroundWork(_context: BackgroundContext): void {}
+export function startBackgroundWork({store}: BackgroundContext): void {
+  store.dispatch(watchEntitlement());
+}

@@ -1,1 +1,5 @@
-export interface BillingServices {}
+import type {Billing} from './Billing';
+
+export interface BillingServices {
+  billing: Billing;
+}

@@ -2,6 +2,7 @@ import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {Entitlement} from '../../domain/subscription/Entitlement';
 
 interface SubscriptionState {
+  /** The last answer of the store. It stands while the store is unreachable. */
   entitlement: Entitlement;
 }
 
@@ -14,11 +15,15 @@ export const subscriptionSlice = createSlice({
   initialState,
   reducers: {
     entitlementChanged(state, {payload}: PayloadAction<Entitlement>) {
-      state.entitlement = payload;
+      // An equal entitlement keeps its reference, so nothing is written.
+      Object.assign(state.entitlement, payload);
     },
   },
-  selectors: {selectIsLocked: state => state.entitlement.status === 'expired'},
+  selectors: {
+    selectEntitlement: state => state.entitlement,
+    selectIsLocked: state => state.entitlement.status === 'expired',
+  },
 });
 
 export const {entitlementChanged} = subscriptionSlice.actions;
-export const {selectIsLocked} = subscriptionSlice.selectors;
+export const {selectEntitlement, selectIsLocked} = subscriptionSlice.selectors;

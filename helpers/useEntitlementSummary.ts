@@ -1,0 +1,27 @@
+import {useIntl} from 'react-intl';
+import {countTrialDaysLeft} from '../domain/subscription/Entitlement';
+import {useServices} from '../services/useServices';
+import {useAppSelector} from '../store/hooks';
+import {selectEntitlement} from '../store/subscription/slice';
+import {defineScopedMessages} from './intl';
+
+const messages = defineScopedMessages('entitlement', {
+  trial:
+    'Free trial, {dayCount, plural, =0 {ends today} one {# day left} other {# days left}}',
+  active: 'Subscribed',
+  expired: 'Trial or subscription ended',
+});
+
+export function useEntitlementSummary() {
+  const {formatMessage} = useIntl();
+  const {clock} = useServices();
+  const entitlement = useAppSelector(selectEntitlement);
+  const trialDaysLeft = countTrialDaysLeft(entitlement, clock.getTimeMs());
+  return {
+    ...entitlement,
+    trialDaysLeft,
+    label: formatMessage(messages[entitlement.status], {
+      dayCount: trialDaysLeft,
+    }),
+  };
+}

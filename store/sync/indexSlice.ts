@@ -1,0 +1,7 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const syncIndexSlice = createSlice({
+  name: 'syncIndex',
+  initialState: {},
+  reducers: {},
+});
