@@ -1,6 +1,8 @@
+import NativeBilling from '../../modules/billing/src/NativeBilling';
 import type {BillingServices} from '../../services/billing';
 import type {CoreServices} from '../../services/CoreServices';
+import {createStoreBilling} from './storeBilling';
 
-export function createBillingServices(_core: CoreServices): BillingServices {
-  return {};
+export function createBillingServices(core: CoreServices): BillingServices {
+  return {billing: createStoreBilling(() => NativeBilling, core)};
 }

@@ -39,6 +39,25 @@
         <action android:name="android.intent.action.MAIN" />
         <category android:name="android.intent.category.LAUNCHER" />
       </intent-filter>
+      <!-- Bundles, showfiles, MVR, GDTF and IES have no MIME type, and arrive as binary or ZIP data. -->
+      <intent-filter>
+        <action android:name="android.intent.action.VIEW" />
+        <category android:name="android.intent.category.DEFAULT" />
+        <data android:scheme="content" />
+        <data android:mimeType="application/octet-stream" />
+        <data android:mimeType="application/pdf" />
+        <data android:mimeType="application/x-zip-compressed" />
+        <data android:mimeType="application/zip" />
+        <data android:mimeType="image/*" />
+        <data android:mimeType="text/comma-separated-values" />
+        <data android:mimeType="text/csv" />
+      </intent-filter>
+      <intent-filter>
+        <action android:name="android.intent.action.SEND" />
+        <action android:name="android.intent.action.SEND_MULTIPLE" />
+        <category android:name="android.intent.category.DEFAULT" />
+        <data android:mimeType="*/*" />
+      </intent-filter>
     </activity>
   </application>
 </manifest>

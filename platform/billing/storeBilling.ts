@@ -1,0 +1,115 @@
+import sortBy from 'lodash-es/sortBy';
+import {Platform} from 'react-native';
+import {createEmitter} from '../../domain/events/Observable';
+import {
+  TRIAL_DURATION_MS,
+  type Entitlement,
+} from '../../domain/subscription/Entitlement';
+import {PRODUCT_IDS} from '../../domain/subscription/products';
+import {decideEntitlement} from '../../domain/subscription/purchases';
+import type {Spec} from '../../modules/billing/src/NativeBilling';
+import type {Billing, PurchaseOutcome} from '../../services/billing/Billing';
+import type {CoreServices} from '../../services/CoreServices';
+
+const TRIAL_START_KEY = 'trialStartedAt';
+const ORDERED_PRODUCT_IDS = Object.values(PRODUCT_IDS);
+
+const APP_STORE = {
+  storeName: 'appStore',
+  managementUrl: 'https://apps.apple.com/account/subscriptions',
+} as const;
+const GOOGLE_PLAY = {
+  storeName: 'googlePlay',
+  managementUrl: 'https://play.google.com/store/account/subscriptions',
+} as const;
+
+/** getModule is a function so that the native module loads on first use. */
+export function createStoreBilling(
+  getModule: () => Spec,
+  {clock, secretStore}: Pick<CoreServices, 'clock' | 'secretStore'>,
+): Billing {
+  const changes = createEmitter<Entitlement>();
+
+  async function getTrialEndsAt() {
+    let startedAt = Number(await secretStore.getSecret(TRIAL_START_KEY));
+    if (!startedAt) {
+      startedAt = clock.getTimeMs();
+      await secretStore.setSecret(TRIAL_START_KEY, String(startedAt));
+    }
+    return startedAt + TRIAL_DURATION_MS;
+  }
+
+  async function listProducts() {
+    const products = await getModule().queryProducts(ORDERED_PRODUCT_IDS);
+    if (products.length === 0) {
+      throw new Error(
+        `The store lists none of ${ORDERED_PRODUCT_IDS.join(', ')}`,
+      );
+    }
+    return sortBy(products, ({id}) => ORDERED_PRODUCT_IDS.indexOf(id));
+  }
+
+  async function getEntitlement() {
+    const trialEndsAt = await getTrialEndsAt();
+    const purchases = await getModule().queryPurchases(ORDERED_PRODUCT_IDS);
+    // Access never waits for these. The next query repeats one that failed.
+    Promise.allSettled(
+      purchases
+        .filter(
+          ({state, isAcknowledged}) => state !== 'pending' && !isAcknowledged,
+        )
+        .map(({token}) => getModule().acknowledgePurchase(token)),
+    );
+    const entitlement = decideEntitlement(
+      purchases,
+      trialEndsAt,
+      clock.getTimeMs(),
+    );
+    if (entitlement.status !== 'active') {
+      // Offline, both stores list purchases from a cache that can be stale or empty.
+      // This call rejects then, so that a subscriber keeps the cached entitlement.
+      await listProducts();
+    }
+    return entitlement;
+  }
+
+  async function publishEntitlement() {
+    const entitlement = await getEntitlement();
+    changes.emit(entitlement);
+    return entitlement;
+  }
+
+  return {
+    ...(Platform.OS === 'ios' ? APP_STORE : GOOGLE_PLAY),
+    getTrialEndsAt,
+    getEntitlement,
+    listProducts,
+
+    async purchase(productId) {
+      const result = await getModule().startPurchase(productId);
+      if (result !== 'completed') {
+        return result as PurchaseOutcome;
+      }
+      // Google Play also completes the flow for a payment that is still pending.
+      const {status} = await publishEntitlement();
+      return status === 'active' ? 'purchased' : 'pending';
+    },
+
+    async restore() {
+      await getModule().syncPurchases();
+      return getEntitlement();
+    },
+
+    onChange(listener) {
+      const unsubscribe = changes.subscribe(listener);
+      const subscription = getModule().onPurchasesChanged(() => {
+        // After a failure the cached entitlement stands until the next refresh.
+        Promise.allSettled([getEntitlement().then(listener)]);
+      });
+      return () => {
+        unsubscribe();
+        subscription.remove();
+      };
+    },
+  };
+}
