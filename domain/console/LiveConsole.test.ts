@@ -1,0 +1,403 @@
+import {
+  getSentSlots,
+  listSentData,
+  listSentLevels,
+  startOtherSource,
+} from '../../test/console/packets';
+import {
+  createTestCue,
+  createTestRig,
+  RESET_RANGE,
+  SPOT_TYPE,
+} from '../../test/console/testRig';
+import {createNetworkFakes} from '../../test/fakes/network';
+import {decodeArtNetPacket} from '../artnet/decode';
+import {encodeArtDmx, encodeArtPollReply} from '../artnet/encode';
+import {decodeSacnPacket} from '../sacn/decode';
+import {startCommand, toggleBlackout} from './fixtureActions';
+import {createLiveConsole} from './LiveConsole';
+import {getMergeOutcome} from './output/otherSources';
+import {FRAME_INTERVAL_MS} from './output/Output';
+import {
+  DEFAULT_OUTPUT_SETTINGS,
+  type OutputConfig,
+} from './output/OutputSettings';
+import {runCue} from './playbackActions';
+import {setRawValue} from './rawActions';
+
+const UNIVERSE_2_SLOT_1 = 513;
+const BROADCAST_ADDRESS = '10.101.255.255';
+
+beforeEach(() => jest.useFakeTimers({now: 0}));
+afterEach(() => jest.useRealTimers());
+
+/** Slot 1/1 is at 200, and the output is off. */
+function createConsole() {
+  const clock = {
+    getTimeMs: () => Date.now(),
+    getMonotonicTimeMs: () => Date.now(),
+  };
+  const network = createNetworkFakes();
+  const rig = createTestRig({spot: [SPOT_TYPE, '1/11']});
+  const live = createLiveConsole({...network, clock}, {rig, effects: []});
+  live.desk.apply(setRawValue(1, 200));
+  return {
+    ...live,
+    ...network,
+    rig,
+    getStatus: live.output.status.getValue,
+    async startOutput(settings?: Partial<OutputConfig>) {
+      live.output.start({
+        ...DEFAULT_OUTPUT_SETTINGS,
+        cid: new Uint8Array(16).fill(1),
+        firstArtNetUniverse: 0,
+        ...settings,
+      });
+      await jest.advanceTimersByTimeAsync(5000);
+    },
+  };
+}
+
+async function startConsole(settings?: Partial<OutputConfig>) {
+  const live = createConsole();
+  await live.startOutput(settings);
+  return live;
+}
+
+describe('sACN', () => {
+  test('sends a change four times, then a keep-alive every 850 ms', async () => {
+    const {transport} = await startConsole();
+
+    const timesMs = listSentLevels(transport).map(packet => packet.timeMs);
+    expect(timesMs).toEqual([1500, 1525, 1550, 1575, 2425, 3275, 4125, 4975]);
+  });
+
+  test('sends a new level in the next frame', async () => {
+    const {desk, transport} = await startConsole();
+
+    desk.apply(setRawValue(1, 7));
+    await jest.advanceTimersByTimeAsync(FRAME_INTERVAL_MS);
+
+    expect(getSentSlots(transport, 1)).toEqual([7]);
+  });
+
+  test('claims only controlled slots, before it sends any level', async () => {
+    const {transport} = await startConsole({priority: 120});
+
+    const [{startCode, slots}] = listSentData(transport);
+    expect([startCode, ...slots]).toEqual([0xdd, 120, ...Array(511).fill(0)]);
+  });
+
+  test('still claims its slots at priority 0', async () => {
+    const {transport} = await startConsole({priority: 0});
+
+    expect(listSentData(transport)[0].slots[0]).toBe(1);
+  });
+
+  test('sends no per-address priority when it is turned off', async () => {
+    const {transport} = await startConsole({usesSlotPriority: false});
+
+    expect(listSentData(transport)).toEqual(listSentLevels(transport));
+  });
+
+  test('unicasts to a typed address', async () => {
+    const {transport} = await startConsole({
+      sacnDestination: 'unicast',
+      unicastAddress: '10.101.1.5',
+    });
+
+    expect(transport.sentPackets[0].destinationAddress).toBe('10.101.1.5');
+  });
+
+  test('announces its universes every 10 s', async () => {
+    const {transport} = await startConsole();
+
+    await jest.advanceTimersByTimeAsync(20_000);
+
+    const timesMs = transport.sentPackets
+      .filter(({bytes}) => decodeSacnPacket(bytes)?.kind === 'discovery')
+      .map(packet => packet.timeMs);
+    expect(timesMs).toEqual([1500, 11_500, 21_500]);
+  });
+
+  test('keeps sending zeros in a blackout', async () => {
+    const {desk, transport} = await startConsole();
+
+    desk.apply(toggleBlackout);
+    await jest.advanceTimersByTimeAsync(5000);
+
+    expect(getSentSlots(transport, 1)).toEqual([0]);
+    expect(listSentLevels(transport).at(-1)!.timeMs).toBeGreaterThan(9000);
+  });
+
+  test('a stalled timer does not stretch a fade', async () => {
+    const {desk, transport} = await startConsole();
+    desk.apply(
+      runCue(createTestCue({levels: {spot: {Dimmer: 1}}, fadeSeconds: 5})),
+    );
+
+    jest.setSystemTime(Date.now() + 4000 - FRAME_INTERVAL_MS);
+    await jest.advanceTimersByTimeAsync(FRAME_INTERVAL_MS);
+
+    expect(getSentSlots(transport, 11)[10]).toBe(204);
+  });
+});
+
+describe('stopping', () => {
+  test('ends with three terminated packets in sequence', async () => {
+    const {output, transport} = await startConsole();
+    const {sequence} = listSentData(transport).at(-1)!;
+
+    output.stop();
+    await jest.advanceTimersByTimeAsync(5000);
+
+    expect(listSentData(transport).slice(-3)).toMatchObject(
+      [1, 2, 3].map(step => ({isTerminated: true, sequence: sequence + step})),
+    );
+  });
+
+  test('releases its sockets and timer', async () => {
+    const {output, transport} = await startConsole();
+
+    output.stop();
+
+    expect(transport.listOpenPorts()).toEqual([]);
+    expect(jest.getTimerCount()).toBe(0);
+  });
+
+  test('release leaves a dark frame and no levels', async () => {
+    const {release, desk, transport} = await startConsole();
+
+    release();
+
+    expect(getSentSlots(transport, 1)).toEqual([0]);
+    expect(desk.renderFrame().size).toBe(0);
+  });
+
+  test('never leaves a reset value as the last frame', async () => {
+    const {desk, output, rig, transport} = await startConsole();
+    const target = {fixtures: rig.fixtures, name: 'Control1', cellName: null};
+    desk.apply(startCommand(target, RESET_RANGE));
+    await jest.advanceTimersByTimeAsync(FRAME_INTERVAL_MS);
+
+    output.stop();
+
+    const controlValues = listSentLevels(transport).map(({slots}) => slots[16]);
+    expect(controlValues.slice(-2)).toEqual([124, 0]);
+  });
+
+  test('stays off after the network is lost and returns', async () => {
+    const {showNetwork, getStatus} = await startConsole();
+    const interfaces = showNetwork.interfaces.getValue();
+
+    showNetwork.setInterfaces([]);
+    showNetwork.setInterfaces(interfaces);
+    await jest.advanceTimersByTimeAsync(5000);
+
+    expect(getStatus()).toMatchObject({
+      phase: 'off',
+      stopCause: {kind: 'networkLost'},
+    });
+  });
+
+  test('sends no level onto another network', async () => {
+    const {showNetwork, transport} = await startConsole();
+    const [wifi] = showNetwork.interfaces.getValue();
+    transport.sentPackets.length = 0;
+
+    showNetwork.setInterfaces([{...wifi, address: '192.168.1.4'}]);
+    await jest.advanceTimersByTimeAsync(5000);
+
+    expect(listSentLevels(transport)).toEqual([]);
+  });
+
+  test('does not start when it cannot listen', async () => {
+    const {startOutput, transport, getStatus} = createConsole();
+    transport.setFailure(5568, 'join');
+
+    await startOutput();
+
+    expect(getStatus().stopCause?.kind).toBe('failed');
+    expect(transport.sentPackets).toEqual([]);
+  });
+});
+
+describe('listening first', () => {
+  async function startBeside(fields?: Parameters<typeof startOtherSource>[1]) {
+    const live = createConsole();
+    startOtherSource(live.transport, fields);
+    await live.startOutput();
+    return live;
+  }
+
+  test('names another source and sends nothing', async () => {
+    const {transport, getStatus} = await startBeside();
+
+    expect(getStatus().conflicts).toMatchObject([
+      {name: 'FOH Console', universe: 1},
+    ]);
+    expect(transport.sentPackets).toEqual([]);
+  });
+
+  test('starts once the conflict is accepted', async () => {
+    const {output, transport} = await startBeside();
+
+    output.acceptConflicts();
+    await jest.advanceTimersByTimeAsync(FRAME_INTERVAL_MS);
+
+    expect(getSentSlots(transport, 1)).toEqual([200]);
+  });
+
+  test('sends nothing at all when the conflict is declined', async () => {
+    const {output, transport} = await startBeside();
+
+    output.declineConflicts();
+    await jest.advanceTimersByTimeAsync(5000);
+
+    expect(transport.sentPackets).toEqual([]);
+  });
+
+  test('ignores a preview source', async () => {
+    const {getStatus} = await startBeside({isPreview: true});
+
+    expect(getStatus().phase).toBe('live');
+  });
+
+  test('reads the per-address priorities of another source', async () => {
+    const {getStatus} = await startBeside({
+      startCode: 0xdd,
+      slots: [0, 50, 150],
+    });
+
+    expect(getStatus().conflicts[0].priorities).toEqual({min: 50, max: 150});
+  });
+
+  test('holds back an occupied universe that is touched while live', async () => {
+    const {desk, getStatus} = await startBeside({universe: 2});
+
+    desk.apply(setRawValue(UNIVERSE_2_SLOT_1, 255));
+    await jest.advanceTimersByTimeAsync(5000);
+
+    expect(getStatus()).toMatchObject({
+      liveUniverses: [1],
+      conflicts: [{universe: 2}],
+    });
+  });
+
+  test('sends an expected universe in the frame after it is touched', async () => {
+    const {desk, output, startOutput, getStatus} = createConsole();
+    output.setExpectedUniverses([2]);
+    await startOutput();
+
+    desk.apply(setRawValue(UNIVERSE_2_SLOT_1, 255));
+    await jest.advanceTimersByTimeAsync(FRAME_INTERVAL_MS);
+
+    expect(getStatus().liveUniverses).toEqual([1, 2]);
+  });
+
+  test('reports a source that arrives later, and keeps sending', async () => {
+    const {transport, getStatus} = await startConsole();
+
+    startOtherSource(transport);
+    await jest.advanceTimersByTimeAsync(2000);
+
+    expect(getStatus()).toMatchObject({
+      liveUniverses: [1],
+      sharedSources: [{name: 'FOH Console'}],
+    });
+  });
+
+  test.each([
+    [{priority: 101}, 100, 100, 'overridesControlledSlots'],
+    [{priority: 101, usesSlotPriority: false}, 100, 100, 'overridesUniverse'],
+    [{priority: 100}, 100, 100, 'highestLevelWins'],
+    [{priority: 99}, 100, 100, 'isOverridden'],
+    [{priority: 100}, 50, 150, 'dependsOnSlot'],
+    [{protocol: 'artnet'}, 100, 100, 'dependsOnNode'],
+  ] as const)(
+    '%j beside priorities %i to %i %s',
+    (settings, min, max, expected) => {
+      const outcome = getMergeOutcome(
+        {...DEFAULT_OUTPUT_SETTINGS, ...settings},
+        {
+          universe: 1,
+          protocol: 'sacn',
+          name: '',
+          address: '',
+          priorities: {min, max},
+        },
+      );
+
+      expect(outcome).toBe(expected);
+    },
+  );
+});
+
+describe('Art-Net', () => {
+  async function startArtNet(
+    settings: Partial<OutputConfig>,
+    received: Uint8Array[] = [],
+  ) {
+    const live = createConsole();
+    live.transport.replay(
+      received.map((bytes, index) => ({
+        bytes,
+        port: 6454,
+        sourceAddress: `10.101.1.${index + 1}`,
+        destinationAddress: BROADCAST_ADDRESS,
+        timeMs: 4000,
+      })),
+    );
+    await live.startOutput({protocol: 'artnet', ...settings});
+    const sentDmx = live.transport.sentPackets.flatMap(
+      ({bytes, destinationAddress}) => {
+        const packet = decodeArtNetPacket(bytes);
+        return packet?.kind === 'dmx' ? {...packet, destinationAddress} : [];
+      },
+    );
+    return {...live, sentDmx};
+  }
+
+  test('unicasts only to the nodes that output the universe', async () => {
+    const replies = [5, 0].map(portAddress =>
+      encodeArtPollReply({address: '0.0.0.0', ports: [{portAddress}]}),
+    );
+
+    const {sentDmx} = await startArtNet({}, replies);
+
+    expect(new Set(sentDmx.map(packet => packet.destinationAddress))).toEqual(
+      new Set(['10.101.1.2']),
+    );
+  });
+
+  test('reports a universe that no node outputs', async () => {
+    const {getStatus} = await startArtNet({});
+
+    expect(getStatus().unreachableUniverses).toEqual([1]);
+  });
+
+  test('broadcasts with the configured universe numbering', async () => {
+    const {sentDmx} = await startArtNet({
+      artNetDestination: 'broadcast',
+      firstArtNetUniverse: 1,
+    });
+
+    expect(sentDmx[0]).toMatchObject({
+      destinationAddress: BROADCAST_ADDRESS,
+      portAddress: 1,
+      sequence: 1,
+    });
+  });
+
+  test('hears a source that repeats only every 4 s', async () => {
+    const idlePacket = encodeArtDmx({portAddress: 0, sequence: 1, slots: [1]});
+
+    const {sentDmx, getStatus} = await startArtNet(
+      {artNetDestination: 'broadcast'},
+      [idlePacket],
+    );
+
+    expect(getStatus().conflicts).toMatchObject([{address: '10.101.1.1'}]);
+    expect(sentDmx).toEqual([]);
+  });
+});

@@ -1,0 +1,110 @@
+import {canMixColor, PRIMARY_ATTRIBUTES} from './colorMix';
+import type {ModeLayout} from './ModeLayout';
+import type {Effect, EffectTarget, Waveform} from './records';
+
+const MS_PER_MINUTE = 60_000;
+/** Tilt lags pan by this fraction of a cycle, so that a sine draws a circle. */
+const TILT_PHASE_LAG = 0.25;
+
+/** Each maps a phase in cycles to 0..1. */
+const WAVES: Record<Waveform, (phase: number) => number> = {
+  sine: phase => 0.5 + 0.5 * Math.sin(2 * Math.PI * phase),
+  ramp: phase => phase - Math.floor(phase),
+  step: phase => (phase - Math.floor(phase) < 0.5 ? 1 : 0),
+};
+
+/** Each combines a level with a wave value in 0..1 and the effect's size. */
+const MODULATORS: Record<
+  EffectTarget,
+  (level: number, wave: number, size: number) => number
+> = {
+  // It only dims, so a dark fixture stays dark and a cue fades the effect out.
+  intensity: (level, wave, size) => level * (1 - size * (1 - wave)),
+  color: (level, wave, size) => level + (wave - level) * size,
+  position: (level, wave, size) =>
+    Math.min(1, Math.max(0, level + (wave - 0.5) * size)),
+};
+
+/** The parameter at index receives `offset + gain * wave(phase - phaseLag)`. */
+interface EffectChannel {
+  index: number;
+  phaseLag: number;
+  gain: number;
+  offset: number;
+}
+
+function createChannel(index: number, phaseLag = 0): EffectChannel {
+  return {index, phaseLag, gain: 1, offset: 0};
+}
+
+/** The primaries run a third of a cycle apart, and other emitters give way to them. */
+function listColorChannels(layout: ModeLayout): EffectChannel[] {
+  return layout.parameters.flatMap(({index, name, isEmitter}) => {
+    const primary = PRIMARY_ATTRIBUTES.get(name);
+    if (!primary) {
+      return isEmitter ? {...createChannel(index), gain: 0} : [];
+    }
+    const channel = createChannel(index, primary.componentIndex / 3);
+    return primary.isSubtractive ? {...channel, gain: -1, offset: 1} : channel;
+  });
+}
+
+function listPositionChannels(layout: ModeLayout): EffectChannel[] {
+  return layout.parameters
+    .filter(({name}) => name === 'Pan' || name === 'Tilt')
+    .map(({index, name}) =>
+      createChannel(index, name === 'Tilt' ? TILT_PHASE_LAG : 0),
+    );
+}
+
+type ChannelsByTarget = Record<EffectTarget, EffectChannel[]>;
+
+const channelCache = new WeakMap<ModeLayout, ChannelsByTarget>();
+
+function getEffectChannels(layout: ModeLayout): ChannelsByTarget {
+  let channels = channelCache.get(layout);
+  if (!channels) {
+    channels = {
+      intensity: layout.masterDimmerIndexes.map(index => createChannel(index)),
+      color: canMixColor(layout) ? listColorChannels(layout) : [],
+      position: listPositionChannels(layout),
+    };
+    channelCache.set(layout, channels);
+  }
+  return channels;
+}
+
+export function supportsEffectTarget(
+  layout: ModeLayout,
+  target: EffectTarget,
+): boolean {
+  return getEffectChannels(layout)[target].length > 0;
+}
+
+/** Modulates, in place, the levels of each fixture of effect. */
+export function applyEffect(
+  effect: Effect,
+  elapsedMs: number,
+  fixturesById: ReadonlyMap<string, {layout: ModeLayout; levels: number[]}>,
+): void {
+  const {patchEntryIds, target, size} = effect;
+  const getWave = WAVES[effect.waveform];
+  const modulate = MODULATORS[target];
+  const firstPhase = (elapsedMs * effect.cyclesPerMinute) / MS_PER_MINUTE;
+  const phaseStep = effect.spread / patchEntryIds.length;
+
+  patchEntryIds.forEach((id, fixtureIndex) => {
+    const fixture = fixturesById.get(id);
+    if (!fixture) {
+      return;
+    }
+    const {layout, levels} = fixture;
+    const phase = firstPhase - fixtureIndex * phaseStep;
+    const channels = getEffectChannels(layout)[target];
+    for (let position = 0; position < channels.length; position++) {
+      const {index, phaseLag, gain, offset} = channels[position];
+      const wave = offset + gain * getWave(phase - phaseLag);
+      levels[index] = modulate(levels[index], wave, size);
+    }
+  });
+}

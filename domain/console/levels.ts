@@ -1,0 +1,121 @@
+import type {ConsoleState, Playback} from './ConsoleState';
+import type {ModeLayout} from './ModeLayout';
+import type {FixtureLevels} from './records';
+import type {RigFixture} from './Rig';
+
+export const NO_LEVELS: FixtureLevels = {};
+
+interface ResolvedLevels {
+  layout: ModeLayout;
+  /** By parameter index, with the default where no key applies. */
+  levels: number[];
+  /** The parameters that a key applies to. */
+  setIndexes: number[];
+}
+
+// FixtureLevels are immutable, so a frame looks up no attribute by name.
+const resolvedCache = new WeakMap<FixtureLevels, ResolvedLevels>();
+
+export function resolveLevels(
+  layout: ModeLayout,
+  fixtureLevels: FixtureLevels = NO_LEVELS,
+): ResolvedLevels {
+  if (fixtureLevels === NO_LEVELS) {
+    return {layout, levels: layout.defaultLevels, setIndexes: []};
+  }
+  const cached = resolvedCache.get(fixtureLevels);
+  if (cached?.layout === layout) {
+    return cached;
+  }
+  const setIndexes: number[] = [];
+  const levels = layout.parameters.map(({key, name, index}) => {
+    const level = fixtureLevels[key] ?? fixtureLevels[name];
+    if (typeof level !== 'number') {
+      return layout.defaultLevels[index];
+    }
+    setIndexes.push(index);
+    return level;
+  });
+  const resolved = {layout, levels, setIndexes};
+  resolvedCache.set(fixtureLevels, resolved);
+  return resolved;
+}
+
+/** The inverse of resolveLevels. Cells that agree share one key. */
+export function packLevels(
+  layout: ModeLayout,
+  levels: readonly number[],
+): FixtureLevels {
+  const packed: Record<string, number> = {};
+  layout.parametersByName.forEach((siblings, name) => {
+    packed[name] = levels[siblings[0].index];
+    for (let position = 1; position < siblings.length; position++) {
+      const {key, index} = siblings[position];
+      if (levels[index] !== packed[name]) {
+        packed[key] = levels[index];
+      }
+    }
+  });
+  return packed;
+}
+
+/** Returns `Pan` for both `Pan` and `Pan#2`. */
+export function getKeyName(key: string): string {
+  return key.replace(/#\d+$/, '');
+}
+
+/** A change to every cell of an attribute replaces the levels of its single cells. */
+export function mergeLevels(
+  base: FixtureLevels = NO_LEVELS,
+  changes: FixtureLevels = NO_LEVELS,
+): FixtureLevels {
+  if (changes === NO_LEVELS) {
+    return base;
+  }
+  const merged: Record<string, number> = {};
+  for (const key in base) {
+    if (!key.includes('#') || changes[getKeyName(key)] === undefined) {
+      merged[key] = base[key];
+    }
+  }
+  return Object.assign(merged, changes);
+}
+
+/** Returns the completed fraction of the fade, in 0..1. */
+export function getFadeProgress(
+  {startTimeMs, durationMs}: Playback,
+  timeMs: number,
+): number {
+  return durationMs > 0
+    ? Math.min(1, Math.max(0, (timeMs - startTimeMs) / durationMs))
+    : 1;
+}
+
+/**
+ * Returns a new array of a fixture's levels by parameter index: the playback
+ * under the manual levels, before effects and masters.
+ */
+export function computeBaseLevels(
+  {id, layout}: RigFixture,
+  {playback, manualLevels}: ConsoleState,
+  fadeProgress: number,
+): number[] {
+  const levels = resolveLevels(layout, playback.toLevels[id]).levels.slice();
+  if (fadeProgress < 1) {
+    const {parameters} = layout;
+    const fromLevels = resolveLevels(layout, playback.fromLevels[id]).levels;
+    for (let index = 0; index < levels.length; index++) {
+      const fromLevel = fromLevels[index];
+      const toLevel = levels[index];
+      if (fromLevel !== toLevel && !parameters[index].isSnap) {
+        levels[index] = fromLevel + (toLevel - fromLevel) * fadeProgress;
+      }
+    }
+  }
+  const manual = resolveLevels(layout, manualLevels[id]);
+  for (let position = 0; position < manual.setIndexes.length; position++) {
+    const index = manual.setIndexes[position];
+    levels[index] = manual.levels[index];
+  }
+  return levels;
+}

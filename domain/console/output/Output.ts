@@ -1,0 +1,122 @@
+import isEqual from 'lodash-es/isEqual';
+import type {Clock} from '../../../services/device';
+import type {NetworkServices} from '../../../services/network';
+import {createObservable, type Observable} from '../../events/Observable';
+import {getErrorMessage} from '../../text/getErrorMessage';
+import type {Frame} from '../Frame';
+import {createOutputRun, type OutputRun} from './createOutputRun';
+import {openOutputLink} from './openOutputLink';
+import type {OutputConfig} from './OutputSettings';
+import {OFF_STATUS, type OutputStatus, type StopCause} from './OutputStatus';
+
+/** 40 frames per second, below the DMX limit of 44. */
+export const FRAME_INTERVAL_MS = 25;
+/** Each joined group can draw a console's traffic onto the show's Wi-Fi. */
+const MAX_EXPECTED_UNIVERSE_COUNT = 8;
+
+export interface OutputServices extends Pick<
+  NetworkServices,
+  'showNetwork' | 'transport'
+> {
+  clock: Clock;
+}
+
+/** Sends frames to the rig. It opens no socket before start, and never starts by itself. */
+export interface Output {
+  status: Observable<OutputStatus>;
+  /** Ends any current run, and listens before it sends. */
+  start(config: OutputConfig): void;
+  /** Ends each stream within the call, so it works as the app enters the background. */
+  stop(cause?: StopCause): void;
+  acceptConflicts(): void;
+  /** Holds back the universes in conflict. Before the output is live, it stops instead. */
+  declineConflicts(): void;
+  reviewDeclinedUniverses(): void;
+  /** Listens to the first few of universes ahead of need, so that touching one sends at once. */
+  setExpectedUniverses(universes: readonly number[]): void;
+}
+
+export interface FrameSource {
+  renderFrame(): Frame;
+  /** Returns the last frame of a run, which many nodes go on holding. */
+  renderFinalFrame(): Frame;
+}
+
+export function createOutput(
+  services: OutputServices,
+  {renderFrame, renderFinalFrame}: FrameSource,
+): Output {
+  const {clock, showNetwork} = services;
+  const status = createObservable(OFF_STATUS);
+  let expectedUniverses: readonly number[] = [];
+  let run: OutputRun | null = null;
+  let frameTimer: ReturnType<typeof setTimeout> | undefined;
+  let unsubscribeNetwork = () => {};
+
+  function endRun(stopCause: StopCause | null) {
+    clearTimeout(frameTimer);
+    unsubscribeNetwork();
+    run?.end();
+    run = null;
+    status.setValue({...OFF_STATUS, stopCause});
+  }
+
+  function stop(cause?: StopCause) {
+    if (run) {
+      run.sendLiveUniverses(renderFinalFrame(), clock.getMonotonicTimeMs());
+      endRun(cause ?? null);
+    }
+  }
+
+  function processFrame(currentRun: OutputRun) {
+    // Unlike an interval, a chained timeout sends no burst after a stall.
+    frameTimer = setTimeout(() => processFrame(currentRun), FRAME_INTERVAL_MS);
+    try {
+      const nextStatus = currentRun.processFrame(
+        renderFrame(),
+        expectedUniverses,
+        clock.getMonotonicTimeMs(),
+      );
+      if (!isEqual(nextStatus, status.getValue())) {
+        status.setValue(nextStatus);
+      }
+    } catch (error) {
+      endRun({kind: 'failed', reason: getErrorMessage(error)});
+    }
+  }
+
+  function start(config: OutputConfig) {
+    stop();
+    const startInterface = showNetwork.activeInterface.getValue();
+    if (!startInterface) {
+      status.setValue({...OFF_STATUS, stopCause: {kind: 'networkLost'}});
+      return;
+    }
+    // Another interface or address may be another rig, which has not been listened to.
+    unsubscribeNetwork = showNetwork.activeInterface.subscribe(current => {
+      if (!isEqual(current, startInterface)) {
+        endRun({kind: 'networkLost'});
+      }
+    });
+    run = createOutputRun(openOutputLink(services, config, startInterface));
+    processFrame(run);
+  }
+
+  function answerConflicts(shouldSend: boolean) {
+    const universes = status.getValue().conflicts.map(({universe}) => universe);
+    run?.answerConflicts(universes, shouldSend);
+  }
+
+  return {
+    status,
+    start,
+    stop,
+    acceptConflicts: () => answerConflicts(true),
+    declineConflicts: () =>
+      status.getValue().phase === 'live' ? answerConflicts(false) : stop(),
+    reviewDeclinedUniverses: () => run?.clearAnswers(),
+    setExpectedUniverses(universes) {
+      expectedUniverses = universes.slice(0, MAX_EXPECTED_UNIVERSE_COUNT);
+    },
+  };
+}

@@ -1,0 +1,113 @@
+import type {ConsoleAction} from './ConsoleState';
+import {addControlledFixtures, setFixtureLevels} from './fixtureActions';
+import {
+  computeBaseLevels,
+  getFadeProgress,
+  NO_LEVELS,
+  packLevels,
+} from './levels';
+import {convertRawValues} from './recording';
+import type {Cue, Effect, FixtureLevels, Look, Palette} from './records';
+import {findFixtures, type RigFixture} from './Rig';
+
+/**
+ * Crossfades the whole stage from where it is, manual levels included, to look.
+ * A fixture that look omits fades out and keeps its other attributes.
+ */
+export function recallLook(
+  look: Look & {id: string},
+  fadeSeconds = 0,
+): ConsoleAction {
+  return (previousState, {rig, timeMs}) => {
+    const state = convertRawValues(previousState, rig);
+    const controlledIds = Object.keys(state.manualLevels);
+    const fadeProgress = getFadeProgress(state.playback, timeMs);
+    const fromLevels: Record<string, FixtureLevels> = {};
+    const toLevels = {...look.levels};
+    for (const fixture of findFixtures(rig, controlledIds)) {
+      const {id, layout} = fixture;
+      const levels = computeBaseLevels(fixture, state, fadeProgress);
+      fromLevels[id] = packLevels(layout, levels);
+      layout.masterDimmerIndexes.forEach(index => (levels[index] = 0));
+      toLevels[id] ??= packLevels(layout, levels);
+    }
+    return {
+      ...state,
+      manualLevels: addControlledFixtures({}, Object.keys(toLevels)),
+      playback: {
+        fromLevels,
+        toLevels,
+        startTimeMs: timeMs,
+        durationMs: fadeSeconds * 1000,
+        lookId: look.id,
+      },
+      // An effect that is already running keeps its phase.
+      effectStartTimesMs: new Map(
+        look.effectIds.map(id => [
+          id,
+          state.effectStartTimesMs.get(id) ?? timeMs,
+        ]),
+      ),
+    };
+  };
+}
+
+export function runCue(cue: Cue): ConsoleAction {
+  return (state, context) => ({
+    ...recallLook(cue, cue.fadeSeconds)(state, context),
+    cueId: cue.id,
+  });
+}
+
+/** Moves the position in the cue list, and leaves the stage as it is. */
+export function setCuePosition(cueId: string | null): ConsoleAction {
+  return state => ({...state, cueId});
+}
+
+/**
+ * Returns the levels that palette gives each of fixtures, by id. A fixture that
+ * it was not recorded from takes the levels of another in the same mode.
+ */
+export function matchPalette(
+  palette: Palette,
+  recordedFixtures: readonly RigFixture[],
+  fixtures: readonly RigFixture[],
+): Map<string, FixtureLevels> {
+  const levelsByLayout = new Map(
+    recordedFixtures.map(({id, layout}) => [layout, palette.levels[id]]),
+  );
+  return new Map(
+    fixtures.flatMap(({id, layout}) => {
+      // A position depends on where the fixture hangs.
+      const sharedLevels =
+        palette.kind === 'position' ? undefined : levelsByLayout.get(layout);
+      const levels = palette.levels[id] ?? sharedLevels;
+      return levels ? [[id, levels]] : [];
+    }),
+  );
+}
+
+export function applyPaletteLevels(
+  levelsById: ReadonlyMap<string, FixtureLevels>,
+): ConsoleAction {
+  return (state, context) =>
+    setFixtureLevels(
+      findFixtures(context.rig, [...levelsById.keys()]),
+      ({id}) => levelsById.get(id) ?? NO_LEVELS,
+    )(state, context);
+}
+
+export function setEffectRunning(
+  effect: Effect,
+  isRunning: boolean,
+): ConsoleAction {
+  return (state, {timeMs}) => {
+    const effectStartTimesMs = new Map(state.effectStartTimesMs);
+    if (isRunning) {
+      effectStartTimesMs.set(effect.id, timeMs);
+    } else {
+      effectStartTimesMs.delete(effect.id);
+    }
+    return {...state, effectStartTimesMs};
+  };
+}
