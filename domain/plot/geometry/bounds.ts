@@ -1,3 +1,4 @@
+import clamp from 'lodash-es/clamp';
 import type {Point} from './point';
 
 export interface Bounds {
@@ -90,4 +91,12 @@ export function intersectsBounds(first: Bounds, second: Bounds): boolean {
     first.top < second.bottom &&
     first.bottom > second.top
   );
+}
+
+/** Returns the point of bounds that is nearest to point. */
+export function clampToBounds(bounds: Bounds, {x, y}: Point): Point {
+  return {
+    x: clamp(x, bounds.left, bounds.right),
+    y: clamp(y, bounds.top, bounds.bottom),
+  };
 }

@@ -1,0 +1,163 @@
+import clamp from 'lodash-es/clamp';
+import range from 'lodash-es/range';
+import sumBy from 'lodash-es/sumBy';
+import takeWhile from 'lodash-es/takeWhile';
+import {chooseRoundLength} from '../../units/roundLength';
+import {expandBounds, intersectsBounds, type Bounds} from '../geometry/bounds';
+import {createPolyline} from '../geometry/path';
+import {toOutputBounds, type Viewport} from '../geometry/viewport';
+import type {LabelField} from '../records';
+import type {Figure, Scene} from '../Scene';
+import {getSymbolFacts} from '../symbolFacts';
+import {
+  createDrawList,
+  createShape,
+  mergeDrawLists,
+  type DrawList,
+} from './DrawList';
+import {drawScene, placeLabels, type SceneStyle} from './drawScene';
+import {createElementLabels} from './elementLabels';
+import type {Label} from './Label';
+import type {PlacedLabel} from './layoutLabels';
+
+/** Each line of text is a native view. */
+export const MAX_SCREEN_LINE_COUNT = 280;
+const MIN_GRID_SPACING = 24;
+
+// In points per meter. Below the first there is only free text, and below the
+// second a numbered fixture shows only its number.
+const MIN_LABEL_SCALE = 12;
+const FULL_LABEL_SCALE = 62;
+const BRIEF_FIELDS: LabelField[] = ['fixtureNumber', 'unitNumber'];
+
+export interface ScreenDrawing {
+  drawList: DrawList;
+  labels: PlacedLabel[];
+}
+
+export function getScreenStyle(scene: Scene, viewport: Viewport): SceneStyle {
+  const pointsPerMeter = viewport.zoom / scene.metersPerUnit;
+  return {
+    viewport,
+    medium: 'screen',
+    penScale: clamp(pointsPerMeter / 40, 0.6, 1.25),
+    fontSize: clamp(5 + pointsPerMeter / 8, 8, 12),
+  };
+}
+
+function createLabels(scene: Scene, isBrief: boolean): Label[] {
+  const {plot, context} = scene;
+  const labelFields = plot.labelFields.filter(field =>
+    BRIEF_FIELDS.includes(field),
+  );
+  const briefScene = {...scene, plot: {...plot, labelFields}};
+  const isNumbered = ({element}: Figure) =>
+    element.type === 'symbol' &&
+    labelFields.includes('fixtureNumber') &&
+    getSymbolFacts(element, context).fixtureNumber !== '';
+  return scene.figures.flatMap(figure =>
+    createElementLabels(
+      isBrief && isNumbered(figure) ? briefScene : scene,
+      figure,
+    ),
+  );
+}
+
+/** Shows less text as the view zooms out or fills up, and never more than maxLineCount lines. */
+export function placeScreenLabels(
+  scene: Scene,
+  style: SceneStyle,
+  maxLineCount = MAX_SCREEN_LINE_COUNT,
+): PlacedLabel[] {
+  const pointsPerMeter = style.viewport.zoom / scene.metersPerUnit;
+  let {figures} = scene;
+  if (pointsPerMeter < MIN_LABEL_SCALE) {
+    figures = figures.filter(({element}) => element.type === 'label');
+  } else if (
+    figures.filter(({element}) => element.type === 'symbol').length >
+    maxLineCount
+  ) {
+    figures = figures.filter(
+      ({element}) => element.type === 'label' || element.type === 'run',
+    );
+  }
+  const labeledScene = {...scene, figures};
+  let labels = createLabels(labeledScene, pointsPerMeter < FULL_LABEL_SCALE);
+  if (sumBy(labels, label => label.lines.length) > maxLineCount) {
+    labels = createLabels(labeledScene, true).filter(label => !label.bodyWidth);
+  }
+  let lineCount = 0;
+  return takeWhile(placeLabels(labeledScene, labels, style), label => {
+    lineCount += label.lines.length;
+    return lineCount <= maxLineCount;
+  });
+}
+
+function drawGrid(
+  {metersPerUnit, context}: Scene,
+  viewport: Viewport,
+  area: Bounds,
+): DrawList {
+  const pointsPerMeter = viewport.zoom / metersPerUnit;
+  const spacing =
+    chooseRoundLength(MIN_GRID_SPACING / pointsPerMeter, context.lengthUnit) *
+    pointsPerMeter;
+  const {left, top, right, bottom} = toOutputBounds(viewport, area);
+  const listPositions = (start: number, end: number, origin: number) =>
+    range(
+      origin + Math.ceil((start - origin) / spacing) * spacing,
+      end,
+      spacing,
+    );
+  const lines = [
+    ...listPositions(left, right, viewport.offsetX).map(x => [
+      {x, y: top},
+      {x, y: bottom},
+    ]),
+    ...listPositions(top, bottom, viewport.offsetY).map(y => [
+      {x: left, y},
+      {x: right, y},
+    ]),
+  ];
+  return createDrawList(
+    lines.map(line => createShape('grid', 'grid', createPolyline(line))),
+  );
+}
+
+export function cullScene(scene: Scene, area: Bounds): Scene {
+  return {
+    ...scene,
+    figures: scene.figures.filter(figure =>
+      intersectsBounds(figure.bounds, area),
+    ),
+  };
+}
+
+interface ScreenView {
+  viewport: Viewport;
+  /** In plot units. */
+  visibleArea: Bounds;
+  /** How far past visibleArea to draw, in points, so that a pan reveals no gap. */
+  overscan: number;
+}
+
+export function drawScreen(
+  scene: Scene,
+  {viewport, visibleArea, overscan}: ScreenView,
+): ScreenDrawing {
+  const style = getScreenStyle(scene, viewport);
+  const margin = overscan / viewport.zoom;
+  const area = expandBounds(visibleArea, margin);
+  const culledScene = cullScene(scene, area);
+  const labels = placeScreenLabels(
+    cullScene(culledScene, expandBounds(visibleArea, margin / 3)),
+    style,
+  );
+  return {
+    drawList: mergeDrawLists([
+      drawGrid(scene, viewport, area),
+      drawScene(culledScene, labels, style),
+    ]),
+    labels,
+  };
+}

@@ -1,0 +1,166 @@
+import sortBy from 'lodash-es/sortBy';
+import {
+  clampToBounds,
+  createCenteredBounds,
+  type Bounds,
+  type Size,
+} from '../geometry/bounds';
+import {
+  addPoints,
+  getDistance,
+  scalePoint,
+  type Point,
+} from '../geometry/point';
+import {toOutputPoint, type Viewport} from '../geometry/viewport';
+import type {Label, LabelLine} from './Label';
+import {createOccupancyGrid, type OccupancyGrid} from './occupancyGrid';
+import {estimateTextWidth} from './text';
+
+// Distances in this file's constants are multiples of the font size.
+const ANCHOR_GAP = 0.3;
+const LINE_GAP = 0.1;
+const SHIFT_STEP = 0.65;
+const MIN_LEADER_LENGTH = 1.4;
+const MAX_SHIFT_COUNTS = {
+  screen: {fixed: 0, adjacent: 3, distant: 10},
+  paper: {fixed: 0, adjacent: 12, distant: 20},
+};
+const PLACEMENT_ORDER = {fixed: 0, adjacent: 1, distant: 2};
+/** In points. Smaller text is left out on screen. */
+const MIN_SCREEN_FONT_SIZE = 7;
+
+/** In output points. */
+export interface PlacedLine extends LabelLine {
+  box: Bounds;
+  fontSize: number;
+}
+
+export interface PlacedLabel {
+  elementId: string;
+  lines: PlacedLine[];
+  isInsideBody: boolean;
+  leader?: [Point, Point];
+}
+
+export interface LabelLayout {
+  viewport: Viewport;
+  fontSize: number;
+  /** A screen leaves out what has no room. Paper prints everything. */
+  medium: 'screen' | 'paper';
+  /** Areas for labels to avoid, in output points. */
+  obstacles: readonly Bounds[];
+}
+
+export function measureLine(
+  {text, container}: LabelLine,
+  fontSize: number,
+): Size {
+  const textWidth = estimateTextWidth(text, fontSize);
+  if (container === 'circle') {
+    // Up to three digits fit a true circle. More stretch it.
+    const height = fontSize * (text.length > 2 ? 2.15 : 1.8);
+    return {width: Math.max(height, textWidth + fontSize * 0.45), height};
+  }
+  const padding = {box: 0.5, hexagon: 1, none: 0.2}[container ?? 'none'];
+  return {
+    width: textWidth + fontSize * padding,
+    height: fontSize * (container ? 1.35 : 1.1),
+  };
+}
+
+function getFontSize(
+  {lines, bodyWidth, sizeFactor = 1}: Label,
+  {fontSize, viewport}: LabelLayout,
+): number {
+  if (bodyWidth === undefined) {
+    return fontSize * sizeFactor;
+  }
+  const textWidth = Math.max(1, estimateTextWidth(lines[0].text, 1));
+  return Math.min(fontSize, (0.68 * bodyWidth * viewport.zoom) / textWidth);
+}
+
+/** Stacks the lines of label, starting shiftCount steps from its anchor. */
+function stackLines(
+  label: Label,
+  layout: LabelLayout,
+  shiftCount: number,
+): PlacedLine[] {
+  const fontSize = getFontSize(label, layout);
+  const anchor = toOutputPoint(layout.viewport, label.anchor);
+  const getExtent = (size: Size) =>
+    label.direction.x === 0 ? size.height : size.width;
+  let distance =
+    label.placement === 'fixed'
+      ? -getExtent(measureLine(label.lines[0], fontSize)) / 2
+      : (ANCHOR_GAP + shiftCount * SHIFT_STEP) * fontSize;
+
+  return label.lines.map(line => {
+    const size = measureLine(line, fontSize);
+    const center = addPoints(
+      anchor,
+      scalePoint(label.direction, distance + getExtent(size) / 2),
+    );
+    center.x += label.isLeftAligned ? size.width / 2 : 0;
+    distance += getExtent(size) + LINE_GAP * fontSize;
+    return {...line, fontSize, box: createCenteredBounds(center, size)};
+  });
+}
+
+function findFreeStack(
+  label: Label,
+  layout: LabelLayout,
+  grid: OccupancyGrid,
+): PlacedLine[] | undefined {
+  const maxShiftCount = MAX_SHIFT_COUNTS[layout.medium][label.placement];
+  for (let shiftCount = 0; shiftCount <= maxShiftCount; shiftCount++) {
+    const lines = stackLines(label, layout, shiftCount);
+    if (
+      label.placement === 'fixed' ||
+      lines.every(line => grid.isFree(line.box))
+    ) {
+      return lines;
+    }
+  }
+  return undefined;
+}
+
+function createLeader(
+  label: Label,
+  {box, fontSize}: PlacedLine,
+  viewport: Viewport,
+): PlacedLabel['leader'] {
+  const start = toOutputPoint(viewport, label.leaderStart ?? label.anchor);
+  const end = clampToBounds(box, start);
+  return getDistance(start, end) >= MIN_LEADER_LENGTH * fontSize
+    ? [start, end]
+    : undefined;
+}
+
+/** Positions labels so that they avoid the obstacles and each other, staggering them where it is tight. */
+export function layoutLabels(
+  labels: readonly Label[],
+  layout: LabelLayout,
+): PlacedLabel[] {
+  const isScreen = layout.medium === 'screen';
+  const grid = createOccupancyGrid();
+  layout.obstacles.forEach(grid.occupy);
+
+  return sortBy(labels, label => PLACEMENT_ORDER[label.placement])
+    .filter(
+      label => !isScreen || getFontSize(label, layout) >= MIN_SCREEN_FONT_SIZE,
+    )
+    .flatMap(label => {
+      const lines =
+        findFreeStack(label, layout, grid) ??
+        (isScreen ? [] : stackLines(label, layout, 0));
+      lines.forEach(line => grid.occupy(line.box));
+      return lines.length === 0
+        ? []
+        : {
+            elementId: label.elementId,
+            lines,
+            isInsideBody: label.bodyWidth !== undefined,
+            leader: createLeader(label, lines[0], layout.viewport),
+          };
+    });
+}

@@ -1,0 +1,66 @@
+import type {FixtureType} from '../fixtures/FixtureType';
+import type {Device} from '../network/records';
+import type {PatchEntry} from '../patch/records';
+import type {SymbolElement} from './elements';
+import type {PlotContext} from './PlotContext';
+import {getSymbolDefinition} from './symbols/catalog';
+
+export const FIXTURE_TEXT_FIELDS = [
+  'label',
+  'fixtureNumber',
+  'unitNumber',
+  'color',
+  'circuit',
+] as const;
+export type FixtureTextField = (typeof FIXTURE_TEXT_FIELDS)[number];
+
+/** What a symbol stands for, read from its linked records where it has them. */
+export interface SymbolFacts extends Pick<
+  PatchEntry,
+  FixtureTextField | 'modeName'
+> {
+  entry?: PatchEntry;
+  device?: Device;
+  fixtureType?: FixtureType;
+  typeName: string;
+  weightKg: number | null;
+  powerWatts: number | null;
+}
+
+export function getSymbolName(symbolId: string, context: PlotContext): string {
+  return (
+    context.customSymbols[symbolId]?.name ?? getSymbolDefinition(symbolId).name
+  );
+}
+
+/** A symbol whose patch entry is deleted counts as unpatched until the entry is restored. */
+export function getSymbolFacts(
+  symbol: SymbolElement,
+  context: PlotContext,
+): SymbolFacts {
+  const storedEntry = context.patchEntries[symbol.patchEntryId ?? ''];
+  const entry = storedEntry?.deletedAt === null ? storedEntry : undefined;
+  const device: Device | undefined = context.devices[symbol.deviceId ?? ''];
+  const fields = entry ?? symbol.fixture ?? {};
+  const fixtureType: FixtureType | undefined =
+    context.fixtureTypes[fields.fixtureTypeId ?? ''];
+  // "Dimmer" says less about a conventional fixture than its symbol does.
+  const modelName = fixtureType?.source === 'generic' ? '' : fixtureType?.name;
+  return {
+    entry,
+    device,
+    fixtureType,
+    label: entry?.label ?? device?.name ?? symbol.text,
+    fixtureNumber: fields.fixtureNumber ?? '',
+    unitNumber: fields.unitNumber ?? '',
+    color: fields.color ?? '',
+    circuit: fields.circuit ?? '',
+    modeName: fields.modeName ?? '',
+    typeName:
+      modelName ||
+      entry?.missingTypeName ||
+      getSymbolName(symbol.symbolId, context),
+    weightKg: symbol.weightKg ?? fixtureType?.weightKg ?? null,
+    powerWatts: symbol.powerWatts ?? fixtureType?.powerWatts ?? null,
+  };
+}
