@@ -22,6 +22,8 @@ export interface FixturePlacement {
   /** Counterclockwise about Z, seen from above. */
   rotationDeg: number;
   layerName: string;
+  /** The imported fixture's UUID and its X, Y and Z axes in world space, so that an MVR export keeps its identity and tilt. */
+  source?: {uuid: string; axes: number[][]};
 }
 
 export type FixtureCheckStatus = 'unchecked' | 'pass' | 'fault';

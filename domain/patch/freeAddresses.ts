@@ -1,0 +1,92 @@
+import clamp from 'lodash-es/clamp';
+import minBy from 'lodash-es/minBy';
+import {MAX_UNIVERSE, SLOT_COUNT, type DmxAddress} from './address';
+import {
+  groupSpansByUniverse,
+  type PatchFixture,
+  type SlotSpan,
+} from './PatchFixture';
+
+export type SlotRange = Pick<SlotSpan, 'firstSlot' | 'lastSlot'>;
+
+/** Returns the unused ranges of a universe. spans are ordered by first slot. */
+export function listFreeRanges(spans: readonly SlotRange[]): SlotRange[] {
+  const ranges: SlotRange[] = [];
+  let firstSlot = 1;
+  for (const span of spans) {
+    ranges.push({
+      firstSlot,
+      lastSlot: Math.min(span.firstSlot - 1, SLOT_COUNT),
+    });
+    firstSlot = Math.max(firstSlot, span.lastSlot + 1);
+  }
+  ranges.push({firstSlot, lastSlot: SLOT_COUNT});
+  return ranges.filter(range => range.firstSlot <= range.lastSlot);
+}
+
+export function countSlots({firstSlot, lastSlot}: SlotRange): number {
+  return lastSlot - firstSlot + 1;
+}
+
+/** Returns the slot after the last fixture, or else the first unused slot. Null when the universe is full. */
+export function findNextFreeSlot(spans: readonly SlotRange[]): number | null {
+  const ranges = listFreeRanges(spans);
+  return (
+    (ranges.find(range => range.lastSlot === SLOT_COUNT) ?? ranges[0])
+      ?.firstSlot ?? null
+  );
+}
+
+/**
+ * Returns the start of slotCount unused slots: the closest to near in its
+ * universe, or else the first in a later universe. A count above SLOT_COUNT
+ * starts after the last universe in use.
+ */
+export function findNearestFreeAddress(
+  fixtures: readonly PatchFixture[],
+  near: DmxAddress,
+  slotCount: number,
+): DmxAddress | null {
+  const spansByUniverse = groupSpansByUniverse(fixtures);
+  if (slotCount > SLOT_COUNT) {
+    const universe = [...spansByUniverse.keys()].reduce(
+      (first, used) => Math.max(first, used + 1),
+      near.universe,
+    );
+    return universe <= MAX_UNIVERSE ? {universe, address: 1} : null;
+  }
+  for (let universe = near.universe; universe <= MAX_UNIVERSE; universe++) {
+    const target = universe === near.universe ? near.address : 1;
+    const candidates = listFreeRanges(spansByUniverse.get(universe) ?? [])
+      .filter(range => countSlots(range) >= slotCount)
+      .map(range =>
+        clamp(target, range.firstSlot, range.lastSlot - slotCount + 1),
+      );
+    const address = minBy(candidates, candidate =>
+      Math.abs(candidate - target),
+    );
+    if (address !== undefined) {
+      return {universe, address};
+    }
+  }
+  return null;
+}
+
+/** Returns the address after the last fixture of firstUniverse, or of the next universe with room for slotCount. */
+export function findNextFreeAddress(
+  fixtures: readonly PatchFixture[],
+  firstUniverse: number,
+  slotCount: number,
+): DmxAddress | null {
+  const spansByUniverse = groupSpansByUniverse(fixtures);
+  for (let universe = firstUniverse; universe <= MAX_UNIVERSE; universe++) {
+    const range = listFreeRanges(spansByUniverse.get(universe) ?? []).at(-1);
+    if (
+      range?.lastSlot === SLOT_COUNT &&
+      countSlots(range) >= Math.min(slotCount, SLOT_COUNT)
+    ) {
+      return {universe, address: range.firstSlot};
+    }
+  }
+  return null;
+}
