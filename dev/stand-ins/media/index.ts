@@ -1,10 +1,21 @@
 import type {CoreServices} from '../../../services/CoreServices';
 import type {MediaServices} from '../../../services/media';
 import {createBrowserMediaPicker, createCanvasImageProcessor} from './images';
+import {
+  createBrowserMemoPlayer,
+  createSimulatedRecorder,
+  simulatedTranscriber,
+} from './memos';
+import {BrowserVideoView, SimulatedCameraView} from './views';
 
 export function createMediaStandIns({fileStore}: CoreServices): MediaServices {
   return {
+    CameraView: SimulatedCameraView,
     imageProcessor: createCanvasImageProcessor(fileStore),
     mediaPicker: createBrowserMediaPicker(fileStore),
+    memoPlayer: createBrowserMemoPlayer(fileStore),
+    memoRecorder: createSimulatedRecorder(fileStore),
+    transcriber: simulatedTranscriber,
+    VideoView: BrowserVideoView,
   };
 }

@@ -1,0 +1,41 @@
+import {format} from 'date-fns/format';
+import {isValid} from 'date-fns/isValid';
+import {parse} from 'date-fns/parse';
+
+const DATE_FORMATS = [
+  'd M yy',
+  'd M yyyy',
+  'yyyy M d',
+  'd MMMM yy',
+  'd MMMM yyyy',
+  'MMMM d yyyy',
+  'd MMMM',
+  'MMMM d',
+];
+const MIN_YEAR = 1900;
+
+/** Returns the device's calendar day as YYYY-MM-DD. */
+export function formatIsoDate(time: Date | number): string {
+  return format(time, 'yyyy-MM-dd');
+}
+
+/**
+ * Parses a typed date into YYYY-MM-DD, or returns null. A numeric date has its
+ * day first, and a missing year is that of referenceTimeMs.
+ */
+export function parseDate(
+  text: string,
+  referenceTimeMs: number,
+): string | null {
+  const normalizedText = text
+    .replace(/(\d)(st|nd|rd|th)\b/gi, '$1')
+    .replace(/\bsept\b/i, 'Sep')
+    .replace(/[\s,./-]+/g, ' ')
+    .trim();
+  const date = DATE_FORMATS.map(dateFormat =>
+    parse(normalizedText, dateFormat, referenceTimeMs),
+  ).find(
+    candidate => isValid(candidate) && candidate.getFullYear() >= MIN_YEAR,
+  );
+  return date ? formatIsoDate(date) : null;
+}

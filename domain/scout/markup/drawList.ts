@@ -1,0 +1,89 @@
+import round from 'lodash-es/round';
+import type {TextSpan} from '../text/lines';
+import type {Mark, Point, Stroke, TextHighlight} from './Mark';
+import {getSurfacePoints, type MarkupSurface} from './surface';
+
+// The screen and the PDF both render what this module returns.
+
+export const HIGHLIGHT_OPACITY = 0.38;
+const ARROWHEAD_ANGLE_RAD = Math.PI / 6;
+const ARROWHEAD_BASE_UNITS = 0.035;
+const ARROWHEAD_WIDTH_RATIO = 2.5;
+
+/** An unfilled line with round caps and joins. */
+export interface StrokePath {
+  /** SVG path data in the surface's coordinates. */
+  pathData: string;
+  color: string;
+  width: number;
+  opacity: number;
+}
+
+function formatPolyline(points: Point[]): string {
+  return `M${points.map(({x, y}) => `${round(x, 2)} ${round(y, 2)}`).join('L')}`;
+}
+
+function getArrowhead([tail, tip]: Point[], length: number): Point[] {
+  const angleRad = Math.atan2(tail.y - tip.y, tail.x - tip.x);
+  const getBarb = (side: number) => ({
+    x: tip.x + length * Math.cos(angleRad + side * ARROWHEAD_ANGLE_RAD),
+    y: tip.y + length * Math.sin(angleRad + side * ARROWHEAD_ANGLE_RAD),
+  });
+  return [getBarb(-1), tip, getBarb(1)];
+}
+
+function createStrokePath(stroke: Stroke, surface: MarkupSurface): StrokePath {
+  const points = getSurfacePoints(stroke, surface);
+  const headUnits = ARROWHEAD_BASE_UNITS + stroke.width * ARROWHEAD_WIDTH_RATIO;
+  const polylines =
+    stroke.kind === 'arrow'
+      ? [points, getArrowhead(points, headUnits * surface.unitLength)]
+      : [points];
+  return {
+    pathData: polylines.map(formatPolyline).join(''),
+    color: stroke.color,
+    width: stroke.width * surface.unitLength,
+    opacity: stroke.kind === 'highlighter' ? HIGHLIGHT_OPACITY : 1,
+  };
+}
+
+export function listStrokes(markup: readonly Mark[]): Stroke[] {
+  return markup.filter(mark => mark.kind !== 'textHighlight');
+}
+
+export function createStrokePaths(
+  markup: readonly Mark[],
+  surface: MarkupSurface,
+): StrokePath[] {
+  return listStrokes(markup).map(stroke => createStrokePath(stroke, surface));
+}
+
+export interface HighlightRun extends TextSpan {
+  color: string | undefined;
+}
+
+/** Splits span wherever its highlight changes. A later highlight covers an earlier one. */
+export function splitByHighlight(
+  span: TextSpan,
+  markup: readonly Mark[],
+): HighlightRun[] {
+  const highlights = markup
+    .filter((mark): mark is TextHighlight => mark.kind === 'textHighlight')
+    .reverse();
+  const innerIndexes = highlights
+    .flatMap(({start, end}) => [start, end])
+    .filter(index => index > span.start && index < span.end);
+  const starts = [...new Set([span.start, ...innerIndexes])].sort(
+    (first, second) => first - second,
+  );
+  return starts.map((start, index) => {
+    const end = starts[index + 1] ?? span.end;
+    return {
+      start,
+      end,
+      text: span.text.slice(start - span.start, end - span.start),
+      color: highlights.find(mark => mark.start <= start && start < mark.end)
+        ?.color,
+    };
+  });
+}

@@ -1,0 +1,71 @@
+import clamp from 'lodash-es/clamp';
+import minBy from 'lodash-es/minBy';
+import type {Box, Point, Stroke, TextRange} from './Mark';
+
+/** Makes a unit on text about as long as a picture is wide on a phone, so that pen widths match. */
+const LINE_HEIGHTS_PER_UNIT = 16;
+
+export type WordBox = Box & TextRange;
+
+/** A block's content as laid out on one screen or page, in that medium's coordinates. */
+export interface MarkupSurface {
+  /** The length of one unit of a Stroke. */
+  unitLength: number;
+  /** In reading order. A picture has none. */
+  words: readonly WordBox[];
+}
+
+export function createPictureSurface(width: number): MarkupSurface {
+  return {unitLength: width, words: []};
+}
+
+export function createTextSurface(
+  words: readonly WordBox[],
+  lineHeight: number,
+): MarkupSurface {
+  return {unitLength: lineHeight * LINE_HEIGHTS_PER_UNIT, words};
+}
+
+export function getDistanceToBox(point: Point, box: Box): number {
+  return Math.hypot(
+    point.x - clamp(point.x, box.x, box.x + box.width),
+    point.y - clamp(point.y, box.y, box.y + box.height),
+  );
+}
+
+export function findNearestWord(
+  surface: MarkupSurface,
+  point: Point,
+): WordBox | undefined {
+  return minBy(surface.words, word => getDistanceToBox(point, word));
+}
+
+export function findAnchorWord<Word extends TextRange>(
+  words: readonly Word[],
+  anchorIndex: Stroke['anchorIndex'],
+): Word | undefined {
+  return anchorIndex === null
+    ? undefined
+    : (words.find(word => anchorIndex < word.end) ?? words[words.length - 1]);
+}
+
+export function getStrokeOrigin(
+  surface: MarkupSurface,
+  anchorIndex: Stroke['anchorIndex'],
+): Point {
+  const word = findAnchorWord(surface.words, anchorIndex);
+  return word
+    ? {x: word.x + word.width / 2, y: word.y + word.height / 2}
+    : {x: 0, y: 0};
+}
+
+export function getSurfacePoints(
+  stroke: Stroke,
+  surface: MarkupSurface,
+): Point[] {
+  const origin = getStrokeOrigin(surface, stroke.anchorIndex);
+  return stroke.points.map(({x, y}) => ({
+    x: origin.x + x * surface.unitLength,
+    y: origin.y + y * surface.unitLength,
+  }));
+}

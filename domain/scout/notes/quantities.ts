@@ -1,0 +1,114 @@
+import {convertNumberWords} from './numbers';
+
+/** "Pounds" and "tons" stay as spoken: each has more than one meaning. */
+const UNITS: [spoken: string, written: string][] = [
+  ['amps?|amperes?', ' A'],
+  ['volts?', ' V'],
+  ['kilowatts?|kw', ' kW'],
+  ['watts?', ' W'],
+  ['kva|k v a', ' kVA'],
+  ['hertz', ' Hz'],
+  ['(?:degrees )?kelvin', ' K'],
+  ['foot[ -]?candles?', ' fc'],
+  ['lux', ' lux'],
+  ['met(?:re|er)s?', ' m'],
+  ['centimet(?:re|er)s?', ' cm'],
+  ['millimet(?:re|er)s?', ' mm'],
+  ['feet|foot', ' ft'],
+  ['inch(?:es)?', '"'],
+  ['kilos?|kilograms?', ' kg'],
+  ['degrees?', '°'],
+  ['per ?cent', '%'],
+  ['k', 'K'],
+  ['ks', 'Ks'],
+];
+const QUANTITY_PATTERN = new RegExp(
+  `^[ -](?:${UNITS.map(([spoken]) => spoken).join('|')}|tonnes?|tons?|[ap]m|o'clock|and a half)\\b`,
+  'i',
+);
+const UNIT_RULES = UNITS.map(([spoken, written]): Rule => [
+  new RegExp(`(\\d)[ -]?(?:${spoken})\\b`, 'gi'),
+  `$1${written}`,
+]);
+
+/** Ratings that crews say in two parts, as in "two forty volts". Any other pair is a count and a rating. */
+const TWO_PART_RATINGS: Record<string, number[]> = {
+  A: [125, 225],
+  V: [110, 115, 120, 208, 220, 230, 240, 277, 380, 415, 480],
+  W: [150, 250, 575, 650, 750],
+};
+const ACRONYM_PATTERN =
+  /\b(hmi|led|dmx|cto|ctb|nd|rcd|gfci|swl|dp|dop)(s?)\b(?! to\b)/gi;
+const HOUR = String.raw`\b(1[0-2]|[1-9])`;
+const NOT_BEFORE_UNIT = String.raw`\b(?![.:]\d|["°%]| (?:[AVWK]|k?[WV]A?|[cm]?m|ft|kg)\b)`;
+const BEFORE_DIMENSION_END = String.raw`(?=$|[,.;]| (?:high|wide|long|deep|tall|by|to|from|off|at|in|and|the|we)\b)`;
+
+type Rule = [pattern: RegExp, replacement: string];
+
+const NUMBER_RULES: Rule[] = [
+  [/(\d) and a half\b/gi, '$1.5'],
+  [/\bhalf an? (met(?:re|er)|inch|kilo)\b/gi, '0.5 $1'],
+  [/\ba (met(?:re|er)|foot) and a half\b/gi, '1.5 $1'],
+  [/(\d) oh (\d)\b/gi, '$1 0$2'],
+];
+
+const NOTATION_RULES: Rule[] = [
+  [/\b(?:three|3)[ -]phase\b/gi, 'three-phase'],
+  [/\bsingle phase\b/gi, 'single-phase'],
+  [/\bsource (?:4|four)(s?)\b/gi, 'Source Four$1'],
+  [/(^|\D )m ?(8|18|40|90)(s?)\b/gi, '$1M$2$3'],
+  [/\bm(8|18|40|90)(s?)\b/g, 'M$1$2'],
+  [/(^| )m eighteens\b/gi, '$1M18s'],
+  [/(^| )m forties\b/gi, '$1M40s'],
+  [/(^| )s ?(30|60|120|360)\b/gi, '$1S$2'],
+];
+
+const COMPOUND_RULES: Rule[] = [
+  [/(\d{4})K\b/g, '$1 K'],
+  [/(\d) ft (\d[\d.]*)"/g, '$1\'$2"'],
+  [new RegExp(`(\\d) ft (1[01]|\\d)${BEFORE_DIMENSION_END}`, 'g'), '$1\'$2"'],
+  [
+    new RegExp(`(^| )(\\d+) m (\\d\\d)${BEFORE_DIMENSION_END}`, 'g'),
+    '$1$2.$3 m',
+  ],
+  [/(\d(?: [cm]?m| ft|")?) by (?=\d)(?![\d ]+[ap]m\b)/g, '$1 × '],
+  [new RegExp(`${HOUR} ([0-5]\\d)(?= [ap]m\\b)`, 'gi'), '$1:$2'],
+  [
+    new RegExp(
+      `\\b(at|by|from|until|till|after|before|around|about|is) ${HOUR} ([0-5]\\d)${NOT_BEFORE_UNIT}`,
+      'g',
+    ),
+    '$1 $2:$3',
+  ],
+  [/(^| )(\d\d?) (\d[\d.]*(?:K| [AW]| kW| m| ft))s?\b/g, '$1$2 × $3'],
+];
+
+function applyRules(text: string, rules: Rule[]): string {
+  return rules.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    text,
+  );
+}
+
+function joinTwoPartRatings(text: string): string {
+  return text.replace(
+    /\b(\d) (\d\d) ([AVW])\b/g,
+    (spoken, hundreds: string, rest: string, unit: string) =>
+      TWO_PART_RATINGS[unit].includes(Number(hundreds + rest))
+        ? `${hundreds}${rest} ${unit}`
+        : spoken,
+  );
+}
+
+/** Writes quantities as crews do: "two hundred amp three phase" becomes "200 A three-phase". */
+export function formatQuantities(text: string): string {
+  const withUnits = applyRules(convertNumberWords(text, QUANTITY_PATTERN), [
+    ...NUMBER_RULES,
+    ...NOTATION_RULES,
+    ...UNIT_RULES,
+  ]);
+  return applyRules(joinTwoPartRatings(withUnits), COMPOUND_RULES).replace(
+    ACRONYM_PATTERN,
+    (_word, acronym: string, plural: string) => acronym.toUpperCase() + plural,
+  );
+}
