@@ -1,4 +1,5 @@
 import isEqual from 'lodash-es/isEqual';
+import sortBy from 'lodash-es/sortBy';
 import type {
   NetworkInterface,
   ShowNetwork,
@@ -10,7 +11,12 @@ export interface WritableShowNetwork extends ShowNetwork {
   setInterfaces(interfaces: NetworkInterface[]): void;
 }
 
-/** The active interface is the user's choice, else Ethernet, else Wi-Fi. */
+/** A cable to a computer, or an adapter with no DHCP server, has such an address. */
+function isSelfAssigned({address}: NetworkInterface): boolean {
+  return address.startsWith('169.254.');
+}
+
+/** Until the user chooses, it prefers a configured address, and then Ethernet. */
 export function createShowNetwork(): WritableShowNetwork {
   const interfaces = createObservable<NetworkInterface[]>([]);
   const activeInterface = createObservable<NetworkInterface | null>(null);
@@ -20,8 +26,7 @@ export function createShowNetwork(): WritableShowNetwork {
     const candidates = interfaces.getValue();
     const preferred =
       candidates.find(({name}) => name === selectedName) ??
-      candidates.find(({kind}) => kind === 'ethernet') ??
-      candidates[0] ??
+      sortBy(candidates, isSelfAssigned, ({kind}) => kind === 'wifi')[0] ??
       null;
     // Every change reopens the sockets, so an equal interface must not count as one.
     if (!isEqual(preferred, activeInterface.getValue())) {

@@ -44,6 +44,13 @@ export function getBroadcastAddress({address, prefixLength}: Subnet): string {
   );
 }
 
+/** Returns the first host address of the subnet that is not subnet.address. */
+export function getNeighborAddress({address, prefixLength}: Subnet): string {
+  const network = getAddressNumber(address) & ~getHostMask(prefixLength);
+  const firstHost = formatAddressNumber(network + 1);
+  return firstHost === address ? formatAddressNumber(network + 2) : firstHost;
+}
+
 export function isInSubnet(address: string, subnet: Subnet): boolean {
   return (
     getBroadcastAddress({...subnet, address}) === getBroadcastAddress(subnet)

@@ -11,6 +11,10 @@ import type {
   Permissions,
   PermissionStatus,
 } from '../../services/Permissions';
+import {
+  checkLocalNetwork,
+  requestLocalNetwork,
+} from '../network/localNetworkPermission';
 
 /** A permission that is absent here needs no runtime grant on that platform. */
 function getSystemPermission(name: PermissionName): Permission | undefined {
@@ -39,6 +43,8 @@ async function getStatus(
 }
 
 export const permissions: Permissions = {
-  check: name => getStatus(name, check),
-  request: name => getStatus(name, request),
+  check: name =>
+    name === 'localNetwork' ? checkLocalNetwork() : getStatus(name, check),
+  request: name =>
+    name === 'localNetwork' ? requestLocalNetwork() : getStatus(name, request),
 };

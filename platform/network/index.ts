@@ -1,14 +1,11 @@
-import {createShowNetwork} from '../../domain/network/createShowNetwork';
 import type {CoreServices} from '../../services/CoreServices';
 import type {NetworkServices} from '../../services/network';
+import {createPhoneShowNetwork} from './createPhoneShowNetwork';
+import {createPhoneTransport} from './createPhoneTransport';
 
-export function createNetworkServices(_core: CoreServices): NetworkServices {
-  return {
-    showNetwork: createShowNetwork(),
-    transport: {
-      openSocket(port) {
-        throw new Error(`UDP port ${port} needs an active interface`);
-      },
-    },
-  };
+export function createNetworkServices({
+  lifecycle,
+}: Pick<CoreServices, 'lifecycle'>): NetworkServices {
+  const showNetwork = createPhoneShowNetwork(lifecycle);
+  return {showNetwork, transport: createPhoneTransport(showNetwork, lifecycle)};
 }

@@ -1,0 +1,96 @@
+import {DEFAULT_PRIORITY} from '../sacn/layout';
+import type {NetworkUniverse} from './universes';
+
+/** What a screen shows about one sender on one universe. */
+export interface SourceSummary extends NetworkUniverse {
+  /** The CID for sACN; the address and physical port for Art-Net. */
+  id: string;
+  /** Empty for Art-Net, whose data packets carry no name. */
+  name: string;
+  address: string;
+  status: 'live' | 'lost' | 'terminated';
+  /** Art-Net has no priority, so its sources all have the default. */
+  priority: number;
+  /** Per-address priorities. 0 or a missing slot is not driven. */
+  slotPriorities: Uint8Array | null;
+  /** The latest levels. Slots past its length are not driven. */
+  levels: Uint8Array;
+  isPreview: boolean;
+  /** Level packets only. Null during the first second. */
+  packetsPerSecond: number | null;
+  packetCount: number;
+  lostPacketCount: number;
+  outOfOrderCount: number;
+  /** Monotonic time of the latest level packet. */
+  lastHeardMs: number;
+}
+
+export interface Source extends SourceSummary {
+  /** Empty for Art-Net. */
+  cid: Uint8Array;
+  /** Null until a packet sets it. */
+  sequence: number | null;
+  sequenceStep: number;
+  lastAcceptedMs: number;
+  slotPrioritiesHeardMs: number;
+  rateWindowStartMs: number | null;
+  rateWindowCount: number;
+}
+
+const RATE_WINDOW_MS = 1000;
+const NO_BYTES = new Uint8Array(0);
+
+export function createSource(
+  fields: Pick<Source, 'protocol' | 'universe' | 'id' | 'address'> &
+    Partial<Source>,
+  timeMs: number,
+): Source {
+  return {
+    name: '',
+    status: 'live',
+    priority: DEFAULT_PRIORITY,
+    slotPriorities: null,
+    levels: NO_BYTES,
+    isPreview: false,
+    packetsPerSecond: null,
+    packetCount: 0,
+    lostPacketCount: 0,
+    outOfOrderCount: 0,
+    lastHeardMs: timeMs,
+    cid: NO_BYTES,
+    sequence: null,
+    sequenceStep: 0,
+    lastAcceptedMs: timeMs,
+    slotPrioritiesHeardMs: timeMs,
+    rateWindowStartMs: null,
+    rateWindowCount: 0,
+    ...fields,
+  };
+}
+
+/** Counts one level packet. Returns true when it completes a rate window. */
+export function updatePacketRate(source: Source, timeMs: number): boolean {
+  if (source.rateWindowStartMs === null) {
+    source.rateWindowStartMs = timeMs;
+    source.rateWindowCount = 0;
+    return false;
+  }
+  source.rateWindowCount += 1;
+  const elapsedMs = timeMs - source.rateWindowStartMs;
+  if (elapsedMs < RATE_WINDOW_MS) {
+    return false;
+  }
+  source.packetsPerSecond = (source.rateWindowCount * 1000) / elapsedMs;
+  source.rateWindowStartMs = timeMs;
+  source.rateWindowCount = 0;
+  return true;
+}
+
+/** True when the source takes part in the merge. */
+export function isDriving(source: SourceSummary): boolean {
+  return source.status === 'live' && !source.isPreview;
+}
+
+export function getSourceTitle({name, address}: SourceSummary): string {
+  return name || address;
+}

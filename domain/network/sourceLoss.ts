@@ -1,0 +1,23 @@
+import type {Source} from './Source';
+
+/** An idle Art-Net sender may repeat only every 4 s. */
+export const SOURCE_TIMEOUTS_MS = {sacn: 2500, artnet: 10_000};
+
+/**
+ * Returns the live sources of one universe that have timed out. While another
+ * source is overdue as well, it returns none: an outage then loses them all in
+ * one pass, and never briefly promotes the backup.
+ */
+export function findLostSources(
+  sources: readonly Source[],
+  timeMs: number,
+): Source[] {
+  const getSilence = ({protocol, lastHeardMs}: Source) =>
+    (timeMs - lastHeardMs) / SOURCE_TIMEOUTS_MS[protocol];
+  const overdueSources = sources.filter(
+    source => source.status === 'live' && getSilence(source) > 0.5,
+  );
+  return overdueSources.every(source => getSilence(source) >= 1)
+    ? overdueSources
+    : [];
+}

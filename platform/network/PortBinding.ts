@@ -1,0 +1,114 @@
+import {getErrorMessage} from '../../domain/text/getErrorMessage';
+import type {
+  PacketListener,
+  SocketFailure,
+} from '../../services/network/Transport';
+import {createDuplicateFilter} from './createDuplicateFilter';
+import {openNativeSocket, type NativeSocket} from './NativeSocket';
+
+/** Linux refuses the next join with ENOBUFS. */
+const MAX_GROUPS_PER_SOCKET = 20;
+const FLUSH_TIMEOUT_MS = 500;
+
+/** The native sockets of one port on one interface. It is never reopened. */
+export interface PortBinding {
+  /** Resolves to null once the port is bound and exactly these groups are joined. */
+  setGroups(groups: ReadonlySet<string>): Promise<SocketFailure | null>;
+  send(bytes: Uint8Array, address: string): Promise<void>;
+  close(): Promise<void>;
+}
+
+interface PortBindingOptions {
+  port: number;
+  interfaceName: string;
+  onPacket: PacketListener;
+  onClosed(failure: SocketFailure): void;
+}
+
+function waitUntilSettled(promises: Promise<void>[]): Promise<void> {
+  return new Promise(resolve => {
+    const timer = setTimeout(resolve, FLUSH_TIMEOUT_MS);
+    Promise.allSettled(promises).then(() => {
+      clearTimeout(timer);
+      resolve();
+    });
+  });
+}
+
+export function bindPort({
+  port,
+  interfaceName,
+  onPacket,
+  onClosed,
+}: PortBindingOptions): PortBinding {
+  // Android delivers a group only to the socket that joined it, so every socket is read.
+  const sockets: NativeSocket[] = [];
+  const pendingSends = new Set<Promise<void>>();
+  const isDuplicate = createDuplicateFilter();
+  const firstSocket = addSocket();
+  const bindFailure = firstSocket.then(
+    () => null,
+    error => createFailure('bind', error),
+  );
+  // Joins, leaves and the final close run one after another.
+  let lastOperation = bindFailure;
+
+  function createFailure(kind: SocketFailure['kind'], error: unknown) {
+    return {kind, port, reason: getErrorMessage(error)};
+  }
+
+  async function addSocket(): Promise<NativeSocket> {
+    const socketIndex = sockets.length;
+    const socket = await openNativeSocket({
+      port,
+      interfaceName,
+      onPacket(bytes, address) {
+        if (sockets.length <= 1 || !isDuplicate(bytes, address, socketIndex)) {
+          onPacket(bytes, address);
+        }
+      },
+      onClosed: error => onClosed(createFailure('closed', error)),
+    });
+    sockets.push(socket);
+    return socket;
+  }
+
+  async function updateMemberships(groups: ReadonlySet<string>) {
+    for (const socket of sockets) {
+      for (const group of socket.groups) {
+        if (!groups.has(group)) {
+          await socket.leaveGroup(group);
+        }
+      }
+    }
+    for (const group of groups) {
+      if (!sockets.some(socket => socket.groups.has(group))) {
+        const vacantSocket =
+          sockets.find(socket => socket.groups.size < MAX_GROUPS_PER_SOCKET) ??
+          (await addSocket());
+        await vacantSocket.joinGroup(group);
+      }
+    }
+    return null;
+  }
+
+  return {
+    setGroups(groups) {
+      lastOperation = lastOperation
+        .then(async () => (await bindFailure) ?? updateMemberships(groups))
+        .catch(error => createFailure('join', error));
+      return lastOperation;
+    },
+    send(bytes, address) {
+      const sending = firstSocket.then(socket => socket.send(bytes, address));
+      pendingSends.add(sending);
+      return sending.finally(() => pendingSends.delete(sending));
+    },
+    async close() {
+      // The library discards queued packets on close, and those may end a stream.
+      await waitUntilSettled([...pendingSends]);
+      await lastOperation;
+      sockets.forEach(socket => socket.close());
+    },
+  };
+}
