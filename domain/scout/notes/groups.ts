@@ -89,7 +89,7 @@ export const TASK_VERBS =
   'ask call phone email text book order hire rent buy bring pack check confirm send get find chase arrange request measure talk speak tell apply'.split(
     ' ',
   );
-const TASK_VERB = `(?:${TASK_VERBS.join('|')})\\b(?![ -](?:time|sheet|in is)\\b)`;
+const TASK_VERB = `(?:${TASK_VERBS.join('|')})\\b(?![ -](?:time|sheet|number|in is)\\b)`;
 const TO_DO_PATTERN = new RegExp(
   `^(?:${TASK_VERB}|to[ -]do\\b)|\\b(?:remember to|remind|don't forget|do not forget|make sure|note to self)\\b` +
     `|^(?:(?:we|i|someone|somebody)(?:'ll| will)? )?(?:(?:still|also) )?(?:needs? to|ha(?:ve|s) to|got to|must|should|let's) ${TASK_VERB}`,

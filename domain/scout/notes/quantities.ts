@@ -64,6 +64,7 @@ const NOTATION_RULES: Rule[] = [
 ];
 
 const COMPOUND_RULES: Rule[] = [
+  [/\b(\d) (\d) (\d) (\d)\b/g, '$1$2$3$4'],
   [/(\d{4})K\b/g, '$1 K'],
   [/(\d) ft (\d[\d.]*)"/g, '$1\'$2"'],
   [new RegExp(`(\\d) ft (1[01]|\\d)${BEFORE_DIMENSION_END}`, 'g'), '$1\'$2"'],

@@ -13,23 +13,33 @@ import {
   MODIFIERS,
   NEGATIONS,
   PARTICLES,
+  PLURAL_VERBS,
   REFERRING_PRONOUNS,
   SUBJECT_PRONOUNS,
 } from './vocabulary';
 
-// Every function here takes lower-case words without punctuation.
+// A word here is in lower case with no punctuation. A number and its unit are one word.
 
 const MIN_STATEMENT_LENGTH = 2;
 const MIN_VERBLESS_LENGTH = 3;
 const MAX_SUBJECT_LENGTH = 6;
+const LOOKAHEAD_LENGTH = 3;
+/** Keeps the time linear in speech that has no recognizable statement. */
+const LOOKBEHIND_LENGTH = 60;
+const TOKEN_PATTERN = /\d\S* (?:[AVWK]|kVA|kW|[cm]?m|ft|kg|[ap]m)\b\S*|\S+/g;
 const OPENING_PHRASE_PATTERN =
   /^(?:there (?:is|are|was|isn't|aren't|will)|you (?:can|can't|need|have)|make sure|note to self|(?:don't|do not) forget|no (?!longer|more|later|earlier|higher|problem)|nothing)\b/;
+const TRAILING_PHRASE_PATTERN = /^i (?:think|guess|reckon|believe|hope)$/;
 /** These open a statement only where the words before them cannot be their subject. */
 const SUBJECTLESS_PHRASE_PATTERN =
   /^(?:need|don't|do not|can't|cannot|never|must|got to)\b/;
-const QUANTITY_END_PATTERN =
-  /(?:\d (?:a|v|kva|kw|[cm]?m|ft|kg|[ap]m)|\d"|-phase)$/;
+const HEADING_PHRASE_PATTERN =
+  /^(?:parking|power|access|rigging|cable run|load in|sunrise|sunset) (?:on|in|at|for|from|through|via|off)\b|^ceiling height\b/;
+const QUANTITY_PATTERN = /\d |\d"|-phase$/;
 const COMPOUND_NOUN_PATTERN = /^(?:load|tie|get) (?:in|out)$/;
+/** "Ceiling's 3 m" has a verb, and "owner's dog" has none. */
+const CONTRACTED_IS_PATTERN =
+  /'s (?:\d|(?:an?|the|in|on|at|by|not|no|only|about|maybe|too|all|fine|good)$)/;
 
 function isVerb(word: string): boolean {
   return (
@@ -37,6 +47,13 @@ function isVerb(word: string): boolean {
     CONTRACTED_VERBS.has(word) ||
     IMPERATIVE_VERBS.has(word)
   );
+}
+
+function mayBeSubject(word: string, nextWord: string): boolean {
+  return PLURAL_VERBS.has(nextWord)
+    ? word.endsWith('s')
+    : FINITE_VERBS.has(nextWord) ||
+        CONTRACTED_IS_PATTERN.test(`${word} ${nextWord}`);
 }
 
 /** Drops the conjunction that joins a statement to the next. */
@@ -53,16 +70,42 @@ function isComplete(words: string[]): boolean {
   return (
     trimmedWords.length >= MIN_STATEMENT_LENGTH &&
     (!INCOMPLETE_ENDINGS.has(trimmedWords[trimmedWords.length - 1]) ||
-      QUANTITY_END_PATTERN.test(ending) ||
       COMPOUND_NOUN_PATTERN.test(ending)) &&
     !/^(?:tell|told|remind) |^to self$/.test(ending)
   );
 }
 
+/** Finds the next item in a list of facts without verbs: "ceiling 3 m parking for 2 trucks". */
+function opensListItem(previousWords: string[], nextWords: string[]): boolean {
+  const previousWord = previousWords[previousWords.length - 1];
+  const followsQuantity =
+    QUANTITY_PATTERN.test(previousWord) &&
+    !/^\d/.test(previousWords[0]) &&
+    !previousWords
+      .slice(-4)
+      .some(word => DETERMINERS.has(word) || isVerb(word)) &&
+    isTopicTerm(nextWords[0]);
+  const hasHeading =
+    HEADING_PHRASE_PATTERN.test(nextWords.join(' ')) &&
+    !MODIFIERS.has(previousWord) &&
+    !isVerb(previousWord);
+  if (!followsQuantity && !hasHeading) {
+    return false;
+  }
+  const previousGroup = classifyStatement(previousWords.join(' '));
+  return (
+    previousGroup !== 'other' &&
+    previousGroup !== classifyStatement(nextWords.join(' '))
+  );
+}
+
 function opensStatement(previousWords: string[], nextWords: string[]): boolean {
-  const [word, followingWord] = nextWords;
+  const [word, secondWord, thirdWord] = nextWords;
   const phrase = nextWords.join(' ');
   const previousWord = previousWords[previousWords.length - 1];
+  if (secondWord === undefined || TRAILING_PHRASE_PATTERN.test(phrase)) {
+    return false;
+  }
   if (SUBJECT_PRONOUNS.has(word) || OPENING_PHRASE_PATTERN.test(phrase)) {
     return true;
   }
@@ -74,24 +117,19 @@ function opensStatement(previousWords: string[], nextWords: string[]): boolean {
     return (
       !sharesNegation &&
       previousWord !== 'crew' &&
-      !FINITE_VERBS.has(followingWord)
+      !FINITE_VERBS.has(secondWord)
     );
   }
   if (SUBJECTLESS_PHRASE_PATTERN.test(phrase)) {
-    return previousWords.some(other => isVerb(other) || other === 'no');
+    return (
+      previousWords.some(other => isVerb(other) || other === 'no') ||
+      (IMPERATIVE_VERBS.has(thirdWord) && !mayBeSubject(previousWord, word))
+    );
   }
-  // A list of facts without verbs: "ceiling 3 m parking for 2 trucks".
-  const previousText = previousWords.join(' ');
-  return (
-    QUANTITY_END_PATTERN.test(previousText) &&
-    !/^\d/.test(previousText) &&
-    !previousWords.slice(-4).some(other => other === 'the' || isVerb(other)) &&
-    isTopicTerm(word) &&
-    classifyStatement(word) !== classifyStatement(previousText)
-  );
+  return opensListItem(previousWords, nextWords);
 }
 
-/** words run from the start of a statement up to a verb. Returns where that verb's subject starts, if it begins a new statement. */
+/** words end before a verb. Returns the index of that verb's subject, if the subject begins a new statement. */
 function findSubjectStart(words: string[]): number | undefined {
   const lastIndex = findLastIndex(words, word => !ADVERBS.has(word));
   const isCompound = COMPOUND_NOUN_PATTERN.test(
@@ -130,6 +168,31 @@ function findSubjectStart(words: string[]): number | undefined {
   );
 }
 
+/** Returns the index at which a new statement begins, if the word at index reveals one. */
+function findStatementStart(
+  words: string[],
+  index: number,
+): number | undefined {
+  const offset = Math.max(0, index - LOOKBEHIND_LENGTH);
+  const previousWords = words.slice(offset, index);
+  const subjectStart = mayBeSubject(words[index - 1], words[index])
+    ? findSubjectStart(previousWords)
+    : undefined;
+  const hasClearSubject =
+    subjectStart !== undefined && DETERMINERS.has(previousWords[subjectStart]);
+  if (
+    !hasClearSubject &&
+    opensStatement(
+      previousWords,
+      words.slice(index, index + LOOKAHEAD_LENGTH),
+    ) &&
+    isComplete(previousWords)
+  ) {
+    return index;
+  }
+  return subjectStart === undefined ? undefined : offset + subjectStart;
+}
+
 /** Returns the number of words in the first statement. */
 function measureStatement(
   words: string[],
@@ -140,16 +203,7 @@ function measureStatement(
     CONDITION_WORDS.has(words[0]) ||
     /^(?:in|on|at|for|after|before)$/.test(words[0]);
   for (let index = MIN_STATEMENT_LENGTH; index < words.length; index++) {
-    const previousWords = words.slice(0, index);
-    const nextWords = words.slice(index, index + 3);
-    const isOpening =
-      nextWords.length > 1 &&
-      opensStatement(previousWords, nextWords) &&
-      isComplete(previousWords);
-    const subjectStart = FINITE_VERBS.has(words[index])
-      ? findSubjectStart(previousWords)
-      : undefined;
-    const start = isOpening ? index : subjectStart;
+    const start = findStatementStart(words, index);
     if (start !== undefined && awaitsMainClause) {
       awaitsMainClause = false;
     } else if (start !== undefined && canSplitAt(start)) {
@@ -161,7 +215,7 @@ function measureStatement(
 
 /** Splits a run of speech into statements. With isPunctuated, it splits only after a comma or "and". */
 export function splitStatements(text: string, isPunctuated: boolean): string[] {
-  const tokens = text.split(' ');
+  const tokens = [...(text.match(TOKEN_PATTERN) ?? [])];
   const words = tokens.map(token => token.toLowerCase().replace(/[,:?]+$/, ''));
   const statements: string[] = [];
   while (tokens.length > 0) {
@@ -169,13 +223,11 @@ export function splitStatements(text: string, isPunctuated: boolean): string[] {
       words,
       index => !isPunctuated || /,$|^and$/.test(tokens[index - 1]),
     );
-    const keptLength = trimConjunction(words.splice(0, length)).length;
-    statements.push(
-      tokens
-        .splice(0, length)
-        .slice(0, tokens.length > 0 ? keptLength : length)
-        .join(' '),
-    );
+    const statementTokens = tokens.splice(0, length);
+    const statementWords = words.splice(0, length);
+    const keptLength =
+      tokens.length > 0 ? trimConjunction(statementWords).length : length;
+    statements.push(statementTokens.slice(0, keptLength).join(' '));
   }
   return statements;
 }

@@ -39,6 +39,10 @@ export const FINITE_VERBS = createWordSet(
   shuts gives leaves`,
 );
 
+export const PLURAL_VERBS = createWordSet(
+  "need want face come go stay take flicker don't",
+);
+
 export const CONTRACTED_VERBS = createWordSet(
   SUBJECT_PRONOUNS,
   "it's that's they're got",
