@@ -12,6 +12,7 @@ import {acceptArtNetSequence, acceptSacnSequence} from './sequence';
 import {createSource, updatePacketRate, type Source} from './Source';
 import {findLostSources, SOURCE_TIMEOUTS_MS} from './sourceLoss';
 import {createSourceTable} from './SourceTable';
+import type {NetworkUniverse} from './universes';
 
 export type Receiver = ReturnType<typeof createReceiver>;
 
@@ -150,9 +151,25 @@ export function createReceiver() {
     table,
     receiveSacn,
     receiveArtDmx,
-    /** Applies the timeouts. Call it several times a second. */
-    expireSources(timeMs: number) {
-      table.listUniverses().forEach(sources => expireUniverse(sources, timeMs));
+    /** Applies the timeouts to the universes being listened to. Call it several times a second. */
+    expireSources(
+      timeMs: number,
+      isListening: (universe: NetworkUniverse) => boolean = () => true,
+    ) {
+      for (const sources of table.listUniverses()) {
+        if (isListening(sources[0])) {
+          expireUniverse(sources, timeMs);
+        }
+      }
+    },
+    /** Call it after a gap in listening, which must count as neither packet loss nor source loss. */
+    resumeUniverse(universe: NetworkUniverse, timeMs: number) {
+      for (const source of table.getSources(universe)) {
+        source.sequence = null;
+        source.rateWindowStartMs = null;
+        source.lastHeardMs = timeMs;
+        source.slotPrioritiesHeardMs = timeMs;
+      }
     },
     /** A source has arrived, returned, been lost or terminated. */
     onStatusChange: statusEmitter.subscribe,

@@ -21,8 +21,6 @@ export interface SourceSummary extends NetworkUniverse {
   packetCount: number;
   lostPacketCount: number;
   outOfOrderCount: number;
-  /** Monotonic time of the latest level packet. */
-  lastHeardMs: number;
 }
 
 export interface Source extends SourceSummary {
@@ -31,6 +29,8 @@ export interface Source extends SourceSummary {
   /** Null until a packet sets it. */
   sequence: number | null;
   sequenceStep: number;
+  /** Monotonic time of the latest level packet. */
+  lastHeardMs: number;
   lastAcceptedMs: number;
   slotPrioritiesHeardMs: number;
   rateWindowStartMs: number | null;
@@ -91,6 +91,9 @@ export function isDriving(source: SourceSummary): boolean {
   return source.status === 'live' && !source.isPreview;
 }
 
-export function getSourceTitle({name, address}: SourceSummary): string {
+export function getSourceTitle({
+  name,
+  address,
+}: Pick<SourceSummary, 'name' | 'address'>): string {
   return name || address;
 }

@@ -1,3 +1,5 @@
+import sortBy from 'lodash-es/sortBy';
+import uniq from 'lodash-es/uniq';
 import {MAX_PORT_ADDRESS} from '../artnet/portAddress';
 import {MAX_UNIVERSE} from '../patch/address';
 
@@ -48,4 +50,27 @@ export function getShowUniverse(
 /** Returns a number that is unique across protocols and sorts sACN first. */
 export function getUniverseKey({protocol, universe}: NetworkUniverse): number {
   return protocol === 'sacn' ? universe : MAX_UNIVERSE + 1 + universe;
+}
+
+export function isSameUniverse(
+  first: NetworkUniverse,
+  second: NetworkUniverse,
+) {
+  return (
+    first.universe === second.universe && first.protocol === second.protocol
+  );
+}
+
+/** Returns "1–4, 6" for 1, 2, 3, 4 and 6, in any order. */
+export function formatUniverseList(universes: readonly number[]): string {
+  const runs: [first: number, last: number][] = [];
+  for (const universe of sortBy(uniq(universes))) {
+    const run = runs.at(-1);
+    if (run && run[1] === universe - 1) {
+      run[1] = universe;
+    } else {
+      runs.push([universe, universe]);
+    }
+  }
+  return runs.map(run => uniq(run).join('–')).join(', ');
 }

@@ -1,0 +1,50 @@
+import type {NetworkInterface} from '../../../services/network/ShowNetwork';
+import type {DevicePort, DeviceReport} from '../records';
+import type {Conflict} from '../survey/conflicts';
+import type {SurveyResult} from '../survey/Survey';
+import type {DmxProtocol, NetworkUniverse} from '../universes';
+
+export interface RigCheckInput extends Pick<
+  SurveyResult,
+  'devices' | 'sources' | 'conflicts'
+> {
+  networkInterface: NetworkInterface;
+  /** The show's universes. With none, only the network itself is checked. */
+  patchedUniverses: readonly number[];
+  firstArtNetUniverse: number;
+}
+
+export type Finding =
+  | Conflict
+  /** Nothing is heard on these show universes, and the device's outputs on them are idle. */
+  | {kind: 'noData'; device: DeviceReport; showUniverses: number[]}
+  /** Nothing is heard and no node reports on them. Unicast would look the same, so it is not a warning. */
+  | {kind: 'unchecked'; showUniverses: number[]}
+  | {
+      kind: 'tie';
+      protocol: DmxProtocol;
+      universes: number[];
+      sourceTitles: string[];
+      priority: number;
+    }
+  | {kind: 'unpatchedPorts'; device: DeviceReport; ports: DevicePort[]}
+  | {
+      kind: 'offByOne';
+      devices: DeviceReport[];
+      protocol: DmxProtocol;
+      universes: number[];
+      /** The numbers on the wire that would fit the patch. */
+      expectedUniverses: number[];
+    }
+  | {kind: 'otherSubnet'; device: DeviceReport}
+  | {
+      kind: 'packetLoss';
+      sourceTitle: string;
+      /** 0..1 */
+      lostFraction: number;
+      worstUniverse: NetworkUniverse;
+    };
+
+export function isWarning({kind}: Finding): boolean {
+  return kind !== 'unchecked';
+}

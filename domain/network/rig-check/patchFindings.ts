@@ -1,0 +1,128 @@
+import difference from 'lodash-es/difference';
+import intersection from 'lodash-es/intersection';
+import uniq from 'lodash-es/uniq';
+import type {DevicePort, DeviceReport} from '../records';
+import {isDriving} from '../Source';
+import {getShowUniverse, type NetworkUniverse} from '../universes';
+import type {Finding, RigCheckInput} from './Finding';
+
+type OffByOne = Extract<Finding, {kind: 'offByOne'}>;
+
+/** A console or a visualizer lists ports too, but no fixture hangs on them. */
+function listOutputs({type, ports}: DeviceReport): DevicePort[] {
+  return type === 'node'
+    ? ports.filter(({direction}) => direction === 'output')
+    : [];
+}
+
+function listShowUniverses(
+  universes: readonly NetworkUniverse[],
+  {firstArtNetUniverse}: RigCheckInput,
+): number[] {
+  return uniq(
+    universes.map(universe => getShowUniverse(universe, firstArtNetUniverse)),
+  );
+}
+
+function findMissingUniverses(input: RigCheckInput): Finding[] {
+  const outputs = input.devices.flatMap(listOutputs);
+  const evidence = [
+    ...input.sources.filter(isDriving),
+    ...outputs.filter(port => port.isActive),
+  ];
+  const missing = difference(
+    input.patchedUniverses,
+    listShowUniverses(evidence, input),
+  );
+  const findings = [
+    ...input.devices.map(device => ({
+      kind: 'noData' as const,
+      device,
+      showUniverses: intersection(
+        missing,
+        listShowUniverses(listOutputs(device), input),
+      ),
+    })),
+    {
+      kind: 'unchecked' as const,
+      showUniverses: difference(missing, listShowUniverses(outputs, input)),
+    },
+  ];
+  return findings.filter(({showUniverses}) => showUniverses.length > 0);
+}
+
+/**
+ * An off-by-one is likely when some universes fall outside the patch, and
+ * moving all of them by one both fits the patch and fills a gap in it.
+ */
+function findOffByOne(
+  input: RigCheckInput,
+  listUniverses: (device: DeviceReport) => NetworkUniverse[],
+): OffByOne[] {
+  const {patchedUniverses} = input;
+  const covered = listShowUniverses(
+    input.devices.flatMap(listUniverses),
+    input,
+  );
+  const fitsPatch = (universes: number[]) =>
+    difference(universes, patchedUniverses).length === 0;
+
+  return (['artnet', 'sacn'] as const).flatMap(protocol => {
+    const listOwnUniverses = (device: DeviceReport) =>
+      listUniverses(device).filter(universe => universe.protocol === protocol);
+
+    function checkDevices(devices: DeviceReport[]): OffByOne[] {
+      const networkUniverses = devices.flatMap(listOwnUniverses);
+      const showUniverses = listShowUniverses(networkUniverses, input);
+      const shift = [-1, 1].find(candidate => {
+        const shifted = showUniverses.map(universe => universe + candidate);
+        return fitsPatch(shifted) && difference(shifted, covered).length > 0;
+      });
+      if (shift === undefined || fitsPatch(showUniverses)) {
+        return [];
+      }
+      const universes = uniq(networkUniverses.map(({universe}) => universe));
+      const expectedUniverses = universes.map(universe => universe + shift);
+      return [
+        {kind: 'offByOne', devices, protocol, universes, expectedUniverses},
+      ];
+    }
+
+    const devices = input.devices.filter(
+      device => listOwnUniverses(device).length > 0,
+    );
+    const rigFindings = checkDevices(devices);
+    return rigFindings.length > 0
+      ? rigFindings
+      : devices.flatMap(device => checkDevices([device]));
+  });
+}
+
+function findUnpatchedPorts(
+  devices: DeviceReport[],
+  input: RigCheckInput,
+): Finding[] {
+  return devices.flatMap(device => {
+    const ports = listOutputs(device).filter(
+      port =>
+        !input.patchedUniverses.includes(
+          getShowUniverse(port, input.firstArtNetUniverse),
+        ),
+    );
+    return ports.length > 0 ? {kind: 'unpatchedPorts', device, ports} : [];
+  });
+}
+
+export function compareWithPatch(input: RigCheckInput): Finding[] {
+  if (input.patchedUniverses.length === 0) {
+    return [];
+  }
+  const shiftedOutputs = findOffByOne(input, listOutputs);
+  const explainedDevices = shiftedOutputs.flatMap(({devices}) => devices);
+  return [
+    ...findOffByOne(input, ({sentUniverses}) => sentUniverses),
+    ...shiftedOutputs,
+    ...findMissingUniverses(input),
+    ...findUnpatchedPorts(difference(input.devices, explainedDevices), input),
+  ];
+}

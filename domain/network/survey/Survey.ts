@@ -1,0 +1,85 @@
+import {decodeArtNetPacket} from '../../artnet/decode';
+import {decodeSacnPacket} from '../../sacn/decode';
+import {createReceiver} from '../Receiver';
+import type {DeviceReport} from '../records';
+import type {SourceSummary} from '../Source';
+import {findConflicts, type Conflict} from './conflicts';
+import {listDeviceReports, type SentUniverse} from './deviceReports';
+import {createHostTable} from './HostTable';
+
+const DISCOVERY_TIMEOUT_MS = 20_000;
+
+export interface AnnouncedUniverse extends SentUniverse {
+  name: string;
+}
+
+export interface SurveyResult {
+  devices: DeviceReport[];
+  sources: SourceSummary[];
+  announcedUniverses: AnnouncedUniverse[];
+  conflicts: Conflict[];
+  isLimitReached: boolean;
+}
+
+export type Survey = ReturnType<typeof createSurvey>;
+
+/** Builds a picture of the whole network from packets. Times are monotonic. */
+export function createSurvey() {
+  const receiver = createReceiver();
+  const hostTable = createHostTable();
+
+  const listSources = () => receiver.table.listUniverses().flat();
+
+  function listAnnouncedUniverses(timeMs: number): AnnouncedUniverse[] {
+    return hostTable.listHosts().flatMap(({address, senders}) =>
+      senders.flatMap(({name, pages}) =>
+        [...pages.values()]
+          .filter(({heardMs}) => timeMs - heardMs < DISCOVERY_TIMEOUT_MS)
+          .flatMap(({universes}) => universes)
+          .map(universe => ({
+            protocol: 'sacn' as const,
+            universe,
+            address,
+            name,
+          })),
+      ),
+    );
+  }
+
+  return {
+    receiver,
+    listSources,
+    listAnnouncedUniverses,
+    receiveSacn(bytes: Uint8Array, address: string, timeMs: number) {
+      const packet = decodeSacnPacket(bytes);
+      if (packet && packet.kind !== 'sync') {
+        hostTable.recordSacn(packet, address, timeMs);
+      }
+      if (packet?.kind === 'data') {
+        receiver.receiveSacn(packet, address, timeMs);
+      }
+    },
+    receiveArtNet(bytes: Uint8Array, address: string, timeMs: number) {
+      const packet = decodeArtNetPacket(bytes);
+      if (packet) {
+        hostTable.recordArtNet(packet, address, timeMs);
+      }
+      if (packet?.kind === 'dmx') {
+        receiver.receiveArtDmx(packet, address, timeMs);
+      }
+    },
+    getResult(timeMs: number): SurveyResult {
+      const hosts = hostTable.listHosts();
+      const sources = listSources().map(source => ({...source}));
+      const announcedUniverses = listAnnouncedUniverses(timeMs);
+      return {
+        devices: listDeviceReports(hosts, [...sources, ...announcedUniverses]),
+        sources,
+        announcedUniverses,
+        conflicts: findConflicts(hosts),
+        isLimitReached:
+          hostTable.isLimitReached() || receiver.table.isLimitReached(),
+      };
+    },
+  };
+}

@@ -1,0 +1,125 @@
+import sortBy from 'lodash-es/sortBy';
+import {NOT_DRIVEN} from '../merge';
+import {getSourceTitle, type SourceSummary} from '../Source';
+
+const MAX_DEPARTURE_COUNT = 5000;
+const MAX_SOURCE_EVENT_COUNT = 500;
+
+// Every time in this file is in Unix milliseconds.
+
+/** A slot that has left its starting level. */
+export interface FlickerSlot {
+  slotIndex: number;
+  startLevel: number;
+  minimum: number;
+  maximum: number;
+  /** How many times it left startLevel. */
+  count: number;
+  lastChangeMs: number;
+}
+
+export interface Departure {
+  kind: 'departure';
+  timeMs: number;
+  slotIndex: number;
+  startLevel: number;
+  level: number;
+}
+
+export interface SourceEvent {
+  /** suspended and resumed bound a time in which the phone was not listening. */
+  kind: SourceSummary['status'] | 'suspended' | 'resumed';
+  timeMs: number;
+  sourceTitle: string;
+}
+
+export interface FlickerSummary {
+  startedAtMs: number;
+  /** In slot order. */
+  slots: readonly FlickerSlot[];
+  sourceEvents: readonly SourceEvent[];
+}
+
+export interface FlickerLog extends FlickerSummary {
+  entries: (Departure | SourceEvent)[];
+  /** Departures beyond the log's limit. slots still counts them. */
+  omittedCount: number;
+}
+
+export type FlickerFinder = ReturnType<typeof createFlickerFinder>;
+
+export function createFlickerFinder(levels: Int16Array, startedAtMs: number) {
+  const startLevels = levels.slice();
+  const lastLevels = levels.slice();
+  const slots = new Map<number, FlickerSlot>();
+  const departures: Departure[] = [];
+  let omittedCount = 0;
+  let sourceEvents: SourceEvent[] = [];
+  let summary: FlickerSummary | null = null;
+
+  function recordChange(slotIndex: number, level: number, timeMs: number) {
+    // Losing the source is one source event, not a change on every slot.
+    if (level === NOT_DRIVEN || level === lastLevels[slotIndex]) {
+      return;
+    }
+    const startLevel = startLevels[slotIndex];
+    const isDeparture = lastLevels[slotIndex] === startLevel;
+    lastLevels[slotIndex] = level;
+    if (startLevel === NOT_DRIVEN) {
+      startLevels[slotIndex] = level;
+      return;
+    }
+    const previous = slots.get(slotIndex);
+    slots.set(slotIndex, {
+      slotIndex,
+      startLevel,
+      minimum: Math.min(level, previous?.minimum ?? startLevel),
+      maximum: Math.max(level, previous?.maximum ?? startLevel),
+      count: (previous?.count ?? 0) + Number(isDeparture),
+      lastChangeMs: timeMs,
+    });
+    summary = null;
+    if (isDeparture && departures.length < MAX_DEPARTURE_COUNT) {
+      departures.push({
+        kind: 'departure',
+        timeMs,
+        slotIndex,
+        startLevel,
+        level,
+      });
+    } else if (isDeparture) {
+      omittedCount += 1;
+    }
+  }
+
+  function getSummary(): FlickerSummary {
+    summary ??= {
+      startedAtMs,
+      slots: sortBy([...slots.values()], 'slotIndex'),
+      sourceEvents,
+    };
+    return summary;
+  }
+
+  return {
+    recordChange,
+    recordEvent(
+      kind: SourceEvent['kind'],
+      timeMs: number,
+      source?: SourceSummary,
+    ) {
+      const sourceTitle = source ? getSourceTitle(source) : '';
+      sourceEvents = [...sourceEvents, {kind, timeMs, sourceTitle}].slice(
+        -MAX_SOURCE_EVENT_COUNT,
+      );
+      summary = null;
+    },
+    /** The result is the same object until something is recorded. */
+    getSummary,
+    getLog: (): FlickerLog => ({
+      ...getSummary(),
+      entries: sortBy([...sourceEvents, ...departures], 'timeMs'),
+      omittedCount,
+    }),
+  };
+}

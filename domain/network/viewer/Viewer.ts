@@ -1,0 +1,191 @@
+import type {SocketFailure} from '../../../services/network/Transport';
+import {decodeArtNetPacket} from '../../artnet/decode';
+import {ARTNET_PORT} from '../../artnet/layout';
+import {createObservable} from '../../events/Observable';
+import {decodeSacnPacket} from '../../sacn/decode';
+import {getMulticastGroup, SACN_PORT} from '../../sacn/layout';
+import type {LiveServices} from '../LiveServices';
+import {createReceiver} from '../Receiver';
+import {isDriving, type SourceSummary} from '../Source';
+import {
+  isSameUniverse,
+  isValidUniverse,
+  type NetworkUniverse,
+} from '../universes';
+import {
+  createFlickerFinder,
+  type FlickerFinder,
+  type FlickerSummary,
+} from './FlickerFinder';
+import {createLevelTracker, type LevelGrid} from './LevelTracker';
+
+/** Just under 15 paints a second. */
+export const PAINT_INTERVAL_MS = 67;
+/** Longer than the keep-alive interval of an idle sACN source. */
+const SILENCE_DELAY_MS = 2000;
+
+export interface ViewerSnapshot {
+  grid: LevelGrid;
+  history: readonly Int16Array[];
+  /** Includes preview, lost and terminated sources. */
+  sources: SourceSummary[];
+  /** Null for the merge. */
+  selectedSourceId: string | null;
+  flicker: FlickerSummary | null;
+  isPaused: boolean;
+  /** No source has been heard on the universe, after a reasonable wait. */
+  isSilent: boolean;
+  /** Live sources on other universes. Listed only while isSilent. */
+  otherSources: SourceSummary[];
+  isLimitReached: boolean;
+  failure: SocketFailure | null;
+}
+
+export type Viewer = ReturnType<typeof createViewer>;
+
+/** While the universe is silent, its neighbors show whether the number is off by one. */
+function listGroups({protocol, universe}: NetworkUniverse, isSilent: boolean) {
+  const ownUniverses = protocol === 'sacn' ? [universe] : [];
+  return (isSilent ? [universe - 1, universe, universe + 1] : ownUniverses)
+    .filter(number => isValidUniverse({protocol: 'sacn', universe: number}))
+    .map(getMulticastGroup);
+}
+
+/** Watches one universe. It never sends. */
+export function createViewer(
+  {clock, transport}: LiveServices,
+  target: NetworkUniverse,
+) {
+  const receiver = createReceiver();
+  let flickerFinder: FlickerFinder | null = null;
+  let selectedSourceId: string | null = null;
+  let failure: SocketFailure | null = null;
+  let isPaused = false;
+  let isSilent = false;
+  const tracker = createLevelTracker((slotIndex, level) =>
+    flickerFinder?.recordChange(slotIndex, level, clock.getTimeMs()),
+  );
+  const snapshot = createObservable(createSnapshot());
+
+  function createSnapshot(): ViewerSnapshot {
+    const timeMs = clock.getMonotonicTimeMs();
+    const {table} = receiver;
+    return {
+      grid: tracker.getGrid(timeMs),
+      history: tracker.getHistory(timeMs),
+      sources: table.getSources(target).map(source => ({...source})),
+      selectedSourceId,
+      flicker: flickerFinder?.getSummary() ?? null,
+      isPaused,
+      isSilent,
+      otherSources: isSilent
+        ? table.listUniverses().flat().filter(isDriving)
+        : [],
+      isLimitReached: table.isLimitReached(),
+      failure,
+    };
+  }
+
+  function updateLevels() {
+    const shownSources = receiver.table
+      .getSources(target)
+      .filter(source =>
+        selectedSourceId === null
+          ? isDriving(source)
+          : source.id === selectedSourceId && source.status === 'live',
+      );
+    tracker.updateLevels(shownSources, clock.getMonotonicTimeMs());
+  }
+
+  function setPaused(shouldPause: boolean) {
+    isPaused = shouldPause;
+    snapshot.setValue(createSnapshot());
+  }
+
+  function openSockets() {
+    return {
+      sacn: transport.openSocket(SACN_PORT, (bytes, address) => {
+        const packet = decodeSacnPacket(bytes);
+        if (packet?.kind === 'data') {
+          receiver.receiveSacn(packet, address, clock.getMonotonicTimeMs());
+        }
+      }),
+      artnet: transport.openSocket(ARTNET_PORT, (bytes, address) => {
+        const packet = decodeArtNetPacket(bytes);
+        if (packet?.kind === 'dmx') {
+          receiver.receiveArtDmx(packet, address, clock.getMonotonicTimeMs());
+        }
+      }),
+    };
+  }
+
+  function startListening() {
+    const startedMs = clock.getMonotonicTimeMs();
+    receiver.resumeUniverse(target, startedMs);
+    flickerFinder?.recordEvent('resumed', clock.getTimeMs());
+    const sockets = openSockets();
+    sockets.sacn.setGroups(listGroups(target, isSilent));
+
+    const timer = setInterval(() => {
+      const timeMs = clock.getMonotonicTimeMs();
+      const wasSilent = isSilent;
+      isSilent =
+        receiver.table.getSources(target).length === 0 &&
+        (wasSilent || timeMs - startedMs >= SILENCE_DELAY_MS);
+      if (isSilent !== wasSilent) {
+        sockets.sacn.setGroups(listGroups(target, isSilent));
+      }
+      receiver.expireSources(
+        timeMs,
+        universe => isSilent || isSameUniverse(universe, target),
+      );
+      failure = sockets[target.protocol].failure.getValue();
+      // The history advances even while the display is frozen.
+      const nextSnapshot = createSnapshot();
+      if (!isPaused) {
+        snapshot.setValue(nextSnapshot);
+      }
+    }, PAINT_INTERVAL_MS);
+
+    return function stopListening() {
+      clearInterval(timer);
+      Object.values(sockets).forEach(socket => socket.close());
+      flickerFinder?.recordEvent('suspended', clock.getTimeMs());
+    };
+  }
+
+  receiver.onUpdate(source => {
+    if (isSameUniverse(source, target)) {
+      updateLevels();
+    }
+  });
+  receiver.onStatusChange(source => {
+    if (isSameUniverse(source, target)) {
+      flickerFinder?.recordEvent(source.status, clock.getTimeMs(), source);
+    }
+  });
+
+  // Each command other than setPaused also resumes the display, to show its result.
+  return {
+    target,
+    snapshot,
+    startListening,
+    setPaused,
+    selectSource(sourceId: string | null) {
+      selectedSourceId = sourceId;
+      updateLevels();
+      setPaused(false);
+    },
+    /** Takes the present levels as the starting levels, and discards any earlier log. */
+    startFlickerFinder() {
+      const {levels} = tracker.getGrid(clock.getMonotonicTimeMs());
+      flickerFinder = createFlickerFinder(levels, clock.getTimeMs());
+      setPaused(false);
+    },
+    stopFlickerFinder() {
+      flickerFinder = null;
+      setPaused(false);
+    },
+    getFlickerLog: () => flickerFinder?.getLog() ?? null,
+  };
+}
