@@ -7,12 +7,13 @@ import {
 import type {Services} from '../services/Services';
 import {calculatorsSlice} from './calculators/slice';
 import {consoleSlice} from './console/slice';
-import {fixtureLibrarySlice} from './fixtureLibrary/slice';
+import {filesSlice} from './files/slice';
 import {networkSlice} from './network/slice';
 import {paperworkSlice} from './paperwork/slice';
 import {recordsReducer} from './records/slice';
 import {settingsSlice} from './settings';
 import {subscriptionSlice} from './subscription/slice';
+import {syncIndexSlice} from './sync/indexSlice';
 import {syncSlice} from './sync/slice';
 
 /** Every slice is persisted. Only records sync; the other slices stay on this device. */
@@ -20,11 +21,12 @@ export const rootReducer = combineSlices(
   {records: recordsReducer},
   calculatorsSlice,
   consoleSlice,
-  fixtureLibrarySlice,
+  filesSlice,
   networkSlice,
   paperworkSlice,
   settingsSlice,
   subscriptionSlice,
+  syncIndexSlice,
   syncSlice,
 );
 

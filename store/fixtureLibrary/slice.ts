@@ -1,7 +1,0 @@
-import {createSlice} from '@reduxjs/toolkit';
-
-export const fixtureLibrarySlice = createSlice({
-  name: 'fixtureLibrary',
-  initialState: {},
-  reducers: {},
-});
