@@ -1,8 +1,10 @@
 import {
+  groupSpansByUniverse,
   listUniverses,
   resolvePatch,
   type FixtureTypesById,
   type PatchFixture,
+  type SlotSpan,
 } from './PatchFixture';
 import type {PatchEntry} from './records';
 import {
@@ -19,6 +21,8 @@ export interface Patch {
   fixtures: PatchFixture[];
   fixturesById: Map<string, PatchFixture>;
   universes: number[];
+  /** Ordered by first slot. */
+  spansByUniverse: Map<number, SlotSpan[]>;
   warnings: PatchWarning[];
   /** Has no key for a fixture without warnings. */
   warningsByEntryId: Map<string, PatchWarning[]>;
@@ -31,11 +35,13 @@ export function createPatch(
   const fixtures = resolvePatch(entries, fixtureTypes);
   const fixturesById = new Map<string, PatchFixture>();
   fixtures.forEach(fixture => fixturesById.set(fixture.entry.id, fixture));
-  const warnings = findPatchWarnings(fixtures);
+  const spansByUniverse = groupSpansByUniverse(fixtures);
+  const warnings = findPatchWarnings(spansByUniverse);
   return {
     fixtures,
     fixturesById,
     universes: listUniverses(fixtures),
+    spansByUniverse,
     warnings,
     warningsByEntryId: groupWarningsByEntry(warnings),
   };

@@ -1,6 +1,8 @@
 import times from 'lodash-es/times';
 import type {PatchFixture} from './PatchFixture';
 
+export const MAX_FIXTURE_NUMBER = 999_999_999;
+
 const LAST_NUMBER_PATTERN = /\d{1,9}(?=\D*$)/;
 const TRAILING_NUMBER_PATTERN = /\d$/;
 const INTEGER_PATTERN = /^\d{1,9}$/;

@@ -26,7 +26,9 @@ export interface FixturePlacement {
   source?: {uuid: string; axes: number[][]};
 }
 
-export type FixtureCheckStatus = 'unchecked' | 'pass' | 'fault';
+export const FIXTURE_CHECK_STATUSES = ['unchecked', 'pass', 'fault'] as const;
+
+export type FixtureCheckStatus = (typeof FIXTURE_CHECK_STATUSES)[number];
 
 /** One physical fixture. The patch, plot, console and viewer share it. */
 export interface PatchEntry extends StoredRecord {

@@ -1,9 +1,5 @@
 import {SLOT_COUNT} from './address';
-import {
-  groupSpansByUniverse,
-  type PatchFixture,
-  type SlotSpan,
-} from './PatchFixture';
+import type {SlotSpan} from './PatchFixture';
 
 /**
  * A span is compared with at most this many earlier spans, so that thousands of
@@ -67,11 +63,9 @@ function findUniverseWarnings(spans: readonly SlotSpan[]): PatchWarning[] {
 
 /** Returns one warning for each overflow, and one for each overlapping pair. */
 export function findPatchWarnings(
-  fixtures: readonly PatchFixture[],
+  spansByUniverse: ReadonlyMap<number, readonly SlotSpan[]>,
 ): PatchWarning[] {
-  return [...groupSpansByUniverse(fixtures).values()].flatMap(
-    findUniverseWarnings,
-  );
+  return [...spansByUniverse.values()].flatMap(findUniverseWarnings);
 }
 
 /** Lists an overlap under both of its fixtures, each time with that fixture as entryId. */

@@ -4,12 +4,11 @@ export const messages = defineScopedMessages('toolbox', {
   title: 'Toolbox',
   currentShow: 'Current show',
   allShows: 'All shows',
-  fixtureCount: '{count, plural, one {# fixture} other {# fixtures}}',
   welcomeTitle: 'Start with your rig',
   welcomeMessage:
     'Import the designer’s MVR or start an empty show. No account is needed.',
   noCurrentShow: 'Choose a show',
-  createShow: 'Create show',
+  noCurrentShowHint: 'The viewer and the console use the current show',
   showNetwork: 'Show network',
   worksOffline: 'Works offline',
   wifi: 'Wi-Fi · {address}',

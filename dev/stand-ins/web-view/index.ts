@@ -1,6 +1,7 @@
 import type {CoreServices} from '../../../services/CoreServices';
 import type {WebViewServices} from '../../../services/web-view';
+import {FrameHtmlView} from './FrameHtmlView';
 
 export function createWebViewStandIns(_core: CoreServices): WebViewServices {
-  return {};
+  return {webView: {HtmlView: FrameHtmlView, NativePdfView: null}};
 }

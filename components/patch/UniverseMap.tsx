@@ -1,0 +1,100 @@
+import {useIntl} from 'react-intl';
+import {View} from 'react-native';
+import Svg, {Path} from 'react-native-svg';
+import {SLOT_COUNT} from '../../domain/patch/address';
+import {countSlots, findNextFreeSlot} from '../../domain/patch/freeAddresses';
+import type {Patch} from '../../domain/patch/Patch';
+import type {SlotSpan} from '../../domain/patch/PatchFixture';
+import {createThemedStyles, useColors} from '../../helpers/theme';
+import {spacing, type ColorName} from '../../helpers/tokens';
+import {Card} from '../Card';
+import {Text} from '../Text';
+import {patchMessages} from './messages';
+
+const BAR_HEIGHT = 20;
+/** The gap after a fixture, in slots. A narrow fixture gives up a quarter of its width. */
+const MAX_GAP_WIDTH = 1.5;
+/** From bottom to top. */
+const LAYER_COLORS = ['data', 'success', 'warning'] as const;
+
+interface UniverseMapProps {
+  patch: Patch;
+  universe: number;
+  /** Entries that are about to be saved. */
+  draftIds?: ReadonlySet<string>;
+}
+
+function getSpanPath(span: SlotSpan): string {
+  const slotCount = countSlots(span);
+  const width = slotCount - Math.min(MAX_GAP_WIDTH, slotCount / 4);
+  return `M${span.firstSlot - 1} 0h${width}v1h${-width}z`;
+}
+
+/** The 512 slots of a universe as a bar, with a block for each fixture. */
+export function UniverseMap({patch, universe, draftIds}: UniverseMapProps) {
+  const {formatMessage} = useIntl();
+  const colors = useColors();
+  const styles = useThemedStyles();
+  const spans = patch.spansByUniverse.get(universe) ?? [];
+  const nextFreeSlot = findNextFreeSlot(spans);
+
+  function getSpanColor({entryId}: SlotSpan): ColorName {
+    if (patch.warningsByEntryId.has(entryId)) {
+      return 'warning';
+    }
+    return draftIds?.has(entryId) ? 'success' : 'data';
+  }
+
+  return (
+    <Card accessible style={styles.card}>
+      <View style={styles.header}>
+        <Text variant="rowTitle">
+          {formatMessage(patchMessages.universe, {universe})}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {formatMessage(
+            nextFreeSlot === null
+              ? patchMessages.universeFull
+              : patchMessages.nextFree,
+            {slot: nextFreeSlot},
+          )}
+        </Text>
+      </View>
+      <View style={styles.bar}>
+        <Svg
+          aria-hidden
+          width="100%"
+          height={BAR_HEIGHT}
+          viewBox={`0 0 ${SLOT_COUNT} 1`}
+          preserveAspectRatio="none">
+          {LAYER_COLORS.map(color => (
+            <Path
+              key={color}
+              fill={colors[color]}
+              d={spans
+                .filter(span => getSpanColor(span) === color)
+                .map(getSpanPath)
+                .join('')}
+            />
+          ))}
+        </Svg>
+      </View>
+    </Card>
+  );
+}
+
+const useThemedStyles = createThemedStyles(colors => ({
+  card: {gap: spacing.sm},
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  bar: {
+    borderRadius: 5,
+    backgroundColor: colors.surfaceRaised,
+    overflow: 'hidden',
+  },
+}));

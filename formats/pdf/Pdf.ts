@@ -1,0 +1,75 @@
+import {PDFDocument} from '@cantoo/pdf-lib';
+import fontkit from '@pdf-lib/fontkit';
+import memoize from 'lodash-es/memoize';
+import {decodeBase64} from '../base64';
+import fontFiles from './fonts.generated.json';
+import {createTypeface, type Typeface} from './Typeface';
+
+const APP_NAME = 'Trimheight';
+
+/** A document in progress, with the app's Unicode font embedded. */
+export interface Pdf {
+  document: PDFDocument;
+  regular: Typeface;
+  bold: Typeface;
+  /** The characters so far that the font lacks. Each prints as a question mark. */
+  missingCharacters: Set<string>;
+}
+
+export interface PdfFile {
+  bytes: Uint8Array;
+  missingCharacters: string[];
+}
+
+type FontWeight = keyof typeof fontFiles;
+
+/**
+ * pdf-lib calls a subset's encode method whenever there is one, but in this
+ * fontkit that method is internal. The subset exposes only encodeStream.
+ */
+function parseFont(bytes: Uint8Array) {
+  const font = fontkit.create(bytes);
+  const createSubset = font.createSubset.bind(font);
+  font.createSubset = () => {
+    const subset = createSubset();
+    return {
+      includeGlyph: glyph => subset.includeGlyph(glyph),
+      encodeStream: () => subset.encodeStream(),
+    };
+  };
+  return font;
+}
+
+const loadFontFile = memoize((weight: FontWeight) => {
+  const bytes = decodeBase64(fontFiles[weight]);
+  return {bytes, parsedFont: parseFont(bytes)};
+});
+
+export async function createPdf(title: string): Promise<Pdf> {
+  const document = await PDFDocument.create();
+  document.registerFontkit({create: parseFont});
+  document.setTitle(title);
+  document.setCreator(APP_NAME);
+  const missingCharacters = new Set<string>();
+
+  async function embedTypeface(weight: FontWeight) {
+    const {bytes, parsedFont} = loadFontFile(weight);
+    return createTypeface(await document.embedFont(bytes, {subset: true}), {
+      hasGlyph: codePoint => parsedFont.hasGlyphForCodePoint(codePoint),
+      onMissingCharacter: character => missingCharacters.add(character),
+    });
+  }
+
+  return {
+    document,
+    regular: await embedTypeface('regular'),
+    bold: await embedTypeface('bold'),
+    missingCharacters,
+  };
+}
+
+export async function savePdf(pdf: Pdf): Promise<PdfFile> {
+  // Each page is compressed as it is serialized, so a small batch keeps the screen responsive.
+  const bytes = await pdf.document.save({objectsPerTick: 4});
+  return {bytes, missingCharacters: [...pdf.missingCharacters]};
+}

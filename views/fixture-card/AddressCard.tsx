@@ -1,0 +1,126 @@
+import {useIntl} from 'react-intl';
+import {StyleSheet, View} from 'react-native';
+import {Card} from '../../components/Card';
+import {DipSwitchBlock} from '../../components/dip/DipSwitchBlock';
+import {patchMessages} from '../../components/patch/messages';
+import {describeMode} from '../../components/patch/patchText';
+import {Text} from '../../components/Text';
+import {Touchable} from '../../components/Touchable';
+import {listOnSwitches} from '../../domain/dip/dipSwitches';
+import {getFixtureTypeTitle} from '../../domain/fixtures/FixtureType';
+import {formatAddress, getAbsoluteAddress} from '../../domain/patch/address';
+import {
+  formatSlotRange,
+  type PatchFixture,
+} from '../../domain/patch/PatchFixture';
+import type {BreakAddress} from '../../domain/patch/records';
+import {useNavigation} from '../../helpers/navigation';
+import {spacing} from '../../helpers/tokens';
+import {messages} from './messages';
+
+/** A longer address takes the smaller size, so that it fits a 360 pt phone. */
+const MAX_LARGE_ADDRESS_LENGTH = 6;
+
+/** What someone on a ladder sets on the fixture: its address, mode and switches. */
+export function AddressCard({fixture}: {fixture: PatchFixture}) {
+  const {formatMessage} = useIntl();
+  const {entry, fixtureType, typeIssue} = fixture;
+  return (
+    <Card style={styles.card}>
+      <View accessible>
+        <Text color="textMuted" style={styles.centered}>
+          {fixtureType
+            ? getFixtureTypeTitle(fixtureType)
+            : entry.missingTypeName}
+        </Text>
+        <Text
+          variant="title"
+          color={typeIssue ? 'warning' : 'text'}
+          style={styles.centered}>
+          {describeMode(fixture)}
+        </Text>
+      </View>
+      {entry.addresses.map(start => (
+        <BreakReadout key={start.dmxBreak} fixture={fixture} start={start} />
+      ))}
+      {entry.addresses.length === 0 && (
+        <View accessible>
+          <Text
+            variant="readout"
+            color="textMuted"
+            allowFontScaling={false}
+            style={styles.centered}>
+            {formatMessage(patchMessages.unpatched)}
+          </Text>
+          <Text color="textMuted" style={styles.centered}>
+            {formatMessage(messages.unpatchedHint)}
+          </Text>
+        </View>
+      )}
+    </Card>
+  );
+}
+
+function BreakReadout({
+  fixture,
+  start,
+}: {
+  fixture: PatchFixture;
+  start: BreakAddress;
+}) {
+  const {formatMessage} = useIntl();
+  const {openScreen} = useNavigation();
+  const {dmxBreak, universe, address} = start;
+  const span = fixture.spans.find(other => other.dmxBreak === dmxBreak);
+  const footprint = span?.footprint ?? undefined;
+  const addressText = formatAddress(start);
+  const captions = [
+    fixture.entry.addresses.length > 1 &&
+      formatMessage(messages.dmxBreak, {dmxBreak}),
+    span &&
+      footprint &&
+      formatMessage(messages.slots, {
+        count: footprint,
+        slots: formatSlotRange(span),
+      }),
+    formatMessage(messages.absolute, {absolute: getAbsoluteAddress(start)}),
+  ];
+  return (
+    <>
+      <View>
+        <Text
+          variant="readout"
+          color="accent"
+          aria-label={formatMessage(messages.addressLabel, {universe, address})}
+          allowFontScaling={false}
+          style={[
+            styles.centered,
+            addressText.length <= MAX_LARGE_ADDRESS_LENGTH &&
+              styles.largeAddress,
+          ]}>
+          {addressText}
+        </Text>
+        <Text variant="caption" color="textMuted" style={styles.centered}>
+          {captions.filter(Boolean).join(' · ')}
+        </Text>
+      </View>
+      <Touchable
+        onPress={() => openScreen('Dip', {address, footprint})}
+        style={styles.switches}>
+        <DipSwitchBlock value={address} />
+        <Text variant="rowTitle" style={styles.centered}>
+          {formatMessage(messages.onSwitches, {
+            numbers: listOnSwitches(address).join(', '),
+          })}
+        </Text>
+      </Touchable>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {padding: spacing.lg},
+  centered: {textAlign: 'center'},
+  largeAddress: {fontSize: 80},
+  switches: {gap: spacing.sm},
+});

@@ -1,0 +1,93 @@
+import BulbOutlined from '@ant-design/icons-svg/es/asn/BulbOutlined';
+import ControlOutlined from '@ant-design/icons-svg/es/asn/ControlOutlined';
+import DeleteOutlined from '@ant-design/icons-svg/es/asn/DeleteOutlined';
+import TableOutlined from '@ant-design/icons-svg/es/asn/TableOutlined';
+import {useIntl} from 'react-intl';
+import {RowGroup} from '../../components/Card';
+import {patchMessages} from '../../components/patch/messages';
+import {usePatchEdits} from '../../components/patch/usePatchEdits';
+import {Row, ValueRow} from '../../components/Row';
+import type {PatchFixture} from '../../domain/patch/PatchFixture';
+import {useNavigation} from '../../helpers/navigation';
+import {useAppSelector} from '../../store/hooks';
+import {selectCurrentShow} from '../../store/records/selectors';
+import {messages} from './messages';
+
+export function FixtureDetails({
+  fixture: {entry, fixtureType},
+}: {
+  fixture: PatchFixture;
+}) {
+  const {formatMessage} = useIntl();
+  const {openScreen, closeScreen} = useNavigation();
+  const {deleteEntries} = usePatchEdits();
+  // The live tools know only the fixtures of the current show.
+  const isInCurrentShow =
+    useAppSelector(selectCurrentShow)?.id === entry.showId;
+  const universe = isInCurrentShow ? entry.addresses[0]?.universe : undefined;
+  const facts = [
+    {message: patchMessages.position, value: entry.positionName},
+    {message: patchMessages.unit, value: entry.unitNumber},
+    {message: patchMessages.circuit, value: entry.circuit},
+    {message: patchMessages.color, value: entry.color},
+    {message: patchMessages.notes, value: entry.notes},
+  ].filter(({value}) => value !== '');
+
+  async function deleteFixture() {
+    await closeScreen();
+    deleteEntries([entry]);
+  }
+
+  return (
+    <>
+      {facts.length > 0 && (
+        <RowGroup>
+          {facts.map(({message, value}) => (
+            <ValueRow
+              key={message.id}
+              label={formatMessage(message)}
+              value={value}
+            />
+          ))}
+        </RowGroup>
+      )}
+      <RowGroup>
+        {universe !== undefined && (
+          <Row
+            hasChevron
+            icon={ControlOutlined}
+            title={formatMessage(messages.openConsole)}
+            onPress={() => openScreen('Console', {patchEntryId: entry.id})}
+          />
+        )}
+        {universe !== undefined && (
+          <Row
+            hasChevron
+            icon={TableOutlined}
+            title={formatMessage(messages.openViewer, {universe})}
+            onPress={() =>
+              openScreen('DmxViewer', {protocol: 'sacn', universe})
+            }
+          />
+        )}
+        {fixtureType?.deletedAt === null && (
+          <Row
+            hasChevron
+            icon={BulbOutlined}
+            title={formatMessage(messages.openType)}
+            onPress={() =>
+              openScreen('FixtureDetail', {fixtureTypeId: fixtureType.id})
+            }
+          />
+        )}
+        <Row
+          icon={DeleteOutlined}
+          iconColor="danger"
+          title={formatMessage(messages.deleteFixture)}
+          titleColor="danger"
+          onPress={deleteFixture}
+        />
+      </RowGroup>
+    </>
+  );
+}

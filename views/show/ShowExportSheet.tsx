@@ -1,0 +1,1 @@
+export {PaperworkSheet as ShowExportSheet} from '../../components/patch/PaperworkSheet';
