@@ -1,1 +1,5 @@
-export interface AudioServices {}
+import type {AudioStreams} from './AudioStreams';
+
+export interface AudioServices {
+  audioStreams: AudioStreams;
+}

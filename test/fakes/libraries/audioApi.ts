@@ -187,6 +187,7 @@ export async function decodeAudioData(uri: string): Promise<AudioBuffer> {
 export class AudioContext {
   readonly sampleRate: number;
   readonly destination = {};
+  readonly gainNode = {gain: {value: 1}, connect() {}};
   readonly sources: SourceNode[] = [];
   readonly decodeAudioData = decodeAudioData;
   currentTime = 0;
@@ -199,6 +200,10 @@ export class AudioContext {
 
   createBuffer(_channelCount: number, length: number, sampleRate: number) {
     return new AudioBuffer({length, sampleRate});
+  }
+
+  createGain() {
+    return this.gainNode;
   }
 
   createBufferSource() {

@@ -1,0 +1,48 @@
+import {AudioManager, AudioRecorder} from 'react-native-audio-api';
+import type {
+  AudioStream,
+  InputListener,
+} from '../../services/audio/AudioStreams';
+import {openStream} from './openStream';
+
+/** Shorter than a frame of timecode. */
+const BUFFER_LENGTH = 1024;
+
+/** The recorder reports a failure as a result, and does not throw. */
+function requireSuccess(
+  result: {status: 'success'} | {status: 'error'; message: string},
+): void {
+  if (result.status === 'error') {
+    throw new Error(result.message);
+  }
+}
+
+export function openInput({onSamples, onStop}: InputListener): AudioStream {
+  return openStream('measurement', onStop, async scope => {
+    const recorder = new AudioRecorder();
+    scope.addCleanup(() => {
+      recorder.clearOnAudioReady();
+      recorder.clearOnError();
+    });
+    recorder.onError(({message}) =>
+      scope.stopStream({reason: 'failed', detail: message}),
+    );
+    const preferences = {
+      sampleRate: AudioManager.getDevicePreferredSampleRate(),
+      bufferLength: BUFFER_LENGTH,
+      channelCount: 1,
+    };
+    requireSuccess(
+      recorder.onAudioReady(preferences, ({buffer, numFrames}) => {
+        if (!scope.isClosed) {
+          onSamples(
+            buffer.getChannelData(0).subarray(0, numFrames),
+            buffer.sampleRate,
+          );
+        }
+      }),
+    );
+    requireSuccess(await recorder.start());
+    scope.addCleanup(() => recorder.stop());
+  });
+}
