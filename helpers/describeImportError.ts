@@ -24,6 +24,14 @@ const messages = defineScopedMessages<ImportProblem['kind']>('importError', {
     'Its contents are nested deeper than the limit of {maxNestingDepth} levels.',
   newerVersion:
     'It was made by a newer version of Trimheight. Update the app to open it.',
+  notShowfile:
+    'It isn’t a Trimheight showfile. Ask for an MVR or a patch list instead.',
+  notUtf8:
+    'Its text isn’t in UTF-8. In your spreadsheet or editor, save it as “CSV UTF-8” or UTF-8 text.',
+  noRows: 'It has no rows of fixtures.',
+  textTooLarge: 'The file is larger than the {maxTextMb} MB limit.',
+  unclosedQuote:
+    'Row {rowNumber, number} has a quotation mark that isn’t closed. Correct it and try again.',
   missingEntry: 'It has no {entryName} inside. Export it again.',
   corruptEntry: '{entryName} inside it is damaged. Get a fresh copy.',
   encryptedEntry: 'It is protected by a password. Ask for a copy without one.',
@@ -35,6 +43,8 @@ const messages = defineScopedMessages<ImportProblem['kind']>('importError', {
   invalidContent: 'Its contents aren’t valid: {detail}.',
   missingFiles:
     'These files are missing from it: {fileNames}. Ask the sender to export it again.',
+  missingLocalFiles:
+    'These files aren’t on this device: {fileNames}. Let sync finish, or import them again.',
 });
 
 const LIMIT_VALUES = {

@@ -26,7 +26,10 @@ export interface FileStore {
   readRange(path: string, range: ByteRange): Promise<Uint8Array>;
   writeFile(path: string, bytes: Uint8Array): Promise<void>;
   appendFile(path: string, bytes: Uint8Array): Promise<void>;
-  /** Reads UTF-8. The phone decodes it natively. */
+  /**
+   * Reads UTF-8 without its byte order mark. The phone decodes it natively.
+   * An invalid byte becomes U+FFFD, or on iOS rejects with an ImportError.
+   */
   readText(path: string): Promise<string>;
   writeText(path: string, text: string): Promise<void>;
   /** Copies a file, or a range of it, without loading it into memory. */

@@ -1,7 +1,7 @@
 import type {ImportsScreenProps} from '../../services/screens/imports';
-
+import {Import} from '../../views/import/Import';
 import type {ScreenList} from './ScreenList';
 
 export const importsScreens: ScreenList<ImportsScreenProps> = {
-  Import: {getComponent: () => () => null},
+  Import: {getComponent: () => Import},
 };

@@ -1,4 +1,4 @@
-/** Why a file cannot be read. The limits are in limits.ts. */
+/** Why a file cannot be read, or an archive cannot be written. The limits are in limits.ts. */
 export type ImportProblem =
   | {kind: 'emptyFile'}
   | {kind: 'notArchive'}
@@ -8,6 +8,11 @@ export type ImportProblem =
   | {kind: 'tooManyFixtures'}
   | {kind: 'nestingTooDeep'}
   | {kind: 'newerVersion'}
+  | {kind: 'notShowfile'}
+  | {kind: 'notUtf8'}
+  | {kind: 'noRows'}
+  | {kind: 'textTooLarge'}
+  | {kind: 'unclosedQuote'; rowNumber: number}
   | {kind: 'missingEntry'; entryName: string}
   | {kind: 'corruptEntry'; entryName: string}
   | {kind: 'encryptedEntry'; entryName: string}
@@ -15,7 +20,8 @@ export type ImportProblem =
   | {kind: 'entryTooLarge'; entryName: string}
   | {kind: 'malformedXml'; lineNumber: number; detail: string}
   | {kind: 'invalidContent'; detail: string}
-  | {kind: 'missingFiles'; fileNames: string[]};
+  | {kind: 'missingFiles'; fileNames: string[]}
+  | {kind: 'missingLocalFiles'; fileNames: string[]};
 
 export class ImportError extends Error {
   readonly problem: ImportProblem;

@@ -1,4 +1,4 @@
-import {strFromU8} from 'fflate';
+import {DecodeUTF8} from 'fflate';
 import {ImportError} from '../../domain/imports/ImportError';
 import type {ArchiveEntry} from './Archive';
 import {
@@ -19,6 +19,16 @@ const ZIP64_FIELDS = [
   'compressedSizeBytes',
   'headerOffset',
 ] as const;
+
+/**
+ * Lighting programs write UTF-8 names without setting the UTF-8 flag. Unlike
+ * strFromU8 on Hermes, the stream decoder does not throw on any other name.
+ */
+function decodeName(bytes: Uint8Array): string {
+  let name = '';
+  new DecodeUTF8(text => (name = text)).push(bytes);
+  return name;
+}
 
 function readZip64Values(extraBytes: Uint8Array): number[] {
   const view = createView(extraBytes);
@@ -64,8 +74,7 @@ export function parseDirectoryHeader(
   }
 
   const entry: ArchiveEntry = {
-    // Lighting programs write UTF-8 names without setting the UTF-8 flag.
-    name: strFromU8(bytes.subarray(DIRECTORY_HEADER.sizeBytes, nameEnd)),
+    name: decodeName(bytes.subarray(DIRECTORY_HEADER.sizeBytes, nameEnd)),
     sizeBytes: readUint32(DIRECTORY_HEADER.sizeOffset),
     compressedSizeBytes: readUint32(DIRECTORY_HEADER.compressedSizeOffset),
     compressionMethod: readUint16(DIRECTORY_HEADER.methodOffset),

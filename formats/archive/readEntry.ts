@@ -1,5 +1,6 @@
 import {buf as updateChecksum} from 'crc-32';
 import {DecodeUTF8, Inflate} from 'fflate';
+import noop from 'lodash-es/noop';
 import {ImportError} from '../../domain/imports/ImportError';
 import {MAX_ARCHIVE_BYTES, MAX_TEXT_BYTES} from '../../domain/imports/limits';
 import type {Task} from '../../domain/tasks/Task';
@@ -124,6 +125,15 @@ async function streamEntry(
   ) {
     throw createCorruptError(entry);
   }
+}
+
+/** Tests the checksum, which extractEntry does not do for a stored entry. */
+export function verifyEntry(
+  archive: Archive,
+  entry: ArchiveEntry,
+  task: Task,
+): Promise<void> {
+  return streamEntry(archive, entry, task, noop);
 }
 
 /** Passes UTF-8 content to onText in order, in parts that are short enough to parse in one step. */

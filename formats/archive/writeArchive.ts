@@ -5,6 +5,7 @@ import {ImportError} from '../../domain/imports/ImportError';
 import {MAX_ARCHIVE_BYTES, MAX_ENTRY_COUNT} from '../../domain/imports/limits';
 import type {Task} from '../../domain/tasks/Task';
 import type {FileStore} from '../../services/FileStore';
+import {getBaseName} from './Archive';
 import {createFileAppender} from './createFileAppender';
 import {FILE_CHUNK_BYTES} from './readArchiveRange';
 
@@ -19,6 +20,25 @@ async function getSourceSize(fileStore: FileStore, source: ArchiveSource) {
   return 'text' in source
     ? source.text.length
     : fileStore.getSize(source.sourcePath);
+}
+
+/** A synced record can arrive before its file. */
+async function checkSourcesExist(
+  fileStore: FileStore,
+  sources: readonly ArchiveSource[],
+) {
+  const fileNames: string[] = [];
+  for (const source of sources) {
+    if (
+      'sourcePath' in source &&
+      !(await fileStore.hasFile(source.sourcePath))
+    ) {
+      fileNames.push(getBaseName(source.name));
+    }
+  }
+  if (fileNames.length > 0) {
+    throw new ImportError({kind: 'missingLocalFiles', fileNames});
+  }
 }
 
 async function writeSources(
@@ -106,6 +126,7 @@ export async function writeArchive(
   if (sources.length > MAX_ENTRY_COUNT) {
     throw new ImportError({kind: 'tooManyEntries'});
   }
+  await checkSourcesExist(fileStore, sources);
   try {
     await writeSources(fileStore, path, sources, task);
   } catch (error) {

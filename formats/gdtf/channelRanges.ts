@@ -6,7 +6,7 @@ import {parseDmxValue} from './dmxValue';
 
 const COMMAND_ATTRIBUTE_PATTERN = /Reset|^LampControl$|^FixtureCalibration$/;
 const COMMAND_NAME_PATTERN =
-  /(^|[^p])reset|reboot|shut ?down|lamp[ _-]*(on|off|strike|douse)\b/i;
+  /(^|[^p])reset|reboot|shut ?down|calibrate\b|lamp[ _-]*(on|off|strike|douse|reset)\b/i;
 const IDLE_NAME_PATTERN =
   /unused|not used|no ?(func|feature|effect|action|reset)|idle|reserved|^(none|normal|null|empty|safe)$/i;
 

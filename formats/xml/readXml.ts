@@ -50,24 +50,22 @@ function createTreeParser({skippedNames}: XmlOptions) {
     }
     const element = openElements.pop();
     if (openElements.length === 0) {
-      root ??= element;
+      root = element;
     }
   });
   parser.on('text', appendText);
   parser.on('cdata', appendText);
   parser.on('error', ({message}) => {
-    // An error after the root element loses nothing. grandMA3 writes a NUL there.
-    if (!root) {
-      throw new ImportError({
-        kind: 'malformedXml',
-        lineNumber: parser.line,
-        detail: message.replace(/\.$/, ''),
-      });
-    }
+    throw new ImportError({
+      kind: 'malformedXml',
+      lineNumber: parser.line,
+      detail: message.replace(/\.$/, ''),
+    });
   });
 
   return {
-    write: (text: string) => parser.write(text),
+    // grandMA3 writes a NUL after the root element.
+    write: (text: string) => parser.write(text.replaceAll('\0', '')),
     close(): XmlElement {
       parser.close();
       // saxes reports an error for a document without a complete root.

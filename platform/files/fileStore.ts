@@ -1,5 +1,6 @@
 import ReactNativeBlobUtil from 'react-native-blob-util';
 import {createTemporaryPath} from '../../domain/files/paths';
+import {ImportError} from '../../domain/imports/ImportError';
 import {decodeBase64, encodeBase64} from '../../formats/base64';
 import type {FileStore} from '../../services/FileStore';
 import {
@@ -10,27 +11,58 @@ import {
 
 const {fs} = ReactNativeBlobUtil;
 
-/** Creates the parent directory of path, and returns the absolute path. */
-async function createParent(path: string): Promise<string> {
-  const absolutePath = getAbsolutePath(path);
-  const directory = absolutePath.slice(0, absolutePath.lastIndexOf('/'));
+/** Bytes cross to native code as base64, and this much converts without a visible pause. */
+const WRITE_CHUNK_BYTES = 1024 * 1024;
+
+async function createDirectory(absolutePath: string): Promise<void> {
   try {
-    await fs.mkdir(directory);
+    await fs.mkdir(absolutePath);
   } catch (error) {
-    // mkdir rejects an existing directory.
-    if (!(await fs.isDir(directory))) {
+    // mkdir rejects a directory that a concurrent call has just created.
+    if (!(await fs.isDir(absolutePath))) {
       throw error;
     }
   }
-  return absolutePath;
 }
 
-/** iOS refuses to copy or move onto an existing file. */
-async function clearTarget(path: string): Promise<string> {
-  await fileStore.deletePath(path);
-  return createParent(path);
+/**
+ * Runs a native copy or move, which needs an existing parent directory and, on
+ * iOS, no existing target. A missing source leaves the target as it was, and
+ * any other failure leaves no partial file.
+ */
+async function transferFile(
+  source: string,
+  targetPath: string,
+  transfer: (source: string, target: string) => Promise<unknown>,
+): Promise<void> {
+  const target = getAbsolutePath(targetPath);
+  const directory = target.slice(0, target.lastIndexOf('/'));
+  if (source === target) {
+    throw new RangeError(
+      `targetPath must differ from the source, got ${targetPath}`,
+    );
+  }
+  const [hasSource, hasTarget, hasDirectory] = await Promise.all(
+    [source, target, directory].map(path => fs.exists(path)),
+  );
+  if (!hasSource) {
+    throw new Error(`No such file: ${source}`);
+  }
+  if (hasTarget) {
+    await fs.unlink(target);
+  }
+  if (!hasDirectory) {
+    await createDirectory(directory);
+  }
+  try {
+    await transfer(source, target);
+  } catch (error) {
+    await fileStore.deletePath(targetPath);
+    throw error;
+  }
 }
 
+// blob-util's writeFile and appendFile create missing directories themselves.
 export const fileStore: FileStore = {
   hasFile: async path => fs.exists(getAbsolutePath(path)),
 
@@ -42,46 +74,60 @@ export const fileStore: FileStore = {
   // blob-util can read a range only by copying it to another file.
   async readRange(path, range) {
     const slicePath = createTemporaryPath('bin');
+    await fileStore.copyFile(path, slicePath, range);
     try {
-      await fileStore.copyFile(path, slicePath, range);
       return await fileStore.readFile(slicePath);
     } finally {
-      await fileStore.deletePath(slicePath);
+      await fs.unlink(getAbsolutePath(slicePath));
     }
   },
 
   async writeFile(path, bytes) {
-    await fs.writeFile(await createParent(path), encodeBase64(bytes), 'base64');
+    const head = bytes.subarray(0, WRITE_CHUNK_BYTES);
+    await fs.writeFile(getAbsolutePath(path), encodeBase64(head), 'base64');
+    if (bytes.length > head.length) {
+      await fileStore.appendFile(path, bytes.subarray(head.length));
+    }
   },
 
   async appendFile(path, bytes) {
-    await fs.appendFile(
-      await createParent(path),
-      encodeBase64(bytes),
-      'base64',
-    );
+    let offset = 0;
+    do {
+      const chunk = bytes.subarray(offset, offset + WRITE_CHUNK_BYTES);
+      await fs.appendFile(getAbsolutePath(path), encodeBase64(chunk), 'base64');
+      offset += chunk.length;
+    } while (offset < bytes.length);
   },
 
-  readText: async path => fs.readFile(getAbsolutePath(path), 'utf8'),
+  async readText(path) {
+    const text: string | null | undefined = await fs.readFile(
+      getAbsolutePath(path),
+      'utf8',
+    );
+    // For invalid UTF-8, iOS resolves with nil and Android substitutes U+FFFD.
+    if (typeof text !== 'string') {
+      throw new ImportError({kind: 'notUtf8'});
+    }
+    // Android keeps a byte order mark.
+    return text.replace(/^\ufeff/, '');
+  },
 
   async writeText(path, text) {
-    await fs.writeFile(await createParent(path), text, 'utf8');
+    await fs.writeFile(getAbsolutePath(path), text, 'utf8');
   },
 
-  async copyFile(sourcePath, targetPath, range) {
-    const source = getAbsolutePath(sourcePath);
-    const target = await clearTarget(targetPath);
-    await (range
-      ? fs.slice(source, target, range.offset, range.offset + range.length)
-      : fs.cp(source, target));
-  },
+  copyFile: async (sourcePath, targetPath, range) =>
+    transferFile(getAbsolutePath(sourcePath), targetPath, (source, target) =>
+      range
+        ? fs.slice(source, target, range.offset, range.offset + range.length)
+        : fs.cp(source, target),
+    ),
 
   moveFile: async (sourcePath, targetPath) =>
-    fileStore.moveExternalFile(getAbsolutePath(sourcePath), targetPath),
+    transferFile(getAbsolutePath(sourcePath), targetPath, fs.mv),
 
-  async moveExternalFile(sourceUri, targetPath) {
-    await fs.mv(convertUriToPath(sourceUri), await clearTarget(targetPath));
-  },
+  moveExternalFile: async (sourceUri, targetPath) =>
+    transferFile(convertUriToPath(sourceUri), targetPath, fs.mv),
 
   async deletePath(path) {
     if (await fileStore.hasFile(path)) {
@@ -90,7 +136,7 @@ export const fileStore: FileStore = {
   },
 
   async listFiles(directory) {
-    if (!(await fileStore.hasFile(directory))) {
+    if (!(await fs.isDir(getAbsolutePath(directory)))) {
       return [];
     }
     const entries = await fs.lstat(getAbsolutePath(directory));

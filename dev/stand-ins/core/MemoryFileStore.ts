@@ -39,6 +39,11 @@ export function createMemoryFileStore(
     copyFile: async (sourcePath, targetPath, range) =>
       setBytes(targetPath, getBytes(sourcePath, range).slice()),
     async moveFile(sourcePath, targetPath) {
+      if (sourcePath === targetPath) {
+        throw new RangeError(
+          `targetPath must differ from the source, got ${targetPath}`,
+        );
+      }
       await setBytes(targetPath, getBytes(sourcePath));
       await fileStore.deletePath(sourcePath);
     },

@@ -1,0 +1,86 @@
+import type {Patch} from '../patch/Patch';
+import {
+  getShortName,
+  getTypeName,
+  type PatchFixture,
+  type TypeIssue,
+} from '../patch/PatchFixture';
+import type {PatchWarning} from '../patch/warnings';
+
+export type FindingKind = PatchWarning['kind'] | TypeIssue | 'unpatched';
+
+/** One reason why imported fixtures need attention. */
+export interface Finding {
+  kind: FindingKind;
+  fixtureCount: number;
+  /** The distinct types for a type issue, and otherwise the fixtures. */
+  names: string[];
+}
+
+/** From the most to the least urgent. */
+const FINDING_KINDS: FindingKind[] = [
+  'overlap',
+  'overflow',
+  'missingType',
+  'unmatchedMode',
+  'placeholder',
+  'unpatched',
+];
+
+function hasFinding(
+  patch: Patch,
+  fixture: PatchFixture,
+  kind: FindingKind,
+): boolean {
+  const {entry, footprint, typeIssue} = fixture;
+  switch (kind) {
+    case 'overlap':
+    case 'overflow':
+      return (
+        patch.warningsByEntryId
+          .get(entry.id)
+          ?.some(warning => warning.kind === kind) ?? false
+      );
+    case 'unpatched':
+      return entry.addresses.length === 0 && footprint !== 0;
+    default:
+      return typeIssue === kind;
+  }
+}
+
+export function listFindings(patch: Patch): Finding[] {
+  return FINDING_KINDS.map(kind => {
+    const fixtures = patch.fixtures.filter(fixture =>
+      hasFinding(patch, fixture, kind),
+    );
+    const names = fixtures.map(fixture =>
+      fixture.typeIssue === kind ? getTypeName(fixture) : getShortName(fixture),
+    );
+    return {
+      kind,
+      fixtureCount: fixtures.length,
+      names: [...new Set(names)].filter(Boolean),
+    };
+  }).filter(({fixtureCount}) => fixtureCount > 0);
+}
+
+export interface TypeUsage {
+  /** The first fixture of this type and mode. */
+  fixture: PatchFixture;
+  fixtureCount: number;
+}
+
+/** Counts fixtures by type and mode, the most numerous first. */
+export function listTypeUsages({fixtures}: Patch): TypeUsage[] {
+  const usages = new Map<string, TypeUsage>();
+  for (const fixture of fixtures) {
+    const {fixtureTypeId, missingTypeName, modeName} = fixture.entry;
+    const key = `${fixtureTypeId ?? missingTypeName}\n${modeName}`;
+    const usage = usages.get(key) ?? {fixture, fixtureCount: 0};
+    usage.fixtureCount += 1;
+    usages.set(key, usage);
+  }
+  return [...usages.values()].sort(
+    (first, second) => second.fixtureCount - first.fixtureCount,
+  );
+}

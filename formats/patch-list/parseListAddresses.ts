@@ -1,0 +1,63 @@
+import {
+  parseAddress,
+  SLOT_COUNT,
+  type DmxAddress,
+} from '../../domain/patch/address';
+
+const UNPATCHED_PATTERN = /^(|0+|\d+\s*\/\s*0+|n\/a|none|unpatched)$/i;
+/** Separates the addresses of a fixture with several breaks. */
+const BREAK_SEPARATOR_PATTERN = /\s*[;+]\s*|,\s+/;
+const RANGE_END_PATTERN = /\s*[-–]\s*\d+([/.]\d+)?$/;
+const INTEGER_PATTERN = /^\d+$/;
+/** "1,025" can be absolute address 1025, or 1/25. */
+const GROUPED_THOUSANDS_PATTERN = /^\d+,\d{3}$/;
+
+/** A spreadsheet can write the integer 17 as 17.0. */
+export function removeZeroFraction(text: string): string {
+  return text.replace(/^(\d+)[.,]0+$/, '$1');
+}
+
+function parseWithoutUniverse(text: string): DmxAddress | null {
+  const startText = text.replace(RANGE_END_PATTERN, '');
+  // "1-49" can be a range, or 1/49.
+  const isAmbiguous =
+    GROUPED_THOUSANDS_PATTERN.test(text) ||
+    (startText !== text && INTEGER_PATTERN.test(startText));
+  return isAmbiguous ? null : parseAddress(startText);
+}
+
+function parseWithUniverse(
+  text: string,
+  universeText: string,
+): DmxAddress | null {
+  const startText = text.replace(RANGE_END_PATTERN, '');
+  const isSlot =
+    INTEGER_PATTERN.test(startText) && Number(startText) <= SLOT_COUNT;
+  const address = parseAddress(
+    isSlot ? `${universeText}/${startText}` : startText,
+  );
+  return address?.universe === Number(universeText) ? address : null;
+}
+
+/**
+ * Parses the address cell of a row, with its universe cell if there is one.
+ * Returns one address per break, none for an unpatched fixture, and null when
+ * the cells are malformed, ambiguous or in disagreement.
+ */
+export function parseListAddresses(
+  addressText: string,
+  universeText: string,
+): DmxAddress[] | null {
+  if (UNPATCHED_PATTERN.test(removeZeroFraction(addressText))) {
+    return [];
+  }
+  const splitBreaks = (text: string) =>
+    text.split(BREAK_SEPARATOR_PATTERN).map(removeZeroFraction);
+  const universeTexts = splitBreaks(universeText.replace(/^U\s*/i, ''));
+  const addresses = splitBreaks(addressText).map((text, index) =>
+    universeText
+      ? parseWithUniverse(text, universeTexts[index] ?? universeTexts[0])
+      : parseWithoutUniverse(text),
+  );
+  return addresses.every(address => address !== null) ? addresses : null;
+}

@@ -1,0 +1,146 @@
+import isEqual from 'lodash-es/isEqual';
+import truncate from 'lodash-es/truncate';
+import uniq from 'lodash-es/uniq';
+import {SLOT_COUNT, type DmxAddress} from '../../domain/patch/address';
+import {mapInSteps} from '../../domain/tasks/mapInSteps';
+import type {Task} from '../../domain/tasks/Task';
+import type {ColumnMapping, ListField} from './columns';
+import {parseListAddresses, removeZeroFraction} from './parseListAddresses';
+import type {Table, TableRow} from './readTable';
+
+/** What exporters write in a cell that has no value. */
+const EMPTY_MARKERS = new Set(['-', '–', '—', 'null', 'NULL']);
+/** The apostrophe that keeps a spreadsheet from running text as a formula. */
+const FORMULA_GUARD_PATTERN = /^'(?=[=+\-@\t\r])/;
+const TOTAL_PATTERN = /^(sub|grand )?totals?\b/i;
+const EXAMPLE_ROW_COUNT = 50;
+const EXAMPLE_COUNT = 2;
+
+/** How a list describes a fixture type. */
+export interface ListedType {
+  manufacturer: string;
+  typeName: string;
+  modeName: string;
+  footprint: number | null;
+}
+
+export interface ListRow {
+  rowNumber: number;
+  listedType: ListedType;
+  addresses: DmxAddress[];
+  /** The text of an address that could not be read. The fixture is then unpatched. */
+  invalidAddress: string | null;
+  fields: Record<
+    | 'fixtureNumber'
+    | 'label'
+    | 'positionName'
+    | 'unitNumber'
+    | 'color'
+    | 'circuit'
+    | 'notes',
+    string
+  >;
+}
+
+export interface PatchList {
+  rows: ListRow[];
+  /** Subheadings, totals and other rows that hold no fixture. */
+  skippedRowNumbers: number[];
+}
+
+function cleanCell(cell: string | undefined): string {
+  const text = cell?.trim();
+  return !text || EMPTY_MARKERS.has(text)
+    ? ''
+    : text.replace(FORMULA_GUARD_PATTERN, '');
+}
+
+function parseFootprint(text: string): number | null {
+  const footprint = Number(removeZeroFraction(text));
+  return Number.isInteger(footprint) &&
+    footprint >= 1 &&
+    footprint <= SLOT_COUNT
+    ? footprint
+    : null;
+}
+
+function convertRow(
+  {rowNumber, cells}: TableRow,
+  mapping: ColumnMapping,
+): ListRow {
+  const getText = (field: ListField) => {
+    const index = mapping[field];
+    return index === undefined ? '' : cleanCell(cells[index]);
+  };
+  const addresses = parseListAddresses(getText('address'), getText('universe'));
+  return {
+    rowNumber,
+    listedType: {
+      manufacturer: getText('manufacturer'),
+      typeName: getText('typeName'),
+      modeName: getText('modeName'),
+      footprint: parseFootprint(getText('footprint')),
+    },
+    addresses: addresses ?? [],
+    invalidAddress: addresses
+      ? null
+      : [getText('universe'), getText('address')].filter(Boolean).join(' / '),
+    fields: {
+      fixtureNumber: removeZeroFraction(getText('fixtureNumber')),
+      label: getText('label'),
+      positionName: getText('positionName'),
+      unitNumber: removeZeroFraction(getText('unitNumber')),
+      color: getText('color'),
+      circuit: getText('circuit'),
+      notes: getText('notes'),
+    },
+  };
+}
+
+function isFixtureRow(
+  row: ListRow,
+  {cells}: TableRow,
+  headings: string[],
+): boolean {
+  if (row.addresses.length > 0) {
+    return true;
+  }
+  const texts = cells.map(cleanCell).filter(Boolean);
+  return (
+    (texts.length > 1 || /^\d+$/.test(row.fields.fixtureNumber)) &&
+    !TOTAL_PATTERN.test(texts[0]) &&
+    !isEqual(texts, headings.filter(Boolean))
+  );
+}
+
+/** Reads the fixtures of a table, in file order. */
+export async function readListRows(
+  table: Table,
+  mapping: ColumnMapping,
+  task: Task,
+): Promise<PatchList> {
+  const list: PatchList = {rows: [], skippedRowNumbers: []};
+  await mapInSteps(table.rows, task, tableRow => {
+    const row = convertRow(tableRow, mapping);
+    if (isFixtureRow(row, tableRow, table.headings)) {
+      list.rows.push(row);
+    } else {
+      list.skippedRowNumbers.push(row.rowNumber);
+    }
+  });
+  return list;
+}
+
+/** Returns the first few distinct values of a column, so that the user can recognize it. */
+export function listColumnExamples(
+  {rows}: Table,
+  columnIndex: number,
+): string[] {
+  const texts = rows
+    .slice(0, EXAMPLE_ROW_COUNT)
+    .map(({cells}) => cleanCell(cells[columnIndex]));
+  return uniq(texts)
+    .filter(Boolean)
+    .slice(0, EXAMPLE_COUNT)
+    .map(text => truncate(text, {omission: '…'}));
+}

@@ -1,0 +1,51 @@
+import {useMemo} from 'react';
+import {useIntl} from 'react-intl';
+import {RowGroup} from '../../components/Card';
+import {Row} from '../../components/Row';
+import {Section} from '../../components/Section';
+import {listTypeUsages} from '../../domain/imports/summarizePatch';
+import type {Patch} from '../../domain/patch/Patch';
+import {getTypeName, type PatchFixture} from '../../domain/patch/PatchFixture';
+import {messages} from './messages';
+
+const MAX_ROW_COUNT = 30;
+
+export function EquipmentList({patch}: {patch: Patch}) {
+  const {formatMessage} = useIntl();
+  const usages = useMemo(() => listTypeUsages(patch), [patch]);
+  const hiddenCount = usages.length - MAX_ROW_COUNT;
+
+  function describeType({entry, fixtureType, footprint}: PatchFixture): string {
+    const footprintText =
+      footprint === null
+        ? formatMessage(messages.unknownFootprint)
+        : formatMessage(messages.footprint, {count: footprint});
+    return [fixtureType?.manufacturer, entry.modeName.trim(), footprintText]
+      .filter(Boolean)
+      .join(' · ');
+  }
+
+  if (usages.length === 0) {
+    return null;
+  }
+  return (
+    <Section
+      title={formatMessage(messages.equipment)}
+      footer={
+        hiddenCount > 0
+          ? formatMessage(messages.moreTypes, {count: hiddenCount})
+          : undefined
+      }>
+      <RowGroup>
+        {usages.slice(0, MAX_ROW_COUNT).map(({fixture, fixtureCount}) => (
+          <Row
+            key={fixture.entry.id}
+            title={getTypeName(fixture) || formatMessage(messages.noType)}
+            subtitle={describeType(fixture)}
+            value={formatMessage(messages.quantity, {count: fixtureCount})}
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,68 @@
+import {useCallback, useState} from 'react';
+import {useIntl} from 'react-intl';
+import {TaskSheet} from '../../components/sheets/TaskSheet';
+import {getShowName} from '../../domain/imports/getShowName';
+import type {ImportedShow} from '../../domain/imports/ShowContents';
+import type {Task} from '../../domain/tasks/Task';
+import {createListShow} from '../../formats/patch-list/createListShow';
+import {readTable, type Table} from '../../formats/patch-list/readTable';
+import {useTask} from '../../helpers/useTask';
+import type {NamedFile} from '../../services/FileStore';
+import {useServices} from '../../services/useServices';
+import {FileLoader} from './FileLoader';
+import {messages} from './messages';
+import {PatchListEditor} from './PatchListEditor';
+import {ShowReview} from './ShowReview';
+import {usePatchList} from './usePatchList';
+
+export function PatchListImport({file}: {file: NamedFile}) {
+  const {fileStore} = useServices();
+  const load = useCallback(
+    (task: Task) => readTable(fileStore, file.path, task),
+    [file.path, fileStore],
+  );
+  return (
+    <FileLoader file={file} load={load}>
+      {table => <PatchListSteps fileName={file.name} table={table} />}
+    </FileLoader>
+  );
+}
+
+/** The editor and then the review. Going back keeps the user's corrections. */
+function PatchListSteps({fileName, table}: {fileName: string; table: Table}) {
+  const {formatMessage} = useIntl();
+  const patchList = usePatchList(table);
+  const runner = useTask();
+  const [imported, setImported] = useState<ImportedShow>();
+
+  async function reviewShow() {
+    const {list, matches} = patchList;
+    const source = {name: getShowName(fileName), rows: list.rows, matches};
+    setImported(await runner.run(task => createListShow(source, task)));
+  }
+
+  if (imported) {
+    return (
+      <ShowReview
+        fileName={fileName}
+        imported={imported}
+        onBack={() => setImported(undefined)}
+      />
+    );
+  }
+  return (
+    <>
+      <PatchListEditor
+        fileName={fileName}
+        table={table}
+        patchList={patchList}
+        onContinue={reviewShow}
+      />
+      <TaskSheet
+        runner={runner}
+        title={formatMessage(messages.reading, {name: fileName})}
+        failureTitle={formatMessage(messages.failedTitle, {name: fileName})}
+      />
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+import {useCallback} from 'react';
+import {getShowName} from '../../domain/imports/getShowName';
+import type {Task} from '../../domain/tasks/Task';
+import type {Archive} from '../../formats/archive/Archive';
+import {readMvr} from '../../formats/mvr/readMvr';
+import {readShowfile} from '../../formats/showfile/readShowfile';
+import type {NamedFile} from '../../services/FileStore';
+import {FileLoader} from './FileLoader';
+import {ShowReview} from './ShowReview';
+
+interface ShowImportProps {
+  file: NamedFile;
+  kind: 'mvr' | 'showfile';
+  archive: Archive;
+}
+
+export function ShowImport({file, kind, archive}: ShowImportProps) {
+  const load = useCallback(
+    (task: Task) =>
+      kind === 'mvr'
+        ? readMvr(archive, getShowName(file.name), task)
+        : readShowfile(archive, task),
+    [archive, file.name, kind],
+  );
+  return (
+    <FileLoader file={file} load={load}>
+      {imported => <ShowReview fileName={file.name} imported={imported} />}
+    </FileLoader>
+  );
+}
