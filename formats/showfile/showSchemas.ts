@@ -1,5 +1,5 @@
 import {array, object, string, type ObjectSchema} from 'yup';
-import type {Device} from '../../domain/network/records';
+import {DEVICE_TYPES, type Device} from '../../domain/network/records';
 import {MAX_UNIVERSE, SLOT_COUNT} from '../../domain/patch/address';
 import type {PatchEntry, Show} from '../../domain/patch/records';
 import {
@@ -58,13 +58,14 @@ export const patchEntrySchema: ObjectSchema<PatchEntry> = object({
   sortIndex: finiteSchema,
 });
 
-export const deviceSchema: ObjectSchema<Device> = object({
+/** A showfile holds what a plot shows of a device, and not its scan report. */
+export const deviceSchema: ObjectSchema<Omit<Device, 'report'>> = object({
   ...recordFields,
   name: textSchema,
   ip: textSchema,
   mac: string().nullable().defined(),
-  type: textSchema.oneOf(['node', 'switch', 'console', 'other'] as const),
+  type: textSchema.oneOf(DEVICE_TYPES),
   protocols: array(textSchema).required(),
   notes: textSchema,
   lastSeen: optionalNumberSchema,
-});
+}).noUnknown();

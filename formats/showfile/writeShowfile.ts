@@ -42,8 +42,12 @@ function embedFiles(contents: ShowContents) {
   const plots = contents.plots.map(plot =>
     mapFilePaths(plot, path => addFile(path, 'backgrounds', plot.name)),
   );
+  const devices = contents.devices.map(device => ({
+    ...device,
+    report: undefined,
+  }));
   return {
-    records: {...contents, fixtureTypes, plots},
+    records: {...contents, fixtureTypes, plots, devices},
     files: [...entryNamesByPath].map(([sourcePath, name]) => ({
       name,
       sourcePath,

@@ -5,6 +5,7 @@ import {BottomBar} from '../../components/BottomBar';
 import {Button} from '../../components/Button';
 import {Columns} from '../../components/Columns';
 import {TextField} from '../../components/forms/TextField';
+import {PaperworkSheet} from '../../components/patch/PaperworkSheet';
 import {ScrollContent} from '../../components/ScrollContent';
 import {TaskSheet} from '../../components/sheets/TaskSheet';
 import {createUniqueName} from '../../domain/files/uniqueNames';
@@ -37,6 +38,7 @@ export function ShowReview({
     createUniqueName(contents.show.name, shows),
   );
   const [name, setName] = useState(defaultName);
+  const [isExporting, setIsExporting] = useState(false);
   const {addShow, isAdded, runner} = useAddShow();
   const patch = useMemo(
     () =>
@@ -74,6 +76,12 @@ export function ShowReview({
         <Columns first={summary} second={<EquipmentList patch={patch} />} />
       </ScrollContent>
       <BottomBar>
+        {patch.fixtures.length > 0 && (
+          <Button
+            label={formatMessage(messages.paperworkOnly)}
+            onPress={() => setIsExporting(true)}
+          />
+        )}
         <Button
           variant="primary"
           label={formatMessage(messages.addToShows)}
@@ -81,6 +89,13 @@ export function ShowReview({
           onPress={() => addShow({...contents, show})}
         />
       </BottomBar>
+      {isExporting && (
+        <PaperworkSheet
+          show={show}
+          patch={patch}
+          onClose={() => setIsExporting(false)}
+        />
+      )}
       <TaskSheet
         runner={runner}
         title={formatMessage(messages.adding)}
