@@ -39,8 +39,8 @@ export interface ConsoleState {
   effectStartTimesMs: ReadonlyMap<string, number>;
   /** The fixture that the fixture check shows alone. */
   soloFixtureId: string | null;
-  /** The slot that the channel check holds up. */
-  checkedSlot: {absoluteAddress: number; value: number} | null;
+  /** The slot that the channel check is on. value is null on a slot that it must not raise. */
+  checkedSlot: {absoluteAddress: number; value: number | null} | null;
   command: FixtureCommand | null;
   /** 0..1 */
   grandMaster: number;

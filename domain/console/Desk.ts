@@ -1,5 +1,6 @@
 import type {Clock} from '../../services/device';
 import {createObservable, type Observable} from '../events/Observable';
+import {splitAbsoluteAddress} from '../patch/address';
 import {
   INITIAL_CONSOLE_STATE,
   type ConsoleAction,
@@ -9,6 +10,7 @@ import {
 import type {Frame} from './Frame';
 import {getFadeProgress} from './levels';
 import {renderFrame} from './renderFrame';
+import {findFixtures} from './Rig';
 
 /** What a screen draws. */
 export interface DeskSnapshot {
@@ -25,6 +27,8 @@ export interface Desk {
   /** Brings the snapshot up to date with a running fade or command. */
   refreshSnapshot(): void;
   renderFrame(): Frame;
+  /** Returns the universes of renderFrame in ascending order, without rendering. */
+  listTouchedUniverses(): number[];
   reset(): void;
 }
 
@@ -59,6 +63,18 @@ export function createDesk(clock: Clock, initialShow: ConsoleShow): Desk {
       ),
     renderFrame: () =>
       renderFrame(show, snapshot.getValue().state, clock.getMonotonicTimeMs()),
+    listTouchedUniverses() {
+      const {manualLevels, rawValues} = snapshot.getValue().state;
+      const addresses = [
+        ...findFixtures(show.rig, Object.keys(manualLevels)).flatMap(
+          ({entry}) => entry.addresses,
+        ),
+        ...[...rawValues.keys()].map(splitAbsoluteAddress),
+      ];
+      return [...new Set(addresses.map(({universe}) => universe))].sort(
+        (a, b) => a - b,
+      );
+    },
     reset: () => apply(() => INITIAL_CONSOLE_STATE),
   };
 }

@@ -7,6 +7,7 @@ export type Rgb = readonly [number, number, number];
 
 export const MIN_WHITE_KELVIN = 2700;
 export const MAX_WHITE_KELVIN = 6500;
+const WARMEST_WHITE: Rgb = [1, 0.66, 0.34];
 const KELVIN_NAME_PATTERN = /(\d{4,5}) ?K\b/i;
 
 /** The attributes that carry one component of an RGB color. */
@@ -128,20 +129,25 @@ function findCalibratedLevel(parameter: Parameter, kelvin: number) {
   return lower.level + fraction * (upper.level - lower.level);
 }
 
-/**
- * Returns the levels for a white of about kelvin. A fixture with no
- * temperature control mixes fallbackColor instead.
- */
+/** Returns 0 at MIN_WHITE_KELVIN and 1 at MAX_WHITE_KELVIN. */
+function getCoolness(kelvin: number): number {
+  return (kelvin - MIN_WHITE_KELVIN) / (MAX_WHITE_KELVIN - MIN_WHITE_KELVIN);
+}
+
+/** Returns an uncalibrated mix for a white in MIN_WHITE_KELVIN..MAX_WHITE_KELVIN. */
+export function getWhiteColor(kelvin: number): Rgb {
+  const [red, green, blue] = WARMEST_WHITE.map(
+    component => component + (1 - component) * getCoolness(kelvin),
+  );
+  return [red, green, blue];
+}
+
+/** Uses the fixture's temperature control or white emitters if it has them, and otherwise mixes the white. */
 export function getWhiteLevels(
   layout: ModeLayout,
   kelvin: number,
-  fallbackColor: Rgb,
 ): FixtureLevels {
-  const coolness = clamp(
-    (kelvin - MIN_WHITE_KELVIN) / (MAX_WHITE_KELVIN - MIN_WHITE_KELVIN),
-    0,
-    1,
-  );
+  const coolness = getCoolness(kelvin);
   const temperature = findTemperatureParameter(layout);
   if (temperature) {
     return {
@@ -158,5 +164,9 @@ export function getWhiteLevels(
       ColorAdd_CW: Math.min(1, 2 * coolness),
     };
   }
-  return getColorLevels(layout, fallbackColor);
+  return getColorLevels(layout, getWhiteColor(kelvin));
+}
+
+export function formatRgb(color: Rgb): string {
+  return `rgb(${color.map(component => Math.round(component * 255)).join(', ')})`;
 }

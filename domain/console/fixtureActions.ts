@@ -1,8 +1,15 @@
+import clamp from 'lodash-es/clamp';
 import type {ChannelRange} from '../fixtures/FixtureType';
 import type {ConsoleAction} from './ConsoleState';
-import {mergeLevels, NO_LEVELS, packLevels} from './levels';
+import {
+  computeBaseLevels,
+  getFadeProgress,
+  mergeLevels,
+  NO_LEVELS,
+  packLevels,
+} from './levels';
 import {computeLocateLevels} from './locate';
-import {findParameters, type Parameter} from './ModeLayout';
+import {findParameters, type ModeLayout, type Parameter} from './ModeLayout';
 import {getSafeValue} from './protectedRanges';
 import type {FixtureLevels, LookLevels} from './records';
 import {findPatchedChannel, type RigFixture} from './Rig';
@@ -55,14 +62,31 @@ export function setFixtureLevels(
   };
 }
 
+/** Like setFixtureLevels, for one cell. An attribute that the fixture has only once is set too. */
+export function setCellLevels(
+  fixtures: readonly RigFixture[],
+  cellName: string | null,
+  getLevels: (layout: ModeLayout) => FixtureLevels,
+): ConsoleAction {
+  return setFixtureLevels(fixtures, ({layout}) =>
+    Object.fromEntries(
+      Object.entries(getLevels(layout)).flatMap(([name, level]) =>
+        cellName === null || findParameters(layout, name).length === 1
+          ? [[name, level]]
+          : findParameters(layout, name, cellName).map(({key}) => [key, level]),
+      ),
+    ),
+  );
+}
+
 function setParameterLevels(
   {fixtures, name, cellName}: FaderTarget,
-  getLevel: (parameter: Parameter) => number | undefined,
+  getLevel: (parameter: Parameter, fixture: RigFixture) => number | undefined,
 ): ConsoleAction {
-  return setFixtureLevels(fixtures, ({layout}) => {
+  return setFixtureLevels(fixtures, fixture => {
     const changes: Record<string, number> = {};
-    for (const parameter of findParameters(layout, name, cellName)) {
-      const level = getLevel(parameter);
+    for (const parameter of findParameters(fixture.layout, name, cellName)) {
+      const level = getLevel(parameter, fixture);
       if (level !== undefined && level !== changes[name]) {
         const isShared = cellName === null && changes[name] === undefined;
         changes[isShared ? name : parameter.key] = level;
@@ -82,6 +106,23 @@ export function setFaderLevel(
     const safeValue = getSafeValue(parameter, value);
     return safeValue === value ? level : safeValue / parameter.maxValue;
   });
+}
+
+/** Adds delta to the current level of each fixture, within 0..1. */
+export function shiftFaderLevel(
+  target: FaderTarget,
+  delta: number,
+): ConsoleAction {
+  return (state, context) => {
+    const fadeProgress = getFadeProgress(state.playback, context.timeMs);
+    return setParameterLevels(target, ({index}, fixture) =>
+      clamp(
+        computeBaseLevels(fixture, state, fadeProgress)[index] + delta,
+        0,
+        1,
+      ),
+    )(state, context);
+  };
 }
 
 /** Returns the middle of range, or of the range with its name on another fixture type. */

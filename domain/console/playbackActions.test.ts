@@ -6,7 +6,12 @@ import {
 } from '../../test/console/testRig';
 import {GENERIC_FIXTURES} from '../fixtures/genericFixtures';
 import {setGrandMaster} from './fixtureActions';
-import {matchPalette, runCue, setEffectRunning} from './playbackActions';
+import {
+  findAdjacentCues,
+  matchPalette,
+  runCue,
+  setEffectRunning,
+} from './playbackActions';
 import {setRawValue} from './rawActions';
 import {recordLook, recordPalette} from './recording';
 import type {Effect, LookLevels, PaletteKind} from './records';
@@ -65,6 +70,17 @@ describe('cues', () => {
     engine.apply(fadeTo({}));
 
     expect(engine.renderSlots(2, 5000)).toEqual([100, 200]);
+  });
+
+  test('keeps its position when the current cue is deleted', () => {
+    const [previous, deleted, next] = [0, 1, 2].map(sortIndex =>
+      createTestCue({sortIndex}),
+    );
+
+    expect(findAdjacentCues([previous, next], deleted)).toEqual({
+      previous,
+      next,
+    });
   });
 
   test('ignores a fixture that has left the patch', () => {

@@ -52,16 +52,27 @@ export function recallLook(
   };
 }
 
-export function runCue(cue: Cue): ConsoleAction {
+export function runCue(cue: Cue, fadeSeconds = cue.fadeSeconds): ConsoleAction {
   return (state, context) => ({
-    ...recallLook(cue, cue.fadeSeconds)(state, context),
+    ...recallLook(cue, fadeSeconds)(state, context),
     cueId: cue.id,
   });
 }
 
-/** Moves the position in the cue list, and leaves the stage as it is. */
-export function setCuePosition(cueId: string | null): ConsoleAction {
-  return state => ({...state, cueId});
+/** cues is in list order. A current cue that has been deleted still marks the position. */
+export function findAdjacentCues(
+  cues: readonly Cue[],
+  current: Cue | undefined,
+): {previous?: Cue; next?: Cue} {
+  if (!current) {
+    return {next: cues[0]};
+  }
+  const index = cues.findIndex(({id}) => id === current.id);
+  if (index >= 0) {
+    return {previous: cues[index - 1], next: cues[index + 1]};
+  }
+  const {length} = cues.filter(cue => cue.sortIndex < current.sortIndex);
+  return {previous: cues[length - 1], next: cues[length]};
 }
 
 /**

@@ -1,6 +1,6 @@
 import type {ConsoleAction} from './ConsoleState';
 import {getSafeValue} from './protectedRanges';
-import {findPatchedChannel, findProtectedChannel} from './Rig';
+import {findPatchedChannel, findProtectedChannel, type Rig} from './Rig';
 
 /** Sets one slot. On an 8-bit channel it stops at the edge of a protected range; renderFrame guards wider ones. */
 export function setRawValue(
@@ -18,17 +18,29 @@ export function setRawValue(
   };
 }
 
-/** Sets many slots, and skips each channel that has a reset or lamp range. */
+/** Leaves out each channel that has a reset or lamp range, unless value is 0. */
+export function listSettableAddresses(
+  rig: Rig,
+  absoluteAddresses: readonly number[],
+  value: number,
+): number[] {
+  return absoluteAddresses.filter(
+    address => value === 0 || !findProtectedChannel(rig, address),
+  );
+}
+
 export function setRawValues(
   absoluteAddresses: readonly number[],
   value: number,
 ): ConsoleAction {
   return (state, {rig}) => {
     const rawValues = new Map(state.rawValues);
-    for (const absoluteAddress of absoluteAddresses) {
-      if (value === 0 || !findProtectedChannel(rig, absoluteAddress)) {
-        rawValues.set(absoluteAddress, value);
-      }
+    for (const address of listSettableAddresses(
+      rig,
+      absoluteAddresses,
+      value,
+    )) {
+      rawValues.set(address, value);
     }
     return {...state, rawValues};
   };
@@ -41,7 +53,7 @@ export function checkSlot(
 ): ConsoleAction {
   return (state, {rig}) => {
     if (findProtectedChannel(rig, absoluteAddress)) {
-      return {...state, checkedSlot: null};
+      return {...state, checkedSlot: {absoluteAddress, value: null}};
     }
     // The slot stays under control at 0, because a node may hold the last level of a slot that loses its source.
     const fixture = findPatchedChannel(rig, absoluteAddress)?.fixture;

@@ -9,6 +9,7 @@ import {
   type Rig,
   type RigFixture,
 } from './Rig';
+import {isTypedFixture} from './typedFixture';
 
 /** Returns the levels that give the output of a fixture that is not under control: 0 in every slot. */
 function getUncontrolledLevels({layout}: RigFixture): FixtureLevels {
@@ -51,10 +52,12 @@ export function recordLook(state: ConsoleState, rig: Rig): Look {
   const {manualLevels, playback} = convertRawValues(state, rig);
   return {
     levels: Object.fromEntries(
-      findFixtures(rig, Object.keys(manualLevels)).map(({id}) => [
-        id,
-        {...mergeLevels(playback.toLevels[id], manualLevels[id])},
-      ]),
+      findFixtures(rig, Object.keys(manualLevels))
+        .filter(fixture => !isTypedFixture(fixture))
+        .map(({id}) => [
+          id,
+          {...mergeLevels(playback.toLevels[id], manualLevels[id])},
+        ]),
     ),
     effectIds: [...state.effectStartTimesMs.keys()],
   };
@@ -66,16 +69,27 @@ export function recordPalette(
   fixtures: readonly RigFixture[],
   kind: PaletteKind,
 ): LookLevels {
-  const entries = fixtures.map(fixture => {
-    const {layout} = fixture;
-    const levels = pickBy(
-      packLevels(layout, computeBaseLevels(fixture, state, 1)),
-      (_level, key) =>
-        layout.parametersByName.get(getKeyName(key))?.[0].group === kind,
-    );
-    return [fixture.id, levels] as const;
-  });
+  const entries = fixtures
+    .filter(fixture => !isTypedFixture(fixture))
+    .map(fixture => {
+      const {layout} = fixture;
+      const levels = pickBy(
+        packLevels(layout, computeBaseLevels(fixture, state, 1)),
+        (_level, key) =>
+          layout.parametersByName.get(getKeyName(key))?.[0].group === kind,
+      );
+      return [fixture.id, levels] as const;
+    });
   return Object.fromEntries(
     entries.filter(([, levels]) => Object.keys(levels).length > 0),
+  );
+}
+
+/** True when recordLook leaves out something that the operator has set. */
+export function hasUnpatchedLevels(state: ConsoleState, rig: Rig): boolean {
+  const {manualLevels, rawValues} = convertRawValues(state, rig);
+  return (
+    [...rawValues.values()].some(value => value > 0) ||
+    findFixtures(rig, Object.keys(manualLevels)).some(isTypedFixture)
   );
 }

@@ -105,7 +105,7 @@ function writeRawValues(frame: Frame, rig: Rig, state: ConsoleState): void {
   }
 
   state.rawValues.forEach(writeSlot);
-  if (checkedSlot) {
+  if (checkedSlot && checkedSlot.value !== null) {
     writeSlot(checkedSlot.value, checkedSlot.absoluteAddress);
   }
 }

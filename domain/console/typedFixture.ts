@@ -1,9 +1,14 @@
 import type {FixtureMode, FixtureType} from '../fixtures/FixtureType';
-import type {DmxAddress} from '../patch/address';
+import {
+  getAbsoluteAddress,
+  SLOT_COUNT,
+  type DmxAddress,
+} from '../patch/address';
 import {resolveFixture, type PatchFixture} from '../patch/PatchFixture';
 import {createPatchEntry} from '../patch/records';
+import type {ConsoleAction} from './ConsoleState';
 
-export const TYPED_FIXTURE_ID = 'typed-fixture';
+const NO_SHOW_ID = '';
 
 /** Returns a fixture that belongs to no show. Each further break follows the one before it. */
 export function createTypedFixture(
@@ -13,8 +18,7 @@ export function createTypedFixture(
 ): PatchFixture {
   let nextAddress = address;
   const entry = createPatchEntry({
-    id: TYPED_FIXTURE_ID,
-    showId: '',
+    showId: NO_SHOW_ID,
     fixtureTypeId: fixtureType.id,
     modeName: mode.name,
     addresses: mode.breaks.map(({dmxBreak, footprint}) => {
@@ -23,4 +27,25 @@ export function createTypedFixture(
     }),
   });
   return resolveFixture(entry, {[fixtureType.id]: fixtureType});
+}
+
+export function isTypedFixture({entry}: PatchFixture): boolean {
+  return entry.showId === NO_SHOW_ID;
+}
+
+/** Holds the slots of a fixture that is being replaced at 0, so that no node keeps it lit. */
+export function clearFixtureSlots({entry, spans}: PatchFixture): ConsoleAction {
+  return state => {
+    if (!(entry.id in state.manualLevels)) {
+      return state;
+    }
+    const rawValues = new Map(state.rawValues);
+    for (const {universe, firstSlot, lastSlot} of spans) {
+      const endAddress = Math.min(lastSlot, SLOT_COUNT);
+      for (let address = firstSlot; address <= endAddress; address++) {
+        rawValues.set(getAbsoluteAddress({universe, address}), 0);
+      }
+    }
+    return {...state, rawValues};
+  };
 }

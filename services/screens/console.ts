@@ -1,6 +1,12 @@
 import type {NoProps} from './NoProps';
 
 export interface ConsoleScreenProps {
-  Console: {patchEntryId?: string};
+  Console: {
+    /** Preselects this fixture, in its own show. */
+    patchEntryId?: string;
+    /** Defaults to the current show. */
+    showId?: string;
+    initialPane?: 'looks' | 'cues';
+  };
   Curves: NoProps;
 }

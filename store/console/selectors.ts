@@ -1,8 +1,11 @@
-import {weakMapMemoize} from '@reduxjs/toolkit';
+import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
 import sortBy from 'lodash-es/sortBy';
 import {DEFAULT_OUTPUT_SETTINGS} from '../../domain/console/output/OutputSettings';
 import type {ConsoleRecords} from '../../domain/console/records';
+import {buildRig} from '../../domain/console/Rig';
+import {sortFixtures} from '../../domain/patch/sortFixtures';
 import type {RecordTypes} from '../../domain/records/tables';
+import {selectPatch} from '../patch/selectors';
 import {selectShowRecords} from '../records/selectors';
 import type {RootState} from '../rootReducer';
 
@@ -22,6 +25,11 @@ export function selectConsoleRecords<Name extends ConsoleTableName>(
 ): RecordTypes[Name][] {
   return sortRecords(selectShowRecords(state, tableName, showId));
 }
+
+/** Returns the controllable fixtures of a show, ordered by fixture number. */
+export const selectRig = createSelector([selectPatch], patch =>
+  buildRig(sortFixtures(patch.fixtures, {key: 'number'})),
+);
 
 export function selectOutputSettings(state: RootState) {
   return state.console.outputSettings ?? DEFAULT_OUTPUT_SETTINGS;

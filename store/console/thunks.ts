@@ -1,8 +1,10 @@
 import {parse as parseUuid} from 'uuid';
 import type {OutputConfig} from '../../domain/console/output/OutputSettings';
 import type {Cue} from '../../domain/console/records';
+import type {PatchEntry} from '../../domain/patch/records';
 import {createId} from '../../domain/records/StoredRecord';
-import {saveRecords} from '../records/thunks';
+import {selectShowRecords} from '../records/selectors';
+import {saveRecords, type Undo} from '../records/thunks';
 import type {AppThunk} from '../rootReducer';
 import {selectConsoleRecords, selectOutputSettings} from './selectors';
 import {consolePreferencesChanged} from './slice';
@@ -27,15 +29,31 @@ export function prepareOutputConfig(
   };
 }
 
-/** Moves cue to toIndex of its show's list, and rewrites only the cues whose index changes. */
-export function moveCue(cue: Cue, toIndex: number): AppThunk {
+/** Saves cue at index of its show's list. Other cues are rewritten only when they move. */
+export function saveCue(cue: Cue, index: number): AppThunk<Undo> {
   return (dispatch, getState) => {
-    const cues = selectConsoleRecords(getState(), 'cues', cue.showId);
-    const reordered = cues.filter(({id}) => id !== cue.id);
-    reordered.splice(toIndex, 0, ...cues.filter(({id}) => id === cue.id));
-    const changed = reordered.flatMap((other, sortIndex) =>
-      other.sortIndex === sortIndex ? [] : {...other, sortIndex},
+    const cues = selectConsoleRecords(getState(), 'cues', cue.showId).filter(
+      ({id}) => id !== cue.id,
     );
-    dispatch(saveRecords({cues: changed}));
+    cues.splice(index, 0, cue);
+    const changedCues = cues.flatMap((other, sortIndex) =>
+      other === cue || other.sortIndex !== sortIndex
+        ? {...other, sortIndex}
+        : [],
+    );
+    return dispatch(saveRecords({cues: changedCues}));
+  };
+}
+
+export function clearFixtureChecks(showId: string): AppThunk<Undo> {
+  return (dispatch, getState) => {
+    const patchEntries = selectShowRecords(getState(), 'patchEntries', showId)
+      .filter(entry => entry.fixtureCheckStatus !== 'unchecked')
+      .map((entry): PatchEntry => ({
+        ...entry,
+        fixtureCheckStatus: 'unchecked',
+        fixtureCheckNote: '',
+      }));
+    return dispatch(saveRecords({patchEntries}));
   };
 }

@@ -1,0 +1,94 @@
+import groupBy from 'lodash-es/groupBy';
+import uniq from 'lodash-es/uniq';
+import {useIntl} from 'react-intl';
+import {StyleSheet, View} from 'react-native';
+import {
+  getMergeOutcome,
+  type OtherSource,
+} from '../../domain/console/output/otherSources';
+import type {Output} from '../../domain/console/output/Output';
+import {PROTOCOL_NAMES} from '../../domain/network/universes';
+import {spacing} from '../../helpers/tokens';
+import {selectOutputSettings} from '../../store/console/selectors';
+import {useAppSelector} from '../../store/hooks';
+import {Badge} from '../Badge';
+import {Banner} from '../Banner';
+import {Card} from '../Card';
+import {Sheet} from '../sheets/Sheet';
+import {SheetButtons} from '../sheets/SheetButtons';
+import {Text} from '../Text';
+import {messages} from './messages';
+import {describeUniverses} from './outputText';
+
+interface ConflictSheetProps {
+  output: Output;
+  conflicts: OtherSource[];
+}
+
+export function ConflictSheet({output, conflicts}: ConflictSheetProps) {
+  const {formatMessage} = useIntl();
+  const conflictsBySender = groupBy(conflicts, source =>
+    JSON.stringify({...source, universe: undefined}),
+  );
+  return (
+    <Sheet
+      isPersistent
+      title={formatMessage(messages.conflictTitle)}
+      onClose={output.declineConflicts}
+      footer={
+        <SheetButtons
+          variant="danger"
+          label={formatMessage(messages.sendAnyway)}
+          onPress={output.acceptConflicts}
+          onCancel={output.declineConflicts}
+        />
+      }>
+      {Object.entries(conflictsBySender).map(([key, sources]) => (
+        <SenderCard key={key} sources={sources} />
+      ))}
+    </Sheet>
+  );
+}
+
+/** sources differ only in universe. */
+function SenderCard({sources}: {sources: OtherSource[]}) {
+  const {formatMessage} = useIntl();
+  const settings = useAppSelector(selectOutputSettings);
+  const [{name, address, protocol, priorities}] = sources;
+  const outcome = getMergeOutcome(settings, sources[0]);
+  const universes = sources.map(({universe}) => universe).sort((a, b) => a - b);
+  return (
+    <Card>
+      <View style={styles.header}>
+        <View style={styles.texts}>
+          <Text variant="rowTitle">{name || address}</Text>
+          <Text variant="caption" color="textMuted">
+            {formatMessage(messages.sourceDetails, {
+              address,
+              protocol: PROTOCOL_NAMES[protocol],
+              universes: describeUniverses(universes),
+            })}
+          </Text>
+        </View>
+        {priorities && (
+          <Badge
+            label={formatMessage(messages.priority, {
+              priority: uniq([priorities.min, priorities.max]).join('–'),
+            })}
+          />
+        )}
+      </View>
+      <Banner
+        tone={outcome.startsWith('overrides') ? 'danger' : 'warning'}
+        message={formatMessage(messages[outcome], {
+          priority: settings.priority,
+        })}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm},
+  texts: {flex: 1, gap: 2},
+});

@@ -1,0 +1,34 @@
+import type {PropsWithChildren} from 'react';
+import {useIntl} from 'react-intl';
+import {StyleSheet, View} from 'react-native';
+import type {Output} from '../../domain/console/output/Output';
+import {spacing} from '../../helpers/tokens';
+import {useObservable} from '../../helpers/useObservable';
+import {useServices} from '../../services/useServices';
+import {Banner} from '../Banner';
+import {NetworkGuard} from '../states/NetworkGuard';
+import {messages} from './messages';
+
+/** The network guard, which also says when losing the network has stopped the output. */
+export function OutputNetworkGuard({
+  output,
+  children,
+}: PropsWithChildren<{output: Output}>) {
+  const {formatMessage} = useIntl();
+  const {stopCause} = useObservable(output.status);
+  const isOffline = !useObservable(useServices().showNetwork.activeInterface);
+  return (
+    <>
+      {isOffline && stopCause?.kind === 'networkLost' && (
+        <View style={styles.banner}>
+          <Banner tone="danger" message={formatMessage(messages.networkLost)} />
+        </View>
+      )}
+      <NetworkGuard outcome={formatMessage(messages.offlineOutcome)}>
+        {children}
+      </NetworkGuard>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({banner: {padding: spacing.lg}});

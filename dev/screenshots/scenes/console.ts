@@ -1,0 +1,103 @@
+import type {Preview} from '../../browser/openPreview';
+import type {Scene} from '../Scene';
+
+type Step = string | RegExp | ((preview: Preview) => Promise<unknown>);
+
+/** A name is tapped, and a function is run. */
+function createScene(
+  name: string,
+  steps: Step[],
+  query?: Scene['query'],
+): Scene {
+  return {
+    name,
+    query,
+    async prepare(preview) {
+      for (const step of steps) {
+        await (typeof step === 'function' ? step(preview) : preview.tap(step));
+      }
+    },
+  };
+}
+
+function typeLevel(name: string, percent: number): Step[] {
+  return [
+    `Type a level for ${name}`,
+    ({fillField}) => fillField('Level', String(percent)),
+    'Set',
+  ];
+}
+
+const OPEN = /^Console/;
+const OPEN_SELECTION = /^101 /;
+const SELECT_WASH: Step[] = [
+  OPEN_SELECTION,
+  ({fillField}) => fillField('Search fixtures', '201'),
+  /^201 /,
+  'Select 1',
+];
+const MIX_COLOR = Object.entries({
+  Dimmer: 80,
+  Green: 46,
+  Blue: 12,
+  White: 30,
+}).flatMap(([name, percent]) => typeLevel(name, percent));
+
+export const scenes: Scene[] = [
+  createScene('console', [OPEN]),
+  createScene('console-live', [
+    OPEN,
+    ...SELECT_WASH,
+    ...MIX_COLOR,
+    'Output',
+    'Send anyway',
+  ]),
+  createScene('console-conflict', [
+    OPEN,
+    'Locate',
+    'Output',
+    ({page}) => page.getByRole('dialog').waitFor(),
+  ]),
+  createScene('console-leave', [OPEN, 'Output', 'Blackout', 'Back']),
+  createScene('console-position', [OPEN, 'Locate', 'Position']),
+  createScene('console-beam', [OPEN, 'Locate', 'Beam']),
+  createScene('console-ranges', [OPEN, 'Output', 'Control', /^Control: /]),
+  createScene('console-color-picker', [OPEN, 'Magenta', 'Colour picker']),
+  createScene('console-selection', [OPEN, OPEN_SELECTION, 'Profile 700']),
+  createScene('console-settings', [OPEN, /^Output is off/]),
+  createScene('console-channels', [OPEN, 'Locate', 'Channels']),
+  createScene('console-keypad', [
+    OPEN,
+    'Channels',
+    'Keypad',
+    '1',
+    'Thru',
+    '2',
+    '4',
+    'At',
+    '5',
+    '0',
+    'Enter',
+  ]),
+  createScene('console-channel-check', [
+    OPEN,
+    'Channels',
+    'Channel check',
+    'Start check',
+    'Next',
+  ]),
+  createScene('console-presets', [OPEN, 'Looks', 'Sunset']),
+  createScene('console-effects', [OPEN, 'Looks', 'Finale', 'Effects']),
+  createScene('console-new-effect', [OPEN, 'Looks', 'Effects', 'New effect']),
+  createScene('console-cues', [OPEN, 'Cues', 'Go 1', 'Go 2', 'Go 3']),
+  createScene('console-check-summary', [OPEN, 'Check']),
+  createScene('console-check', [OPEN, 'Check', /^(Start|Continue) check/]),
+  createScene('console-fault', [
+    OPEN,
+    'Check',
+    /^(Start|Continue) check/,
+    'Fault',
+  ]),
+  createScene('console-no-show', [OPEN], {data: 'empty'}),
+  createScene('console-offline', [OPEN], {network: 'none'}),
+];

@@ -1,0 +1,5 @@
+import {formatNumberRanges} from './formatNumberRanges';
+
+test('joins consecutive numbers into ranges', () => {
+  expect(formatNumberRanges([0, 1, 2, 4, 6, 7])).toBe('0–2, 4, 6–7');
+});

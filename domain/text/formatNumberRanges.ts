@@ -1,0 +1,15 @@
+/** Returns "1–4, 6" for the ascending integers 1, 2, 3, 4 and 6. */
+export function formatNumberRanges(numbers: readonly number[]): string {
+  const ranges: {first: number; last: number}[] = [];
+  for (const number of numbers) {
+    const range = ranges[ranges.length - 1];
+    if (range?.last === number - 1) {
+      range.last = number;
+    } else {
+      ranges.push({first: number, last: number});
+    }
+  }
+  return ranges
+    .map(({first, last}) => (first === last ? first : `${first}–${last}`))
+    .join(', ');
+}

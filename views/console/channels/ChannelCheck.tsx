@@ -1,0 +1,116 @@
+import clamp from 'lodash-es/clamp';
+import {useEffect, useState} from 'react';
+import {useIntl} from 'react-intl';
+import {StyleSheet, View} from 'react-native';
+import {Button} from '../../../components/Button';
+import {ButtonRow} from '../../../components/ButtonRow';
+import {Card} from '../../../components/Card';
+import {useDeskValue} from '../../../components/output/useDeskValue';
+import {Text} from '../../../components/Text';
+import {MAX_SLOT_VALUE} from '../../../domain/console/ConsoleState';
+import {checkSlot, endSlotCheck} from '../../../domain/console/rawActions';
+import {
+  findPatchedChannel,
+  findProtectedChannel,
+} from '../../../domain/console/Rig';
+import {
+  formatAddress,
+  getAbsoluteAddress,
+  SLOT_COUNT,
+} from '../../../domain/patch/address';
+import {getFixtureTitle} from '../../../domain/patch/PatchFixture';
+import {spacing} from '../../../helpers/tokens';
+import {Slider} from '../controls/Slider';
+import {messages} from '../messages';
+import type {WorkspaceProps} from '../useWorkspace';
+import {describeSlot} from './channelText';
+
+/** Raises one slot at a time. Nothing changes on stage before Start. */
+export function ChannelCheck({workspace}: WorkspaceProps) {
+  const {formatMessage} = useIntl();
+  const {desk, rig, rawAddress, setRawAddress} = workspace;
+  const [level, setLevel] = useState(1);
+  const isChecking = useDeskValue(
+    desk,
+    ({state}) => state.checkedSlot !== null,
+  );
+  const absoluteAddress = getAbsoluteAddress(rawAddress);
+  const value = Math.round(level * MAX_SLOT_VALUE);
+  const channel = findPatchedChannel(rig, absoluteAddress);
+
+  useEffect(() => {
+    if (isChecking) {
+      desk.apply(checkSlot(absoluteAddress, value));
+    }
+  }, [absoluteAddress, desk, isChecking, value]);
+  useEffect(() => () => desk.apply(endSlotCheck), [desk]);
+
+  function stepAddress(step: number) {
+    setRawAddress({
+      ...rawAddress,
+      address: clamp(rawAddress.address + step, 1, SLOT_COUNT),
+    });
+  }
+
+  return (
+    <View style={styles.container}>
+      <Card style={styles.card}>
+        <Text
+          variant="readout"
+          color={isChecking ? 'accent' : 'text'}
+          maxFontSizeMultiplier={1}>
+          {formatAddress(rawAddress)}
+        </Text>
+        <Text color="textMuted" numberOfLines={1}>
+          {channel
+            ? `${getFixtureTitle(channel.fixture)} · ${describeSlot(channel, rawAddress.address)}`
+            : formatMessage(messages.notPatched)}
+        </Text>
+        {findProtectedChannel(rig, absoluteAddress) && (
+          <Text variant="caption" color="warning" style={styles.warning}>
+            {formatMessage(messages.protectedSlot)}
+          </Text>
+        )}
+      </Card>
+      <Slider
+        label={formatMessage(messages.level)}
+        level={level}
+        onChange={setLevel}
+      />
+      {isChecking ? (
+        <ButtonRow>
+          <Button
+            label={formatMessage(messages.stopCheck)}
+            onPress={() => desk.apply(endSlotCheck)}
+          />
+          <Button
+            label={formatMessage(messages.previous)}
+            onPress={() => stepAddress(-1)}
+          />
+          <Button
+            variant="primary"
+            label={formatMessage(messages.next)}
+            onPress={() => stepAddress(1)}
+          />
+        </ButtonRow>
+      ) : (
+        <Button
+          variant="primary"
+          label={formatMessage(messages.startCheck)}
+          onPress={() => desk.apply(checkSlot(absoluteAddress, value))}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {flex: 1, gap: spacing.sm, paddingHorizontal: spacing.lg},
+  card: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+  },
+  warning: {textAlign: 'center'},
+});

@@ -1,0 +1,94 @@
+import range from 'lodash-es/range';
+import {memo} from 'react';
+import {useIntl} from 'react-intl';
+import {FlatList, StyleSheet, View} from 'react-native';
+import {useDeskValue} from '../../../components/output/useDeskValue';
+import {MAX_SLOT_VALUE} from '../../../domain/console/ConsoleState';
+import type {Desk} from '../../../domain/console/Desk';
+import {getSlotValue} from '../../../domain/console/faders';
+import {setRawValue} from '../../../domain/console/rawActions';
+import {findPatchedChannel, type Rig} from '../../../domain/console/Rig';
+import {
+  getAbsoluteAddress,
+  SLOT_COUNT,
+  type DmxAddress,
+} from '../../../domain/patch/address';
+import {getShortName} from '../../../domain/patch/PatchFixture';
+import {useColors} from '../../../helpers/theme';
+import {spacing} from '../../../helpers/tokens';
+import {Fader, MIN_FADER_WIDTH} from '../controls/Fader';
+import {getFaderColor} from '../controls/faderColors';
+import {messages} from '../messages';
+import type {WorkspaceProps} from '../useWorkspace';
+import {describeSlot} from './channelText';
+
+const ADDRESSES = range(1, SLOT_COUNT + 1);
+const ITEM_WIDTH = MIN_FADER_WIDTH + spacing.sm;
+
+// FlatList does not recycle rows, so a drag can never pass to another channel.
+export function ChannelFaders({
+  workspace: {desk, rig, rawAddress},
+}: WorkspaceProps) {
+  return (
+    <FlatList
+      horizontal
+      data={ADDRESSES}
+      initialScrollIndex={rawAddress.address - 1}
+      getItemLayout={(_data, index) => ({
+        index,
+        length: ITEM_WIDTH,
+        offset: index * ITEM_WIDTH,
+      })}
+      windowSize={5}
+      contentContainerStyle={styles.content}
+      renderItem={({item}) => (
+        <ChannelFader
+          desk={desk}
+          rig={rig}
+          universe={rawAddress.universe}
+          address={item}
+        />
+      )}
+    />
+  );
+}
+
+const ChannelFader = memo(
+  ({desk, rig, universe, address}: DmxAddress & {desk: Desk; rig: Rig}) => {
+    const {formatMessage} = useIntl();
+    const absoluteAddress = getAbsoluteAddress({universe, address});
+    const channel = findPatchedChannel(rig, absoluteAddress);
+    const value = useDeskValue(desk, snapshot =>
+      getSlotValue(snapshot, rig, absoluteAddress),
+    );
+    const parameter = channel?.parameter;
+    return (
+      <View style={styles.item}>
+        <Fader
+          label={formatMessage(messages.channel, {address})}
+          captions={[
+            String(address),
+            channel ? describeSlot(channel, address) : '',
+            channel ? getShortName(channel.fixture) : '',
+          ]}
+          level={value / MAX_SLOT_VALUE}
+          maxValue={MAX_SLOT_VALUE}
+          color={getFaderColor(parameter, useColors())}
+          protectedSpans={
+            parameter?.offsets.length === 1 ? parameter.protectedSpans : []
+          }
+          onChange={level =>
+            desk.apply(
+              setRawValue(absoluteAddress, Math.round(level * MAX_SLOT_VALUE)),
+            )
+          }
+        />
+      </View>
+    );
+  },
+);
+
+const styles = StyleSheet.create({
+  content: {paddingHorizontal: spacing.lg},
+  item: {width: ITEM_WIDTH, flexDirection: 'row', paddingRight: spacing.sm},
+});

@@ -1,0 +1,162 @@
+import {useState} from 'react';
+import {useIntl} from 'react-intl';
+import {View} from 'react-native';
+import {GestureDetector} from 'react-native-gesture-handler';
+import {Text} from '../../../components/Text';
+import {Touchable} from '../../../components/Touchable';
+import type {ValueSpan} from '../../../domain/console/protectedRanges';
+import {createThemedStyles} from '../../../helpers/theme';
+import {
+  applyOpacity,
+  CORNER_RADIUS,
+  MIN_TOUCH_SIZE,
+  spacing,
+} from '../../../helpers/tokens';
+import {useLayoutSize} from '../../../helpers/useLayoutSize';
+import {selectLevelUnit} from '../../../store/console/selectors';
+import {useAppSelector} from '../../../store/hooks';
+import {messages} from '../messages';
+import {formatLevel, PERCENT_SCALE} from './levelScale';
+import {LevelSheet} from './LevelSheet';
+import {useLevelControl} from './useLevelControl';
+
+export const MIN_FADER_WIDTH = 56;
+const CAP_HEIGHT = 4;
+/** The value's touch area reaches this far into the track. */
+const VALUE_OVERLAP = 16;
+const MAX_TEXT_SCALE = 1.15;
+
+interface FaderProps {
+  label: string;
+  /** Shown below the track in place of label, one line each. */
+  captions?: string[];
+  /** 0..1 */
+  level: number;
+  /** The DMX value at full. */
+  maxValue: number;
+  /** #RRGGBB */
+  color: string;
+  protectedSpans?: ValueSpan[];
+  onChange: (level: number) => void;
+}
+
+export function Fader({
+  label,
+  captions,
+  level,
+  maxValue,
+  color,
+  protectedSpans = [],
+  onChange,
+}: FaderProps) {
+  const {formatMessage} = useIntl();
+  const styles = useThemedStyles();
+  const isPercent = useAppSelector(selectLevelUnit) === 'percent';
+  const [isTyping, setIsTyping] = useState(false);
+  const {height, onLayout} = useLayoutSize();
+  const scale = isPercent ? PERCENT_SCALE : {min: 0, max: maxValue, unit: ''};
+  const valueText = formatLevel(level, scale);
+  const {gesture, accessibilityProps} = useLevelControl(
+    {label, level, valueText, onChange},
+    'vertical',
+    height,
+  );
+  const fillStyle = {
+    height: CAP_HEIGHT + level * Math.max(0, height - CAP_HEIGHT),
+    borderColor: color,
+    backgroundColor: applyOpacity(color, 0.34),
+  };
+
+  return (
+    <>
+      <GestureDetector gesture={gesture} touchAction="pan-x">
+        <View collapsable={false} style={styles.fader}>
+          <Touchable
+            aria-label={formatMessage(messages.typeLevel, {name: label})}
+            onPress={() => setIsTyping(true)}
+            style={styles.value}>
+            <Text
+              variant="rowTitle"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+              {valueText}
+            </Text>
+          </Touchable>
+          <View
+            {...accessibilityProps}
+            onLayout={onLayout}
+            style={styles.track}>
+            <View style={[styles.fill, fillStyle]} />
+            {protectedSpans.map(({from, to}) => (
+              <View
+                key={from}
+                style={[
+                  styles.protectedSpan,
+                  {
+                    bottom: (height * from) / maxValue,
+                    height: (height * (to - from + 1)) / maxValue,
+                  },
+                ]}
+              />
+            ))}
+          </View>
+          {(captions ?? [label]).map((caption, index) => (
+            <Text
+              key={index}
+              variant="caption"
+              color="textMuted"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              minimumFontScale={0.8}
+              maxFontSizeMultiplier={MAX_TEXT_SCALE}
+              style={styles.caption}>
+              {caption}
+            </Text>
+          ))}
+        </View>
+      </GestureDetector>
+      {isTyping && (
+        <LevelSheet
+          scale={scale}
+          title={label}
+          level={level}
+          onSubmit={onChange}
+          onClose={() => setIsTyping(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const useThemedStyles = createThemedStyles(colors => ({
+  fader: {flexGrow: 1, width: MIN_FADER_WIDTH, maxWidth: 110},
+  value: {
+    zIndex: 1,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    paddingTop: spacing.xs,
+    marginBottom: -VALUE_OVERLAP,
+  },
+  track: {
+    flex: 1,
+    marginBottom: 6,
+    borderRadius: CORNER_RADIUS,
+    backgroundColor: colors.surface,
+    overflow: 'hidden',
+  },
+  fill: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    borderTopWidth: CAP_HEIGHT,
+  },
+  protectedSpan: {
+    position: 'absolute',
+    right: 0,
+    width: 6,
+    backgroundColor: colors.danger,
+  },
+  caption: {height: 18, textAlign: 'center'},
+}));

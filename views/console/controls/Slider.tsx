@@ -1,0 +1,104 @@
+import {useState} from 'react';
+import {useIntl} from 'react-intl';
+import {View} from 'react-native';
+import {GestureDetector} from 'react-native-gesture-handler';
+import {Text} from '../../../components/Text';
+import {Touchable} from '../../../components/Touchable';
+import {createThemedStyles} from '../../../helpers/theme';
+import {
+  applyOpacity,
+  CONTROL_HEIGHT,
+  CORNER_RADIUS,
+  MIN_TOUCH_SIZE,
+  spacing,
+} from '../../../helpers/tokens';
+import {useLayoutSize} from '../../../helpers/useLayoutSize';
+import {messages} from '../messages';
+import {formatLevel, PERCENT_SCALE, type LevelScale} from './levelScale';
+import {LevelSheet} from './LevelSheet';
+import {useLevelControl} from './useLevelControl';
+
+const CAP_WIDTH = 4;
+
+interface SliderProps {
+  label: string;
+  /** 0..1 */
+  level: number;
+  scale?: LevelScale;
+  onChange: (level: number) => void;
+}
+
+/** A horizontal fader with its label inside. */
+export function Slider({
+  label,
+  level,
+  scale = PERCENT_SCALE,
+  onChange,
+}: SliderProps) {
+  const {formatMessage} = useIntl();
+  const styles = useThemedStyles();
+  const [isTyping, setIsTyping] = useState(false);
+  const {width, onLayout} = useLayoutSize();
+  const valueText = formatLevel(level, scale);
+  const {gesture, accessibilityProps} = useLevelControl(
+    {label, level, valueText, onChange},
+    'horizontal',
+    width,
+  );
+  return (
+    <>
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <View collapsable={false} onLayout={onLayout} style={styles.track}>
+          <View
+            style={[styles.fill, {width: Math.max(CAP_WIDTH, level * width)}]}
+          />
+          <View {...accessibilityProps} style={styles.label}>
+            <Text variant="control" numberOfLines={1}>
+              {label}
+            </Text>
+          </View>
+          <Touchable
+            aria-label={formatMessage(messages.typeLevel, {name: label})}
+            onPress={() => setIsTyping(true)}
+            style={styles.value}>
+            <Text variant="rowTitle">{valueText}</Text>
+          </Touchable>
+        </View>
+      </GestureDetector>
+      {isTyping && (
+        <LevelSheet
+          scale={scale}
+          title={label}
+          level={level}
+          onSubmit={onChange}
+          onClose={() => setIsTyping(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const useThemedStyles = createThemedStyles(colors => ({
+  track: {
+    minHeight: CONTROL_HEIGHT,
+    flexDirection: 'row',
+    borderRadius: CORNER_RADIUS,
+    backgroundColor: colors.surface,
+    overflow: 'hidden',
+  },
+  fill: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 0,
+    borderRightWidth: CAP_WIDTH,
+    borderColor: colors.accentFill,
+    backgroundColor: applyOpacity(colors.accentFill, 0.25),
+  },
+  label: {flex: 1, justifyContent: 'center', paddingLeft: spacing.md},
+  value: {
+    minWidth: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+  },
+}));

@@ -1,0 +1,65 @@
+import clamp from 'lodash-es/clamp';
+import {useRef} from 'react';
+import type {ViewProps} from 'react-native';
+import {Gesture} from 'react-native-gesture-handler';
+
+/** Below the distance at which a scroll view takes the touch. */
+const ACTIVATION_DISTANCE = 4;
+/** A short fader still takes this much travel from 0 to full. */
+const MIN_TRAVEL = 160;
+const ACCESSIBILITY_STEP = 0.05;
+const ADJUST_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
+
+export interface LevelControlProps {
+  label: string;
+  /** 0..1 */
+  level: number;
+  valueText: string;
+  onChange: (level: number) => void;
+}
+
+/** Returns a drag that moves level relative to the touch, and the screen reader's equivalent. */
+export function useLevelControl(
+  {label, level, valueText, onChange}: LevelControlProps,
+  axis: 'horizontal' | 'vertical',
+  trackLength: number,
+) {
+  // The drag keeps its own level, so that it can pass a range that the output skips.
+  const dragLevelRef = useRef(level);
+  const activeOffset: [number, number] = [
+    -ACTIVATION_DISTANCE,
+    ACTIVATION_DISTANCE,
+  ];
+  const drag = Gesture.Pan()
+    .runOnJS(true)
+    .withTestId(label)
+    .onStart(() => (dragLevelRef.current = level))
+    .onChange(({changeX, changeY}) => {
+      const distance = axis === 'horizontal' ? changeX : -changeY;
+      dragLevelRef.current = clamp(
+        dragLevelRef.current + distance / Math.max(trackLength, MIN_TRAVEL),
+        0,
+        1,
+      );
+      onChange(dragLevelRef.current);
+    });
+
+  const accessibilityProps: ViewProps = {
+    accessible: true,
+    role: 'slider',
+    'aria-label': label,
+    'aria-valuetext': valueText,
+    accessibilityActions: ADJUST_ACTIONS,
+    onAccessibilityAction({nativeEvent: {actionName}}) {
+      const direction = actionName === 'increment' ? 1 : -1;
+      onChange(clamp(level + direction * ACCESSIBILITY_STEP, 0, 1));
+    },
+  };
+  return {
+    gesture:
+      axis === 'horizontal'
+        ? drag.activeOffsetX(activeOffset)
+        : drag.activeOffsetY(activeOffset),
+    accessibilityProps,
+  };
+}

@@ -1,0 +1,145 @@
+import PlayCircleOutlined from '@ant-design/icons-svg/es/asn/PlayCircleOutlined';
+import SyncOutlined from '@ant-design/icons-svg/es/asn/SyncOutlined';
+import {useState} from 'react';
+import {useIntl} from 'react-intl';
+import {StyleSheet, View} from 'react-native';
+import {Badge} from '../../../components/Badge';
+import {Button} from '../../../components/Button';
+import {CueList} from '../../../components/console/CueList';
+import {useDeskValue} from '../../../components/output/useDeskValue';
+import {ProgressBar} from '../../../components/ProgressBar';
+import type {Desk} from '../../../domain/console/Desk';
+import {
+  findAdjacentCues,
+  runCue,
+} from '../../../domain/console/playbackActions';
+import type {Cue} from '../../../domain/console/records';
+import {useServices} from '../../../services/useServices';
+import {selectConsoleRecords} from '../../../store/console/selectors';
+import {useAppDispatch, useAppSelector} from '../../../store/hooks';
+import {selectTable} from '../../../store/records/selectors';
+import {updateRecord} from '../../../store/records/thunks';
+import {messages} from '../messages';
+import type {WorkspaceProps} from '../useWorkspace';
+import {MasterRow, playbackStyles} from './MasterRow';
+import {RecordCueButton} from './RecordCueButton';
+import {useStageRecorder} from './useStageRecorder';
+
+/** Back corrects a mistake, so it does not take a long cue's own time. */
+const MAX_BACK_FADE_SECONDS = 1;
+
+export function CuesPane({
+  workspace,
+  showId,
+}: WorkspaceProps & {showId: string}) {
+  const {formatMessage} = useIntl();
+  const {desk} = workspace;
+  const {haptics} = useServices();
+  const dispatch = useAppDispatch();
+  const recordStage = useStageRecorder(workspace);
+  const cues = useAppSelector(state =>
+    selectConsoleRecords(state, 'cues', showId),
+  );
+  const cueId = useDeskValue(desk, ({state}) => state.cueId);
+  const lookId = useDeskValue(desk, ({state}) => state.playback.lookId);
+  const currentCue = useAppSelector(
+    state => selectTable(state, 'cues')[cueId ?? ''],
+  );
+  // A tap on a row only stands it by, so that a stray touch never changes the stage.
+  const [standbyId, setStandbyId] = useState<string | null>(null);
+  const {previous, next} = findAdjacentCues(cues, currentCue);
+  const standby = cues.find(({id}) => id === standbyId) ?? next;
+
+  function playCue(cue: Cue, fadeSeconds?: number) {
+    desk.apply(runCue(cue, fadeSeconds));
+    setStandbyId(null);
+    haptics.play('tick');
+  }
+
+  function listActions(cue: Cue) {
+    return [
+      {
+        label: formatMessage(messages.goToCue),
+        icon: PlayCircleOutlined,
+        onPress: () => playCue(cue),
+      },
+      {
+        label: formatMessage(messages.update),
+        icon: SyncOutlined,
+        onPress: () =>
+          recordStage(cue.name, look =>
+            dispatch(updateRecord('cues', cue.id, look)),
+          ),
+      },
+    ];
+  }
+
+  function renderStatus(cue: Cue) {
+    if (cue === standby) {
+      return <Badge label={formatMessage(messages.next)} tone="data" />;
+    }
+    return cue.id === lookId && <FadeStatus desk={desk} />;
+  }
+
+  return (
+    <>
+      <CueList
+        cues={cues}
+        currentCueId={cueId}
+        onPress={cue => setStandbyId(cue.id)}
+        getActions={listActions}
+        renderStatus={renderStatus}
+      />
+      <View style={playbackStyles.row}>
+        <Button
+          label={formatMessage(messages.back)}
+          isDisabled={!previous}
+          onPress={() =>
+            previous &&
+            playCue(
+              previous,
+              Math.min(previous.fadeSeconds, MAX_BACK_FADE_SECONDS),
+            )
+          }
+          style={[playbackStyles.narrowCell, styles.transport]}
+        />
+        <Button
+          variant="primary"
+          label={
+            standby
+              ? formatMessage(messages.goTo, {
+                  number: cues.indexOf(standby) + 1,
+                })
+              : formatMessage(messages.go)
+          }
+          isDisabled={!standby}
+          onPress={() => standby && playCue(standby)}
+          style={[playbackStyles.wideCell, styles.transport]}
+        />
+      </View>
+      <MasterRow desk={desk}>
+        <RecordCueButton workspace={workspace} showId={showId} cues={cues} />
+      </MasterRow>
+    </>
+  );
+}
+
+function FadeStatus({desk}: {desk: Desk}) {
+  const {formatMessage} = useIntl();
+  const progress = useDeskValue(desk, ({fadeProgress}) => fadeProgress);
+  return progress < 1 ? (
+    <View style={styles.progress}>
+      <ProgressBar
+        label={formatMessage(messages.fadeProgress)}
+        fraction={progress}
+      />
+    </View>
+  ) : (
+    <Badge label={formatMessage(messages.onStage)} tone="accent" />
+  );
+}
+
+const styles = StyleSheet.create({
+  transport: {minHeight: 60},
+  progress: {width: 64},
+});

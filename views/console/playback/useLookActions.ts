@@ -1,0 +1,133 @@
+import BulbOutlined from '@ant-design/icons-svg/es/asn/BulbOutlined';
+import SyncOutlined from '@ant-design/icons-svg/es/asn/SyncOutlined';
+import {useIntl} from 'react-intl';
+import {
+  isEffect,
+  isPalette,
+  type LookRecord,
+} from '../../../components/console/useLooks';
+import type {Action} from '../../../components/sheets/ActionSheet';
+import {isLit} from '../../../domain/console/faders';
+import {
+  applyPaletteLevels,
+  matchPalette,
+  recallLook,
+  setEffectRunning,
+} from '../../../domain/console/playbackActions';
+import {recordPalette} from '../../../domain/console/recording';
+import type {Effect, Palette} from '../../../domain/console/records';
+import {findFixtures, type RigFixture} from '../../../domain/console/Rig';
+import {useShowToast} from '../../../helpers/toast';
+import {useAppDispatch} from '../../../store/hooks';
+import {updateRecord, type Undo} from '../../../store/records/thunks';
+import {messages} from '../messages';
+import type {Workspace} from '../useWorkspace';
+import {useStageRecorder} from './useStageRecorder';
+
+/** What a tap on a preset, palette or effect does, and what its menu offers. */
+export function useLookActions(workspace: Workspace) {
+  const {formatMessage} = useIntl();
+  const {desk, rig, selection, patchedSelection} = workspace;
+  const dispatch = useAppDispatch();
+  const showToast = useShowToast();
+  const recordStage = useStageRecorder(workspace);
+  const getState = () => desk.snapshot.getValue().state;
+  const findRecordedFixtures = ({levels}: Palette) =>
+    findFixtures(rig, Object.keys(levels));
+
+  function reportUpdate({name}: LookRecord, onUndo: Undo) {
+    showToast({message: formatMessage(messages.recorded, {name}), onUndo});
+  }
+
+  function applyPalette(palette: Palette, fixtures: RigFixture[]) {
+    const levelsById = matchPalette(
+      palette,
+      findRecordedFixtures(palette),
+      fixtures,
+    );
+    desk.apply(applyPaletteLevels(levelsById));
+    if (levelsById.size === 0) {
+      showToast({
+        message: formatMessage(messages.paletteMismatch, {name: palette.name}),
+      });
+    }
+  }
+
+  function updatePalette(palette: Palette) {
+    const levels = {
+      ...palette.levels,
+      ...recordPalette(getState(), selection, palette.kind),
+    };
+    reportUpdate(
+      palette,
+      dispatch(updateRecord('palettes', palette.id, {levels})),
+    );
+  }
+
+  function toggleEffect(effect: Effect) {
+    const shouldRun = !getState().effectStartTimesMs.has(effect.id);
+    desk.apply(setEffectRunning(effect, shouldRun));
+    const fixtures = findFixtures(rig, effect.patchEntryIds);
+    if (shouldRun && !fixtures.some(fixture => isLit(getState(), fixture))) {
+      showToast({
+        message: formatMessage(messages.effectDark, {name: effect.name}),
+      });
+    }
+  }
+
+  function assignSelection(effect: Effect) {
+    const patchEntryIds = patchedSelection.map(({id}) => id);
+    reportUpdate(
+      effect,
+      dispatch(updateRecord('effects', effect.id, {patchEntryIds})),
+    );
+  }
+
+  return {
+    recallRecord(record: LookRecord) {
+      if (isEffect(record)) {
+        toggleEffect(record);
+      } else if (isPalette(record)) {
+        applyPalette(record, selection);
+      } else {
+        desk.apply(recallLook(record));
+      }
+    },
+
+    listActions(record: LookRecord): Action[] {
+      if (isEffect(record)) {
+        return [
+          {
+            label: formatMessage(messages.useSelection),
+            icon: BulbOutlined,
+            onPress: () => assignSelection(record),
+          },
+        ];
+      }
+      if (isPalette(record)) {
+        return [
+          {
+            label: formatMessage(messages.applyToAll),
+            icon: BulbOutlined,
+            onPress: () => applyPalette(record, findRecordedFixtures(record)),
+          },
+          {
+            label: formatMessage(messages.updatePalette),
+            icon: SyncOutlined,
+            onPress: () => updatePalette(record),
+          },
+        ];
+      }
+      return [
+        {
+          label: formatMessage(messages.update),
+          icon: SyncOutlined,
+          onPress: () =>
+            recordStage(record.name, look =>
+              dispatch(updateRecord('presets', record.id, look)),
+            ),
+        },
+      ];
+    },
+  };
+}
