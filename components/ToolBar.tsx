@@ -24,14 +24,17 @@ export interface ToolBarItem {
 /** An editor's black bar of labeled icons. Children sit above the icons. */
 export function ToolBar({
   items,
+  isVertical,
   children,
-}: PropsWithChildren<{items: ToolBarItem[]}>) {
+}: PropsWithChildren<{items: ToolBarItem[]; isVertical?: boolean}>) {
   const styles = useThemedStyles();
   const {bottom} = useSafeAreaInsets();
   return (
     <View style={[styles.bar, {marginBottom: -bottom, paddingBottom: bottom}]}>
       {children}
-      <View role="toolbar" style={styles.items}>
+      <View
+        role="toolbar"
+        style={isVertical ? styles.verticalItems : styles.items}>
         {items.map(({label, icon, onPress, isSelected, isDisabled}) => {
           const color = isSelected ? 'accentFill' : 'barTextMuted';
           return (
@@ -66,6 +69,7 @@ const useThemedStyles = createThemedStyles(colors => ({
     flexDirection: 'row',
     padding: spacing.xs,
   },
+  verticalItems: {width: 76, gap: spacing.xs, padding: spacing.sm},
   item: {
     flexGrow: 1,
     flexShrink: 1,

@@ -19,8 +19,8 @@ import {
   type Plot,
 } from './records';
 import {RUN_PROFILE_IDS} from './runProfiles';
+import {MAX_CUSTOM_SYMBOL_BYTES} from './symbols/createCustomSymbol';
 
-export const MAX_CUSTOM_SYMBOL_BYTES = 1024 * 1024;
 const MAX_MAGNITUDE = 1e9;
 
 const idSchema = string().required();

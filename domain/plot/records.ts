@@ -55,7 +55,7 @@ export interface Plot extends StoredRecord {
   layers: Layer[];
   elements: PlotElement[];
   labelFields: LabelField[];
-  /** A JPEG or PNG file. Null exactly when background is null. */
+  /** A JPEG file. Null exactly when background is null. */
   backgroundFilePath: string | null;
   background: Background | null;
   /** Printed in the title block. */

@@ -1,16 +1,28 @@
 import {addElements} from '../edits/addElements';
 import {createSymbol, type PlotElement} from '../elements';
-import {expandBounds, type Bounds} from '../geometry/bounds';
+import {
+  createBounds,
+  expandBounds,
+  type Bounds,
+  type Size,
+} from '../geometry/bounds';
 import {centerViewport, getFitZoom} from '../geometry/viewport';
 import type {PlotContext} from '../PlotContext';
 import {createPlot} from '../records';
 import {createScene, getSceneBounds, type Scene} from '../Scene';
 import {createTemplate} from '../symbols/SymbolTemplate';
 import {createDrawList, type DrawList} from './DrawList';
-import {drawScene} from './drawScene';
+import {drawScene, placeLabels} from './drawScene';
+import {createElementLabels} from './elementLabels';
 
 const THUMBNAIL_MARGIN_METERS = 0.3;
 const THUMBNAIL_PEN_SCALE = 0.6;
+// In points, for a labeled thumbnail of the reference width.
+const REFERENCE_WIDTH = 400;
+const LABEL_MARGIN = 18;
+const LABEL_FONT_SIZE = 6;
+/** The labels of a busier plot would cover a thumbnail. */
+const MAX_LABELED_COUNT = 60;
 
 /** Fits the whole plot into frame, without labels. */
 export function drawThumbnail(scene: Scene, frame: Bounds): DrawList {
@@ -25,6 +37,41 @@ export function drawThumbnail(scene: Scene, frame: Bounds): DrawList {
   return drawScene(scene, [], {
     viewport,
     penScale: THUMBNAIL_PEN_SCALE,
+    medium: 'screen',
+  });
+}
+
+/**
+ * Fits the plot, with its labels, into a box of this size. Everything scales
+ * with the box, so that markup over it lands on the same spot at any size.
+ */
+export function drawLabeledThumbnail(scene: Scene, size: Size): DrawList {
+  const bounds = getSceneBounds(scene);
+  if (!bounds) {
+    return createDrawList([]);
+  }
+  const factor = size.width / REFERENCE_WIDTH;
+  const frame = expandBounds(
+    createBounds({x: 0, y: 0, ...size}),
+    -LABEL_MARGIN * factor,
+  );
+  const viewport = centerViewport(
+    expandBounds(bounds, THUMBNAIL_MARGIN_METERS / scene.metersPerUnit),
+    frame,
+  );
+  const style = {
+    viewport,
+    medium: 'paper',
+    penScale: THUMBNAIL_PEN_SCALE * factor,
+    fontSize: LABEL_FONT_SIZE * factor,
+  } as const;
+  const labeledFigures =
+    scene.figures.length > MAX_LABELED_COUNT ? [] : scene.figures;
+  const labels = labeledFigures.flatMap(figure =>
+    createElementLabels(scene, figure),
+  );
+  return drawScene(scene, placeLabels(scene, labels, style), {
+    ...style,
     medium: 'screen',
   });
 }

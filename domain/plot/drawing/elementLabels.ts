@@ -21,12 +21,14 @@ import type {Figure, Scene} from '../Scene';
 import {DOWN, getAxisDirection, type Label} from './Label';
 import {getCableInk} from './lineShapes';
 import {createSymbolLabels} from './symbolLabels';
+import {wrapText} from './text';
 
 const SIZE_FACTORS: Record<LabelSize, number> = {
   small: 1,
   medium: 1.3,
   large: 2,
 };
+const MAX_LINE_WIDTH_EMS = 22;
 const POSITION_SIZE_FACTOR = 1.1;
 const DEFAULT_RUN_TEXTS: Partial<Record<RunProfileId, string>> = {
   centerLine: 'CL',
@@ -111,9 +113,11 @@ function createCableLabel({plot, context}: Scene, cable: CableElement): Label {
 function createFreeLabel(label: LabelElement): Label {
   return {
     elementId: label.id,
-    lines: label.text
-      .split('\n')
-      .map(text => ({text, ink: 'primary', isBold: label.size === 'large'})),
+    lines: wrapText(label.text, 1, MAX_LINE_WIDTH_EMS).map(text => ({
+      text,
+      ink: 'primary',
+      isBold: label.size === 'large',
+    })),
     anchor: label,
     direction: DOWN,
     placement: 'fixed',

@@ -80,7 +80,7 @@ function getFontSize(
 }
 
 /** Stacks the lines of label, starting shiftCount steps from its anchor. */
-function stackLines(
+export function stackLines(
   label: Label,
   layout: LabelLayout,
   shiftCount: number,

@@ -1,4 +1,5 @@
-import {formatAddress} from '../../patch/address';
+import truncate from 'lodash-es/truncate';
+import {formatAddresses} from '../../patch/PatchFixture';
 import {
   createSymbolTransform,
   getRunWidthUnits,
@@ -45,12 +46,13 @@ export const FIELD_CONTAINERS: Partial<Record<LabelField, Container>> = {
   address: 'box',
   circuit: 'hexagon',
 };
+const TRUNCATION = {length: 40, omission: '…'};
 const MUTED_FIELDS: LabelField[] = ['type', 'mode', 'power', 'ipAddress'];
 
 export function getFieldTexts(facts: SymbolFacts): FieldTexts {
   return {
     fixtureNumber: facts.fixtureNumber,
-    address: facts.entry?.addresses.map(formatAddress).join(', '),
+    address: facts.entry && formatAddresses(facts.entry),
     circuit: facts.circuit,
     unitNumber: facts.unitNumber,
     color: facts.color,
@@ -70,7 +72,7 @@ function createLines(
   return fields
     .filter(field => texts[field] && plot.labelFields.includes(field))
     .map(field => ({
-      text: texts[field]!,
+      text: truncate(texts[field], TRUNCATION),
       ink: MUTED_FIELDS.includes(field) ? 'structure' : 'primary',
       container: FIELD_CONTAINERS[field],
     }));

@@ -15,7 +15,7 @@ export interface Arc {
   sweepDeg: number;
 }
 
-export const COMMAND_POINT_COUNTS: Record<string, number> = {
+const COMMAND_POINT_COUNTS: Record<string, number> = {
   M: 1,
   L: 1,
   C: 3,
@@ -91,20 +91,30 @@ export function getPathBounds(path: Path): Bounds {
   return getPointsBounds(path.points);
 }
 
+function formatSvgCommand(command: string, operands: string): string {
+  return command + operands;
+}
+
 /**
- * Returns SVG path data with each coordinate multiplied by resolution and
- * rounded. Hermes formats an integer several times faster than a fraction.
+ * Returns path data with each coordinate multiplied by resolution and rounded,
+ * which keeps the text short and quick to format.
  */
-export function formatPath({commands, points}: Path, resolution = 1): string {
-  let text = '';
+export function formatPath(
+  {commands, points}: Path,
+  resolution = 1,
+  formatCommand = formatSvgCommand,
+): string {
+  const parts: string[] = [];
   let pointIndex = 0;
   for (let index = 0; index < commands.length; index++) {
     const endIndex = pointIndex + COMMAND_POINT_COUNTS[commands[index]];
-    text += commands[index];
+    let operands = '';
     for (; pointIndex < endIndex; pointIndex++) {
       const {x, y} = points[pointIndex];
-      text += `${Math.round(x * resolution)} ${Math.round(y * resolution)} `;
+      operands +=
+        Math.round(x * resolution) + ' ' + Math.round(y * resolution) + ' ';
     }
+    parts.push(formatCommand(commands[index], operands));
   }
-  return text;
+  return parts.join('');
 }

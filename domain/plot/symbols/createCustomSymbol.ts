@@ -4,6 +4,9 @@ import {formatPath, getPathBounds, mapPath, type Path} from '../geometry/path';
 import type {CustomSymbol} from '../records';
 import {CUSTOM_SYMBOL_EXTENT} from './catalog';
 
+export const MAX_CUSTOM_SYMBOL_BYTES = 1_000_000;
+/** Keeps the stored path data within MAX_CUSTOM_SYMBOL_BYTES. */
+export const MAX_CUSTOM_SYMBOL_POINT_COUNT = 50_000;
 /** Gives a drawing of one straight line some size across it. */
 const MIN_ASPECT_RATIO = 0.02;
 

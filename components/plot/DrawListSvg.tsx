@@ -1,0 +1,132 @@
+import groupBy from 'lodash-es/groupBy';
+import {memo, type Ref} from 'react';
+import {Platform} from 'react-native';
+import Svg, {G, Image, Path, Rect, Text, TSpan} from 'react-native-svg';
+import {
+  getPaint,
+  type BatchGroup,
+  type DrawList,
+  type DrawText,
+} from '../../domain/plot/drawing/DrawList';
+import {formatBatch} from '../../domain/plot/drawing/formatBatch';
+import type {Palette} from '../../domain/plot/drawing/pens';
+import {
+  getSize,
+  type Bounds,
+  type Size,
+} from '../../domain/plot/geometry/bounds';
+import {useServices} from '../../services/useServices';
+
+const FONT_FAMILY = Platform.select({
+  ios: 'System',
+  default: 'Roboto, sans-serif',
+});
+
+interface DrawListSvgProps {
+  drawList: DrawList;
+  palette: Palette;
+  /** The part of the draw list to show. */
+  area: Bounds;
+  /** Defaults to the size of area. */
+  size?: Size;
+  isOpaque?: boolean;
+  /** Replaces the URI of the background file. */
+  imageUri?: string;
+  onImageLoad?: () => void;
+  ref?: Ref<Svg>;
+}
+
+function PathGroup({group, palette}: {group: BatchGroup; palette: Palette}) {
+  const {offsetX, offsetY, zoom} = group.viewport;
+  return (
+    <G
+      transform={`translate(${offsetX} ${offsetY}) scale(${zoom / group.resolution})`}
+      strokeLinejoin="round">
+      {group.batches.map((batch, index) => {
+        const paint = getPaint(batch, group, palette);
+        return (
+          <Path
+            key={`${index} ${batch.pen}`}
+            d={formatBatch(batch, group)}
+            fill={paint.fillColor ?? 'none'}
+            stroke={paint.strokeColor ?? 'none'}
+            strokeWidth={paint.strokeWidth}
+            strokeDasharray={paint.dashes.length > 0 ? paint.dashes : undefined}
+          />
+        );
+      })}
+    </G>
+  );
+}
+
+/** Lines of one style share a Text, so that each costs one native view in place of two. */
+function TextGroup({texts, palette}: {texts: DrawText[]; palette: Palette}) {
+  const [{ink, align, isBold}] = texts;
+  return (
+    <Text
+      fill={palette[ink]}
+      textAnchor={align}
+      fontFamily={FONT_FAMILY}
+      fontWeight={isBold ? 'bold' : 'normal'}>
+      {texts.map(({text, x, y, fontSize}, index) => (
+        <TSpan key={index} x={x} y={y} fontSize={fontSize}>
+          {text}
+        </TSpan>
+      ))}
+    </Text>
+  );
+}
+
+function DrawListView({
+  drawList: {image, groups, texts},
+  palette,
+  area,
+  size = getSize(area),
+  isOpaque,
+  imageUri,
+  onImageLoad,
+  ref,
+}: DrawListSvgProps) {
+  const {fileStore} = useServices();
+  const {width, height} = getSize(area);
+  const textsByStyle = groupBy(
+    texts,
+    ({ink, align, isBold}) => `${ink} ${align} ${Boolean(isBold)}`,
+  );
+  return (
+    <Svg
+      ref={ref}
+      aria-hidden
+      {...size}
+      viewBox={`${area.left} ${area.top} ${width} ${height}`}>
+      {isOpaque && (
+        <Rect
+          x={area.left}
+          y={area.top}
+          width={width}
+          height={height}
+          fill={palette.paper}
+        />
+      )}
+      {image && (
+        <Image
+          href={{uri: imageUri ?? fileStore.getUri(image.filePath)}}
+          x={image.bounds.left}
+          y={image.bounds.top}
+          {...getSize(image.bounds)}
+          preserveAspectRatio="none"
+          opacity={image.opacity}
+          onLoad={onImageLoad}
+        />
+      )}
+      {groups.map((group, index) => (
+        <PathGroup key={index} group={group} palette={palette} />
+      ))}
+      {Object.entries(textsByStyle).map(([style, styledTexts]) => (
+        <TextGroup key={style} texts={styledTexts} palette={palette} />
+      ))}
+    </Svg>
+  );
+}
+
+export const DrawListSvg = memo(DrawListView);

@@ -1,0 +1,175 @@
+import {
+  createDrawList,
+  createShape,
+  mergeDrawLists,
+  type DrawList,
+  type DrawText,
+} from '../drawing/DrawList';
+import {BASELINE_OFFSET, estimateTextWidth, wrapText} from '../drawing/text';
+import {expandBounds, type Bounds} from '../geometry/bounds';
+import {createPolyline} from '../geometry/path';
+import type {Point} from '../geometry/point';
+
+// In multiples of the column's font size.
+const PADDING = 1;
+const LINE_HEIGHT = 1.3;
+const ROW_GAP = 0.6;
+const PICTURE_WIDTH = 5;
+const PICTURE_HEIGHT = 3.6;
+
+/** The column at the right of a sheet, in points. */
+export interface Column {
+  width: number;
+  fontSize: number;
+}
+
+/** One full-width part of the column. */
+export interface Block {
+  height: number;
+  draw(topLeft: Point): DrawList;
+  /** A heading never ends a column. */
+  isHeading?: boolean;
+}
+
+export interface Paragraph extends Partial<Pick<DrawText, 'ink' | 'isBold'>> {
+  text: string;
+  sizeFactor?: number;
+  maxLineCount?: number;
+}
+
+interface Row {
+  paragraphs: Paragraph[];
+  /** Right-aligned beside the first line. */
+  value?: string;
+  drawPicture?: (frame: Bounds) => DrawList;
+  /** In font sizes. */
+  pictureHeight?: number;
+}
+
+export function drawRule(start: Point, end: Point): DrawList {
+  return createDrawList([
+    createShape('detail', 'primary', createPolyline([start, end])),
+  ]);
+}
+
+export function stackBlocks(blocks: readonly Block[]): Block {
+  let height = 0;
+  const offsets = blocks.map(block => (height += block.height) - block.height);
+  return {
+    height,
+    draw: ({x, y}) =>
+      mergeDrawLists(
+        blocks.map((block, index) => block.draw({x, y: y + offsets[index]})),
+      ),
+  };
+}
+
+function wrapParagraph(
+  {text, maxLineCount = 4}: Paragraph,
+  fontSize: number,
+  width: number,
+): string[] {
+  const lines = text === '' ? [] : wrapText(text, fontSize, width);
+  return lines.length > maxLineCount
+    ? [
+        ...lines.slice(0, maxLineCount - 1),
+        `${lines[maxLineCount - 1].slice(0, -1)}…`,
+      ]
+    : lines;
+}
+
+/** Returns texts whose y is measured from the top of the first line. */
+function layOutParagraphs(
+  paragraphs: Paragraph[],
+  {width, fontSize: baseFontSize}: Column,
+) {
+  let height = 0;
+  const texts = paragraphs.flatMap(paragraph => {
+    const {sizeFactor = 1, ink = 'primary', isBold} = paragraph;
+    const fontSize = baseFontSize * sizeFactor;
+    return wrapParagraph(paragraph, fontSize, width).map((text): DrawText => {
+      const y = height + fontSize * (LINE_HEIGHT / 2 + BASELINE_OFFSET);
+      height += fontSize * LINE_HEIGHT;
+      return {text, x: 0, y, fontSize, ink, isBold, align: 'start'};
+    });
+  });
+  return {texts, height};
+}
+
+export function createRow(
+  {width, fontSize}: Column,
+  {paragraphs, value = '', drawPicture, pictureHeight = PICTURE_HEIGHT}: Row,
+): Block {
+  const textLeft =
+    fontSize * (drawPicture ? 1.5 * PADDING + PICTURE_WIDTH : PADDING);
+  const textRight = width - fontSize * PADDING;
+  const valueWidth = value ? estimateTextWidth(`${value}  `, fontSize) : 0;
+  const content = layOutParagraphs(paragraphs, {
+    width: textRight - valueWidth - textLeft,
+    fontSize,
+  });
+  const height =
+    Math.max(content.height, drawPicture ? fontSize * pictureHeight : 0) +
+    fontSize * ROW_GAP;
+
+  function draw({x, y}: Point): DrawList {
+    const texts = content.texts.map(text => ({
+      ...text,
+      x: x + textLeft,
+      y: y + (height - content.height) / 2 + text.y,
+    }));
+    if (value && texts.length > 0) {
+      texts.push({
+        ...texts[0],
+        text: value,
+        x: x + textRight,
+        align: 'end',
+        isBold: true,
+      });
+    }
+    const left = x + (fontSize * PADDING) / 2;
+    const frame = expandBounds(
+      {
+        left,
+        top: y,
+        right: left + fontSize * (PICTURE_WIDTH + ROW_GAP),
+        bottom: y + height,
+      },
+      -fontSize * ROW_GAP,
+    );
+    return mergeDrawLists([
+      createDrawList([], texts),
+      ...(drawPicture ? [drawPicture(frame)] : []),
+    ]);
+  }
+
+  return {height, draw};
+}
+
+export function createGap(height: number): Block {
+  return {height, draw: () => createDrawList([])};
+}
+
+export function createRule({width}: Column): Block {
+  return {height: 0, draw: ({x, y}) => drawRule({x, y}, {x: x + width, y})};
+}
+
+/** Returns no blocks when there are no rows. */
+export function createSection(
+  column: Column,
+  title: string,
+  rows: Block[],
+): Block[] {
+  const gap = createGap(column.fontSize * 0.3);
+  const heading = stackBlocks([
+    createRule(column),
+    gap,
+    createRow(column, {
+      paragraphs: [{text: title.toUpperCase(), isBold: true}],
+    }),
+  ]);
+  const lastRow = stackBlocks([...rows.slice(-1), gap, gap]);
+  return rows.length > 0
+    ? [{...heading, isHeading: true}, ...rows.slice(0, -1), lastRow]
+    : [];
+}

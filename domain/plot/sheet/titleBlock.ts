@@ -1,0 +1,116 @@
+import {format} from 'date-fns/format';
+import {createDrawList, createShape, mergeDrawLists} from '../drawing/DrawList';
+import {createBounds} from '../geometry/bounds';
+import {createRectangle} from '../geometry/path';
+import type {PlotKind} from '../records';
+import type {Scene} from '../Scene';
+import {
+  createRow,
+  createRule,
+  drawRule,
+  stackBlocks,
+  type Block,
+  type Column,
+  type Paragraph,
+} from './Block';
+
+const KIND_TITLES: Record<PlotKind, string> = {
+  lighting: 'Lighting plot',
+  network: 'Network layout',
+  power: 'Power plan',
+};
+
+type Cell = Paragraph & {caption: string};
+
+export interface SheetFacts {
+  scaleText: string;
+  paperName: string;
+  sheetNumber: number;
+  sheetCount: number;
+}
+
+/** Divides the column between the cells that have text. */
+function createCellRow(column: Column, allCells: Cell[]): Block[] {
+  const cells = allCells.filter(cell => cell.text !== '');
+  const width = column.width / cells.length;
+  const blocks = cells.map(({caption, ...value}) =>
+    createRow(
+      {...column, width},
+      {
+        paragraphs: [
+          {text: caption.toUpperCase(), sizeFactor: 0.7, ink: 'structure'},
+          {sizeFactor: 1.1, maxLineCount: 3, ...value},
+        ],
+      },
+    ),
+  );
+  const height = Math.max(...blocks.map(block => block.height));
+  const row: Block = {
+    height,
+    draw: ({x, y}) =>
+      mergeDrawLists(
+        blocks.flatMap((block, index) => {
+          const topLeft = {x: x + index * width, y};
+          return [
+            block.draw(topLeft),
+            drawRule(topLeft, {x: topLeft.x, y: y + height}),
+          ];
+        }),
+      ),
+  };
+  return cells.length > 0 ? [createRule(column), row] : [];
+}
+
+export function createTitleBlock(
+  {plot, context}: Scene,
+  column: Column,
+  facts: SheetFacts,
+): Block {
+  const {
+    name = '',
+    venue = '',
+    designer = '',
+    revision = '',
+  } = context.shows[plot.showId ?? ''] ?? {};
+  const cellRows: Cell[][] = [
+    [{caption: 'Production', text: name, sizeFactor: 1.6, isBold: true}],
+    [{caption: 'Venue', text: venue}],
+    [
+      {
+        caption: KIND_TITLES[plot.kind],
+        text: plot.name,
+        sizeFactor: 1.9,
+        isBold: true,
+      },
+    ],
+    [
+      {caption: 'Designer', text: designer},
+      {caption: 'Drawn by', text: plot.drafter},
+    ],
+    [{caption: 'Contact', text: plot.contact}],
+    [
+      {caption: 'Scale', text: facts.scaleText},
+      {caption: 'Paper', text: facts.paperName},
+    ],
+    [
+      {caption: 'Date', text: format(plot.updatedAt, 'd MMM yyyy')},
+      {caption: 'Revision', text: revision},
+    ],
+    [{caption: 'Sheet', text: `${facts.sheetNumber} of ${facts.sheetCount}`}],
+  ];
+  const {height, draw} = stackBlocks(
+    cellRows.flatMap(cells => createCellRow(column, cells)),
+  );
+  return {
+    height,
+    draw(topLeft) {
+      const outline = createRectangle(
+        createBounds({...topLeft, width: column.width, height}),
+      );
+      return mergeDrawLists([
+        draw(topLeft),
+        createDrawList([createShape('border', 'primary', outline)]),
+      ]);
+    },
+  };
+}
