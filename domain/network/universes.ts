@@ -62,14 +62,14 @@ export function isSameUniverse(
 }
 
 /** Returns "1–4, 6" for 1, 2, 3, 4 and 6, in any order. */
-export function formatUniverseList(universes: readonly number[]): string {
+export function formatNumberRanges(numbers: readonly number[]): string {
   const runs: [first: number, last: number][] = [];
-  for (const universe of sortBy(uniq(universes))) {
+  for (const number of sortBy(uniq(numbers))) {
     const run = runs.at(-1);
-    if (run && run[1] === universe - 1) {
-      run[1] = universe;
+    if (run && run[1] === number - 1) {
+      run[1] = number;
     } else {
-      runs.push([universe, universe]);
+      runs.push([number, number]);
     }
   }
   return runs.map(run => uniq(run).join('–')).join(', ');

@@ -1,9 +1,13 @@
+import {ARTNET_PORT} from '../../../domain/artnet/layout';
 import {createShowNetwork} from '../../../domain/network/createShowNetwork';
+import {SACN_PORT} from '../../../domain/sacn/layout';
 import type {CoreServices} from '../../../services/CoreServices';
 import type {NetworkServices} from '../../../services/network';
 import {defineControl} from '../../preview/controls';
 import {ETHERNET_INTERFACE, WIFI_INTERFACE} from './interfaces';
 import {createMemoryTransport} from './MemoryTransport';
+import {SCENARIOS, type ScenarioName} from './rig/scenarios';
+import {startSimulatedRig} from './rig/startSimulatedRig';
 
 const INTERFACES = {
   wifi: [WIFI_INTERFACE],
@@ -18,11 +22,34 @@ const networkControl = defineControl({
   values: ['wifi', 'ethernet', 'both', 'none'],
 });
 
+const rigControl = defineControl({
+  name: 'rig',
+  label: 'Simulated rig',
+  values: Object.keys(SCENARIOS) as ScenarioName[],
+});
+const socketsControl = defineControl({
+  name: 'sockets',
+  label: 'Sockets',
+  values: ['working', 'failing'],
+});
+
 export function createNetworkStandIns(_core: CoreServices): NetworkServices {
   const showNetwork = createShowNetwork();
   const updateInterfaces = () =>
     showNetwork.setInterfaces(INTERFACES[networkControl.getValue()]);
   networkControl.subscribe(updateInterfaces);
   updateInterfaces();
-  return {showNetwork, transport: createMemoryTransport(showNetwork)};
+
+  const transport = createMemoryTransport(showNetwork);
+  function updateFailures() {
+    const kind = socketsControl.getValue() === 'failing' ? 'bind' : null;
+    for (const port of [SACN_PORT, ARTNET_PORT]) {
+      transport.setFailure(port, kind, 'Address already in use');
+    }
+  }
+  socketsControl.subscribe(updateFailures);
+  updateFailures();
+
+  startSimulatedRig(transport, () => SCENARIOS[rigControl.getValue()]);
+  return {showNetwork, transport};
 }

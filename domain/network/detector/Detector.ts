@@ -5,13 +5,13 @@ import {MAX_TRACKED_COUNT} from '../SourceTable';
 import {PROTOCOLS, type Protocol} from './protocols';
 
 const UPDATE_INTERVAL_MS = 1000;
-const RATE_HISTORY_LENGTH = 30;
+const RATE_HISTORY_LENGTH = 31;
 
 export interface ProtocolActivity {
   protocol: Protocol;
   /** port: packets arrived on its port, and none had its signature. Null when nothing arrived. */
   match: 'signature' | 'port' | null;
-  /** Packets per second for each of the last 30 seconds, oldest first. */
+  /** Packets per second from 30 s ago until now. */
   rates: readonly number[];
   packetCount: number;
   senders: {address: string; packetCount: number}[];

@@ -1,5 +1,7 @@
 import {decodeArtNetPacket} from '../../artnet/decode';
+import {ARTNET_PORT} from '../../artnet/layout';
 import {decodeSacnPacket} from '../../sacn/decode';
+import {SACN_PORT} from '../../sacn/layout';
 import {createReceiver} from '../Receiver';
 import type {DeviceReport} from '../records';
 import type {SourceSummary} from '../Source';
@@ -46,26 +48,40 @@ export function createSurvey() {
     );
   }
 
+  function receiveSacn(bytes: Uint8Array, address: string, timeMs: number) {
+    const packet = decodeSacnPacket(bytes);
+    if (packet && packet.kind !== 'sync') {
+      hostTable.recordSacn(packet, address, timeMs);
+    }
+    if (packet?.kind === 'data') {
+      receiver.receiveSacn(packet, address, timeMs);
+    }
+  }
+
+  function receiveArtNet(bytes: Uint8Array, address: string, timeMs: number) {
+    const packet = decodeArtNetPacket(bytes);
+    if (packet) {
+      hostTable.recordArtNet(packet, address, timeMs);
+    }
+    if (packet?.kind === 'dmx') {
+      receiver.receiveArtDmx(packet, address, timeMs);
+    }
+  }
+
   return {
     receiver,
     listSources,
     listAnnouncedUniverses,
-    receiveSacn(bytes: Uint8Array, address: string, timeMs: number) {
-      const packet = decodeSacnPacket(bytes);
-      if (packet && packet.kind !== 'sync') {
-        hostTable.recordSacn(packet, address, timeMs);
-      }
-      if (packet?.kind === 'data') {
-        receiver.receiveSacn(packet, address, timeMs);
-      }
-    },
-    receiveArtNet(bytes: Uint8Array, address: string, timeMs: number) {
-      const packet = decodeArtNetPacket(bytes);
-      if (packet) {
-        hostTable.recordArtNet(packet, address, timeMs);
-      }
-      if (packet?.kind === 'dmx') {
-        receiver.receiveArtDmx(packet, address, timeMs);
+    receivePacket(
+      port: number,
+      bytes: Uint8Array,
+      address: string,
+      timeMs: number,
+    ) {
+      if (port === SACN_PORT) {
+        receiveSacn(bytes, address, timeMs);
+      } else if (port === ARTNET_PORT) {
+        receiveArtNet(bytes, address, timeMs);
       }
     },
     getResult(timeMs: number): SurveyResult {

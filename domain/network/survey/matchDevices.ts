@@ -115,3 +115,15 @@ export function applyReport(
     },
   };
 }
+
+/** Returns the reports with the names and types that the user knows the devices by. */
+export function applyUserEdits(
+  devices: readonly Device[],
+  reports: readonly DeviceReport[],
+): DeviceReport[] {
+  const matches = matchDevices(devices, reports);
+  return reports.map(report => {
+    const {name, type} = matches.get(report) ?? report;
+    return {...report, name, type};
+  });
+}

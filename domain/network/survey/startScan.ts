@@ -7,6 +7,8 @@ import type {LiveServices} from '../LiveServices';
 import {startSurvey, type SurveyUpdate} from './startSurvey';
 
 const POLL_INTERVAL_MS = 2750;
+/** A node may delay its reply by 1 s. Until then it could be mistaken for a new device. */
+const FIRST_UPDATE_DELAY_MS = 1400;
 /** Covers one sACN discovery interval of 10 s. */
 const MIN_SCAN_DURATION_MS = 10_500;
 
@@ -43,6 +45,9 @@ export function startScan(
 
   const stopSurvey = startSurvey(services, patchedUniverses, update => {
     const elapsedMs = services.clock.getMonotonicTimeMs() - startedMs;
+    if (elapsedMs < FIRST_UPDATE_DELAY_MS) {
+      return;
+    }
     const durationMs = Math.max(
       MIN_SCAN_DURATION_MS,
       elapsedMs + update.remainingMs,

@@ -36,11 +36,10 @@ export function startSurvey(
   let sampledUniverses: number[] = [];
   let sampleEndMs = 0;
 
-  const sacnSocket = transport.openSocket(SACN_PORT, (bytes, address) =>
-    survey.receiveSacn(bytes, address, clock.getMonotonicTimeMs()),
-  );
-  const artNetSocket = transport.openSocket(ARTNET_PORT, (bytes, address) =>
-    survey.receiveArtNet(bytes, address, clock.getMonotonicTimeMs()),
+  const [sacnSocket, artNetSocket] = [SACN_PORT, ARTNET_PORT].map(port =>
+    transport.openSocket(port, (bytes, address) =>
+      survey.receivePacket(port, bytes, address, clock.getMonotonicTimeMs()),
+    ),
   );
 
   function listCandidates(timeMs: number): number[] {

@@ -48,6 +48,10 @@ export interface FlickerLog extends FlickerSummary {
 
 export type FlickerFinder = ReturnType<typeof createFlickerFinder>;
 
+export function hasFindings({slots, sourceEvents}: FlickerSummary): boolean {
+  return slots.length > 0 || sourceEvents.length > 0;
+}
+
 export function createFlickerFinder(levels: Int16Array, startedAtMs: number) {
   const startLevels = levels.slice();
   const lastLevels = levels.slice();

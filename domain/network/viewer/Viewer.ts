@@ -14,6 +14,7 @@ import {
 } from '../universes';
 import {
   createFlickerFinder,
+  hasFindings,
   type FlickerFinder,
   type FlickerSummary,
 } from './FlickerFinder';
@@ -32,6 +33,8 @@ export interface ViewerSnapshot {
   /** Null for the merge. */
   selectedSourceId: string | null;
   flicker: FlickerSummary | null;
+  /** Closing the viewer would discard something that the flicker finder caught. */
+  hasFlickerLog: boolean;
   isPaused: boolean;
   /** No source has been heard on the universe, after a reasonable wait. */
   isSilent: boolean;
@@ -70,12 +73,14 @@ export function createViewer(
   function createSnapshot(): ViewerSnapshot {
     const timeMs = clock.getMonotonicTimeMs();
     const {table} = receiver;
+    const flicker = flickerFinder?.getSummary() ?? null;
     return {
       grid: tracker.getGrid(timeMs),
       history: tracker.getHistory(timeMs),
       sources: table.getSources(target).map(source => ({...source})),
       selectedSourceId,
-      flicker: flickerFinder?.getSummary() ?? null,
+      flicker,
+      hasFlickerLog: flicker !== null && hasFindings(flicker),
       isPaused,
       isSilent,
       otherSources: isSilent

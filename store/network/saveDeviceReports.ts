@@ -1,0 +1,40 @@
+import isEqual from 'lodash-es/isEqual';
+import type {Device, DeviceReport} from '../../domain/network/records';
+import {
+  applyReport,
+  matchDevices,
+} from '../../domain/network/survey/matchDevices';
+import {selectRecords} from '../records/selectors';
+import {recordsWritten} from '../records/slice';
+import type {AppThunk} from '../rootReducer';
+
+const LAST_SEEN_RESOLUTION_MS = 30_000;
+
+function isUnchanged(stored: Device, seen: Device, timeMs: number): boolean {
+  return (
+    timeMs - (stored.lastSeen ?? 0) < LAST_SEEN_RESOLUTION_MS &&
+    isEqual(stored, {...seen, lastSeen: stored.lastSeen})
+  );
+}
+
+/**
+ * Stores what a scan found. A sighting is not an edit: it keeps updatedAt, so
+ * that it never wins a sync conflict against a rename on another phone.
+ */
+export function saveDeviceReports(reports: readonly DeviceReport[]): AppThunk {
+  return (dispatch, getState, {clock}) => {
+    const timeMs = clock.getTimeMs();
+    const matches = matchDevices(selectRecords(getState(), 'devices'), reports);
+    const devices = reports.flatMap(report => {
+      const stored = matches.get(report);
+      const seen = applyReport(stored, report, timeMs);
+      if (!stored) {
+        return {...seen, updatedAt: timeMs};
+      }
+      return isUnchanged(stored, seen, timeMs) ? [] : seen;
+    });
+    if (devices.length > 0) {
+      dispatch(recordsWritten({batch: {devices}}));
+    }
+  };
+}

@@ -1,0 +1,67 @@
+import BulbOutlined from '@ant-design/icons-svg/es/asn/BulbOutlined';
+import sortBy from 'lodash-es/sortBy';
+import {useMemo, useState} from 'react';
+import {useIntl} from 'react-intl';
+import {List} from '../../components/List';
+import {StateView} from '../../components/states/StateView';
+import {listPatchedChannels} from '../../domain/network/viewer/fixtureValues';
+import {useNavigation} from '../../helpers/navigation';
+import {FixtureValues} from './FixtureValues';
+import {messages} from './messages';
+import {useUniversePatch} from './useUniversePatch';
+import {useViewerState} from './useViewerState';
+import type {SlotSelection} from './ViewerControls';
+
+export function FixtureList({viewer, ...selection}: SlotSelection) {
+  const {formatMessage} = useIntl();
+  const {openScreen} = useNavigation();
+  const {levels} = useViewerState(viewer, 'grid');
+  const {show, universe, fixtures} = useUniversePatch(viewer.target);
+  const [expandedId, setExpandedId] = useState<string | null>(null);
+  const items = useMemo(
+    () =>
+      sortBy(
+        fixtures,
+        ({spans}) => spans.find(span => span.universe === universe)?.address,
+      ).map(fixture => ({
+        fixture,
+        channels: listPatchedChannels(fixture, universe),
+      })),
+    [fixtures, universe],
+  );
+
+  if (items.length === 0) {
+    const reason = show ? 'noFixtures' : 'noShow';
+    return (
+      <StateView
+        icon={BulbOutlined}
+        title={formatMessage(messages[`${reason}Title`])}
+        message={formatMessage(messages[`${reason}Message`], {
+          show: show?.name,
+        })}
+        actions={[
+          {
+            label: formatMessage(messages.openShows),
+            onPress: () => openScreen('Shows'),
+          },
+        ]}
+      />
+    );
+  }
+  return (
+    <List
+      data={items}
+      keyExtractor={({fixture}) => fixture.entry.id}
+      renderItem={({item}) => (
+        <FixtureValues
+          {...item}
+          {...selection}
+          levels={levels}
+          isExpanded={item.fixture.entry.id === expandedId}
+          onExpand={setExpandedId}
+        />
+      )}
+      ItemSeparatorComponent={null}
+    />
+  );
+}

@@ -1,0 +1,30 @@
+import {ChannelGrid} from './ChannelGrid';
+import {FixtureList} from './FixtureList';
+import {FlickerList} from './FlickerList';
+import {SilenceHelp} from './SilenceHelp';
+import {useViewerState} from './useViewerState';
+import type {SlotSelection, ViewerControls} from './ViewerControls';
+
+export function ViewerBody({
+  mode,
+  onChangeUniverse,
+  viewer,
+  selectedIndex,
+  onSelectSlot,
+}: ViewerControls & SlotSelection) {
+  const flicker = useViewerState(viewer, 'flicker');
+  const isSilent = useViewerState(viewer, 'isSilent');
+  const selection = {viewer, selectedIndex, onSelectSlot};
+
+  if (mode === 'flicker' && flicker) {
+    return <FlickerList {...selection} flicker={flicker} />;
+  }
+  if (isSilent) {
+    return <SilenceHelp viewer={viewer} onChangeUniverse={onChangeUniverse} />;
+  }
+  return mode === 'fixtures' ? (
+    <FixtureList {...selection} />
+  ) : (
+    <ChannelGrid {...selection} />
+  );
+}

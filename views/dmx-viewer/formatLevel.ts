@@ -1,0 +1,23 @@
+import clamp from 'lodash-es/clamp';
+import {NOT_DRIVEN} from '../../domain/network/merge';
+import type {Settings} from '../../store/settings';
+
+export const MAX_LEVEL = 255;
+export const NO_VALUE = '–';
+
+export type LevelDisplay = Settings['levelDisplay'];
+
+/** Only 0 reads 0 and only 1 reads 100, so a glow never passes for off. */
+export function getPercent(fraction: number): number {
+  const isAtLimit = fraction === 0 || fraction === 1;
+  return isAtLimit ? fraction * 100 : clamp(Math.round(fraction * 100), 1, 99);
+}
+
+export function formatLevel(level: number, levelDisplay: LevelDisplay): string {
+  if (level === NOT_DRIVEN) {
+    return NO_VALUE;
+  }
+  return String(
+    levelDisplay === 'percent' ? getPercent(level / MAX_LEVEL) : level,
+  );
+}

@@ -1,0 +1,24 @@
+import {useWindowDimensions} from 'react-native';
+import {useIsWideLayout} from '../../helpers/theme';
+import {spacing} from '../../helpers/tokens';
+
+export const INSPECTOR_WIDTH = 360;
+export const MAX_CELL_FONT_SCALE = 1.3;
+const MIN_CELL_WIDTH = 32;
+/** Counts in which a channel number is easy to find, widest first. */
+const COLUMN_COUNTS = [20, 16, 10, 8];
+const MIN_COLUMN_COUNT = 5;
+
+export function useViewerLayout() {
+  const {width, height, fontScale} = useWindowDimensions();
+  const hasInspector = useIsWideLayout() || width > height;
+  const bodyWidth =
+    width - (hasInspector ? INSPECTOR_WIDTH : 0) - 2 * spacing.lg;
+  const cellWidth = MIN_CELL_WIDTH * Math.min(fontScale, MAX_CELL_FONT_SCALE);
+  return {
+    hasInspector,
+    columnCount:
+      COLUMN_COUNTS.find(count => count * cellWidth <= bodyWidth) ??
+      MIN_COLUMN_COUNT,
+  };
+}

@@ -1,0 +1,92 @@
+import sortBy from 'lodash-es/sortBy';
+import {useIntl} from 'react-intl';
+import {Banner} from '../../components/Banner';
+import {Card, RowGroup} from '../../components/Card';
+import {NetworkBanners} from '../../components/network/NetworkBanners';
+import {ValueRow} from '../../components/Row';
+import {Section} from '../../components/Section';
+import {Sheet} from '../../components/sheets/Sheet';
+import type {ProtocolActivity} from '../../domain/network/detector/Detector';
+import {formatSilence} from './activityText';
+import {messages} from './messages';
+import {RateChart} from './RateChart';
+
+const MAX_SENDER_ROW_COUNT = 50;
+
+export function ProtocolSheet({
+  activity,
+  onClose,
+}: {
+  activity: ProtocolActivity;
+  onClose: () => void;
+}) {
+  const {formatMessage, formatNumber} = useIntl();
+  const {protocol, match, rates, packetCount, senders, silenceMs, failure} =
+    activity;
+  const groups = Object.values(protocol.groupsByPort ?? {}).flat();
+  const listedSenders = sortBy(senders, sender => -sender.packetCount).slice(
+    0,
+    MAX_SENDER_ROW_COUNT,
+  );
+  const omittedCount = senders.length - listedSenders.length;
+
+  return (
+    <Sheet title={protocol.name} onClose={onClose}>
+      <NetworkBanners failure={failure} />
+      {match && (
+        <>
+          <Banner
+            tone={match === 'signature' ? 'success' : 'data'}
+            message={formatMessage(messages[`${match}Hint`])}
+          />
+          <Card>
+            <RateChart rates={rates} height={130} />
+          </Card>
+          <Section
+            title={formatMessage(messages.senders)}
+            footer={
+              omittedCount > 0
+                ? formatMessage(messages.moreSenders, {count: omittedCount})
+                : undefined
+            }>
+            <RowGroup>
+              {listedSenders.map(sender => (
+                <ValueRow
+                  key={sender.address}
+                  label={sender.address}
+                  value={formatMessage(messages.packetCount, {
+                    count: sender.packetCount,
+                  })}
+                />
+              ))}
+            </RowGroup>
+          </Section>
+        </>
+      )}
+      <RowGroup>
+        <ValueRow
+          label={formatMessage(messages.use)}
+          value={formatMessage(messages[`use.${protocol.id}`])}
+        />
+        <ValueRow
+          label={formatMessage(messages.lastHeard)}
+          value={formatSilence(silenceMs)}
+        />
+        <ValueRow
+          label={formatMessage(messages.packets)}
+          value={formatNumber(packetCount)}
+        />
+        <ValueRow
+          label={formatMessage(messages.ports)}
+          value={protocol.ports.join(', ')}
+        />
+        {groups.length > 0 && (
+          <ValueRow
+            label={formatMessage(messages.groups)}
+            value={groups.join('\n')}
+          />
+        )}
+      </RowGroup>
+    </Sheet>
+  );
+}
