@@ -26,6 +26,8 @@ export interface FileStore {
   readRange(path: string, range: ByteRange): Promise<Uint8Array>;
   writeFile(path: string, bytes: Uint8Array): Promise<void>;
   appendFile(path: string, bytes: Uint8Array): Promise<void>;
+  /** Appends one file to an existing one without loading it into memory. */
+  appendFromFile(path: string, sourcePath: string): Promise<void>;
   /**
    * Reads UTF-8 without its byte order mark. The phone decodes it natively.
    * An invalid byte becomes U+FFFD, or on iOS rejects with an ImportError.

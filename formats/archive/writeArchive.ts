@@ -1,16 +1,16 @@
-import {strToU8, Zip, ZipDeflate, ZipPassThrough} from 'fflate';
 import sum from 'lodash-es/sum';
-import sumBy from 'lodash-es/sumBy';
 import {ImportError} from '../../domain/imports/ImportError';
 import {MAX_ARCHIVE_BYTES, MAX_ENTRY_COUNT} from '../../domain/imports/limits';
-import type {Task} from '../../domain/tasks/Task';
+import {createSubtask, type Task} from '../../domain/tasks/Task';
 import type {FileStore} from '../../services/FileStore';
-import {getBaseName} from './Archive';
+import {getBaseName, type ArchiveEntry} from './Archive';
 import {createFileAppender} from './createFileAppender';
-import {FILE_CHUNK_BYTES} from './readArchiveRange';
-
-/** Matches 16,384 code units, and one more to complete a surrogate pair. */
-const TEXT_CHUNK_PATTERN = /[^]{1,16384}[\udc00-\udfff]?/g;
+import {
+  encodeDirectoryHeader,
+  encodeEndRecord,
+  encodeLocalHeader,
+} from './encodeHeaders';
+import {deflateText, measureFile, type ContentFields} from './prepareContent';
 
 /** Text is deflated. A file is stored, so that extracting it is a native copy. */
 export type ArchiveSource =
@@ -41,6 +41,61 @@ async function checkSourcesExist(
   }
 }
 
+// fflate's streaming writer puts sizes after the content, in data descriptors.
+// Lighting programs write plain local headers, and so does this writer.
+async function createZipWriter(fileStore: FileStore, path: string) {
+  const appender = await createFileAppender(fileStore, path);
+  const date = new Date();
+  const entries: ArchiveEntry[] = [];
+  let offset = 0;
+
+  async function appendBytes(bytes: Uint8Array) {
+    offset += bytes.length;
+    await appender.append(bytes);
+  }
+
+  async function startEntry(name: string, fields: ContentFields) {
+    const entry = {...fields, name, isEncrypted: false, headerOffset: offset};
+    entries.push(entry);
+    await appendBytes(encodeLocalHeader(entry, date));
+  }
+
+  async function addText(name: string, text: string, task: Task) {
+    const {fields, chunks} = await deflateText(text, task);
+    await startEntry(name, fields);
+    for (const chunk of chunks) {
+      await appendBytes(chunk);
+    }
+  }
+
+  async function addFile(name: string, sourcePath: string, task: Task) {
+    const fields = await measureFile(fileStore, sourcePath, task);
+    await startEntry(name, fields);
+    await appender.flush();
+    await fileStore.appendFromFile(path, sourcePath);
+    offset += fields.sizeBytes;
+  }
+
+  /** Returns the size of the finished file. */
+  async function writeDirectory(): Promise<number> {
+    const directoryOffset = offset;
+    for (const entry of entries) {
+      await appendBytes(encodeDirectoryHeader(entry, date));
+    }
+    await appendBytes(
+      encodeEndRecord({
+        entryCount: entries.length,
+        offset: directoryOffset,
+        sizeBytes: offset - directoryOffset,
+      }),
+    );
+    await appender.flush();
+    return offset;
+  }
+
+  return {addText, addFile, writeDirectory};
+}
+
 async function writeSources(
   fileStore: FileStore,
   path: string,
@@ -50,67 +105,24 @@ async function writeSources(
   const sizes = await Promise.all(
     sources.map(source => getSourceSize(fileStore, source)),
   );
-  const totalSize = sum(sizes);
+  const totalSize = Math.max(1, sum(sizes));
   if (totalSize > MAX_ARCHIVE_BYTES) {
     throw new ImportError({kind: 'archiveTooLarge'});
   }
 
-  const appender = await createFileAppender(fileStore, path);
-  const pendingChunks: Uint8Array[] = [];
-  const zip = new Zip((error, chunk) => {
-    if (error) {
-      throw error;
-    }
-    pendingChunks.push(chunk);
-  });
-  let inputSize = 0;
-  let outputSize = 0;
-
-  async function writePendingChunks() {
-    outputSize += sumBy(pendingChunks, chunk => chunk.length);
-    if (outputSize > MAX_ARCHIVE_BYTES) {
-      throw new ImportError({kind: 'archiveTooLarge'});
-    }
-    for (const chunk of pendingChunks.splice(0)) {
-      await appender.append(chunk);
-    }
-    await task.yieldIfDue();
-  }
-
-  async function pushBytes(
-    stream: ZipPassThrough | ZipDeflate,
-    bytes: Uint8Array,
-  ) {
-    stream.push(bytes);
-    inputSize += bytes.length;
-    task.reportProgress(Math.min(1, inputSize / totalSize));
-    await writePendingChunks();
-  }
-
+  const writer = await createZipWriter(fileStore, path);
+  let fraction = 0;
   for (const [index, source] of sources.entries()) {
-    const stream =
-      'text' in source
-        ? new ZipDeflate(source.name)
-        : new ZipPassThrough(source.name);
-    zip.add(stream);
-    if ('text' in source) {
-      for (const text of source.text.match(TEXT_CHUNK_PATTERN) ?? []) {
-        await pushBytes(stream, strToU8(text));
-      }
-    } else {
-      for (let offset = 0; offset < sizes[index]; offset += FILE_CHUNK_BYTES) {
-        const range = {offset, length: FILE_CHUNK_BYTES};
-        await pushBytes(
-          stream,
-          await fileStore.readRange(source.sourcePath, range),
-        );
-      }
-    }
-    stream.push(new Uint8Array(), true);
+    const nextFraction = fraction + sizes[index] / totalSize;
+    const subtask = createSubtask(task, fraction, nextFraction);
+    await ('text' in source
+      ? writer.addText(source.name, source.text, subtask)
+      : writer.addFile(source.name, source.sourcePath, subtask));
+    fraction = nextFraction;
   }
-  zip.end();
-  await writePendingChunks();
-  await appender.flush();
+  if ((await writer.writeDirectory()) > MAX_ARCHIVE_BYTES) {
+    throw new ImportError({kind: 'archiveTooLarge'});
+  }
 }
 
 /**

@@ -3,6 +3,7 @@
 export const STORED_METHOD = 0;
 export const DEFLATE_METHOD = 8;
 export const ENCRYPTED_FLAG = 1;
+export const UTF8_FLAG = 0x800;
 export const MAX_COMMENT_BYTES = 0xffff;
 /** A 32-bit field with this value is found in a ZIP64 record. */
 export const ZIP64_MARKER = 0xffffffff;
@@ -11,6 +12,13 @@ export const ZIP64_EXTRA_FIELD_ID = 1;
 export const LOCAL_HEADER = {
   signature: 0x04034b50,
   sizeBytes: 30,
+  versionOffset: 4,
+  flagsOffset: 6,
+  methodOffset: 8,
+  timeOffset: 10,
+  checksumOffset: 14,
+  compressedSizeOffset: 18,
+  sizeOffset: 22,
   nameLengthOffset: 26,
   extraLengthOffset: 28,
 };
@@ -18,8 +26,11 @@ export const LOCAL_HEADER = {
 export const DIRECTORY_HEADER = {
   signature: 0x02014b50,
   sizeBytes: 46,
+  creatorVersionOffset: 4,
+  versionOffset: 6,
   flagsOffset: 8,
   methodOffset: 10,
+  timeOffset: 12,
   checksumOffset: 16,
   compressedSizeOffset: 20,
   sizeOffset: 24,
@@ -32,7 +43,9 @@ export const DIRECTORY_HEADER = {
 export const END_RECORD = {
   signature: 0x06054b50,
   sizeBytes: 22,
+  diskEntryCountOffset: 8,
   entryCountOffset: 10,
+  directorySizeOffset: 12,
   directoryStartOffset: 16,
 };
 

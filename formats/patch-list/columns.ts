@@ -87,3 +87,21 @@ export function recognizeColumns(headings: readonly string[]): ColumnMapping {
   }
   return mapping;
 }
+
+/** The columns of one DMX break. */
+export type BreakColumns = Pick<ColumnMapping, 'universe' | 'address'>;
+
+/** Finds "Break 2 universe", "Break 2 address" and so on, as the app's own patch sheet names them. */
+export function recognizeFurtherBreaks(
+  headings: readonly string[],
+): BreakColumns[] {
+  const keys = headings.map(createHeadingKey);
+  return keys.flatMap((key, index) =>
+    /^break\d+address$/.test(key)
+      ? {
+          address: index,
+          universe: keys.indexOf(key.replace('address', 'universe')),
+        }
+      : [],
+  );
+}

@@ -4,7 +4,12 @@ import uniq from 'lodash-es/uniq';
 import {SLOT_COUNT, type DmxAddress} from '../../domain/patch/address';
 import {mapInSteps} from '../../domain/tasks/mapInSteps';
 import type {Task} from '../../domain/tasks/Task';
-import type {ColumnMapping, ListField} from './columns';
+import {
+  recognizeFurtherBreaks,
+  type BreakColumns,
+  type ColumnMapping,
+  type ListField,
+} from './columns';
 import {parseListAddresses, removeZeroFraction} from './parseListAddresses';
 import type {Table, TableRow} from './readTable';
 
@@ -64,27 +69,49 @@ function parseFootprint(text: string): number | null {
     : null;
 }
 
+function getCellText(cells: string[], columnIndex: number | undefined): string {
+  return columnIndex === undefined ? '' : cleanCell(cells[columnIndex]);
+}
+
+function readAddresses(
+  cells: string[],
+  breaks: BreakColumns[],
+): Pick<ListRow, 'addresses' | 'invalidAddress'> {
+  const addresses: DmxAddress[] = [];
+  for (const columns of breaks) {
+    const universeText = getCellText(cells, columns.universe);
+    const addressText = getCellText(cells, columns.address);
+    const parsed = parseListAddresses(addressText, universeText);
+    if (!parsed) {
+      return {
+        addresses: [],
+        invalidAddress: [universeText, addressText].filter(Boolean).join(' / '),
+      };
+    }
+    addresses.push(...parsed);
+  }
+  return {addresses, invalidAddress: null};
+}
+
 function convertRow(
   {rowNumber, cells}: TableRow,
   mapping: ColumnMapping,
+  breaks: BreakColumns[],
 ): ListRow {
-  const getText = (field: ListField) => {
-    const index = mapping[field];
-    return index === undefined ? '' : cleanCell(cells[index]);
-  };
-  const addresses = parseListAddresses(getText('address'), getText('universe'));
+  const getText = (field: ListField) => getCellText(cells, mapping[field]);
+  const {addresses, invalidAddress} = readAddresses(cells, breaks);
   return {
     rowNumber,
     listedType: {
       manufacturer: getText('manufacturer'),
       typeName: getText('typeName'),
       modeName: getText('modeName'),
-      footprint: parseFootprint(getText('footprint')),
+      // A total over several breaks gives the size of none of them.
+      footprint:
+        addresses.length > 1 ? null : parseFootprint(getText('footprint')),
     },
-    addresses: addresses ?? [],
-    invalidAddress: addresses
-      ? null
-      : [getText('universe'), getText('address')].filter(Boolean).join(' / '),
+    addresses,
+    invalidAddress,
     fields: {
       fixtureNumber: removeZeroFraction(getText('fixtureNumber')),
       label: getText('label'),
@@ -120,8 +147,12 @@ export async function readListRows(
   task: Task,
 ): Promise<PatchList> {
   const list: PatchList = {rows: [], skippedRowNumbers: []};
+  const breaks =
+    mapping.address === undefined
+      ? []
+      : [mapping, ...recognizeFurtherBreaks(table.headings)];
   await mapInSteps(table.rows, task, tableRow => {
-    const row = convertRow(tableRow, mapping);
+    const row = convertRow(tableRow, mapping, breaks);
     if (isFixtureRow(row, tableRow, table.headings)) {
       list.rows.push(row);
     } else {

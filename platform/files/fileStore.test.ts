@@ -57,6 +57,16 @@ describe.each([
     expect(await store.readFile(OTHER_PATH)).toEqual(BYTES);
   });
 
+  test('appends one file to another', async () => {
+    await store.writeFile(OTHER_PATH, Uint8Array.of(9));
+
+    await store.appendFromFile(OTHER_PATH, PATH);
+
+    expect(await store.readFile(OTHER_PATH)).toEqual(
+      Uint8Array.of(9, ...BYTES),
+    );
+  });
+
   test.each([
     [{offset: 1, length: 2}, [1, 127]],
     [{offset: 3, length: 100}, [128, 255]],
@@ -175,6 +185,16 @@ describe('the phone FileStore', () => {
     );
 
     expect(await fileStore.hasFile(OTHER_PATH)).toBe(false);
+  });
+
+  test('detects an append that iOS dropped silently', async () => {
+    await fileStore.writeFile(PATH, BYTES);
+    await fileStore.writeFile(OTHER_PATH, BYTES);
+    jest.spyOn(blobUtil.fs, 'appendFile').mockResolvedValueOnce();
+
+    await expect(fileStore.appendFromFile(OTHER_PATH, PATH)).rejects.toThrow(
+      'Wrote 5 of 10 bytes',
+    );
   });
 
   test('rejects text that iOS cannot decode', async () => {

@@ -99,6 +99,23 @@ export const fileStore: FileStore = {
     } while (offset < bytes.length);
   },
 
+  async appendFromFile(path, sourcePath) {
+    const expectedSize =
+      (await fileStore.getSize(path)) + (await fileStore.getSize(sourcePath));
+    await fs.appendFile(
+      getAbsolutePath(path),
+      getAbsolutePath(sourcePath),
+      'uri',
+    );
+    // On iOS this call ignores write errors, such as a full disk.
+    const size = await fileStore.getSize(path);
+    if (size !== expectedSize) {
+      throw new Error(
+        `Wrote ${size} of ${expectedSize} bytes to ${path}; the storage may be full`,
+      );
+    }
+  },
+
   async readText(path) {
     const text: string | null | undefined = await fs.readFile(
       getAbsolutePath(path),

@@ -1,8 +1,12 @@
 import {createMemoryFileStore} from '../../dev/stand-ins/core/MemoryFileStore';
 import type {FixtureMode, ModeBreak} from '../../domain/fixtures/FixtureType';
+import {GENERIC_FIXTURES} from '../../domain/fixtures/genericFixtures';
 import {createTask} from '../../domain/tasks/Task';
 import {readGdtf} from '../../formats/gdtf/readGdtf';
+import {writeGdtf} from '../../formats/gdtf/writeGdtf';
+import {readZipText} from '../builders/archives';
 import {readCorpusFile, readCorpusJson} from './corpus';
+import {validateXml} from './validateXml';
 
 interface ExpectedFixture {
   fixtureTypeId: string;
@@ -66,3 +70,26 @@ describe.each(Object.entries(expectedFixtures))('%s', (fileName, expected) => {
     );
   });
 });
+
+test.each(Object.values(GENERIC_FIXTURES))(
+  'the file written for the generic $name is valid against the schema',
+  fixtureType => {
+    const beam = {
+      beamAngleDeg: 12,
+      fieldAngleDeg: 20,
+      luminousFluxLumens: null,
+      colorTemperatureKelvin: 3200,
+    };
+
+    const bytes = writeGdtf({
+      ...fixtureType,
+      weightKg: 5,
+      powerWatts: 200,
+      beam,
+    });
+
+    expect(validateXml(readZipText(bytes, 'description.xml'), 'gdtf.xsd')).toBe(
+      '- validates',
+    );
+  },
+);

@@ -34,6 +34,8 @@ export function createMemoryFileStore(
       joined.set(bytes, head.length);
       return setBytes(path, joined);
     },
+    appendFromFile: async (path, sourcePath) =>
+      fileStore.appendFile(path, getBytes(sourcePath)),
     readText: async path => strFromU8(getBytes(path)),
     writeText: (path, text) => setBytes(path, strToU8(text)),
     copyFile: async (sourcePath, targetPath, range) =>

@@ -78,14 +78,14 @@ const fs = {
   },
   writeFile: async (path: string, data: string, encoding: Encoding) =>
     replaceFile(path, Buffer.from(data, encoding)),
-  appendFile: async (path: string, data: string, encoding: Encoding) =>
+  async appendFile(path: string, data: string, encoding: Encoding | 'uri') {
+    const tail =
+      encoding === 'uri' ? getContent(data) : Buffer.from(data, encoding);
     replaceFile(
       path,
-      Buffer.concat([
-        files.get(path) ?? Buffer.alloc(0),
-        Buffer.from(data, encoding),
-      ]),
-    ),
+      Buffer.concat([files.get(path) ?? Buffer.alloc(0), tail]),
+    );
+  },
   cp: async (source: string, target: string) =>
     createFile(target, getContent(source)),
   slice: async (source: string, target: string, start: number, end: number) =>
