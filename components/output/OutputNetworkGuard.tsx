@@ -9,19 +9,28 @@ import {Banner} from '../Banner';
 import {NetworkGuard} from '../states/NetworkGuard';
 import {messages} from './messages';
 
-/** The network guard, which also says when losing the network has stopped the output. */
+/** Renders nothing unless losing the network has stopped the output. */
+export function NetworkLostBanner({output}: {output: Output}) {
+  const {formatMessage} = useIntl();
+  const {stopCause} = useObservable(output.status);
+  return (
+    stopCause?.kind === 'networkLost' && (
+      <Banner tone="danger" message={formatMessage(messages.networkLost)} />
+    )
+  );
+}
+
 export function OutputNetworkGuard({
   output,
   children,
 }: PropsWithChildren<{output: Output}>) {
   const {formatMessage} = useIntl();
-  const {stopCause} = useObservable(output.status);
   const isOffline = !useObservable(useServices().showNetwork.activeInterface);
   return (
     <>
-      {isOffline && stopCause?.kind === 'networkLost' && (
+      {isOffline && (
         <View style={styles.banner}>
-          <Banner tone="danger" message={formatMessage(messages.networkLost)} />
+          <NetworkLostBanner output={output} />
         </View>
       )}
       <NetworkGuard outcome={formatMessage(messages.offlineOutcome)}>

@@ -18,12 +18,19 @@ export function createLiveConsole(
   const desk = createDesk(services.clock, show);
   const output = createOutput(services, {
     renderFrame: desk.renderFrame,
-    // A reset or lamp value must neither be held by a node nor resume with the output.
+    // A node must not be left holding a reset or lamp value.
     renderFinalFrame() {
       desk.apply(cancelCommand);
       return desk.renderFrame();
     },
   });
+  // Nor may a command that a network loss interrupted resume with the output.
+  output.status.subscribe(({phase}) => {
+    if (phase === 'off') {
+      desk.apply(cancelCommand);
+    }
+  });
+
   return {
     desk,
     output,

@@ -9,4 +9,7 @@ export interface ConsoleScreenProps {
     initialPane?: 'looks' | 'cues';
   };
   Curves: NoProps;
+  Curve: {curveId: string};
+  CurveForm: {curveId?: string};
+  CurveReadings: {curveId: string};
 }

@@ -43,6 +43,9 @@ const MIX_COLOR = Object.entries({
   White: 30,
 }).flatMap(([name, percent]) => typeLevel(name, percent));
 
+const OPEN_CURVES = /^Curve Builder/;
+const OPEN_CURVE = [OPEN_CURVES, /^Par dimmer match/];
+
 export const scenes: Scene[] = [
   createScene('console', [OPEN]),
   createScene('console-live', [
@@ -100,4 +103,18 @@ export const scenes: Scene[] = [
   ]),
   createScene('console-no-show', [OPEN], {data: 'empty'}),
   createScene('console-offline', [OPEN], {network: 'none'}),
+  createScene('curves', [OPEN_CURVES]),
+  createScene('curves-empty', [OPEN_CURVES], {data: 'empty'}),
+  createScene('curve', OPEN_CURVE),
+  createScene('curve-falling', [OPEN_CURVES, /^Profile cyan flag/, 'S-curve']),
+  createScene('curve-form', [...OPEN_CURVE, 'Edit curve']),
+  createScene('curve-export', [...OPEN_CURVE, 'Export', 'QLC+']),
+  createScene('curve-readings', [
+    ...OPEN_CURVE,
+    'Take readings',
+    'Output',
+    'Next',
+    'Next',
+    ({page}) => page.getByText('Output is live').waitFor(),
+  ]),
 ];
