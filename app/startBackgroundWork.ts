@@ -1,17 +1,48 @@
+import differenceBy from 'lodash-es/differenceBy';
+import {TEMPORARY_DIRECTORY} from '../domain/files/paths';
+import {defineScopedMessages, intl} from '../helpers/intl';
 import type {Toast} from '../helpers/toast';
-import type {Services} from '../services/Services';
-import type {AppStore} from '../store/createAppStore';
-import type {Persistence} from '../store/persistence/Persistence';
+import {startFileCleanup} from '../store/files/startFileCleanup';
+import {watchState, type StoreContext} from '../store/StoreContext';
 import {watchEntitlement} from '../store/subscription/thunks';
+import {selectConflicts} from '../store/sync/selectors';
+import {startSyncScheduler} from '../store/sync/startSyncScheduler';
+import {openIncomingFiles} from './openIncomingFiles';
 
-interface BackgroundContext {
-  services: Services;
-  store: AppStore;
-  persistence: Persistence;
+const messages = defineScopedMessages('background', {
+  conflictsFound:
+    '{count, plural, one {# item was} other {# items were}} changed on two devices. Both versions are kept in Settings, under Sync.',
+});
+
+interface BackgroundContext extends StoreContext {
   showToast: (toast: Toast) => void;
 }
 
+function announceConflicts({store, showToast}: BackgroundContext) {
+  watchState(store, selectConflicts, (conflicts, previous) => {
+    const count = differenceBy(conflicts, previous, 'id').length;
+    if (count > 0 && store.getState().sync.isRunning) {
+      showToast({
+        message: intl.formatMessage(messages.conflictsFound, {count}),
+      });
+    }
+  });
+}
+
 /** Starts the work that belongs to no screen. It runs once, after the stored state has loaded. */
-export function startBackgroundWork({store}: BackgroundContext): void {
+export async function startBackgroundWork(
+  context: BackgroundContext,
+): Promise<void> {
+  const {store, services, showToast} = context;
   store.dispatch(watchEntitlement());
+
+  // The inbox and sync write temporary files, so this comes first. What stays goes at the next launch.
+  await Promise.allSettled([
+    services.fileStore.deletePath(TEMPORARY_DIRECTORY),
+  ]);
+  openIncomingFiles(services, showToast);
+
+  await startFileCleanup(context);
+  announceConflicts(context);
+  startSyncScheduler(context);
 }

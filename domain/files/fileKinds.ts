@@ -1,5 +1,5 @@
 import {getExtension} from './paths';
-import type {FileKind} from './records';
+import type {FileItem, FileKind} from './records';
 
 /** PDF readers accept the header anywhere in the first kilobyte. */
 export const SIGNATURE_LENGTH = 1024;
@@ -39,4 +39,12 @@ export function detectFileKind(head: Uint8Array): Exclude<FileKind, 'link'> {
 
 export function getMimeType(fileName: string): string {
   return MIME_TYPES.get(getExtension(fileName)) ?? 'application/octet-stream';
+}
+
+/** Restores an extension that a rename removed, so that other apps recognize the file. */
+export function getSharedFileName({name, filePath}: FileItem): string {
+  const extension = getExtension(filePath ?? '');
+  return extension === 'bin' || extension === getExtension(name)
+    ? name
+    : `${name}.${extension}`;
 }

@@ -1,4 +1,4 @@
-import NativeBilling from '../../modules/billing/src/NativeBilling';
+import NativeBilling from '@trimheight/billing';
 import type {BillingServices} from '../../services/billing';
 import type {CoreServices} from '../../services/CoreServices';
 import {createStoreBilling} from './storeBilling';

@@ -1,5 +1,5 @@
+import type {NativePurchase} from '@trimheight/billing';
 import {PRODUCT_IDS} from '../../domain/subscription/products';
-import type {NativePurchase} from '../../modules/billing/src/NativeBilling';
 import {createCoreFakes} from '../../test/fakes/core';
 import {createFakeBillingModule} from '../../test/fakes/libraries/billing';
 import {createStoreBilling} from './storeBilling';

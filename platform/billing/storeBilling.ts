@@ -1,3 +1,4 @@
+import type {Spec} from '@trimheight/billing';
 import sortBy from 'lodash-es/sortBy';
 import {Platform} from 'react-native';
 import {createEmitter} from '../../domain/events/Observable';
@@ -7,7 +8,6 @@ import {
 } from '../../domain/subscription/Entitlement';
 import {PRODUCT_IDS} from '../../domain/subscription/products';
 import {decideEntitlement} from '../../domain/subscription/purchases';
-import type {Spec} from '../../modules/billing/src/NativeBilling';
 import type {Billing, PurchaseOutcome} from '../../services/billing/Billing';
 import type {CoreServices} from '../../services/CoreServices';
 

@@ -1,1 +1,5 @@
-export interface SyncServices {}
+import type {SyncStore} from './SyncStore';
+
+export interface SyncServices {
+  syncStore: SyncStore;
+}

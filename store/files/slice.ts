@@ -1,6 +1,5 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-
-export type FileSortOrder = 'name' | 'newest' | 'largest';
+import type {FileSortOrder} from '../../domain/files/listEntries';
 
 interface FilesState {
   sortOrder: FileSortOrder;

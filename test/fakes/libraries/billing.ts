@@ -1,9 +1,6 @@
 // Replaces @trimheight/billing.
+import type {NativePurchase, Spec} from '@trimheight/billing';
 import {DeviceEventEmitter} from 'react-native';
-import type {
-  NativePurchase,
-  Spec,
-} from '../../../modules/billing/src/NativeBilling';
 
 const CHANGE_EVENT_NAME = 'fakePurchasesChanged';
 

@@ -1,0 +1,103 @@
+import {readFileSync} from 'node:fs';
+import type {Preview} from '../../browser/openPreview';
+import type {Scene} from '../Scene';
+
+const BUNDLE_BYTES = readFileSync('formats/bundle/samples/version-1.stbundle');
+const ENABLE_SYNC = ['Settings', /^Sync/, 'Sync with iCloud'];
+
+function createScene(
+  name: string,
+  controlNames: (string | RegExp)[],
+  query?: Scene['query'],
+): Scene {
+  return {
+    name,
+    query,
+    async prepare({tap}) {
+      for (const controlName of controlNames) {
+        await tap(controlName);
+      }
+    },
+  };
+}
+
+async function openFile(
+  {tap, pickFile, screen}: Preview,
+  name: string,
+  bytes: Uint8Array,
+  expectedText: string,
+) {
+  await tap('Files');
+  await tap('Add');
+  await pickFile(/^Open a bundle/, {name, bytes});
+  await screen.getByText(expectedText).waitFor();
+}
+
+export const scenes: Scene[] = [
+  createScene('files', ['Files']),
+  createScene('files-empty', ['Files'], {data: 'empty'}),
+  createScene('files-folder', ['Files', /^Tour pack/]),
+  createScene('files-category', ['Files', 'Sort and filter', 'PDFs', 'Done']),
+  createScene('files-no-match', ['Files', 'Favourites', 'Manuals']),
+  createScene('files-filter', ['Files', 'Sort and filter']),
+  createScene('files-add', ['Files', 'Add']),
+  createScene('files-link', ['Files', 'Add', /^Add link/, 'Save']),
+  createScene('files-actions', ['Files', 'Actions for Get-in schedule.pdf']),
+  createScene('files-select', ['Files', 'Select', /^Tour pack/, /^FOH switch/]),
+  createScene('files-move', ['Files', 'Actions for Fixture data', 'Move']),
+  createScene('files-image', ['Files', /^Show network/]),
+  createScene('files-gdtf', ['Files', /^Fixture data/, /^Profile 700/]),
+  {
+    name: 'files-pdf',
+    async prepare({tap, page}) {
+      await tap('Files');
+      await tap(/^Get-in schedule/);
+      await page.frameLocator('iframe').locator('canvas').waitFor();
+    },
+  },
+  {
+    name: 'files-bundle',
+    prepare: preview =>
+      openFile(preview, 'Venue pack.stbundle', BUNDLE_BYTES, 'Add to Files'),
+  },
+  {
+    name: 'files-incoming',
+    prepare: preview =>
+      openFile(
+        preview,
+        'Dimmer manual.pdf',
+        Buffer.from('%PDF-1.7'.padEnd(2_400_000)),
+        '2.4 MB',
+      ),
+  },
+  createScene('recently-deleted', ['Settings', /^Recently Deleted/]),
+  createScene('recently-deleted-empty', ['Settings', /^Recently Deleted/], {
+    data: 'empty',
+  }),
+  createScene('sync-off', ['Settings', /^Sync/]),
+  createScene('sync-on', [...ENABLE_SYNC, 'Sync now']),
+  createScene('sync-signed-out', ENABLE_SYNC, {cloud: 'signedOut'}),
+  createScene('sync-storage-full', [...ENABLE_SYNC, 'Sync now'], {
+    cloud: 'storageFull',
+  }),
+  createScene(
+    'sync-conflicts',
+    [...ENABLE_SYNC, 'Sync now', /^Changed on two devices/],
+    {cloud: 'conflicting'},
+  ),
+  createScene('subscription-trial', ['Settings', /^Subscription/]),
+  createScene('subscription-active', ['Settings', /^Subscription/], {
+    entitlement: 'active',
+  }),
+  createScene('paywall', ['Files', 'Add'], {entitlement: 'expired'}),
+  createScene('paywall-refused', ['Files', 'Add', /^Subscribe for/], {
+    entitlement: 'expired',
+    appStore: 'refused',
+  }),
+  createScene(
+    'paywall-unreachable',
+    ['Settings', /^Subscription/, 'See plans'],
+    {appStore: 'unreachable'},
+  ),
+  createScene('privacy', ['Settings', 'Privacy']),
+];

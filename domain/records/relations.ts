@@ -1,0 +1,44 @@
+import type {StoredRecord} from './StoredRecord';
+import type {RecordReference, RecordTables, TableName} from './tables';
+
+/** A record is inside the record that one of these fields names, and is deleted with it. */
+const PARENT_FIELDS: [field: string, tableName: TableName][] = [
+  ['showId', 'shows'],
+  ['scoutId', 'scouts'],
+  ['folderId', 'folders'],
+  ['parentId', 'folders'],
+];
+
+function getReference(
+  record: object,
+  field: string,
+  tableName: TableName,
+): RecordReference | undefined {
+  const id: unknown = Reflect.get(record, field);
+  return typeof id === 'string' ? {tableName, id} : undefined;
+}
+
+export function getParentReference(
+  record: StoredRecord,
+): RecordReference | undefined {
+  for (const [field, tableName] of PARENT_FIELDS) {
+    const reference = getReference(record, field, tableName);
+    if (reference) {
+      return reference;
+    }
+  }
+  return undefined;
+}
+
+export function getFixtureTypeReference(
+  record: StoredRecord,
+): RecordReference | undefined {
+  return getReference(record, 'fixtureTypeId', 'fixtureTypes');
+}
+
+export function findRecord(
+  tables: RecordTables,
+  {tableName, id}: RecordReference,
+): StoredRecord | undefined {
+  return tables[tableName][id];
+}

@@ -1,0 +1,70 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {
+  collectPurgedRecords,
+  collectRestoredRecords,
+  countDaysLeft,
+  listDeletions,
+  type Deletion,
+} from '../../domain/files/recentlyDeleted';
+import {getFilePaths} from '../../domain/records/filePaths';
+import {createBatch} from '../../domain/records/tables';
+import {purgeRecords, saveRecords, type Undo} from '../records/thunks';
+import type {AppThunk, RootState} from '../rootReducer';
+import {filesStateChanged} from './slice';
+
+export const selectDeletions = createSelector(
+  [(state: RootState) => state.records.tables],
+  listDeletions,
+);
+
+export function restoreDeletion({records}: Deletion): AppThunk<Undo> {
+  return (dispatch, getState) => {
+    const restored = collectRestoredRecords(
+      getState().records.tables,
+      records,
+    ).map(({tableName, record}) => ({
+      tableName,
+      record: {...record, deletedAt: null},
+    }));
+    return dispatch(saveRecords(createBatch(restored)));
+  };
+}
+
+/** Returns false when it kept a fixture type that is still in use. */
+export function purgeDeletions(
+  deletions: readonly Deletion[],
+): AppThunk<boolean> {
+  return (dispatch, getState) => {
+    // A sync can restore a record while the confirmation is open.
+    const keys = new Set(deletions.map(({key}) => key));
+    const roots = selectDeletions(getState())
+      .filter(({key}) => keys.has(key))
+      .flatMap(({records}) => records);
+    const purged = collectPurgedRecords(getState().records.tables, roots);
+    if (purged.length > 0) {
+      dispatch(
+        purgeRecords(
+          purged.map(({tableName, record}) => ({tableName, id: record.id})),
+        ),
+      );
+      dispatch(
+        filesStateChanged({
+          releasedPaths: purged.flatMap(({record}) => getFilePaths(record)),
+        }),
+      );
+    }
+    const purgedRecords = new Set(purged.map(({record}) => record));
+    return roots.every(({record}) => purgedRecords.has(record));
+  };
+}
+
+export function purgeExpiredDeletions(): AppThunk {
+  return (dispatch, getState, {clock}) => {
+    const expired = selectDeletions(getState()).filter(
+      deletion => countDaysLeft(deletion, clock.getTimeMs()) === 0,
+    );
+    if (expired.length > 0) {
+      dispatch(purgeDeletions(expired));
+    }
+  };
+}

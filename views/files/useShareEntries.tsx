@@ -1,0 +1,70 @@
+import {useIntl} from 'react-intl';
+import {TaskSheet} from '../../components/sheets/TaskSheet';
+import {getMimeType, getSharedFileName} from '../../domain/files/fileKinds';
+import {
+  isFileItem,
+  splitEntries,
+  type LibraryEntry,
+} from '../../domain/files/listEntries';
+import type {Task} from '../../domain/tasks/Task';
+import {describeImportError} from '../../helpers/describeImportError';
+import {useTask} from '../../helpers/useTask';
+import type {NamedFile} from '../../services/FileStore';
+import {useServices} from '../../services/useServices';
+import {selectFolderTree} from '../../store/files/selectors';
+import {exportBundle} from '../../store/files/thunks';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {messages} from './messages';
+
+/** One file is shared as it is, and anything else as a bundle. The caller renders shareSheet. */
+export function useShareEntries() {
+  const {formatMessage} = useIntl();
+  const {sharing} = useServices();
+  const dispatch = useAppDispatch();
+  const tree = useAppSelector(selectFolderTree);
+  const runner = useTask();
+
+  async function prepareFile(
+    entries: LibraryEntry[],
+    task: Task,
+  ): Promise<NamedFile> {
+    const [first] = entries;
+    if (entries.length > 1) {
+      return dispatch(
+        exportBundle(
+          formatMessage(messages.sharedFiles),
+          splitEntries(entries),
+          task,
+        ),
+      );
+    }
+    if (isFileItem(first) && first.filePath) {
+      return {path: first.filePath, name: getSharedFileName(first)};
+    }
+    return dispatch(
+      exportBundle(
+        first.name,
+        tree.get(first.id) ?? splitEntries(entries),
+        task,
+      ),
+    );
+  }
+
+  const shareEntries = (entries: LibraryEntry[]) =>
+    runner.run(async task => {
+      const file = await prepareFile(entries, task);
+      task.reportProgress(1);
+      await task.yieldIfDue();
+      await sharing.shareFile(file, getMimeType(file.name));
+    });
+
+  const shareSheet = (
+    <TaskSheet
+      runner={runner}
+      title={formatMessage(messages.sharing)}
+      failureTitle={formatMessage(messages.shareFailed)}
+      describeError={describeImportError}
+    />
+  );
+  return {shareEntries, shareSheet};
+}

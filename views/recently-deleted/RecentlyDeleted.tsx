@@ -1,0 +1,156 @@
+import DeleteOutlined from '@ant-design/icons-svg/es/asn/DeleteOutlined';
+import UndoOutlined from '@ant-design/icons-svg/es/asn/UndoOutlined';
+import {useMemo, useState} from 'react';
+import {useIntl} from 'react-intl';
+import {StyleSheet, View} from 'react-native';
+import {IconTile} from '../../components/IconTile';
+import {List} from '../../components/List';
+import {SearchField} from '../../components/SearchField';
+import {ActionSheet, type Action} from '../../components/sheets/ActionSheet';
+import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
+import {NoResultsState} from '../../components/states/NoResultsState';
+import {StateView} from '../../components/states/StateView';
+import {SwipeRow} from '../../components/SwipeRow';
+import {
+  RETENTION_DAY_COUNT,
+  type Deletion,
+} from '../../domain/files/recentlyDeleted';
+import {filterByQuery} from '../../domain/text/search';
+import {useShowToast} from '../../helpers/toast';
+import {spacing} from '../../helpers/tokens';
+import {useTopBar} from '../../helpers/useTopBar';
+import {
+  purgeDeletions,
+  restoreDeletion,
+} from '../../store/files/recentlyDeleted';
+import {useAppDispatch} from '../../store/hooks';
+import {messages} from './messages';
+import {useDeletionRows, type DeletionRow} from './useDeletionRows';
+
+const RETENTION = {dayCount: RETENTION_DAY_COUNT};
+
+export function RecentlyDeleted() {
+  const {formatMessage} = useIntl();
+  const dispatch = useAppDispatch();
+  const showToast = useShowToast();
+  const rows = useDeletionRows();
+  const [query, setQuery] = useState('');
+  const [pressedRow, setPressedRow] = useState<DeletionRow>();
+  const [erasure, setErasure] = useState<{
+    title: string;
+    deletions: Deletion[];
+  }>();
+  const matchingRows = useMemo(
+    () => filterByQuery(rows, query, row => `${row.title} ${row.context}`),
+    [query, rows],
+  );
+
+  useTopBar({
+    title: formatMessage(messages.title),
+    subtitle: formatMessage(messages.subtitle, RETENTION),
+    rightButtons: [
+      {
+        icon: 'remove',
+        label: formatMessage(messages.eraseAll),
+        isDisabled: rows.length === 0,
+        onPress: () =>
+          setErasure({
+            title: formatMessage(messages.eraseAllTitle),
+            deletions: rows,
+          }),
+      },
+    ],
+  });
+
+  function eraseDeletions(deletions: Deletion[]) {
+    if (!dispatch(purgeDeletions(deletions))) {
+      showToast({message: formatMessage(messages.fixtureTypeKept)});
+    }
+  }
+
+  const listActions = (row: DeletionRow): Action[] => [
+    {
+      label: formatMessage(messages.restore),
+      icon: UndoOutlined,
+      onPress: () =>
+        showToast({
+          message: formatMessage(messages.restored, {name: row.title}),
+          onUndo: dispatch(restoreDeletion(row)),
+        }),
+    },
+    {
+      label: formatMessage(messages.erase),
+      icon: DeleteOutlined,
+      isDestructive: true,
+      onPress: () =>
+        setErasure({
+          title: formatMessage(messages.eraseTitle, {name: row.title}),
+          deletions: [row],
+        }),
+    },
+  ];
+
+  if (rows.length === 0) {
+    return (
+      <StateView
+        icon={DeleteOutlined}
+        iconColor="textMuted"
+        title={formatMessage(messages.emptyTitle)}
+        message={formatMessage(messages.emptyMessage, RETENTION)}
+      />
+    );
+  }
+  return (
+    <>
+      <View style={styles.search}>
+        <SearchField
+          label={formatMessage(messages.search)}
+          value={query}
+          onChangeText={setQuery}
+        />
+      </View>
+      {matchingRows.length === 0 ? (
+        <NoResultsState query={query} />
+      ) : (
+        <List
+          data={matchingRows}
+          scrollResetKey={query}
+          keyExtractor={row => row.key}
+          renderItem={({item: row}) => (
+            <SwipeRow
+              title={row.title}
+              subtitle={formatMessage(messages.daysLeft, {
+                context: row.context,
+                dayCount: row.daysLeft,
+              })}
+              leading={<IconTile icon={row.icon} />}
+              actions={listActions(row)}
+              onPress={() => setPressedRow(row)}
+            />
+          )}
+        />
+      )}
+      {pressedRow && (
+        <ActionSheet
+          title={pressedRow.title}
+          actions={listActions(pressedRow)}
+          onClose={() => setPressedRow(undefined)}
+        />
+      )}
+      {erasure && (
+        <ConfirmSheet
+          isDestructive
+          title={erasure.title}
+          message={formatMessage(messages.eraseMessage)}
+          confirmLabel={formatMessage(messages.confirmErase)}
+          onConfirm={() => eraseDeletions(erasure.deletions)}
+          onClose={() => setErasure(undefined)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: {paddingHorizontal: spacing.lg, paddingVertical: spacing.md},
+});
