@@ -1,4 +1,5 @@
 import {
+  getAdjacentAddress,
   getMaxDipValue,
   getRequiredSwitchCount,
   isDmxAddress,
@@ -35,3 +36,15 @@ test('requires the tenth switch from 512', () => {
 test('accepts only 1..512 as a DMX address', () => {
   expect([0, 1, 512, 513].filter(isDmxAddress)).toEqual([1, 512]);
 });
+
+test.each([
+  [481, 1, 497],
+  [482, 1, null],
+  [17, -1, 1],
+  [16, -1, null],
+] as const)(
+  'steps a 16-slot fixture from %i by %i to %p',
+  (address, direction, expectedAddress) => {
+    expect(getAdjacentAddress(address, 16, direction)).toBe(expectedAddress);
+  },
+);

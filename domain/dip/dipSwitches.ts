@@ -1,4 +1,4 @@
-import {SLOT_COUNT} from '../patch/address';
+import {getEndAddress, SLOT_COUNT} from '../patch/address';
 
 export type SwitchCount = 9 | 10;
 
@@ -37,4 +37,17 @@ export function listOnSwitches(value: number): number[] {
 
 export function isDmxAddress(value: number): boolean {
   return value >= 1 && value <= SLOT_COUNT;
+}
+
+/** Returns the address of the next or previous identical fixture, or null if it would not fit in the universe. */
+export function getAdjacentAddress(
+  address: number,
+  footprint: number,
+  direction: 1 | -1,
+): number | null {
+  const startAddress = address + direction * footprint;
+  return isDmxAddress(startAddress) &&
+    isDmxAddress(getEndAddress(startAddress, footprint))
+    ? startAddress
+    : null;
 }

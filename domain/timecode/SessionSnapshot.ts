@@ -12,7 +12,9 @@ export interface SessionSnapshot {
   /** The generated or jammed clock. */
   localClock: TimecodeClock | null;
   reception: Reception | null;
+  /** The input's peak. Null for silence. */
   levelDbfs: number | null;
+  outputLevelDbfs: number;
   isInputOpen: boolean;
   isOutputOpen: boolean;
   isJamArmed: boolean;
@@ -24,29 +26,29 @@ export const IDLE_SNAPSHOT: SessionSnapshot = {
   localClock: null,
   reception: null,
   levelDbfs: null,
+  outputLevelDbfs: -12,
   isInputOpen: false,
   isOutputOpen: false,
   isJamArmed: false,
   notice: null,
 };
 
-/** A clock that has not started yet reads as its start. */
 function formatClock(clock: TimecodeClock, timeMs: number): string {
   const {frameRate} = clock;
   return formatTimecode(
-    getTimecode(
-      getClockPosition(clock, Math.max(timeMs, clock.timeMs)),
-      frameRate,
-    ),
+    getTimecode(getClockPosition(clock, timeMs), frameRate),
     frameRate,
   );
 }
 
+/** A generator that is about to start reads as its start time. */
 export function formatLocalTimecode({
   localClock,
   timeMs,
 }: SessionSnapshot): string | null {
-  return localClock && formatClock(localClock, timeMs);
+  return (
+    localClock && formatClock(localClock, Math.max(timeMs, localClock.timeMs))
+  );
 }
 
 /** Returns the frame now arriving from a steady source, and otherwise the last frame read. */

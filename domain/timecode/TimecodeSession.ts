@@ -31,7 +31,7 @@ export class TimecodeSession {
   private localClock: TimecodeClock | null = null;
   private notice: SessionNotice | null = null;
   private isJamArmed = false;
-  private gain = 0;
+  private outputLevelDbfs = IDLE_SNAPSHOT.outputLevelDbfs;
   private offsetMs = 0;
   /** How far the output's sample clock has fallen behind the system clock. */
   private driftMs = 0;
@@ -42,8 +42,8 @@ export class TimecodeSession {
   ) {}
 
   setLevelDbfs(levelDbfs: number): void {
-    this.gain = 10 ** (levelDbfs / 20);
-    this.output?.setGain(this.gain);
+    this.outputLevelDbfs = levelDbfs;
+    this.output?.setGain(10 ** (levelDbfs / 20));
   }
 
   /** A positive offset advances the displayed and sent timecode, to cancel audio latency. */
@@ -72,6 +72,7 @@ export class TimecodeSession {
   }
 
   startGenerator({frameRate, userBits, start}: GeneratorSettings): void {
+    this.localClock = null;
     this.openOutput((startTimeMs, delayMs) => {
       const framePosition =
         start === 'timeOfDay'
@@ -91,7 +92,9 @@ export class TimecodeSession {
 
   /** Sends the jammed clock. */
   startOutput(): void {
-    this.openOutput();
+    if (this.localClock) {
+      this.openOutput();
+    }
   }
 
   stopOutput(): void {
@@ -130,6 +133,7 @@ export class TimecodeSession {
       localClock: this.localClock,
       reception: this.receiver?.getReception(timeMs) ?? null,
       levelDbfs: this.receiver?.getLevelDbfs(timeMs) ?? null,
+      outputLevelDbfs: this.outputLevelDbfs,
       isInputOpen: this.input !== null,
       isOutputOpen: this.output !== null,
       isJamArmed: this.isJamArmed,
@@ -193,7 +197,7 @@ export class TimecodeSession {
         this.reportStop(stop);
       },
     });
-    this.output.setGain(this.gain);
+    this.setLevelDbfs(this.outputLevelDbfs);
     this.dismissNotice();
   }
 

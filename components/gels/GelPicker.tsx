@@ -1,0 +1,67 @@
+import {useState} from 'react';
+import {useIntl} from 'react-intl';
+import {StyleSheet, View} from 'react-native';
+import {getGelTitle, type Gel} from '../../domain/gels/gels';
+import {filterByQuery} from '../../domain/text/search';
+import {spacing} from '../../helpers/tokens';
+import {List} from '../List';
+import {Row} from '../Row';
+import {SearchField} from '../SearchField';
+import {Sheet} from '../sheets/Sheet';
+import {NoResultsState} from '../states/NoResultsState';
+import {GelSwatch} from './GelSwatch';
+import {describeGel, formatGelKind} from './gelText';
+import {messages} from './messages';
+
+interface GelPickerProps {
+  title: string;
+  gels: readonly Gel[];
+  onPick: (gel: Gel) => void;
+  /** Also called before onPick. */
+  onClose: () => void;
+}
+
+export function GelPicker({title, gels, onPick, onClose}: GelPickerProps) {
+  const {formatMessage} = useIntl();
+  const [query, setQuery] = useState('');
+  const matches = filterByQuery(
+    gels,
+    query,
+    gel => `${getGelTitle(gel)} ${formatGelKind(gel)}`,
+  );
+  return (
+    <Sheet isFullHeight title={title} onClose={onClose}>
+      <View style={styles.search}>
+        <SearchField
+          label={formatMessage(messages.search)}
+          value={query}
+          onChangeText={setQuery}
+        />
+      </View>
+      {matches.length === 0 ? (
+        <NoResultsState query={query} />
+      ) : (
+        <List
+          data={matches}
+          scrollResetKey={query}
+          keyExtractor={gel => gel.id}
+          renderItem={({item: gel}) => (
+            <Row
+              title={getGelTitle(gel)}
+              subtitle={describeGel(gel)}
+              leading={<GelSwatch gels={[gel]} />}
+              onPress={() => {
+                onClose();
+                onPick(gel);
+              }}
+            />
+          )}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: {paddingHorizontal: spacing.lg, paddingBottom: spacing.sm},
+});

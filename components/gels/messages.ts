@@ -1,0 +1,18 @@
+import {defineScopedMessages} from '../../helpers/intl';
+
+export const messages = defineScopedMessages('gels', {
+  search: 'Search by name or number',
+  remove: 'Remove {name}',
+  stops: '{stops, plural, one {# stop} other {# stops}}',
+  miredShift: '{shift} mired',
+  blue: 'CTB',
+  orange: 'CTO',
+  straw: 'CTS',
+  orangeNeutral: 'CTO with ND',
+  plusGreen: 'Plus green',
+  minusGreen: 'Minus green',
+  neutral: 'ND',
+  diffusion: 'Diffusion',
+  scrim: 'Scrim',
+  custom: 'Custom',
+});
