@@ -1,6 +1,7 @@
 import type {Task} from '../../domain/tasks/Task';
 
 export const MIME_TYPES = {
+  binary: 'application/octet-stream',
   csv: 'text/csv',
   pdf: 'application/pdf',
   png: 'image/png',

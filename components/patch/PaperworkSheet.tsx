@@ -2,8 +2,10 @@ import ApartmentOutlined from '@ant-design/icons-svg/es/asn/ApartmentOutlined';
 import CalculatorOutlined from '@ant-design/icons-svg/es/asn/CalculatorOutlined';
 import OrderedListOutlined from '@ant-design/icons-svg/es/asn/OrderedListOutlined';
 import TableOutlined from '@ant-design/icons-svg/es/asn/TableOutlined';
+import ToolOutlined from '@ant-design/icons-svg/es/asn/ToolOutlined';
 import {useState, type PropsWithChildren} from 'react';
 import {useIntl} from 'react-intl';
+import {createFaultList} from '../../domain/console/createFaultList';
 import type {Patch} from '../../domain/patch/Patch';
 import type {Show} from '../../domain/patch/records';
 import {createEquipmentCount} from '../../domain/report/patch/equipmentCount';
@@ -85,6 +87,17 @@ export function PaperworkSheet({
               onPress={() => setReport(createReport({show, patch, weightUnit}))}
             />
           ))}
+          {patch.fixtures.some(
+            ({entry}) => entry.fixtureCheckStatus === 'fault',
+          ) && (
+            <Row
+              hasChevron
+              icon={ToolOutlined}
+              title={formatMessage(patchMessages.faultList)}
+              subtitle={formatMessage(patchMessages['faultList.description'])}
+              onPress={() => setReport(createFaultList(show, patch.fixtures))}
+            />
+          )}
         </RowGroup>
       </Section>
       {children}

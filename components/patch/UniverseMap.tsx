@@ -15,7 +15,9 @@ const BAR_HEIGHT = 20;
 /** The gap after a fixture, in slots. A narrow fixture gives up a quarter of its width. */
 const MAX_GAP_WIDTH = 1.5;
 /** From bottom to top. */
-const LAYER_COLORS = ['data', 'success', 'warning'] as const;
+const LAYER_COLORS = ['textMuted', 'data', 'success', 'warning'] as const;
+/** The width of the mark at the start of a fixture whose footprint is unknown. */
+const UNKNOWN_MARK_SLOT_COUNT = 4;
 
 interface UniverseMapProps {
   patch: Patch;
@@ -25,7 +27,8 @@ interface UniverseMapProps {
 }
 
 function getSpanPath(span: SlotSpan): string {
-  const slotCount = countSlots(span);
+  const slotCount =
+    span.footprint === null ? UNKNOWN_MARK_SLOT_COUNT : countSlots(span);
   const width = slotCount - Math.min(MAX_GAP_WIDTH, slotCount / 4);
   return `M${span.firstSlot - 1} 0h${width}v1h${-width}z`;
 }
@@ -37,12 +40,18 @@ export function UniverseMap({patch, universe, draftIds}: UniverseMapProps) {
   const styles = useThemedStyles();
   const spans = patch.spansByUniverse.get(universe) ?? [];
   const nextFreeSlot = findNextFreeSlot(spans);
+  const noFreeSlotMessage = spans.some(({footprint}) => footprint === null)
+    ? patchMessages.nextFreeUnknown
+    : patchMessages.universeFull;
 
-  function getSpanColor({entryId}: SlotSpan): ColorName {
+  function getSpanColor({entryId, footprint}: SlotSpan): ColorName {
     if (patch.warningsByEntryId.has(entryId)) {
       return 'warning';
     }
-    return draftIds?.has(entryId) ? 'success' : 'data';
+    if (draftIds?.has(entryId)) {
+      return 'success';
+    }
+    return footprint === null ? 'textMuted' : 'data';
   }
 
   return (
@@ -53,9 +62,7 @@ export function UniverseMap({patch, universe, draftIds}: UniverseMapProps) {
         </Text>
         <Text variant="caption" color="textMuted">
           {formatMessage(
-            nextFreeSlot === null
-              ? patchMessages.universeFull
-              : patchMessages.nextFree,
+            nextFreeSlot === null ? noFreeSlotMessage : patchMessages.nextFree,
             {slot: nextFreeSlot},
           )}
         </Text>

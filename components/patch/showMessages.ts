@@ -11,5 +11,4 @@ export const showMessages = defineScopedMessages('showActions', {
   revision: 'Revision',
   copyName: '{name} copy',
   duplicated: 'Created “{name}”',
-  wholeShow: 'Whole show',
 });

@@ -1,4 +1,5 @@
 import CheckCircleOutlined from '@ant-design/icons-svg/es/asn/CheckCircleOutlined';
+import CopyOutlined from '@ant-design/icons-svg/es/asn/CopyOutlined';
 import DeleteOutlined from '@ant-design/icons-svg/es/asn/DeleteOutlined';
 import EditOutlined from '@ant-design/icons-svg/es/asn/EditOutlined';
 import InfoCircleOutlined from '@ant-design/icons-svg/es/asn/InfoCircleOutlined';
@@ -8,7 +9,9 @@ import {useIntl} from 'react-intl';
 import type {Show} from '../../domain/patch/records';
 import {commonMessages} from '../../helpers/messages';
 import {useShowToast} from '../../helpers/toast';
+import {useEntitlementGuard} from '../../helpers/useEntitlementGuard';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {duplicateShow} from '../../store/imports/duplicateShow';
 import {selectCurrentShow} from '../../store/records/selectors';
 import {deleteRecords, updateRecord} from '../../store/records/thunks';
 import {settingsChanged} from '../../store/settings';
@@ -22,6 +25,7 @@ export function useShowActions(onDeleted?: () => void) {
   const {formatMessage} = useIntl();
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
+  const guardAction = useEntitlementGuard();
   const currentShow = useAppSelector(selectCurrentShow);
   const [form, setForm] = useState<{
     kind: 'name' | 'details';
@@ -32,6 +36,12 @@ export function useShowActions(onDeleted?: () => void) {
   function makeCurrent({id, name}: Show) {
     dispatch(settingsChanged({currentShowId: id}));
     showToast({message: formatMessage(showMessages.madeCurrent, {name})});
+  }
+
+  function copyShow(show: Show) {
+    const name = formatMessage(showMessages.copyName, {name: show.name});
+    dispatch(duplicateShow(show.id, name));
+    showToast({message: formatMessage(showMessages.duplicated, {name})});
   }
 
   function deleteShow(show: Show) {
@@ -61,6 +71,11 @@ export function useShowActions(onDeleted?: () => void) {
         description: formatMessage(showMessages.detailsHint),
         icon: InfoCircleOutlined,
         onPress: () => setForm({kind: 'details', show}),
+      },
+      {
+        label: formatMessage(commonMessages.duplicate),
+        icon: CopyOutlined,
+        onPress: guardAction(() => copyShow(show)),
       },
       {
         label: formatMessage(commonMessages.delete),

@@ -87,11 +87,14 @@ export function assignAddresses(
   });
 }
 
-/** Returns the length of the range that assignAddresses fills, ignoring universe boundaries. */
+/** Returns the length of the range that assignAddresses fills, ignoring universe boundaries. Null when it is unknown. */
 export function countRunSlots(
   fixtures: readonly PatchFixture[],
   step: number | null,
-): number {
+): number | null {
+  if (fixtures.some(({footprint}) => footprint === null)) {
+    return step === null ? null : step * fixtures.length;
+  }
   return step === null
     ? sumBy(fixtures, countFixtureSlots)
     : step * (fixtures.length - 1) + countFixtureSlots(fixtures.at(-1)!);

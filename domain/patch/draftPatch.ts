@@ -59,11 +59,9 @@ export function suggestRunStart(
     patch,
     fixtures.map(({entry}) => entry),
   );
-  const start = findNearestFreeAddress(
-    otherFixtures,
-    rule.start,
-    countRunSlots(fixtures, rule.step),
-  );
+  const slotCount = countRunSlots(fixtures, rule.step);
+  const start =
+    slotCount && findNearestFreeAddress(otherFixtures, rule.start, slotCount);
   if (!start) {
     return null;
   }
@@ -72,7 +70,7 @@ export function suggestRunStart(
   return drafts.some(({id}) => warningsByEntryId.has(id)) ? null : start;
 }
 
-/** Moves each break of draft to its nearest free address. Null when a warning would remain. */
+/** Moves each break of draft to its nearest free address. Null when its footprint is unknown or a warning would remain. */
 export function suggestAddresses(
   patch: Patch,
   draft: PatchEntry,
@@ -82,11 +80,13 @@ export function suggestAddresses(
   const addresses: BreakAddress[] = [];
   for (const span of resolveFixture(draft, fixtureTypes).spans) {
     const placedBreaks = resolveFixture({...draft, addresses}, fixtureTypes);
-    const address = findNearestFreeAddress(
-      [...otherFixtures, placedBreaks],
-      span,
-      span.footprint ?? 1,
-    );
+    const address =
+      span.footprint &&
+      findNearestFreeAddress(
+        [...otherFixtures, placedBreaks],
+        span,
+        span.footprint,
+      );
     if (!address) {
       return null;
     }

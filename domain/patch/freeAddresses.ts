@@ -9,27 +9,37 @@ import {
 
 export type SlotRange = Pick<SlotSpan, 'firstSlot' | 'lastSlot'>;
 
-/** Returns the unused ranges of a universe. spans are ordered by first slot. */
-export function listFreeRanges(spans: readonly SlotRange[]): SlotRange[] {
+/**
+ * Returns the unused ranges of a universe. spans are ordered by first slot.
+ * The slots after a fixture of unknown footprint do not count as unused.
+ */
+export function listFreeRanges(spans: readonly SlotSpan[]): SlotRange[] {
   const ranges: SlotRange[] = [];
   let firstSlot = 1;
+  let isKnownFree = true;
+
+  function closeRange(lastSlot: number) {
+    if (isKnownFree && firstSlot <= lastSlot) {
+      ranges.push({firstSlot, lastSlot});
+    }
+  }
+
   for (const span of spans) {
-    ranges.push({
-      firstSlot,
-      lastSlot: Math.min(span.firstSlot - 1, SLOT_COUNT),
-    });
+    closeRange(Math.min(span.firstSlot - 1, SLOT_COUNT));
+    isKnownFree =
+      span.footprint !== null && (isKnownFree || span.firstSlot >= firstSlot);
     firstSlot = Math.max(firstSlot, span.lastSlot + 1);
   }
-  ranges.push({firstSlot, lastSlot: SLOT_COUNT});
-  return ranges.filter(range => range.firstSlot <= range.lastSlot);
+  closeRange(SLOT_COUNT);
+  return ranges;
 }
 
 export function countSlots({firstSlot, lastSlot}: SlotRange): number {
   return lastSlot - firstSlot + 1;
 }
 
-/** Returns the slot after the last fixture, or else the first unused slot. Null when the universe is full. */
-export function findNextFreeSlot(spans: readonly SlotRange[]): number | null {
+/** Returns the slot after the last fixture, or else the first unused slot. Null when there is none. */
+export function findNextFreeSlot(spans: readonly SlotSpan[]): number | null {
   const ranges = listFreeRanges(spans);
   return (
     (ranges.find(range => range.lastSlot === SLOT_COUNT) ?? ranges[0])

@@ -107,7 +107,9 @@ function BreakReadout({
       <Touchable
         onPress={() => openScreen('Dip', {address, footprint})}
         style={styles.switches}>
-        <DipSwitchBlock value={address} />
+        <View style={styles.switchBlock}>
+          <DipSwitchBlock value={address} />
+        </View>
         <Text variant="rowTitle" style={styles.centered}>
           {formatMessage(messages.onSwitches, {
             numbers: listOnSwitches(address).join(', '),
@@ -123,4 +125,5 @@ const styles = StyleSheet.create({
   centered: {textAlign: 'center'},
   largeAddress: {fontSize: 80},
   switches: {gap: spacing.sm},
+  switchBlock: {flexDirection: 'row', justifyContent: 'center'},
 });

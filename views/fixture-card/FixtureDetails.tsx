@@ -21,7 +21,7 @@ export function FixtureDetails({
   const {formatMessage} = useIntl();
   const {openScreen, closeScreen} = useNavigation();
   const {deleteEntries} = usePatchEdits();
-  // The live tools know only the fixtures of the current show.
+  // The viewer names only the fixtures of the current show.
   const isInCurrentShow =
     useAppSelector(selectCurrentShow)?.id === entry.showId;
   const universe = isInCurrentShow ? entry.addresses[0]?.universe : undefined;
@@ -52,7 +52,7 @@ export function FixtureDetails({
         </RowGroup>
       )}
       <RowGroup>
-        {universe !== undefined && (
+        {entry.addresses.length > 0 && (
           <Row
             hasChevron
             icon={ControlOutlined}

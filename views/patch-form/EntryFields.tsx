@@ -66,6 +66,7 @@ export function EntryFields({entry}: {entry: PatchEntry}) {
             {dmxBreak},
           )}
           hint={formatMessage(messages.addressHint)}
+          placeholder={formatMessage(patchMessages.unpatched)}
           inputMode="decimal"
           selectTextOnFocus
         />

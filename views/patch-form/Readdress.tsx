@@ -2,7 +2,7 @@ import {useIntl} from 'react-intl';
 import {object} from 'yup';
 import {FormScreen} from '../../components/forms/FormScreen';
 import {usePatchEdits} from '../../components/patch/usePatchEdits';
-import {formatAddress} from '../../domain/patch/address';
+import {formatAddress, SLOT_COUNT} from '../../domain/patch/address';
 import {countRunSlots} from '../../domain/patch/addressing';
 import {findNextFreeAddress} from '../../domain/patch/freeAddresses';
 import {useNavigation} from '../../helpers/navigation';
@@ -29,7 +29,11 @@ export function Readdress({showId, patchEntryIds}: ScreenProps['Readdress']) {
   );
   const start =
     fixtures[0]?.entry.addresses[0] ??
-    findNextFreeAddress(patch.fixtures, 1, countRunSlots(fixtures, null));
+    findNextFreeAddress(
+      patch.fixtures,
+      1,
+      countRunSlots(fixtures, null) ?? SLOT_COUNT,
+    );
 
   function saveAddresses(values: AddressingValues) {
     changeEntries(createAddressedEntries(fixtures, values));

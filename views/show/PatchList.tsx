@@ -33,14 +33,6 @@ export function PatchList({listing, selection}: PatchListProps) {
   const RowContent = isTable ? PatchTableRow : PatchRow;
   const header = <ListingHeader listing={listing} hasMap={!hasSidebar} />;
 
-  // A new key returns the list to its top. A phone's chips are there already.
-  const listKey = JSON.stringify([
-    isTable && scope,
-    filter,
-    order,
-    query === null,
-  ]);
-
   function openCard({entry}: PatchFixture) {
     openScreen('FixtureCard', {
       patchEntryId: entry.id,
@@ -77,7 +69,7 @@ export function PatchList({listing, selection}: PatchListProps) {
           />
         )}
         <List
-          key={listKey}
+          scrollResetKey={JSON.stringify([scope, filter, order, query])}
           data={fixtures}
           keyExtractor={({entry}) => entry.id}
           ListHeaderComponent={isTable ? null : header}

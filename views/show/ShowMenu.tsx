@@ -1,6 +1,8 @@
 import CheckSquareOutlined from '@ant-design/icons-svg/es/asn/CheckSquareOutlined';
 import FilterOutlined from '@ant-design/icons-svg/es/asn/FilterOutlined';
+import UndoOutlined from '@ant-design/icons-svg/es/asn/UndoOutlined';
 import {useIntl} from 'react-intl';
+import {usePatchHistory} from '../../components/patch/usePatchHistory';
 import {useShowActions} from '../../components/patch/useShowActions';
 import {ActionSheet, type Action} from '../../components/sheets/ActionSheet';
 import type {Show} from '../../domain/patch/records';
@@ -24,6 +26,18 @@ export function ShowMenu({
 }: ShowMenuProps) {
   const {formatMessage} = useIntl();
   const {listActions, sheet} = useShowActions(useNavigation().closeScreen);
+  const {findLastEdit, undoEdit} = usePatchHistory();
+  const lastEdit = findLastEdit(show.id);
+  const undoActions: Action[] = lastEdit
+    ? [
+        {
+          label: formatMessage(messages.undoEdit),
+          description: lastEdit.description,
+          icon: UndoOutlined,
+          onPress: () => undoEdit(lastEdit),
+        },
+      ]
+    : [];
   const patchActions: Action[] = patchCommands
     ? [
         {
@@ -42,7 +56,7 @@ export function ShowMenu({
   return isOpen ? (
     <ActionSheet
       title={show.name}
-      actions={[...patchActions, ...listActions(show)]}
+      actions={[...undoActions, ...patchActions, ...listActions(show)]}
       onClose={onClose}
     />
   ) : (

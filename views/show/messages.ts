@@ -51,5 +51,11 @@ export const messages = defineScopedMessages('show', {
   renumberHint: 'Counts up in the order of the list',
   clearHint: 'Leave it empty to clear it',
   resetCheck: 'Reset fixture check',
+  undoEdit: 'Undo last patch change',
+  wholeShow: 'Whole show',
+  showfile: 'Showfile',
+  'showfile.description': 'Everything, for Trimheight on another device',
+  mvr: 'MVR',
+  'mvr.description': 'Patch and fixtures, for consoles and visualisers',
   unpatch: 'Unpatch',
 });

@@ -21,6 +21,7 @@ export function usePatchSelection(listedFixtures: readonly PatchFixture[]) {
       }
       setIds(nextIds);
     },
+    startSelection: () => setIds(new Set()),
     endSelection: () => setIds(null),
   };
 }

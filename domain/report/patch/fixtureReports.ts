@@ -2,10 +2,7 @@ import sumBy from 'lodash-es/sumBy';
 import {SLOT_COUNT} from '../../patch/address';
 import {countSlots, listFreeRanges} from '../../patch/freeAddresses';
 import type {Patch} from '../../patch/Patch';
-import {
-  groupSpansByUniverse,
-  type PatchFixture,
-} from '../../patch/PatchFixture';
+import type {PatchFixture} from '../../patch/PatchFixture';
 import {sortFixtures} from '../../patch/sortFixtures';
 import type {Report, ReportSection} from '../Report';
 import {
@@ -61,7 +58,6 @@ function createTable(
 /** By universe and address, with unpatched fixtures last. */
 export function createPatchSheet(source: PatchReportSource): Report {
   const {patch} = source;
-  const spansByUniverse = groupSpansByUniverse(patch.fixtures);
   const groups = groupFixtures(
     sortFixtures(patch.fixtures, {key: 'address'}),
     ({entry}) => String(entry.addresses[0]?.universe ?? ''),
@@ -69,7 +65,7 @@ export function createPatchSheet(source: PatchReportSource): Report {
   const sections = groups.map(({name, fixtures}) => {
     const count = describeCount(fixtures.length, 'fixture');
     const freeCount = sumBy(
-      listFreeRanges(spansByUniverse.get(Number(name)) ?? []),
+      listFreeRanges(patch.spansByUniverse.get(Number(name)) ?? []),
       countSlots,
     );
     const isUsageKnown =

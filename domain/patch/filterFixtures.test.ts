@@ -1,0 +1,49 @@
+import {buildPatch, type EntrySpec} from '../../test/patchBuilders';
+import {searchFixtures} from './filterFixtures';
+import type {PatchFixture} from './PatchFixture';
+import {sortFixtures} from './sortFixtures';
+
+const listNumbers = (fixtures: PatchFixture[]) =>
+  fixtures.map(({entry}) => entry.fixtureNumber);
+
+test.each([
+  ['truss cafe', ['1']],
+  ['2/40', ['2']],
+  ['2.40', ['2']],
+  ['7.1', ['7.1']],
+  ['acme', ['1', '2', '7.1']],
+  ['1cafe', []],
+])('the query %p finds the fixtures %j', (query, expected) => {
+  const {fixtures} = buildPatch(
+    ['1/1', {label: 'Café', positionName: 'Mid truss'}],
+    '2/33',
+    ['', {fixtureNumber: '7.1'}],
+  );
+
+  expect(listNumbers(searchFixtures(fixtures, query))).toEqual(expected);
+});
+
+test('sorts fixture numbers naturally, with an empty one last', () => {
+  const {fixtures} = buildPatch(
+    ...['', '10', '7A', '7', '2'].map((fixtureNumber): EntrySpec => [
+      '',
+      {fixtureNumber},
+    ]),
+  );
+
+  expect(listNumbers(sortFixtures(fixtures, {key: 'number'}))).toEqual([
+    '2',
+    '7',
+    '7A',
+    '10',
+    '',
+  ]);
+});
+
+test('keeps unpatched fixtures last in descending order of address', () => {
+  const {fixtures} = buildPatch('', '2/1', '10/1', '1/400');
+
+  expect(
+    listNumbers(sortFixtures(fixtures, {key: 'address', isDescending: true})),
+  ).toEqual(['3', '2', '4', '1']);
+});

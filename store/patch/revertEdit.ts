@@ -1,0 +1,30 @@
+import pickBy from 'lodash-es/pickBy';
+import type {PatchEntry} from '../../domain/patch/records';
+import {selectTable} from '../records/selectors';
+import {saveRecords} from '../records/thunks';
+import type {AppThunk} from '../rootReducer';
+
+export interface EntryChange {
+  /** Undefined when the edit created the entry. */
+  before: PatchEntry | undefined;
+  after: PatchEntry;
+}
+
+/** Restores only the fields that the edit changed, so that a later fixture check survives. */
+export function revertEdit(changes: readonly EntryChange[]): AppThunk {
+  return (dispatch, getState, {clock}) => {
+    const table = selectTable(getState(), 'patchEntries');
+    const patchEntries = changes
+      .filter(({after}) => after.id in table)
+      .map(({before, after}) => ({
+        ...table[after.id],
+        ...(before
+          ? pickBy(
+              before,
+              (value, field) => value !== after[field as keyof PatchEntry],
+            )
+          : {deletedAt: clock.getTimeMs()}),
+      }));
+    dispatch(saveRecords({patchEntries}));
+  };
+}
