@@ -1,12 +1,12 @@
 import type {PatchEntry} from '../patch/records';
 import type {RecordBatch} from '../records/tables';
-import {sortNaturally} from '../text/naturalOrder';
-import {replaceElements} from './edits/replaceElements';
+import {replaceElements, updateElements} from './edits/replaceElements';
 import {isSymbol, type SymbolElement} from './elements';
 import type {PlotContext} from './PlotContext';
 import type {Plot} from './records';
 import {getSymbolFacts, type FixtureTextField} from './symbolFacts';
 import {chooseSymbolId} from './symbols/chooseSymbolId';
+import type {SymbolTemplate} from './symbols/SymbolTemplate';
 
 export function linkSymbol(
   symbol: SymbolElement,
@@ -75,14 +75,13 @@ export function setSymbolText(
     return {patchEntries: [{...entry, [field]: text}]};
   }
   if (device) {
-    return {devices: [{...device, name: text}]};
+    return {devices: [{...device, name: text || device.name}]};
   }
   const changes =
     field === 'label' ? {text} : {fixture: {...symbol.fixture, [field]: text}};
-  return {plots: [replaceElements(plot, [{...symbol, ...changes}])]};
+  return {plots: [updateElements(plot, [symbol], changes)]};
 }
 
-/** Lists the entries that have no symbol on the plot, by fixture number. */
 export function listUnplacedEntries(
   plot: Plot,
   entries: readonly PatchEntry[],
@@ -90,20 +89,16 @@ export function listUnplacedEntries(
   const placedIds = new Set(
     plot.elements.filter(isSymbol).map(symbol => symbol.patchEntryId),
   );
-  return sortNaturally(
-    entries.filter(entry => !placedIds.has(entry.id)),
-    entry => entry.fixtureNumber,
-  );
+  return entries.filter(entry => !placedIds.has(entry.id));
 }
 
-export function chooseEntrySymbolId(
+export function createEntryTemplate(
   entry: PatchEntry,
-  context: PlotContext,
-): string {
-  return chooseSymbolId(
-    context.fixtureTypes[entry.fixtureTypeId ?? ''] ?? {
-      name: entry.missingTypeName,
-      channelDefinitions: [],
-    },
-  );
+  {fixtureTypes}: PlotContext,
+): SymbolTemplate {
+  const fixtureType = fixtureTypes[entry.fixtureTypeId ?? ''] ?? {
+    name: entry.missingTypeName,
+    channelDefinitions: [],
+  };
+  return {symbolId: chooseSymbolId(fixtureType), patchEntryId: entry.id};
 }

@@ -100,3 +100,10 @@ export function listConnectedCables(
 ): readonly CableElement[] {
   return getIndex(plot).cablesBySymbolId.get(symbolId) ?? [];
 }
+
+/** Lists the elements that an edit added or replaced. After a deletion it also lists those that shifted. */
+export function listChangedElements(previous: Plot, next: Plot): PlotElement[] {
+  return next.elements.filter(
+    (element, index) => element !== previous.elements[index],
+  );
+}

@@ -78,10 +78,17 @@ const DEFAULT_LAYER_NAMES: Record<PlotKind, string[]> = {
   power: ['Venue', 'Cables', 'Devices', 'Fixtures', 'Notes'],
 };
 
-const DEFAULT_LABEL_FIELDS: Record<PlotKind, LabelField[]> = {
-  lighting: ['fixtureNumber', 'unitNumber', 'color', 'purpose', 'runLength'],
-  network: ['fixtureNumber', 'purpose', 'ipAddress'],
+export const LABEL_PRESETS = {
+  theatre: ['fixtureNumber', 'unitNumber', 'color', 'purpose', 'runLength'],
+  touring: ['fixtureNumber', 'address', 'runLength', 'runWeight'],
+  film: ['fixtureNumber', 'address', 'type', 'purpose'],
   power: ['fixtureNumber', 'purpose', 'circuit', 'power', 'cableLength'],
+} satisfies Record<string, LabelField[]>;
+
+const DEFAULT_LABEL_FIELDS: Record<PlotKind, LabelField[]> = {
+  lighting: LABEL_PRESETS.theatre,
+  network: ['fixtureNumber', 'purpose', 'ipAddress'],
+  power: LABEL_PRESETS.power,
 };
 
 export function createLayer(name: string): Layer {

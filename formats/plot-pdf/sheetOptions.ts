@@ -13,8 +13,8 @@ export const PAPER_SERIES: Record<LengthUnit, PaperName[]> = {
   meters: ['A4', 'A3', 'A2', 'A1', 'A0'],
   feet: ['Letter', 'Tabloid', 'Arch C', 'Arch D', 'Arch E'],
 };
-/** At a smaller scale, the labels of neighboring fixtures crowd each other. */
-const MAX_READABLE_DENOMINATOR = 100;
+/** At a smaller scale, a unit number no longer fits its symbol at a readable size. */
+const MAX_READABLE_DENOMINATOR = 50;
 
 export interface PaperChoice extends SheetOptions {
   paperName: PaperName;
@@ -43,8 +43,13 @@ export function chooseDefaultPaper(scene: Scene): PaperChoice {
   const [, crewPaper, ...largerPapers] = PAPER_SERIES[scene.context.lengthUnit];
   let choice = choosePaper(scene, crewPaper);
   for (const paperName of isToScale(scene.plot) ? largerPapers : []) {
-    if ((choice.denominator ?? Infinity) > MAX_READABLE_DENOMINATOR) {
-      choice = choosePaper(scene, paperName);
+    const denominator = choice.denominator ?? Infinity;
+    if (denominator <= MAX_READABLE_DENOMINATOR) {
+      break;
+    }
+    const largerChoice = choosePaper(scene, paperName);
+    if ((largerChoice.denominator ?? Infinity) < denominator) {
+      choice = largerChoice;
     }
   }
   return choice;

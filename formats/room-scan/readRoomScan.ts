@@ -34,7 +34,7 @@ type ScanItem = InferType<typeof itemSchema>;
 
 export class RoomScanError extends Error {
   constructor(
-    readonly kind: 'malformed' | 'noWalls',
+    readonly kind: 'malformed' | 'noWalls' | 'tooLarge',
     options?: ErrorOptions,
   ) {
     super(`Cannot read the room scan: ${kind}`, options);

@@ -24,10 +24,11 @@ import type {PlacedLabel} from './layoutLabels';
 export const MAX_SCREEN_LINE_COUNT = 280;
 const MIN_GRID_SPACING = 24;
 
-// In points per meter. Below the first there is only free text, and below the
-// second a numbered fixture shows only its number.
-const MIN_LABEL_SCALE = 12;
-const FULL_LABEL_SCALE = 62;
+// In points per meter. Zooming in adds, in turn, the labels of runs, the
+// channels and names of symbols, and the other fields of numbered fixtures.
+const RUN_LABEL_SCALE = 12;
+const SYMBOL_LABEL_SCALE = 22;
+const FULL_LABEL_SCALE = 50;
 const BRIEF_FIELDS: LabelField[] = ['fixtureNumber', 'unitNumber'];
 
 export interface ScreenDrawing {
@@ -40,8 +41,8 @@ export function getScreenStyle(scene: Scene, viewport: Viewport): SceneStyle {
   return {
     viewport,
     medium: 'screen',
-    penScale: clamp(pointsPerMeter / 40, 0.6, 1.25),
-    fontSize: clamp(5 + pointsPerMeter / 8, 8, 12),
+    penScale: clamp(pointsPerMeter / 30, 0.6, 1.25),
+    fontSize: clamp(7 + pointsPerMeter / 14, 9, 12),
   };
 }
 
@@ -56,10 +57,11 @@ function createLabels(scene: Scene, isBrief: boolean): Label[] {
     labelFields.includes('fixtureNumber') &&
     getSymbolFacts(element, context).fixtureNumber !== '';
   return scene.figures.flatMap(figure =>
-    createElementLabels(
-      isBrief && isNumbered(figure) ? briefScene : scene,
-      figure,
-    ),
+    isBrief && isNumbered(figure)
+      ? createElementLabels(briefScene, figure).filter(
+          label => label.bodyWidth || label.lines[0].container,
+        )
+      : createElementLabels(scene, figure),
   );
 }
 
@@ -71,11 +73,12 @@ export function placeScreenLabels(
 ): PlacedLabel[] {
   const pointsPerMeter = style.viewport.zoom / scene.metersPerUnit;
   let {figures} = scene;
-  if (pointsPerMeter < MIN_LABEL_SCALE) {
+  if (pointsPerMeter < RUN_LABEL_SCALE) {
     figures = figures.filter(({element}) => element.type === 'label');
   } else if (
+    pointsPerMeter < SYMBOL_LABEL_SCALE ||
     figures.filter(({element}) => element.type === 'symbol').length >
-    maxLineCount
+      maxLineCount
   ) {
     figures = figures.filter(
       ({element}) => element.type === 'label' || element.type === 'run',

@@ -29,7 +29,7 @@ const SIZE_FACTORS: Record<LabelSize, number> = {
   large: 2,
 };
 const MAX_LINE_WIDTH_EMS = 22;
-const POSITION_SIZE_FACTOR = 1.1;
+const POSITION_SIZE_FACTOR = 1.2;
 const DEFAULT_RUN_TEXTS: Partial<Record<RunProfileId, string>> = {
   centerLine: 'CL',
   plasterLine: 'PL',

@@ -17,7 +17,7 @@ const pens = {
   lacing: {widthMm: 0.18},
   chord: {widthMm: 0.35},
   pipe: {widthMm: 0.35, fill: 'ink'},
-  dmx: {widthMm: 0.3},
+  dmx: {widthMm: 0.35},
   ethernet: {widthMm: 0.3, dashMm: [3, 1]},
   fiber: {widthMm: 0.3, dashMm: [0.4, 0.9]},
   power: {widthMm: 0.3, dashMm: [4, 1, 0.4, 1]},

@@ -39,7 +39,7 @@ export const REAR_FIELDS: LabelField[] = [
   'mode',
   'power',
 ];
-const EQUIPMENT_FIELDS: LabelField[] = ['purpose', 'ipAddress', 'power'];
+const EQUIPMENT_FIELDS: LabelField[] = ['ipAddress', 'power'];
 
 export const FIELD_CONTAINERS: Partial<Record<LabelField, Container>> = {
   fixtureNumber: 'circle',
@@ -64,6 +64,14 @@ export function getFieldTexts(facts: SymbolFacts): FieldTexts {
   };
 }
 
+function createLine(field: LabelField, text: string): LabelLine {
+  return {
+    text: truncate(text, TRUNCATION),
+    ink: MUTED_FIELDS.includes(field) ? 'structure' : 'primary',
+    container: FIELD_CONTAINERS[field],
+  };
+}
+
 function createLines(
   {plot}: Scene,
   fields: LabelField[],
@@ -71,11 +79,7 @@ function createLines(
 ): LabelLine[] {
   return fields
     .filter(field => texts[field] && plot.labelFields.includes(field))
-    .map(field => ({
-      text: truncate(texts[field], TRUNCATION),
-      ink: MUTED_FIELDS.includes(field) ? 'structure' : 'primary',
-      container: FIELD_CONTAINERS[field],
-    }));
+    .map(field => createLine(field, texts[field]!));
 }
 
 /** An overload is shown whichever fields the plot has chosen. */
@@ -137,7 +141,12 @@ export function createSymbolLabels(
     const supplyLines = isPowerSource(symbol.symbolId)
       ? createSupplyLines(scene, symbol)
       : [];
+    // Equipment has no number, so its name shows whichever fields are chosen.
+    const nameLines = texts.purpose
+      ? [createLine('purpose', texts.purpose)]
+      : [];
     const lines = [
+      ...nameLines,
       ...createLines(scene, EQUIPMENT_FIELDS, texts),
       ...supplyLines,
     ];

@@ -1,6 +1,6 @@
 import {getPortPosition} from '../elementGeometry';
 import type {CableElement, CableEnd, PlotElement} from '../elements';
-import {findElement} from '../plotIndex';
+import {listElements} from '../plotIndex';
 import type {Plot} from '../records';
 import {getMetersPerUnit} from '../scale';
 import {getSymbolDefinition} from '../symbols/catalog';
@@ -45,12 +45,18 @@ export function replaceElements(
   return {...plot, elements};
 }
 
-/** Applies changes to the plot's current version of element, if it still has one. */
-export function updateElement<Element extends PlotElement>(
+/** Applies changes to the plot's current versions of elements. */
+export function updateElements<Element extends PlotElement>(
   plot: Plot,
-  element: Element,
+  elements: readonly Element[],
   changes: Partial<Element>,
 ): Plot {
-  const current = findElement(plot, element.id);
-  return current ? replaceElements(plot, [{...current, ...changes}]) : plot;
+  const currentElements = listElements(
+    plot,
+    elements.map(({id}) => id),
+  );
+  return replaceElements(
+    plot,
+    currentElements.map(element => ({...element, ...changes})),
+  );
 }

@@ -107,3 +107,34 @@ export function setRunLength(
   );
   return reshapeRun(plot, run, {points});
 }
+
+/** A run with one bend or a curve keeps its middle point when it changes to the other. */
+export function setRunShape(
+  plot: Plot,
+  run: RunElement,
+  runShape: RunShape,
+): Plot {
+  const keepsPoints =
+    runShape === run.runShape ||
+    (runShape !== 'straight' && run.points.length === 3);
+  return reshapeRun(
+    plot,
+    run,
+    keepsPoints ? {runShape} : createRunGeometry(getRunEnds(run), runShape),
+  );
+}
+
+/** Adds a point in the middle of the longest section. */
+export function addRunCorner(plot: Plot, run: RunElement): Plot {
+  const points = [...run.points];
+  const lengths = points
+    .slice(1)
+    .map((point, index) => getDistance(points[index], point));
+  const endIndex = lengths.indexOf(Math.max(...lengths)) + 1;
+  points.splice(
+    endIndex,
+    0,
+    getMidpoint(points[endIndex - 1], points[endIndex]),
+  );
+  return reshapeRun(plot, run, {points});
+}

@@ -1,4 +1,9 @@
-import {getCorners, getPointsBounds, type Bounds} from './bounds';
+import {
+  createCenteredBounds,
+  getCorners,
+  getPointsBounds,
+  type Bounds,
+} from './bounds';
 import {movePoint, RADIANS_PER_DEGREE, type Point} from './point';
 
 /** Absolute SVG commands. M and L take one point, C three and Z none. */
@@ -73,6 +78,13 @@ export function createRoundedRectangle(bounds: Bounds, radius: number): Path {
     {x: left, y: top + inset}, {x: left + inset, y: top}, {x: left + radius, y: top},
   ];
   return {commands: 'MLCLCLCLCZ', points};
+}
+
+export function createCircle(center: Point, radius: number): Path {
+  return createRoundedRectangle(
+    createCenteredBounds(center, {width: 2 * radius, height: 2 * radius}),
+    radius,
+  );
 }
 
 export function joinPaths(paths: readonly Path[]): Path {

@@ -1,0 +1,170 @@
+import {useFormikContext} from 'formik';
+import {useState} from 'react';
+import {useIntl} from 'react-intl';
+import {FieldRow} from '../../../components/forms/Field';
+import {
+  FormSegmentedField,
+  FormSelectField,
+  FormTextField,
+} from '../../../components/forms/formFields';
+import {FormSheet} from '../../../components/forms/FormSheet';
+import {PickerField, SelectField} from '../../../components/forms/SelectField';
+import {LENGTH_INPUT_PROPS} from '../../../components/plot/lengthRule';
+import {getNextFixtureNumber} from '../../../domain/patch/numbering';
+import {isCrossStageRun} from '../../../domain/plot/edits/fillRun';
+import type {RunElement} from '../../../domain/plot/elements';
+import {getSymbolName} from '../../../domain/plot/symbolFacts';
+import {useAppSelector} from '../../../store/hooks';
+import {selectPatch} from '../../../store/patch/selectors';
+import type {EditorProps, EditorSheetProps} from '../Editor';
+import {inspectorMessages} from '../inspector/messages';
+import {PaletteSheet} from '../palette/PaletteSheet';
+import {useUnplacedEntries} from '../palette/useUnplacedEntries';
+import {toolMessages} from '../tools/messages';
+import {
+  createFillSchema,
+  createInitialValues,
+  createRunSymbols,
+  groupEntries,
+  type FillValues,
+} from './fillRunForm';
+import {sheetMessages} from './messages';
+
+const FACINGS = [
+  {value: 180, message: sheetMessages.upstage},
+  {value: 0, message: sheetMessages.downstage},
+  {value: 270, message: sheetMessages.stageLeft},
+  {value: 90, message: sheetMessages.stageRight},
+];
+
+/** Chooses between new symbols and a group of patched fixtures from the tray. */
+function SourceFields({editor}: EditorProps) {
+  const {formatMessage} = useIntl();
+  const {values, setValues} = useFormikContext<FillValues>();
+  const groups = groupEntries(editor.scene, useUnplacedEntries(editor.plot));
+  const [isChoosing, setIsChoosing] = useState(false);
+  const {symbolId, fixture} = values.template;
+
+  function chooseGroup(index: number) {
+    const entries = groups[index]?.[1] ?? [];
+    setValues({
+      ...values,
+      entries,
+      count: String(entries.length || values.count),
+    });
+  }
+
+  return (
+    <>
+      {groups.length > 0 && (
+        <SelectField
+          label={formatMessage(sheetMessages.fixtures)}
+          options={[
+            {value: -1, label: formatMessage(sheetMessages.newSymbols)},
+            ...groups.map(([name, {length: count}], value) => ({
+              value,
+              label: formatMessage(sheetMessages.patchGroup, {name, count}),
+            })),
+          ]}
+          value={groups.findIndex(
+            ([, [first]]) => first.id === values.entries[0]?.id,
+          )}
+          onChange={chooseGroup}
+        />
+      )}
+      {values.entries.length === 0 && (
+        <FieldRow>
+          <PickerField
+            label={formatMessage(toolMessages.symbol)}
+            text={
+              editor.context.fixtureTypes[fixture?.fixtureTypeId ?? '']?.name ??
+              getSymbolName(symbolId, editor.context)
+            }
+            onPress={() => setIsChoosing(true)}
+          />
+          <FormTextField
+            name="firstChannel"
+            label={formatMessage(sheetMessages.firstChannel)}
+            placeholder={formatMessage(sheetMessages.noNumbers)}
+            inputMode="numeric"
+            selectTextOnFocus
+          />
+        </FieldRow>
+      )}
+      {isChoosing && (
+        <PaletteSheet
+          editor={editor}
+          onPick={template => setValues({...values, template})}
+          onClose={() => setIsChoosing(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export function FillRunSheet({
+  editor,
+  run,
+  onClose,
+}: EditorSheetProps & {run: RunElement}) {
+  const {formatMessage} = useIntl();
+  const {scene, plot} = editor;
+  const patch = useAppSelector(state =>
+    selectPatch(state, plot.showId ?? undefined),
+  );
+  const isCrossStage = isCrossStageRun(run);
+  const directions = isCrossStage
+    ? [sheetMessages.stageLeft, sheetMessages.stageRight]
+    : [sheetMessages.downstage, sheetMessages.upstage];
+
+  return (
+    <FormSheet<FillValues>
+      title={formatMessage(inspectorMessages.addFixtures)}
+      submitLabel={formatMessage(sheetMessages.place)}
+      initialValues={createInitialValues(
+        scene,
+        getNextFixtureNumber(patch.fixtures),
+      )}
+      schema={createFillSchema(scene, run)}
+      onSubmit={values => {
+        onClose();
+        editor.add(createRunSymbols(scene, run, values));
+      }}
+      onClose={onClose}>
+      <SourceFields editor={editor} />
+      <FieldRow>
+        <FormTextField
+          name="count"
+          label={formatMessage(sheetMessages.count)}
+          inputMode="numeric"
+          selectTextOnFocus
+        />
+        <FormTextField
+          name="spacing"
+          label={formatMessage(sheetMessages.spacing)}
+          placeholder={formatMessage(sheetMessages.even)}
+          {...LENGTH_INPUT_PROPS}
+        />
+      </FieldRow>
+      <FormSelectField
+        name="rotationDeg"
+        label={formatMessage(sheetMessages.facing)}
+        options={FACINGS.map(({value, message}) => ({
+          value,
+          label: formatMessage(message),
+        }))}
+      />
+      <FormSegmentedField
+        name="isReversed"
+        label={formatMessage(sheetMessages.numberFrom)}
+        hint={
+          isCrossStage ? formatMessage(sheetMessages.stageLeftHint) : undefined
+        }
+        options={directions.map((message, index) => ({
+          value: index > 0,
+          label: formatMessage(message),
+        }))}
+      />
+    </FormSheet>
+  );
+}

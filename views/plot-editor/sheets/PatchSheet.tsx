@@ -1,0 +1,168 @@
+import {useFormikContext} from 'formik';
+import {useState} from 'react';
+import {useIntl} from 'react-intl';
+import {object, string} from 'yup';
+import {FixturePicker} from '../../../components/fixtures/FixturePicker';
+import {
+  FormSelectField,
+  FormTextField,
+} from '../../../components/forms/formFields';
+import {FormSheet} from '../../../components/forms/FormSheet';
+import {PickerField} from '../../../components/forms/SelectField';
+import {describeWarnings} from '../../../components/patch/patchText';
+import {plotMessages} from '../../../components/plot/messages';
+import {useShowOptions} from '../../../components/plot/plotOptions';
+import {parseAddress} from '../../../domain/patch/address';
+import {formatAddresses} from '../../../domain/patch/PatchFixture';
+import type {SymbolElement} from '../../../domain/plot/elements';
+import {joinTexts} from '../../../domain/plot/loadText';
+import {getSymbolFacts} from '../../../domain/plot/symbolFacts';
+import {useShowToast} from '../../../helpers/toast';
+import {useAppDispatch} from '../../../store/hooks';
+import {patchPlotSymbols} from '../../../store/plots/thunks';
+import type {EditorProps, EditorSheetProps} from '../Editor';
+import {inspectorMessages} from '../inspector/messages';
+import {Hint} from '../tools/Hint';
+import {sheetMessages} from './messages';
+
+interface Values {
+  /** Null creates a show. */
+  showId: string | null;
+  fixtureTypeId: string;
+  modeName: string;
+  address: string;
+}
+
+function TypeFields({editor}: EditorProps) {
+  const {formatMessage} = useIntl();
+  const {values, errors, submitCount, setValues} = useFormikContext<Values>();
+  const [isChoosing, setIsChoosing] = useState(false);
+  const {name, modes = []} =
+    editor.context.fixtureTypes[values.fixtureTypeId] ?? {};
+  return (
+    <>
+      <PickerField
+        label={formatMessage(sheetMessages.fixtureType)}
+        placeholder={formatMessage(sheetMessages.chooseFixture)}
+        text={name}
+        error={submitCount > 0 ? errors.fixtureTypeId : undefined}
+        onPress={() => setIsChoosing(true)}
+      />
+      {modes.length > 1 && (
+        <FormSelectField
+          name="modeName"
+          label={formatMessage(sheetMessages.mode)}
+          options={modes.map(mode => ({value: mode.name, label: mode.name}))}
+        />
+      )}
+      {isChoosing && (
+        <FixturePicker
+          onPick={(type, mode) =>
+            setValues({...values, fixtureTypeId: type.id, modeName: mode.name})
+          }
+          onClose={() => setIsChoosing(false)}
+        />
+      )}
+    </>
+  );
+}
+
+/** Patches one kind of symbol at a time, and stays open until every kind is done. */
+export function PatchSheet({
+  editor,
+  symbols: allSymbols,
+  onClose,
+}: EditorSheetProps & {symbols: SymbolElement[]}) {
+  const {formatMessage} = useIntl();
+  const dispatch = useAppDispatch();
+  const showToast = useShowToast();
+  const {plot, context, history} = editor;
+  const [, ...showOptions] = useShowOptions();
+  const {typeName, fixtureType, modeName} = getSymbolFacts(
+    allSymbols[0],
+    context,
+  );
+  const symbols = allSymbols.filter(
+    symbol => getSymbolFacts(symbol, context).typeName === typeName,
+  );
+
+  function submitPatch({address, ...values}: Values) {
+    const {patch, entries} = dispatch(
+      patchPlotSymbols(history, plot, {
+        ...values,
+        symbols,
+        start: parseAddress(address),
+      }),
+    );
+    const warning = entries
+      .map(({id}) => describeWarnings(patch, id))
+      .find(Boolean);
+    const message = formatMessage(sheetMessages.patched, {
+      count: entries.length,
+      address: formatAddresses(entries[0]),
+    });
+    showToast({
+      message: joinTexts([message, warning]),
+      isError: Boolean(warning),
+    });
+    if (symbols.length === allSymbols.length) {
+      onClose();
+    }
+  }
+
+  return (
+    <FormSheet<Values>
+      key={typeName}
+      title={formatMessage(sheetMessages.patchTitle, {
+        count: symbols.length,
+        typeName,
+      })}
+      submitLabel={formatMessage(sheetMessages.patch)}
+      initialValues={{
+        showId: plot.showId,
+        fixtureTypeId: fixtureType?.id ?? '',
+        modeName: modeName || (fixtureType?.modes[0]?.name ?? ''),
+        address: '',
+      }}
+      schema={object({
+        fixtureTypeId: string().required(
+          formatMessage(sheetMessages.chooseFixture),
+        ),
+        address: string()
+          .trim()
+          .test(
+            'address',
+            formatMessage(inspectorMessages.addressMalformed),
+            text => !text || parseAddress(text) !== null,
+          ),
+      })}
+      onSubmit={submitPatch}
+      onClose={onClose}>
+      {plot.showId === null && (
+        <FormSelectField
+          name="showId"
+          label={formatMessage(plotMessages.show)}
+          options={[
+            {
+              value: null,
+              label: formatMessage(sheetMessages.newShow, {name: plot.name}),
+            },
+            ...showOptions,
+          ]}
+        />
+      )}
+      <TypeFields editor={editor} />
+      <FormTextField
+        name="address"
+        label={formatMessage(sheetMessages.startAddress)}
+        placeholder={formatMessage(sheetMessages.nextFree)}
+        inputMode="decimal"
+      />
+      <Hint
+        text={formatMessage(sheetMessages.patchSummary, {
+          count: symbols.length,
+        })}
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,9 @@
+import {Text} from '../../../components/Text';
+
+export function Hint({text}: {text: string}) {
+  return (
+    <Text variant="caption" color="textMuted">
+      {text}
+    </Text>
+  );
+}

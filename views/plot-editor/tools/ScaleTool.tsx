@@ -1,0 +1,115 @@
+import {useImperativeHandle, useState} from 'react';
+import {useIntl} from 'react-intl';
+import {Button} from '../../../components/Button';
+import {TextField} from '../../../components/forms/TextField';
+import {
+  getLengthError,
+  LENGTH_INPUT_PROPS,
+} from '../../../components/plot/lengthRule';
+import {setScale} from '../../../domain/plot/edits/setScale';
+import {
+  addPoints,
+  getDistance,
+  ORIGIN,
+  subtractPoints,
+  type Point,
+} from '../../../domain/plot/geometry/point';
+import {formatLength, parseLength} from '../../../domain/units/length';
+import {useServices} from '../../../services/useServices';
+import type {EditorProps} from '../Editor';
+import {Hint} from './Hint';
+import {toolMessages} from './messages';
+import {HANDLE_REACH} from './selectionDrags';
+import {useToolPreview} from './useToolPreview';
+
+type Line = [Point, Point];
+
+export function ScaleTool({editor}: EditorProps) {
+  const {formatMessage} = useIntl();
+  const {haptics} = useServices();
+  const {plot, scene, camera} = editor;
+  const unit = editor.context.lengthUnit;
+  const [referenceLine, setReferenceLine] = useState<Line>();
+  const [lengthText, setLengthText] = useState('');
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const lengthError = getLengthError(lengthText, {unit});
+  const formatLine = (line: Line) =>
+    formatLength(getDistance(...line) * scene.metersPerUnit, unit);
+
+  useToolPreview(editor, {referenceLine});
+  useImperativeHandle(editor.toolRef, () => ({
+    createDrag({point: startPoint}) {
+      const grabbedEnd = referenceLine?.find(
+        end =>
+          getDistance(end, startPoint) <= HANDLE_REACH / camera.viewport.zoom,
+      );
+      const fixedEnd =
+        (grabbedEnd && referenceLine?.find(end => end !== grabbedEnd)) ??
+        startPoint;
+      const gripOffset = grabbedEnd
+        ? subtractPoints(grabbedEnd, startPoint)
+        : ORIGIN;
+      return {
+        getPreview({point, tolerance}) {
+          const line: Line = [fixedEnd, addPoints(point, gripOffset)];
+          return getDistance(...line) > tolerance
+            ? {referenceLine: line, readout: formatLine(line)}
+            : {referenceLine};
+        },
+        onFinish: preview => setReferenceLine(preview.referenceLine),
+      };
+    },
+  }));
+
+  function submitLength() {
+    const lengthMeters = parseLength(lengthText, unit);
+    setHasSubmitted(true);
+    if (referenceLine && lengthMeters && !lengthError) {
+      editor.edit(latestPlot =>
+        setScale(latestPlot, {
+          lengthUnits: getDistance(...referenceLine),
+          lengthMeters,
+        }),
+      );
+      haptics.play('success');
+      editor.setToolName('select');
+    }
+  }
+
+  if (!referenceLine) {
+    return (
+      <Hint
+        text={formatMessage(
+          plot.hasRealUnits ? toolMessages.measureHint : toolMessages.scaleHint,
+        )}
+      />
+    );
+  }
+  return (
+    <>
+      <Hint
+        text={formatMessage(toolMessages.lineLength, {
+          length: formatLine(referenceLine),
+        })}
+      />
+      {!plot.hasRealUnits && (
+        <>
+          <TextField
+            {...LENGTH_INPUT_PROPS}
+            label={formatMessage(toolMessages.realLength)}
+            placeholder={formatLine(referenceLine)}
+            value={lengthText}
+            error={hasSubmitted ? lengthError : undefined}
+            onChangeText={setLengthText}
+            onSubmitEditing={submitLength}
+          />
+          <Button
+            variant="primary"
+            label={formatMessage(toolMessages.setScale)}
+            onPress={submitLength}
+          />
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import GatewayOutlined from '@ant-design/icons-svg/es/asn/GatewayOutlined';
+import {useState} from 'react';
+import {useIntl} from 'react-intl';
+import {StyleSheet, View} from 'react-native';
+import {ChipRow} from '../../components/Chip';
+import {plotMessages} from '../../components/plot/messages';
+import {PlotGrid} from '../../components/plot/PlotGrid';
+import {useKindOptions} from '../../components/plot/plotOptions';
+import {SearchField} from '../../components/SearchField';
+import {NoResultsState} from '../../components/states/NoResultsState';
+import {StateView} from '../../components/states/StateView';
+import type {Plot, PlotKind} from '../../domain/plot/records';
+import {filterByQuery} from '../../domain/text/search';
+import {spacing} from '../../helpers/tokens';
+import {useAppSelector} from '../../store/hooks';
+import {selectTable} from '../../store/records/selectors';
+import {messages} from './messages';
+
+/** The plots, under a search field and a filter by kind. */
+export function PlotBrowser({plots}: {plots: Plot[]}) {
+  const {formatMessage} = useIntl();
+  const shows = useAppSelector(state => selectTable(state, 'shows'));
+  const kindOptions = useKindOptions();
+  const [query, setQuery] = useState('');
+  const [kind, setKind] = useState<PlotKind | null>(null);
+  const matches = filterByQuery(
+    plots.filter(plot => kind === null || plot.kind === kind),
+    query,
+    plot => `${plot.name} ${shows[plot.showId ?? '']?.name ?? ''}`,
+  );
+  const emptyState =
+    query.trim() === '' ? (
+      <StateView
+        icon={GatewayOutlined}
+        iconColor="textMuted"
+        title={formatMessage(messages.emptyKindTitle, {kind})}
+        message={formatMessage(messages.emptyKindMessage)}
+      />
+    ) : (
+      <NoResultsState query={query} />
+    );
+  return (
+    <>
+      <View style={styles.search}>
+        <SearchField
+          label={formatMessage(messages.search)}
+          value={query}
+          onChangeText={setQuery}
+        />
+      </View>
+      <ChipRow
+        label={formatMessage(plotMessages.kind)}
+        options={[
+          {value: null, label: formatMessage(messages.all)},
+          ...kindOptions,
+        ]}
+        value={kind}
+        onChange={setKind}
+      />
+      {matches.length > 0 ? <PlotGrid plots={matches} /> : emptyState}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+  },
+});
