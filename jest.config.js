@@ -25,7 +25,8 @@ const baseProject = {
 };
 
 module.exports = {
-  testTimeout: 60000,
+  // With a cold cache, the first test of a file also transforms every module that it loads.
+  testTimeout: 300000,
   projects: [
     {
       ...baseProject,

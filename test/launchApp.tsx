@@ -6,6 +6,7 @@ import {
   waitFor,
   within,
 } from '@testing-library/react-native';
+import {useState, type PropsWithChildren} from 'react';
 import {Dimensions} from 'react-native';
 import {
   ApplicationMock,
@@ -15,8 +16,9 @@ import {
 import {createApp} from '../app/createApp';
 import type {RecordBatch} from '../domain/records/tables';
 import type {RouteArguments} from '../helpers/navigation';
+import {useObservable} from '../helpers/useObservable';
 import {createPhoneNavigator} from '../platform/navigation/createPhoneNavigator';
-import {BACK_BUTTON_ID} from '../services/Navigator';
+import {BACK_BUTTON_ID, type Navigator} from '../services/Navigator';
 import type {ScreenName} from '../services/screens';
 import {saveRecords} from '../store/records/thunks';
 import {settingsChanged} from '../store/settings';
@@ -36,6 +38,20 @@ interface LaunchOptions {
   isTablet?: boolean;
   /** Adjusts the fakes before the app starts. */
   prepare?: (services: FakeServices) => unknown;
+}
+
+/** A phone mounts a tab when it is first selected. The navigation mock mounts all five at once. */
+function DeferredTab({
+  navigator,
+  screenId,
+  children,
+}: PropsWithChildren<{navigator: Navigator; screenId: string}>) {
+  const isVisible = useObservable(navigator.visibleScreenId) === screenId;
+  const [hasAppeared, setHasAppeared] = useState(false);
+  if (isVisible && !hasAppeared) {
+    setHasAppeared(true);
+  }
+  return hasAppeared ? children : null;
 }
 
 /** Starts the whole app on fakes, inside the real react-native-navigation root layout. */
@@ -59,7 +75,17 @@ export async function launchApp({
   await prepare?.(services);
 
   const app = createApp(services);
-  navigator.start(app);
+  navigator.start({
+    ...app,
+    renderScreen: (screenId, route) =>
+      app.tabs.some(tab => tab.screenName === route.name) ? (
+        <DeferredTab navigator={navigator} screenId={screenId}>
+          {app.renderScreen(screenId, route)}
+        </DeferredTab>
+      ) : (
+        app.renderScreen(screenId, route)
+      ),
+  });
   render(<ApplicationMock entryPoint={() => {}} />);
   await flushUpdates();
 

@@ -1,6 +1,9 @@
 import {configure} from '@testing-library/react-native';
 import {setUpTests} from 'react-native-reanimated';
 
+// React captures a stack for every element, and Jest raises the depth to 100.
+Error.stackTraceLimit = 10;
+
 setUpTests();
 configure({asyncUtilTimeout: 10_000});
 

@@ -5,7 +5,12 @@ import {PREVIEW_DIRECTORY} from './buildPreview';
 
 /** Requests are answered from the build directory, so nothing listens here. */
 const PREVIEW_ORIGIN = 'http://localhost';
-const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+const CHROMIUM_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 const ACTION_TIMEOUT_MS = 30_000;
 
 export const SCREEN_SIZES = {
@@ -26,8 +31,8 @@ export interface Preview {
   screen: Locator;
   /** Uncaught errors and console errors so far. */
   errors: string[];
-  /** Taps the button, radio, switch, checkbox or tab with this accessible name. */
-  tap(name: string | RegExp): Promise<void>;
+  /** Taps the button, radio, switch, checkbox or tab with each accessible name, in turn. */
+  tap(...names: (string | RegExp)[]): Promise<void>;
   fillField(label: string, text: string): Promise<void>;
   /** Taps the named control and answers the file dialog. */
   pickFile(
@@ -94,13 +99,15 @@ export async function openPreview(
       });
     });
 
-  function tap(name: string | RegExp) {
+  async function tap(...names: (string | RegExp)[]) {
     const roles = ['button', 'radio', 'switch', 'checkbox', 'tab'] as const;
-    return roles
-      .map(role => page.getByRole(role, {name, exact: true}))
-      .reduce((union, locator) => union.or(locator))
-      .first()
-      .tap();
+    for (const name of names) {
+      await roles
+        .map(role => page.getByRole(role, {name, exact: true}))
+        .reduce((union, locator) => union.or(locator))
+        .first()
+        .tap();
+    }
   }
 
   const screen = page.getByRole('main');

@@ -1,4 +1,5 @@
 import uniqueId from 'lodash-es/uniqueId';
+import {memo} from 'react';
 import {Navigation, type Layout, type Options} from 'react-native-navigation';
 import {createObservable} from '../../domain/events/Observable';
 import {
@@ -111,7 +112,7 @@ export function createPhoneNavigator(): PhoneNavigator {
         componentId: string;
         route: Route;
       }) => app.renderScreen(componentId, route);
-      Navigation.registerComponent(SCREEN_COMPONENT_NAME, () => Screen);
+      Navigation.registerComponent(SCREEN_COMPONENT_NAME, () => memo(Screen));
 
       const events = Navigation.events();
       events.registerComponentDidAppearListener(({componentId}) =>
