@@ -1,5 +1,5 @@
 import {Gesture, State} from 'react-native-gesture-handler';
-import type {Point} from '../../domain/scout/markup/Mark';
+import type {Point} from '../../domain/plot/geometry/point';
 
 export interface DrawHandlers {
   onStart(point: Point): void;

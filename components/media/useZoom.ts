@@ -2,7 +2,8 @@ import {useEffect} from 'react';
 import {Gesture} from 'react-native-gesture-handler';
 import {clamp, useAnimatedStyle, useSharedValue} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
-import type {Point, Size} from '../../domain/scout/markup/Mark';
+import type {Size} from '../../domain/plot/geometry/bounds';
+import type {Point} from '../../domain/plot/geometry/point';
 
 const MAX_SCALE = 6;
 const DOUBLE_TAP_SCALE = 2.5;

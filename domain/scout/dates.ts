@@ -1,6 +1,8 @@
+import {addDays} from 'date-fns/addDays';
 import {format} from 'date-fns/format';
 import {isValid} from 'date-fns/isValid';
 import {parse} from 'date-fns/parse';
+import {parseISO} from 'date-fns/parseISO';
 
 const DATE_FORMATS = [
   'd M yy',
@@ -38,4 +40,30 @@ export function parseDate(
     candidate => isValid(candidate) && candidate.getFullYear() >= MIN_YEAR,
   );
   return date ? formatIsoDate(date) : null;
+}
+
+/** Turns YYYY-MM-DD into "9 Jan 2027". */
+export function formatShortDate(isoDate: string): string {
+  return format(parseISO(isoDate), 'd MMM yyyy');
+}
+
+/** Turns YYYY-MM-DD into "Saturday 9 January 2027". */
+export function formatLongDate(isoDate: string): string {
+  return format(parseISO(isoDate), 'EEEE d MMMM yyyy');
+}
+
+export function shiftDate(isoDate: string, dayCount: number): string {
+  return formatIsoDate(addDays(parseISO(isoDate), dayCount));
+}
+
+/** Returns HH:mm in timeZone, or else in the device's zone. */
+export function formatClockTime(timeMs: number, timeZone?: string): string {
+  return timeZone
+    ? new Intl.DateTimeFormat('en-GB', {
+        timeZone,
+        hour: '2-digit',
+        minute: '2-digit',
+        hourCycle: 'h23',
+      }).format(timeMs)
+    : format(timeMs, 'HH:mm');
 }

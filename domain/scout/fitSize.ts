@@ -1,4 +1,4 @@
-import type {Size} from './markup/Mark';
+import type {Size} from '../plot/geometry/bounds';
 
 /** Returns the largest size with aspectRatio that fits inside bounds. */
 export function fitAspectRatio(aspectRatio: number, bounds: Size): Size {

@@ -1,7 +1,10 @@
 import {createStoredPath, getExtension} from '../../domain/files/paths';
 import type {ScoutBlock} from '../../domain/scout/records';
 import type {TabReference} from '../../domain/scout/scouts';
-import {TranscriptionError} from '../../domain/scout/TranscriptionError';
+import {
+  TranscriptionError,
+  type TranscriptionFailure,
+} from '../../domain/scout/TranscriptionError';
 import {
   resampleWaveform,
   STORED_WAVEFORM_LENGTH,
@@ -84,15 +87,18 @@ export function addMemo(
 }
 
 /**
- * Replaces a memo's transcript, or records why it could not. If the user types
+ * Replaces a memo's transcript, or records and returns why it could not. If the user types
  * in the meantime, the result goes after their text.
  */
-export function transcribeMemo(blockId: string): AppThunk<Promise<void>> {
+export function transcribeMemo(
+  blockId: string,
+): AppThunk<Promise<TranscriptionFailure | null>> {
   return async (dispatch, getState, {permissions, transcriber}) => {
     const memo = selectRecord(getState(), 'scoutBlocks', blockId);
     if (memo?.kind !== 'memo') {
-      return;
+      return null;
     }
+    let transcriptionFailure: TranscriptionFailure | null = null;
     try {
       if ((await permissions.request('speechRecognition')) === 'denied') {
         throw new TranscriptionError('permissionDenied');
@@ -106,13 +112,11 @@ export function transcribeMemo(blockId: string): AppThunk<Promise<void>> {
           wasEdited ? `${typedBody}\n${transcript}` : transcript,
         ),
       );
-      dispatch(
-        updateRecord('scoutBlocks', blockId, {transcriptionFailure: null}),
-      );
     } catch (error) {
-      const transcriptionFailure =
+      transcriptionFailure =
         error instanceof TranscriptionError ? error.failure : 'failed';
-      dispatch(updateRecord('scoutBlocks', blockId, {transcriptionFailure}));
     }
+    dispatch(updateRecord('scoutBlocks', blockId, {transcriptionFailure}));
+    return transcriptionFailure;
   };
 }

@@ -1,4 +1,4 @@
-import type {Size} from '../../../domain/scout/markup/Mark';
+import type {Size} from '../../../domain/plot/geometry/bounds';
 import {decodeBase64} from '../../../formats/base64';
 
 export function createContext(size: Size): CanvasRenderingContext2D {

@@ -166,7 +166,6 @@ function drawStreet(context: Context) {
   range(146, 224, 6).forEach(y => fillBox(context, '#0004', [204, y, 92, 1]));
   fillBox(context, '#8f8c86', [0, 224, 400, 12]);
   fillBox(context, ['#3d3f44', '#2b2c30'], [0, 236, 400, 32]);
-  fillBox(context, '#d9b53a', [0, 241, 400, 2]);
 }
 
 const LOCATIONS = {

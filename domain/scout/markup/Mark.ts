@@ -1,12 +1,5 @@
-export interface Point {
-  x: number;
-  y: number;
-}
-
-export interface Size {
-  width: number;
-  height: number;
-}
+import type {Size} from '../../plot/geometry/bounds';
+import type {Point} from '../../plot/geometry/point';
 
 export type Box = Point & Size;
 

@@ -1,12 +1,17 @@
 import round from 'lodash-es/round';
+import {
+  getDirectionDeg,
+  movePoint,
+  type Point,
+} from '../../plot/geometry/point';
 import type {TextSpan} from '../text/lines';
-import type {Mark, Point, Stroke, TextHighlight} from './Mark';
+import type {Mark, Stroke, TextHighlight} from './Mark';
 import {getSurfacePoints, type MarkupSurface} from './surface';
 
 // The screen and the PDF both render what this module returns.
 
 export const HIGHLIGHT_OPACITY = 0.38;
-const ARROWHEAD_ANGLE_RAD = Math.PI / 6;
+const ARROWHEAD_ANGLE_DEG = 30;
 const ARROWHEAD_BASE_UNITS = 0.035;
 const ARROWHEAD_WIDTH_RATIO = 2.5;
 
@@ -19,16 +24,17 @@ export interface StrokePath {
   opacity: number;
 }
 
-function formatPolyline(points: Point[]): string {
+export function formatPolyline(points: Point[]): string {
   return `M${points.map(({x, y}) => `${round(x, 2)} ${round(y, 2)}`).join('L')}`;
 }
 
 function getArrowhead([tail, tip]: Point[], length: number): Point[] {
-  const angleRad = Math.atan2(tail.y - tip.y, tail.x - tip.x);
-  const getBarb = (side: number) => ({
-    x: tip.x + length * Math.cos(angleRad + side * ARROWHEAD_ANGLE_RAD),
-    y: tip.y + length * Math.sin(angleRad + side * ARROWHEAD_ANGLE_RAD),
-  });
+  const getBarb = (side: number) =>
+    movePoint(
+      tip,
+      getDirectionDeg(tip, tail) + side * ARROWHEAD_ANGLE_DEG,
+      length,
+    );
   return [getBarb(-1), tip, getBarb(1)];
 }
 

@@ -1,6 +1,17 @@
-import clamp from 'lodash-es/clamp';
 import minBy from 'lodash-es/minBy';
-import type {Box, Point, Stroke, TextRange} from './Mark';
+import {
+  clampToBounds,
+  createBounds,
+  getCenter,
+} from '../../plot/geometry/bounds';
+import {
+  addPoints,
+  getDistance,
+  ORIGIN,
+  scalePoint,
+  type Point,
+} from '../../plot/geometry/point';
+import type {Box, Stroke, TextRange} from './Mark';
 
 /** Makes a unit on text about as long as a picture is wide on a phone, so that pen widths match. */
 const LINE_HEIGHTS_PER_UNIT = 16;
@@ -27,10 +38,7 @@ export function createTextSurface(
 }
 
 export function getDistanceToBox(point: Point, box: Box): number {
-  return Math.hypot(
-    point.x - clamp(point.x, box.x, box.x + box.width),
-    point.y - clamp(point.y, box.y, box.y + box.height),
-  );
+  return getDistance(point, clampToBounds(createBounds(box), point));
 }
 
 export function findNearestWord(
@@ -54,9 +62,7 @@ export function getStrokeOrigin(
   anchorIndex: Stroke['anchorIndex'],
 ): Point {
   const word = findAnchorWord(surface.words, anchorIndex);
-  return word
-    ? {x: word.x + word.width / 2, y: word.y + word.height / 2}
-    : {x: 0, y: 0};
+  return word ? getCenter(createBounds(word)) : ORIGIN;
 }
 
 export function getSurfacePoints(
@@ -64,8 +70,7 @@ export function getSurfacePoints(
   surface: MarkupSurface,
 ): Point[] {
   const origin = getStrokeOrigin(surface, stroke.anchorIndex);
-  return stroke.points.map(({x, y}) => ({
-    x: origin.x + x * surface.unitLength,
-    y: origin.y + y * surface.unitLength,
-  }));
+  return stroke.points.map(point =>
+    addPoints(origin, scalePoint(point, surface.unitLength)),
+  );
 }

@@ -1,7 +1,8 @@
 import meanBy from 'lodash-es/meanBy';
 import round from 'lodash-es/round';
-import {eraseMarks, getDistance} from './erase';
-import type {Mark, Point, Stroke, StrokeKind, TextHighlight} from './Mark';
+import {getDistance, type Point} from '../../plot/geometry/point';
+import {eraseMarks} from './erase';
+import type {Mark, Stroke, StrokeKind, TextHighlight} from './Mark';
 import {
   findNearestWord,
   getDistanceToBox,
@@ -22,7 +23,7 @@ export const INK_WIDTHS = {thin: 0.005, medium: 0.011, thick: 0.02};
 const HIGHLIGHTER_WIDTH_RATIO = 4.5;
 const MIN_POINT_SPACING_UNITS = 0.004;
 const MIN_ARROW_LENGTH_UNITS = 0.02;
-const POINT_PRECISION = 4;
+const POINT_PRECISION = 5;
 
 export interface MarkupTool {
   kind: StrokeKind | 'eraser';

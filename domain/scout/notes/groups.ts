@@ -77,7 +77,7 @@ const TOPICS = [
     `access, parking, park, dock, load[ -](?:in|out), loading, unload, get-in, elevator, lift, stair,
     staircase, ramp, gate, entrance, exit, permit, security, badge, door code, lockbox`,
     `door, doorway, truck, van, alley, street, road, corridor, hallway, stairwell, step, key, locked,
-    code, cart, carry, driveway`,
+    code, cart, carry, driveway, lane, yard, (?:ground|top|\\w+(?:st|nd|rd|th)) floor`,
   ),
 ];
 
@@ -97,10 +97,18 @@ const TO_DO_PATTERN = new RegExp(
 );
 const LENGTH_PATTERN = /\d(?: [cm]?m\b| ft\b|")|\d × \d/;
 const DIMENSION_PATTERN =
-  /\b(?:high|height|wide|width|long|length|deep|depth|tall|clearance|headroom|distance|throw|measures)\b|(?:\bis|\bare|'s|^ceilings?) (?:(?:about|only|roughly|around|at|just) )*\d[\d.'× ]*(?:[cm]?m\b|ft\b|")/i;
+  /\b(?:high|height|wide|width|long|length|deep|depth|tall|clearance|headroom|distance|throw|measures)\b|(?:\bis|\bare|'s|^ceilings?) (?:(?:about|only|maybe|roughly|around|at|just) )*\d[\d.'× ]*(?:[cm]?m\b|ft\b|")/i;
 
 export function isTopicTerm(word: string): boolean {
   return TOPICS.some(topic => word.search(topic.strongPattern) === 0);
+}
+
+export function mentionsTopic(text: string): boolean {
+  return TOPICS.some(
+    topic =>
+      text.search(topic.strongPattern) !== -1 ||
+      text.search(topic.weakPattern) !== -1,
+  );
 }
 
 export function classifyStatement(statement: string): NoteGroup {

@@ -1,7 +1,9 @@
+import dropRightWhile from 'lodash-es/dropRightWhile';
 import findLast from 'lodash-es/findLast';
 import findLastIndex from 'lodash-es/findLastIndex';
 import range from 'lodash-es/range';
 import {classifyStatement, isTopicTerm} from './groups';
+import {hasOpenNegation} from './negation';
 import {
   ADVERBS,
   CONDITION_WORDS,
@@ -24,17 +26,21 @@ const MIN_STATEMENT_LENGTH = 2;
 const MIN_VERBLESS_LENGTH = 3;
 const MAX_SUBJECT_LENGTH = 6;
 const LOOKAHEAD_LENGTH = 3;
+const SHORT_CLAUSE_LENGTH = 5;
 /** Keeps the time linear in speech that has no recognizable statement. */
 const LOOKBEHIND_LENGTH = 60;
 const TOKEN_PATTERN = /\d\S* (?:[AVWK]|kVA|kW|[cm]?m|ft|kg|[ap]m)\b\S*|\S+/g;
 const OPENING_PHRASE_PATTERN =
-  /^(?:there (?:is|are|was|isn't|aren't|will)|you (?:can|can't|need|have)|make sure|note to self|(?:don't|do not) forget|no (?!longer|more|later|earlier|higher|problem)|nothing)\b/;
+  /^(?:there (?:is|are|was|isn't|aren't|will)|you (?:can|can't|need|have)|they've got|make sure|note to self|(?:don't|do not) forget|no (?!longer|more|later|earlier|higher|problem)|nothing|none)\b/;
 const TRAILING_PHRASE_PATTERN = /^i (?:think|guess|reckon|believe|hope)$/;
 /** These open a statement only where the words before them cannot be their subject. */
 const SUBJECTLESS_PHRASE_PATTERN =
   /^(?:need|don't|do not|can't|cannot|never|must|got to)\b/;
 const HEADING_PHRASE_PATTERN =
   /^(?:parking|power|access|rigging|cable run|load in|sunrise|sunset) (?:on|in|at|for|from|through|via|off)\b|^ceiling height\b/;
+/** Two words that need a third, such as "tell Sam" or "the ninth". */
+const INCOMPLETE_PHRASE_PATTERN =
+  /^(?:tell|told|remind) |^to self$|^(?:the|an?) (?:first|second|third|(?:four|fif|six|seven|eigh|nin|ten|\d+)th|\w{3,}ed)$/;
 const QUANTITY_PATTERN = /\d |\d"|-phase$/;
 const COMPOUND_NOUN_PATTERN = /^(?:load|tie|get) (?:in|out)$/;
 /** "Ceiling's 3 m" has a verb, and "owner's dog" has none. */
@@ -65,13 +71,15 @@ function trimConjunction(words: string[]): string[] {
 }
 
 function isComplete(words: string[]): boolean {
-  const trimmedWords = trimConjunction(words);
+  const trimmedWords = dropRightWhile(trimConjunction(words), word =>
+    ADVERBS.has(word),
+  );
   const ending = trimmedWords.slice(-2).join(' ');
   return (
     trimmedWords.length >= MIN_STATEMENT_LENGTH &&
     (!INCOMPLETE_ENDINGS.has(trimmedWords[trimmedWords.length - 1]) ||
       COMPOUND_NOUN_PATTERN.test(ending)) &&
-    !/^(?:tell|told|remind) |^to self$/.test(ending)
+    !INCOMPLETE_PHRASE_PATTERN.test(ending)
   );
 }
 
@@ -131,7 +139,10 @@ function opensStatement(previousWords: string[], nextWords: string[]): boolean {
 
 /** words end before a verb. Returns the index of that verb's subject, if the subject begins a new statement. */
 function findSubjectStart(words: string[]): number | undefined {
-  const lastIndex = findLastIndex(words, word => !ADVERBS.has(word));
+  const lastIndex = findLastIndex(
+    words,
+    word => !ADVERBS.has(word) && word !== 'never',
+  );
   const isCompound = COMPOUND_NOUN_PATTERN.test(
     words.slice(lastIndex - 1, lastIndex + 1).join(' '),
   );
@@ -193,6 +204,16 @@ function findStatementStart(
   return subjectStart === undefined ? undefined : offset + subjectStart;
 }
 
+/** A clause such as "and we can't dim them" means nothing without the one before it. */
+function refersBack(words: string[], start: number): boolean {
+  return (
+    words[start - 1] === 'and' &&
+    words
+      .slice(start, start + SHORT_CLAUSE_LENGTH)
+      .some(word => word === 'it' || word === 'them')
+  );
+}
+
 /** Returns the number of words in the first statement. */
 function measureStatement(
   words: string[],
@@ -206,7 +227,12 @@ function measureStatement(
     const start = findStatementStart(words, index);
     if (start !== undefined && awaitsMainClause) {
       awaitsMainClause = false;
-    } else if (start !== undefined && canSplitAt(start)) {
+    } else if (
+      start !== undefined &&
+      canSplitAt(start) &&
+      !refersBack(words, start) &&
+      !hasOpenNegation(words.slice(0, start))
+    ) {
       return start;
     }
   }

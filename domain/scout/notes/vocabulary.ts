@@ -14,7 +14,7 @@ export const DETERMINERS = createWordSet(
 
 /** "It" and "they" are absent: they refer back, so their clause stays with the one before. */
 export const SUBJECT_PRONOUNS = createWordSet(
-  "we we'll we're we've we'd i i'll i'm i've i'd there's there'll let's someone somebody nobody",
+  "we we'll we're we've we'd i i'll i'm i've i'd there's there'll let's someone somebody nobody everyone everybody",
 );
 
 export const REFERRING_PRONOUNS = createWordSet(
@@ -22,7 +22,7 @@ export const REFERRING_PRONOUNS = createWordSet(
 );
 
 export const NEGATIONS = createWordSet(
-  `no not never nor don't doesn't didn't can't cannot won't isn't aren't wasn't weren't shouldn't
+  `no not never nor neither none nothing nobody don't doesn't didn't can't cannot won't isn't aren't wasn't weren't shouldn't
   mustn't couldn't wouldn't haven't hasn't without`,
 );
 
@@ -63,7 +63,7 @@ export const CONDITION_WORDS = createWordSet(
 );
 
 export const ADVERBS = createWordSet(
-  'only also just still really definitely probably usually never',
+  'only also just still really definitely probably usually',
 );
 
 /** Words that come before the noun that they describe. */
@@ -83,7 +83,6 @@ export const INCOMPLETE_ENDINGS = createWordSet(
   AUXILIARY_VERBS,
   IMPERATIVE_VERBS,
   CONDITION_WORDS,
-  ADVERBS,
   `and or but so that which who where what how why whether than as then until till before after
   of to for from with at by into onto near behind above below under over between through across
   along about round around against in on is it's that's they're they you he she do did be got think thinks thought

@@ -91,3 +91,7 @@ export function formatBearing(bearingDeg: number): string {
   const pointIndex = Math.round((bearingDeg / 360) * COMPASS_POINTS.length);
   return `${Math.round(bearingDeg) % 360}° ${COMPASS_POINTS[pointIndex % COMPASS_POINTS.length]}`;
 }
+
+export function formatElevation(elevationDeg: number): string {
+  return `${Math.round(elevationDeg)}°`;
+}

@@ -1,0 +1,40 @@
+import {useState} from 'react';
+import {StyleSheet, TextInput, type TextInputProps} from 'react-native';
+import {useColors} from '../../helpers/theme';
+
+export const TEXT_LINE_HEIGHT = 23;
+
+/** A borderless input that is as tall as its text. */
+export function GrowingInput({style, ...props}: TextInputProps) {
+  const colors = useColors();
+  const [contentHeight, setContentHeight] = useState(0);
+  return (
+    <TextInput
+      multiline
+      scrollEnabled={false}
+      placeholderTextColor={colors.textMuted}
+      selectionColor={colors.accent}
+      onContentSizeChange={({nativeEvent}) =>
+        setContentHeight(nativeEvent.contentSize.height)
+      }
+      {...props}
+      style={[
+        styles.input,
+        {minHeight: contentHeight, color: colors.text},
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    padding: 0,
+    paddingTop: 0,
+    fontSize: 16,
+    lineHeight: TEXT_LINE_HEIGHT,
+    textAlignVertical: 'top',
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+});

@@ -1,0 +1,27 @@
+import {defineScopedMessages} from '../../../helpers/intl';
+
+export const messages = defineScopedMessages('scouts.blocks', {
+  text: 'Note',
+  photo: 'Photo',
+  video: 'Video',
+  memo: 'Voice memo',
+  file: 'File',
+  plot: 'Plot',
+  actions: 'Actions for {name}',
+  open: 'Open {name}',
+  noteField: 'Note text',
+  notePlaceholder: 'What does the crew need to know?',
+  editNote: 'Edit note',
+  captionField: 'Caption',
+  addCaption: 'Add caption',
+  editCaption: 'Edit caption',
+  transcriptField: 'Transcript',
+  transcriptPlaceholder: 'Type, or dictate with the keyboard’s microphone',
+  editTranscript: 'Edit transcript',
+  transcribeAgain: 'Transcribe again',
+  missingPlot: 'This plot was deleted',
+  markUp: 'Mark up full screen',
+  arrange: 'Reorder',
+  moveToTab: 'Move to tab',
+  moved: 'Moved to “{tab}”',
+});

@@ -1,0 +1,63 @@
+import {useMemo, useReducer, useState} from 'react';
+import {useWindowDimensions, type LayoutChangeEvent} from 'react-native';
+import type {Box} from '../../../domain/scout/markup/Mark';
+import {
+  createTextSurface,
+  type WordBox,
+} from '../../../domain/scout/markup/surface';
+import {
+  splitWords,
+  type Line,
+  type TextSpan,
+} from '../../../domain/scout/text/lines';
+import {TEXT_LINE_HEIGHT} from '../GrowingInput';
+
+/** Each function returns an onLayout handler. A word is laid out in its line, and a line in the text. */
+export interface TextMeasurer {
+  measureText(): (event: LayoutChangeEvent) => void;
+  measureLine(line: Line): (event: LayoutChangeEvent) => void;
+  measureWord(word: TextSpan): (event: LayoutChangeEvent) => void;
+}
+
+/** Collects where each word of lines is drawn, relative to the parent of the text. */
+export function useTextSurface(lines: Line[], isMeasured: boolean) {
+  const {fontScale} = useWindowDimensions();
+  const [boxes] = useState(() => new Map<string, Box>());
+  const [, requestRender] = useReducer(count => count + 1, 0);
+
+  const measurer = useMemo((): TextMeasurer => {
+    const createHandler = (key: string) => (event: LayoutChangeEvent) => {
+      boxes.set(key, event.nativeEvent.layout);
+      requestRender();
+    };
+    return {
+      measureText: () => createHandler('text'),
+      measureLine: line => createHandler(`line ${line.start}`),
+      measureWord: word => createHandler(`word ${word.start}`),
+    };
+  }, [boxes]);
+
+  function listWordBoxes(line: Line): WordBox[] {
+    const textBox = boxes.get('text');
+    const lineBox = boxes.get(`line ${line.start}`);
+    return splitWords(line).flatMap(word => {
+      const box = boxes.get(`word ${word.start}`);
+      return textBox && lineBox && box
+        ? {
+            ...word,
+            ...box,
+            x: textBox.x + lineBox.x + box.x,
+            y: textBox.y + lineBox.y + box.y,
+          }
+        : [];
+    });
+  }
+
+  return {
+    surface: createTextSurface(
+      isMeasured ? lines.flatMap(listWordBoxes) : [],
+      TEXT_LINE_HEIGHT * fontScale,
+    ),
+    measurer: isMeasured ? measurer : undefined,
+  };
+}

@@ -1,0 +1,107 @@
+import {useCallback, useRef, useState} from 'react';
+import {useIntl} from 'react-intl';
+import type {TabReference} from '../../../domain/scout/scouts';
+import {useActiveEffect} from '../../../helpers/navigation';
+import {useShowToast} from '../../../helpers/toast';
+import type {
+  CameraControls,
+  VideoRecording,
+} from '../../../services/media/Camera';
+import type {CapturedMedia} from '../../../services/media/MediaPicker';
+import {useServices} from '../../../services/useServices';
+import {useAppDispatch} from '../../../store/hooks';
+import {addMedia} from '../../../store/scouts/mediaThunks';
+import {describeSaveError} from '../describeSaveError';
+import {messages} from './messages';
+
+/** Takes photos and video with a CameraView, and adds each to tab. */
+export function useCapture(tab: TabReference) {
+  const {formatMessage} = useIntl();
+  const {haptics} = useServices();
+  const dispatch = useAppDispatch();
+  const showToast = useShowToast();
+  const cameraRef = useRef<CameraControls>(null);
+  const videoRef = useRef<{
+    recording: Promise<VideoRecording>;
+    captured: Promise<void>;
+  }>(null);
+  const [activity, setActivity] = useState<'idle' | 'photo' | 'video'>('idle');
+  const [isVisible, setIsVisible] = useState(false);
+  const [addedIds, setAddedIds] = useState<string[]>([]);
+
+  function showFailure(error: unknown) {
+    haptics.play('warning');
+    showToast({
+      message: formatMessage(messages.saveFailed, {
+        reason: describeSaveError(error),
+      }),
+      isError: true,
+    });
+  }
+
+  /** Resolves once the camera is free again. Resizing continues after that. */
+  async function finishCapture(
+    kind: CapturedMedia['kind'],
+    capture: Promise<CapturedMedia>,
+  ) {
+    haptics.play('tick');
+    setActivity(kind);
+    try {
+      dispatch(addMedia(tab, await capture)).then(
+        block => setAddedIds(ids => [...ids, block.id]),
+        showFailure,
+      );
+    } catch (error) {
+      showFailure(error);
+    }
+    videoRef.current = null;
+    setActivity('idle');
+  }
+
+  const stopVideo = useCallback(async () => {
+    const video = videoRef.current;
+    videoRef.current = null;
+    if (video) {
+      // finishCapture reports a failure of the recording.
+      await Promise.allSettled([
+        video.recording.then(({stop}) => stop()),
+        video.captured,
+      ]);
+    }
+  }, []);
+
+  useActiveEffect(
+    useCallback(() => {
+      setIsVisible(true);
+      return () => {
+        stopVideo();
+        setIsVisible(false);
+      };
+    }, [stopVideo]),
+  );
+
+  return {
+    cameraRef,
+    activity,
+    addedIds,
+    isCameraActive: isVisible || activity !== 'idle',
+    stopVideo,
+    takePhoto() {
+      if (cameraRef.current) {
+        finishCapture('photo', cameraRef.current.takePhoto());
+      }
+    },
+    startVideo() {
+      if (cameraRef.current) {
+        const recording = cameraRef.current.startVideo();
+        videoRef.current = {
+          recording,
+          captured: finishCapture(
+            'video',
+            recording.then(({video}) => video),
+          ),
+        };
+      }
+    },
+  };
+}
