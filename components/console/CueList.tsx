@@ -93,6 +93,7 @@ export function CueList({
     <>
       <List
         ref={listRef}
+        nestedScrollEnabled
         data={cues}
         keyExtractor={cue => cue.id}
         renderItem={({item: cue, index}) => (

@@ -77,6 +77,7 @@ export function LookGrid({
       ) : (
         <List
           key={kind}
+          nestedScrollEnabled
           data={records}
           numColumns={Math.max(2, Math.floor(width / TILE_WIDTH))}
           keyExtractor={record => record.id}

@@ -56,7 +56,7 @@ function SenderCard({sources}: {sources: OtherSource[]}) {
   const settings = useAppSelector(selectOutputSettings);
   const [{name, address, protocol, priorities}] = sources;
   const outcome = getMergeOutcome(settings, sources[0]);
-  const universes = sources.map(({universe}) => universe).sort((a, b) => a - b);
+  const universes = sources.map(({universe}) => universe);
   return (
     <Card>
       <View style={styles.header}>

@@ -18,7 +18,7 @@ import {ConflictSheet} from './ConflictSheet';
 import {messages} from './messages';
 import {OutputNotes} from './OutputNotes';
 import {OutputSettingsSheet} from './OutputSettingsSheet';
-import {describeOutput} from './outputText';
+import {describeOutput, describePhase} from './outputText';
 import {useDeskValue} from './useDeskValue';
 import {useStartOutput} from './useStartOutput';
 
@@ -40,7 +40,7 @@ export function OutputBar({live}: {live: LiveConsole}) {
   const {phase, conflicts, liveUniverses} = useObservable(output.status);
   const settings = useAppSelector(selectOutputSettings);
   const {firstArtNetUniverse} = useAppSelector(selectSettings);
-  const isBlackout = useDeskValue(desk, ({state}) => state.isBlackout);
+  const title = useDeskValue(desk, ({state}) => describePhase(phase, state));
   const description = useDeskValue(desk, () =>
     describeOutput(
       settings,
@@ -50,7 +50,7 @@ export function OutputBar({live}: {live: LiveConsole}) {
   );
   const isOn = phase !== 'off';
   const tone = PHASE_TONES[phase];
-  const title = formatMessage(messages[phase]);
+
   const toneStyle = {
     borderColor: colors[tone ?? 'surface'],
     backgroundColor: tone ? applyOpacity(colors[tone]) : colors.surface,
@@ -74,10 +74,12 @@ export function OutputBar({live}: {live: LiveConsole}) {
           style={styles.summary}>
           <View style={styles.title}>
             <StatusDot color={tone ?? 'textMuted'} />
-            <Text aria-live="polite" variant="rowTitle" color={tone}>
-              {isBlackout
-                ? formatMessage(messages.blackoutTitle, {title})
-                : title}
+            <Text
+              aria-live="polite"
+              variant="rowTitle"
+              color={tone}
+              style={styles.titleText}>
+              {title}
             </Text>
           </View>
           <Text
@@ -115,5 +117,6 @@ const styles = StyleSheet.create({
   row: {flexDirection: 'row'},
   summary: {flex: 1, gap: 2, paddingVertical: 10, paddingLeft: spacing.md},
   title: {flexDirection: 'row', alignItems: 'center', gap: 6},
+  titleText: {flexShrink: 1},
   toggle: {justifyContent: 'center', paddingHorizontal: spacing.md},
 });

@@ -6,6 +6,7 @@ export const messages = defineScopedMessages('output', {
   listening: 'Listening first…',
   live: 'Output is live',
   blackoutTitle: '{title} · Blackout',
+  masterTitle: '{title} · Master {level, number, percent}',
   universes: '{count, plural, one {Universe} other {Universes}} {list}',
   nothingTouched: 'No levels yet',
   priority: 'Priority {priority}',

@@ -1,4 +1,5 @@
 import uniq from 'lodash-es/uniq';
+import type {ConsoleState} from '../../domain/console/ConsoleState';
 import type {OutputSettings} from '../../domain/console/output/OutputSettings';
 import type {OutputStatus} from '../../domain/console/output/OutputStatus';
 import {
@@ -16,6 +17,20 @@ export function describeUniverses(universes: number[]): string {
     count: universes.length,
     list: formatNumberRanges(universes),
   });
+}
+
+/** Includes whatever keeps the stage darker than the faders say. */
+export function describePhase(
+  phase: OutputStatus['phase'],
+  {isBlackout, grandMaster}: ConsoleState,
+): string {
+  const title = formatMessage(messages[phase]);
+  if (isBlackout) {
+    return formatMessage(messages.blackoutTitle, {title});
+  }
+  return grandMaster < 1
+    ? formatMessage(messages.masterTitle, {title, level: grandMaster})
+    : title;
 }
 
 function describeRoute(settings: OutputSettings): string[] {

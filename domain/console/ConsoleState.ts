@@ -28,7 +28,10 @@ export interface FixtureCommand {
 
 /** Everything that the operator has done. It is immutable and never persisted. Times are monotonic. */
 export interface ConsoleState {
-  /** They override the playback. Every fixture under control has an entry, even an empty one. */
+  /**
+   * They override the playback. Every fixture under control has an entry, even
+   * an empty one. The latest change is the last key, and wins where fixtures overlap.
+   */
   manualLevels: LookLevels;
   /** Values in 0..MAX_SLOT_VALUE by absolute address. They override the fixtures. */
   rawValues: ReadonlyMap<number, number>;

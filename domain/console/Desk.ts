@@ -27,7 +27,7 @@ export interface Desk {
   /** Brings the snapshot up to date with a running fade or command. */
   refreshSnapshot(): void;
   renderFrame(): Frame;
-  /** Returns the universes of renderFrame in ascending order, without rendering. */
+  /** Returns the universes of renderFrame without rendering. */
   listTouchedUniverses(): number[];
   reset(): void;
 }
@@ -71,9 +71,7 @@ export function createDesk(clock: Clock, initialShow: ConsoleShow): Desk {
         ),
         ...[...rawValues.keys()].map(splitAbsoluteAddress),
       ];
-      return [...new Set(addresses.map(({universe}) => universe))].sort(
-        (a, b) => a - b,
-      );
+      return [...new Set(addresses.map(({universe}) => universe))];
     },
     reset: () => apply(() => INITIAL_CONSOLE_STATE),
   };

@@ -48,7 +48,8 @@ export function setFixtureLevels(
       const changes = getChanges(fixture);
       if (Object.keys(changes).length > 0) {
         const {id} = fixture;
-        manualLevels[id] = mergeLevels(manualLevels[id], changes);
+        delete manualLevels[id];
+        manualLevels[id] = mergeLevels(state.manualLevels[id], changes);
         changedIds.add(id);
       }
     }

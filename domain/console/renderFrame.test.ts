@@ -11,6 +11,7 @@ import {
   setFaderLevel,
   setGrandMaster,
   setSoloFixture,
+  shiftFaderLevel,
   toggleBlackout,
 } from './fixtureActions';
 import {checkSlot, setRawValue} from './rawActions';
@@ -80,6 +81,30 @@ describe('fixtures', () => {
     engine.setLevel('a', 'Zoom', value / (256 ** byteCount - 1));
 
     expect(engine.renderSlots(byteCount)).toEqual(expected);
+  });
+
+  test('gives an overlapped slot to the fixture that changed last', () => {
+    const engine = createTestEngine({a: [dimmer, '1/1'], b: [dimmer, '1/1']});
+    engine.setLevel('a', 'Dimmer', 1);
+    engine.setLevel('b', 'Dimmer', 0);
+
+    engine.setLevel('a', 'Dimmer', 0.2);
+
+    expect(engine.renderSlots(1)).toEqual([51]);
+  });
+
+  test('shifts each fixture from its own level', () => {
+    const engine = createTestEngine({a: [dimmer, '1/1'], b: [dimmer, '1/2']});
+    engine.setLevel('b', 'Dimmer', 0.4);
+    const target = {
+      fixtures: engine.rig.fixtures,
+      name: 'Dimmer',
+      cellName: null,
+    };
+
+    engine.apply(shiftFaderLevel(target, 0.2));
+
+    expect(engine.renderSlots(2)).toEqual([51, 153]);
   });
 
   test('drops the slots of a fixture past 512', () => {

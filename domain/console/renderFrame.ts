@@ -1,7 +1,13 @@
 import {splitAbsoluteAddress} from '../patch/address';
 import type {ConsoleShow, ConsoleState, FixtureCommand} from './ConsoleState';
 import {applyEffect} from './effects';
-import {ensureUniverse, readChannel, writeChannel, type Frame} from './Frame';
+import {
+  ensureUniverse,
+  readChannel,
+  writeChannel,
+  writeFixture,
+  type Frame,
+} from './Frame';
 import {computeBaseLevels, getFadeProgress} from './levels';
 import {computeLocateLevels} from './locate';
 import type {ModeLayout} from './ModeLayout';
@@ -16,8 +22,6 @@ interface LiveFixture {
   /** Fractions in 0..1, by parameter index. */
   levels: number[];
 }
-
-const SINGLE_SLOT_OFFSETS = [1];
 
 function computeLiveFixtures(
   {rig, effects}: ConsoleShow,
@@ -41,7 +45,12 @@ function computeLiveFixtures(
   }
   const solo = liveFixtures.get(state.soloFixtureId ?? '');
   if (solo) {
-    solo.levels = computeLocateLevels(solo.layout);
+    // It moves to the end, so that no overlapping fixture overwrites it.
+    liveFixtures.delete(solo.fixture.id);
+    liveFixtures.set(solo.fixture.id, {
+      ...solo,
+      levels: computeLocateLevels(solo.layout),
+    });
   }
   return liveFixtures;
 }
@@ -58,25 +67,6 @@ function scaleIntensity({layout, levels}: LiveFixture, factor: number): void {
   if (total === 0) {
     cellDimmerIndexes.forEach(index => (levels[index] = 0));
   }
-}
-
-function writeFixture(frame: Frame, {fixture, levels}: LiveFixture): void {
-  const {outputParameters} = fixture.layout;
-  fixture.entry.addresses.forEach(({universe, address, dmxBreak}) => {
-    const universeFrame = ensureUniverse(frame, universe);
-    for (let position = 0; position < outputParameters.length; position++) {
-      const parameter = outputParameters[position];
-      if (parameter.dmxBreak === dmxBreak) {
-        const {multiplierIndexes} = parameter;
-        let level = levels[parameter.index];
-        for (let depth = 0; depth < multiplierIndexes.length; depth++) {
-          level *= levels[multiplierIndexes[depth]];
-        }
-        const value = (level * parameter.maxValue + 0.5) >>> 0;
-        writeChannel(universeFrame, address, parameter.offsets, value);
-      }
-    }
-  });
 }
 
 /** The grand master scales a raw slot unless the patch says that it is not an intensity. */
@@ -100,8 +90,9 @@ function writeRawValues(frame: Frame, rig: Rig, state: ConsoleState): void {
     ) {
       value = Math.round(value * state.grandMaster);
     }
-    const universeFrame = ensureUniverse(frame, universe);
-    writeChannel(universeFrame, address, SINGLE_SLOT_OFFSETS, value);
+    const {values, controlledFlags} = ensureUniverse(frame, universe);
+    values[address - 1] = value;
+    controlledFlags[address - 1] = 1;
   }
 
   state.rawValues.forEach(writeSlot);
@@ -152,7 +143,7 @@ export function renderFrame(
   computeLiveFixtures(show, state, timeMs).forEach((liveFixture, id) => {
     const isMuted = soloFixtureId !== null && id !== soloFixtureId;
     scaleIntensity(liveFixture, isMuted ? 0 : masterLevel);
-    writeFixture(frame, liveFixture);
+    writeFixture(frame, liveFixture.fixture, liveFixture.levels);
   });
   writeRawValues(frame, show.rig, state);
   excludeProtectedValues(frame, show.rig);

@@ -20,11 +20,18 @@ import {formatLevel, PERCENT_SCALE} from './levelScale';
 import {LevelSheet} from './LevelSheet';
 import {useLevelControl} from './useLevelControl';
 
-export const MIN_FADER_WIDTH = 56;
+export const MIN_FADER_WIDTH = 58;
 const CAP_HEIGHT = 4;
 /** The value's touch area reaches this far into the track. */
 const VALUE_OVERLAP = 16;
+const CAPTION_GAP = 6;
+const CAPTION_LINE_HEIGHT = 17;
 const MAX_TEXT_SCALE = 1.15;
+/** Aligns another control with the tracks of the faders beside it. */
+export const TRACK_MARGINS = {
+  marginTop: MIN_TOUCH_SIZE - VALUE_OVERLAP,
+  marginBottom: CAPTION_GAP + 2 * CAPTION_LINE_HEIGHT,
+};
 
 interface FaderProps {
   label: string;
@@ -106,11 +113,9 @@ export function Fader({
               key={index}
               variant="caption"
               color="textMuted"
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              minimumFontScale={0.8}
+              numberOfLines={captions ? 1 : 2}
               maxFontSizeMultiplier={MAX_TEXT_SCALE}
-              style={styles.caption}>
+              style={[styles.caption, !captions && styles.twoLineCaption]}>
               {caption}
             </Text>
           ))}
@@ -140,7 +145,7 @@ const useThemedStyles = createThemedStyles(colors => ({
   },
   track: {
     flex: 1,
-    marginBottom: 6,
+    marginBottom: CAPTION_GAP,
     borderRadius: CORNER_RADIUS,
     backgroundColor: colors.surface,
     overflow: 'hidden',
@@ -158,5 +163,11 @@ const useThemedStyles = createThemedStyles(colors => ({
     width: 6,
     backgroundColor: colors.danger,
   },
-  caption: {height: 18, textAlign: 'center'},
+  caption: {
+    height: CAPTION_LINE_HEIGHT,
+    marginHorizontal: -spacing.xs,
+    fontSize: 12,
+    textAlign: 'center',
+  },
+  twoLineCaption: {height: 2 * CAPTION_LINE_HEIGHT},
 }));

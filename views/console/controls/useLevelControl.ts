@@ -4,7 +4,9 @@ import type {ViewProps} from 'react-native';
 import {Gesture} from 'react-native-gesture-handler';
 
 /** Below the distance at which a scroll view takes the touch. */
-const ACTIVATION_DISTANCE = 4;
+const ACTIVE_OFFSET: [number, number] = [-5, 5];
+/** A swipe across a bank of faders scrolls it, and must never move one. */
+const FAIL_OFFSET: [number, number] = [-6, 6];
 /** A short fader still takes this much travel from 0 to full. */
 const MIN_TRAVEL = 160;
 const ACCESSIBILITY_STEP = 0.05;
@@ -26,10 +28,7 @@ export function useLevelControl(
 ) {
   // The drag keeps its own level, so that it can pass a range that the output skips.
   const dragLevelRef = useRef(level);
-  const activeOffset: [number, number] = [
-    -ACTIVATION_DISTANCE,
-    ACTIVATION_DISTANCE,
-  ];
+
   const drag = Gesture.Pan()
     .runOnJS(true)
     .withTestId(label)
@@ -58,8 +57,8 @@ export function useLevelControl(
   return {
     gesture:
       axis === 'horizontal'
-        ? drag.activeOffsetX(activeOffset)
-        : drag.activeOffsetY(activeOffset),
+        ? drag.activeOffsetX(ACTIVE_OFFSET).failOffsetY(FAIL_OFFSET)
+        : drag.activeOffsetY(ACTIVE_OFFSET).failOffsetX(FAIL_OFFSET),
     accessibilityProps,
   };
 }
