@@ -7,6 +7,7 @@ import {
   type OtherSource,
 } from '../../domain/console/output/otherSources';
 import type {Output} from '../../domain/console/output/Output';
+import {getSourceTitle} from '../../domain/network/Source';
 import {PROTOCOL_NAMES} from '../../domain/network/universes';
 import {spacing} from '../../helpers/tokens';
 import {selectOutputSettings} from '../../store/console/selectors';
@@ -54,14 +55,14 @@ export function ConflictSheet({output, conflicts}: ConflictSheetProps) {
 function SenderCard({sources}: {sources: OtherSource[]}) {
   const {formatMessage} = useIntl();
   const settings = useAppSelector(selectOutputSettings);
-  const [{name, address, protocol, priorities}] = sources;
+  const [{address, protocol, priorities}] = sources;
   const outcome = getMergeOutcome(settings, sources[0]);
   const universes = sources.map(({universe}) => universe);
   return (
     <Card>
       <View style={styles.header}>
         <View style={styles.texts}>
-          <Text variant="rowTitle">{name || address}</Text>
+          <Text variant="rowTitle">{getSourceTitle(sources[0])}</Text>
           <Text variant="caption" color="textMuted">
             {formatMessage(messages.sourceDetails, {
               address,

@@ -2,6 +2,7 @@ import uniq from 'lodash-es/uniq';
 import type {ConsoleState} from '../../domain/console/ConsoleState';
 import type {OutputSettings} from '../../domain/console/output/OutputSettings';
 import type {OutputStatus} from '../../domain/console/output/OutputStatus';
+import {getSourceTitle} from '../../domain/network/Source';
 import {
   getNetworkUniverse,
   PROTOCOL_NAMES,
@@ -92,7 +93,7 @@ export function listStatusNotes(status: OutputStatus): string[] {
     notes.push(formatMessage(messages.unreachableNote, {universes}));
   }
   if (sharedSources.length > 0) {
-    const names = uniq(sharedSources.map(({name, address}) => name || address));
+    const names = uniq(sharedSources.map(getSourceTitle));
     notes.push(formatMessage(messages.sharedNote, {names: names.join(', ')}));
   }
   return notes;

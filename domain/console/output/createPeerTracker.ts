@@ -1,5 +1,7 @@
 import uniq from 'lodash-es/uniq';
 import {decodeArtNetPacket} from '../../artnet/decode';
+import {SOURCE_TIMEOUTS_MS} from '../../network/sourceLoss';
+import {MAX_TRACKED_COUNT} from '../../network/SourceTable';
 import {getShowUniverse} from '../../network/universes';
 import {
   decodeSacnPacket,
@@ -10,10 +12,8 @@ import {
 import {LEVELS_START_CODE, PRIORITIES_START_CODE} from '../../sacn/layout';
 import type {OtherSource} from './otherSources';
 
-const SOURCE_TIMEOUTS_MS = {sacn: 2500, artnet: 10_000};
 /** About ten polls, so that replies lost on Wi-Fi do not cut a node's levels. */
 const NODE_TIMEOUT_MS = 30_000;
-const MAX_ENTRY_COUNT = 1000;
 
 interface TrackedSource extends OtherSource {
   expiryTimeMs: number;
@@ -29,7 +29,7 @@ interface TrackedNode {
 }
 
 function setBounded<Entry>(map: Map<string, Entry>, key: string, entry: Entry) {
-  if (map.size < MAX_ENTRY_COUNT || map.has(key)) {
+  if (map.size < MAX_TRACKED_COUNT || map.has(key)) {
     map.set(key, entry);
   }
 }
