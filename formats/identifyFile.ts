@@ -10,6 +10,7 @@ import {GDTF_ENTRY_NAME} from './gdtf/readGdtf';
 import {isIesFile} from './ies/isIesFile';
 import {SCENE_ENTRY_NAME} from './mvr/readScene';
 import {hasPatchListHeadings} from './patch-list/readTable';
+import {isRoomScan} from './room-scan/isRoomScan';
 import {MANIFEST_ENTRY_NAME, SHOWFILE_EXTENSION} from './showfile/layout';
 
 const HEAD_BYTES = 64 * 1024;
@@ -48,6 +49,9 @@ function identifyHead(head: Uint8Array): PlainKind | undefined {
   }
   // Every signature is ASCII, and Latin-1 decodes any bytes.
   const text = strFromU8(head, true).replace(/^\xef\xbb\xbf/, '');
+  if (isRoomScan(text)) {
+    return 'roomScan';
+  }
   return hasPatchListHeadings(text) ? 'patchList' : undefined;
 }
 

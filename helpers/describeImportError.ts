@@ -27,7 +27,7 @@ const messages = defineScopedMessages<ImportProblem['kind']>('importError', {
   notShowfile:
     'It isn’t a Trimheight showfile. Ask for an MVR or a patch list instead.',
   notUtf8:
-    'Its text isn’t in UTF-8. In your spreadsheet or editor, save it as “CSV UTF-8” or UTF-8 text.',
+    'It isn’t plain UTF-8 text. In your spreadsheet or editor, save it as “CSV UTF-8” or UTF-8 text.',
   noRows: 'It has no rows of fixtures.',
   textTooLarge: 'The file is larger than the {maxTextMb} MB limit.',
   unclosedQuote:

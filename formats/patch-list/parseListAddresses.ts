@@ -3,19 +3,15 @@ import {
   SLOT_COUNT,
   type DmxAddress,
 } from '../../domain/patch/address';
+import {normalizeNumber} from './cells';
 
 const UNPATCHED_PATTERN = /^(|0+|\d+\s*\/\s*0+|n\/a|none|unpatched)$/i;
 /** Separates the addresses of a fixture with several breaks. */
-const BREAK_SEPARATOR_PATTERN = /\s*[;+]\s*|,\s+/;
+const BREAK_SEPARATOR_PATTERN = /\s*;\s*|,\s+|\s\+\s/;
 const RANGE_END_PATTERN = /\s*[-–]\s*\d+([/.]\d+)?$/;
 const INTEGER_PATTERN = /^\d+$/;
 /** "1,025" can be absolute address 1025, or 1/25. */
 const GROUPED_THOUSANDS_PATTERN = /^\d+,\d{3}$/;
-
-/** A spreadsheet can write the integer 17 as 17.0. */
-export function removeZeroFraction(text: string): string {
-  return text.replace(/^(\d+)[.,]0+$/, '$1');
-}
 
 function parseWithoutUniverse(text: string): DmxAddress | null {
   const startText = text.replace(RANGE_END_PATTERN, '');
@@ -48,11 +44,11 @@ export function parseListAddresses(
   addressText: string,
   universeText: string,
 ): DmxAddress[] | null {
-  if (UNPATCHED_PATTERN.test(removeZeroFraction(addressText))) {
+  if (UNPATCHED_PATTERN.test(normalizeNumber(addressText))) {
     return [];
   }
   const splitBreaks = (text: string) =>
-    text.split(BREAK_SEPARATOR_PATTERN).map(removeZeroFraction);
+    text.split(BREAK_SEPARATOR_PATTERN).map(normalizeNumber);
   const universeTexts = splitBreaks(universeText.replace(/^U\s*/i, ''));
   const addresses = splitBreaks(addressText).map((text, index) =>
     universeText

@@ -4,19 +4,16 @@ import uniq from 'lodash-es/uniq';
 import {SLOT_COUNT, type DmxAddress} from '../../domain/patch/address';
 import {mapInSteps} from '../../domain/tasks/mapInSteps';
 import type {Task} from '../../domain/tasks/Task';
+import {cleanCell, normalizeNumber} from './cells';
 import {
   recognizeFurtherBreaks,
   type BreakColumns,
   type ColumnMapping,
   type ListField,
 } from './columns';
-import {parseListAddresses, removeZeroFraction} from './parseListAddresses';
+import {parseListAddresses} from './parseListAddresses';
 import type {Table, TableRow} from './readTable';
 
-/** What exporters write in a cell that has no value. */
-const EMPTY_MARKERS = new Set(['-', '–', '—', 'null', 'NULL']);
-/** The apostrophe that keeps a spreadsheet from running text as a formula. */
-const FORMULA_GUARD_PATTERN = /^'(?=[=+\-@\t\r])/;
 const TOTAL_PATTERN = /^(sub|grand )?totals?\b/i;
 const EXAMPLE_ROW_COUNT = 50;
 const EXAMPLE_COUNT = 2;
@@ -53,15 +50,8 @@ export interface PatchList {
   skippedRowNumbers: number[];
 }
 
-function cleanCell(cell: string | undefined): string {
-  const text = cell?.trim();
-  return !text || EMPTY_MARKERS.has(text)
-    ? ''
-    : text.replace(FORMULA_GUARD_PATTERN, '');
-}
-
 function parseFootprint(text: string): number | null {
-  const footprint = Number(removeZeroFraction(text));
+  const footprint = Number(normalizeNumber(text));
   return Number.isInteger(footprint) &&
     footprint >= 1 &&
     footprint <= SLOT_COUNT
@@ -113,10 +103,10 @@ function convertRow(
     addresses,
     invalidAddress,
     fields: {
-      fixtureNumber: removeZeroFraction(getText('fixtureNumber')),
+      fixtureNumber: normalizeNumber(getText('fixtureNumber')),
       label: getText('label'),
       positionName: getText('positionName'),
-      unitNumber: removeZeroFraction(getText('unitNumber')),
+      unitNumber: normalizeNumber(getText('unitNumber')),
       color: getText('color'),
       circuit: getText('circuit'),
       notes: getText('notes'),
