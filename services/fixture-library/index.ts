@@ -1,1 +1,5 @@
-export interface FixtureLibraryServices {}
+import type {FixtureLibrary} from './FixtureLibrary';
+
+export interface FixtureLibraryServices {
+  fixtureLibrary: FixtureLibrary;
+}

@@ -1,6 +1,15 @@
+import {createSampleShareApi} from '../../../dev/stand-ins/fixture-library/sampleShareApi';
 import type {CoreServices} from '../../../services/CoreServices';
-import type {FixtureLibraryServices} from '../../../services/fixture-library';
+import {createFixtureLibrary} from '../../../services/fixture-library/createFixtureLibrary';
 
-export function createFixtureLibraryFakes(_core: CoreServices) {
-  return {} satisfies FixtureLibraryServices;
+export function createFixtureLibraryFakes(core: CoreServices) {
+  const simulateTransfer = jest.fn(async () => {});
+  const api = createSampleShareApi(core.fileStore, simulateTransfer);
+  return {
+    fixtureLibrary: {
+      ...createFixtureLibrary(api, core),
+      simulateTransfer,
+      expireSession: api.expireSession,
+    },
+  };
 }
