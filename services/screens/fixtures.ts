@@ -5,6 +5,6 @@ export interface FixturesScreenProps {
   FixtureDetail: {fixtureTypeId: string};
   GdtfAccount: NoProps;
   ShareFixture: {libraryFixtureId: string};
-  /** Creates a type, edits fixtureTypeId, or copies its mode copiedModeIndex. */
-  CustomFixture: {fixtureTypeId?: string; copiedModeIndex?: number};
+  /** Creates a type, or edits or copies one mode of fixtureTypeId. */
+  CustomFixture: {fixtureTypeId?: string; modeIndex?: number; isCopy?: boolean};
 }
