@@ -19,6 +19,10 @@
       * {
         scrollbar-width: none;
       }
+      /* A phone's multiline input grows with its text. */
+      textarea {
+        field-sizing: content;
+      }
     </style>
   </head>
   <body>

@@ -60,6 +60,8 @@ export async function launchApp({
   isTablet,
   prepare,
 }: LaunchOptions = {}) {
+  // Toasts and live tools update on their own timers, outside any act() scope.
+  Object.assign(globalThis, {IS_REACT_ACT_ENVIRONMENT: false});
   mockNativeComponents();
   Dimensions.set({window: isTablet ? TABLET_WINDOW : PHONE_WINDOW});
   const navigator = createPhoneNavigator();

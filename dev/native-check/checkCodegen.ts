@@ -53,13 +53,9 @@ function findMissingMethods(moduleDirectory: string): string[] {
   const missingMethods: string[] = [];
 
   if (existsSync(`${moduleDirectory}/android`)) {
-    const packagePath = codegenConfig.android.javaPackageName.replaceAll(
-      '.',
-      '/',
-    );
     const specs = findFiles([moduleDirectory], /Native\w+\.ts$/).map(specPath =>
       readText(
-        `${CODEGEN_DIRECTORY}/android/app/build/generated/source/codegen/java/${packagePath}/${path.parse(specPath).name}Spec.java`,
+        `${CODEGEN_DIRECTORY}/android/app/build/generated/source/codegen/java/com/facebook/fbreact/specs/${path.parse(specPath).name}Spec.java`,
       ),
     );
     missingMethods.push(

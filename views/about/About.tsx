@@ -24,6 +24,11 @@ const CREDITS = [
   {id: 'artNet', url: 'https://art-net.org.uk'},
   {id: 'sacn', url: 'https://tsp.esta.org'},
   {id: 'icons', url: 'https://github.com/ant-design/ant-design-icons'},
+  {id: 'gels', url: 'https://github.com/eosti/color-filter-sds'},
+  {id: 'timeZones', url: 'https://www.openstreetmap.org/copyright'},
+  {id: 'font', url: 'https://openfontlicense.org'},
+  {id: 'pdfJs', url: 'https://github.com/mozilla/pdf.js'},
+  {id: 'sun', url: 'https://github.com/mourner/suncalc'},
 ] as const;
 
 export function About() {
