@@ -71,14 +71,14 @@ export function createMemoryTransport({activeInterface}: ShowNetwork) {
     openSocket,
     onSend: sendEmitter.subscribe,
     /** Puts a packet on the network. */
-    deliver({bytes, sourceAddress, destinationAddress, port}: UdpPacket) {
+    deliver(packet: UdpPacket) {
       for (const socket of sockets) {
         if (
-          socket.port === port &&
+          socket.port === packet.port &&
           !socket.failure.getValue() &&
-          isAddressedTo(socket, destinationAddress)
+          isAddressedTo(socket, packet.destinationAddress)
         ) {
-          socket.onPacket?.(bytes, sourceAddress);
+          socket.onPacket?.(packet.bytes, packet.sourceAddress);
         }
       }
     },

@@ -37,7 +37,7 @@ export function findTies(sources: readonly SourceSummary[]): Finding[] {
 }
 
 export function findPacketLoss(sources: readonly SourceSummary[]): Finding[] {
-  return Object.values(groupBy(sources, 'id')).flatMap(streams => {
+  return Object.values(groupBy(sources, 'address')).flatMap(streams => {
     const lostCount = sumBy(streams, 'lostPacketCount');
     const lostFraction =
       lostCount / (lostCount + sumBy(streams, 'packetCount'));
@@ -48,7 +48,7 @@ export function findPacketLoss(sources: readonly SourceSummary[]): Finding[] {
       maxBy(streams, 'lostPacketCount') ?? streams[0];
     return {
       kind: 'packetLoss',
-      sourceTitle: getSourceTitle(streams[0]),
+      sourceTitle: getSourceTitle(streams.find(({name}) => name) ?? streams[0]),
       lostFraction,
       worstUniverse: {protocol, universe},
     };

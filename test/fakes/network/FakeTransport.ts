@@ -1,12 +1,8 @@
-import {
-  createMemoryTransport,
-  type UdpPacket,
-} from '../../../dev/stand-ins/network/MemoryTransport';
+import {createMemoryTransport} from '../../../dev/stand-ins/network/MemoryTransport';
+import type {TimedPacket} from '../../../dev/stand-ins/network/parseCapture';
 import type {ShowNetwork} from '../../../services/network/ShowNetwork';
 
-export interface TimedPacket extends UdpPacket {
-  timeMs: number;
-}
+export type {TimedPacket};
 
 export type FakeTransport = ReturnType<typeof createFakeTransport>;
 

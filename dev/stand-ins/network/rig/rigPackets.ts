@@ -9,6 +9,7 @@ import {
   ARTNET_PORT,
   MAX_REPLY_PORT_COUNT,
 } from '../../../../domain/artnet/layout';
+import type {DmxProtocol} from '../../../../domain/network/universes';
 import {
   encodeSacnData,
   encodeSacnDiscovery,
@@ -75,45 +76,58 @@ function getLevels(
   return levels;
 }
 
+function createLevelPacket(
+  sender: SimulatedConsole,
+  protocol: DmxProtocol,
+  universe: number,
+  frame: number,
+): UdpPacket {
+  const isSacn = protocol === 'sacn';
+  return {
+    sourceAddress: sender.address,
+    destinationAddress: isSacn
+      ? getMulticastGroup(universe)
+      : BROADCAST_ADDRESS,
+    port: isSacn ? SACN_PORT : ARTNET_PORT,
+    // Most packets reach no socket, so they are encoded on demand.
+    get bytes() {
+      const slots = getLevels(sender, universe, frame);
+      return isSacn
+        ? encodeSacnData({
+            ...getIdentity(sender),
+            universe,
+            priority: sender.priority,
+            sequence: frame,
+            slots,
+          })
+        : encodeArtDmx({
+            portAddress: universe - 1,
+            sequence: (frame % 255) + 1,
+            slots,
+          });
+    },
+  };
+}
+
 function listLevelPackets(
   sender: SimulatedConsole,
   frame: number,
 ): UdpPacket[] {
-  const {address: sourceAddress, priority, lossInterval} = sender;
-  if (sender.isUnicast || (lossInterval && frame % lossInterval === 0)) {
+  const {isUnicast, lossInterval, protocols, universes} = sender;
+  if (isUnicast || (lossInterval && frame % lossInterval === 0)) {
     return [];
   }
-  return sender.universes.flatMap(universe => {
-    const slots = getLevels(sender, universe, frame);
-    return sender.protocols.map(protocol =>
-      protocol === 'sacn'
-        ? {
-            sourceAddress,
-            destinationAddress: getMulticastGroup(universe),
-            port: SACN_PORT,
-            bytes: encodeSacnData({
-              ...getIdentity(sender),
-              universe,
-              priority,
-              sequence: frame,
-              slots,
-            }),
-          }
-        : {
-            sourceAddress,
-            destinationAddress: BROADCAST_ADDRESS,
-            port: ARTNET_PORT,
-            bytes: encodeArtDmx({
-              portAddress: universe - 1,
-              sequence: (frame % 255) + 1,
-              slots,
-            }),
-          },
-    );
-  });
+  return protocols.flatMap(protocol =>
+    universes.map(universe =>
+      createLevelPacket(sender, protocol, universe, frame),
+    ),
+  );
 }
 
 function listDiscoveryPackets(sender: SimulatedConsole): UdpPacket[] {
+  if (sender.omitsDiscovery) {
+    return [];
+  }
   return encodeSacnDiscovery(getIdentity(sender), sender.universes).map(
     bytes => ({
       sourceAddress: sender.address,

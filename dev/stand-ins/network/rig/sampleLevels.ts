@@ -2,7 +2,10 @@ import clamp from 'lodash-es/clamp';
 import keyBy from 'lodash-es/keyBy';
 import memoize from 'lodash-es/memoize';
 import {getMaxValue} from '../../../../domain/fixtures/FixtureType';
-import {listPatchedChannels} from '../../../../domain/network/viewer/fixtureValues';
+import {
+  listPatchedChannels,
+  type PatchedChannel,
+} from '../../../../domain/network/viewer/fixtureValues';
 import {SLOT_COUNT} from '../../../../domain/patch/address';
 import {resolvePatch} from '../../../../domain/patch/PatchFixture';
 import {SAMPLE_FIXTURE_TYPES} from '../../../samples/sampleFixtureTypes';
@@ -38,15 +41,48 @@ const FADING_ATTRIBUTES: Record<number, string> = {
   601: 'Dimmer',
 };
 
-const listChannels = memoize((universe: number) =>
-  resolvePatch(SAMPLE_PATCH_ENTRIES, keyBy(SAMPLE_FIXTURE_TYPES, 'id')).flatMap(
-    fixture =>
-      listPatchedChannels(fixture, universe).map(channel => ({
-        ...channel,
-        fixtureNumber: Number(fixture.entry.fixtureNumber),
-      })),
-  ),
-);
+interface SampleChannel extends PatchedChannel {
+  fixtureNumber: number;
+}
+
+function writeChannel(
+  levels: Uint8Array,
+  {definition, slotIndexes, fixtureNumber}: SampleChannel,
+  factor: number,
+) {
+  const {attribute, byteCount, defaultValue} = definition;
+  const fractions = LOOK[attribute];
+  const value = fractions
+    ? Math.round(
+        fractions[fixtureNumber % fractions.length] *
+          factor *
+          getMaxValue(byteCount),
+      )
+    : defaultValue;
+  slotIndexes.forEach((slotIndex, byteIndex) => {
+    levels[slotIndex] = value >> (8 * (byteCount - 1 - byteIndex));
+  });
+}
+
+const getLook = memoize((universe: number) => {
+  const fixtures = resolvePatch(
+    SAMPLE_PATCH_ENTRIES,
+    keyBy(SAMPLE_FIXTURE_TYPES, 'id'),
+  );
+  const channels = fixtures.flatMap(fixture =>
+    listPatchedChannels(fixture, universe).map(channel => ({
+      ...channel,
+      fixtureNumber: Number(fixture.entry.fixtureNumber),
+    })),
+  );
+  const heldLevels = new Uint8Array(SLOT_COUNT);
+  channels.forEach(channel => writeChannel(heldLevels, channel, 1));
+  const fadingChannels = channels.filter(
+    ({fixtureNumber, definition}) =>
+      FADING_ATTRIBUTES[fixtureNumber] === definition.attribute,
+  );
+  return {heldLevels, fadingChannels};
+});
 
 /** Returns 0.4..1: two holds with a fade between them. */
 function getFadeFactor(timeMs: number): number {
@@ -57,26 +93,11 @@ function getFadeFactor(timeMs: number): number {
 
 /** Returns what a console running the sample show sends on one of its universes. */
 export function getSampleLevels(universe: number, timeMs: number): Uint8Array {
-  const levels = new Uint8Array(SLOT_COUNT);
-  for (const {definition, slotIndexes, fixtureNumber} of listChannels(
-    universe,
-  )) {
-    const {attribute, byteCount, defaultValue} = definition;
-    const fractions = LOOK[attribute];
-    const factor =
-      FADING_ATTRIBUTES[fixtureNumber] === attribute
-        ? getFadeFactor(timeMs + fixtureNumber * 700)
-        : 1;
-    const value = fractions
-      ? Math.round(
-          fractions[fixtureNumber % fractions.length] *
-            factor *
-            getMaxValue(byteCount),
-        )
-      : defaultValue;
-    slotIndexes.forEach((slotIndex, byteIndex) => {
-      levels[slotIndex] = value >> (8 * (byteCount - 1 - byteIndex));
-    });
+  const {heldLevels, fadingChannels} = getLook(universe);
+  const levels = heldLevels.slice();
+  for (const channel of fadingChannels) {
+    const staggerMs = channel.fixtureNumber * 700;
+    writeChannel(levels, channel, getFadeFactor(timeMs + staggerMs));
   }
   return levels;
 }

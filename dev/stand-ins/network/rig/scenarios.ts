@@ -12,6 +12,7 @@ export interface SimulatedConsole {
   universes: number[];
   /** Sends only to the nodes, so the phone hears no levels. */
   isUnicast?: boolean;
+  omitsDiscovery?: boolean;
   /** Every frame whose number is a multiple of this is lost. */
   lossInterval?: number;
   /** Slots that jump for a single frame now and then. */
