@@ -14,12 +14,14 @@ export function ViewerBody({
 }: ViewerControls & SlotSelection) {
   const flicker = useViewerState(viewer, 'flicker');
   const isSilent = useViewerState(viewer, 'isSilent');
+  const failure = useViewerState(viewer, 'failure');
   const selection = {viewer, selectedIndex, onSelectSlot};
 
   if (mode === 'flicker' && flicker) {
     return <FlickerList {...selection} flicker={flicker} />;
   }
-  if (isSilent) {
+  // A failed socket already explains the silence.
+  if (isSilent && !failure) {
     return <SilenceHelp viewer={viewer} onChangeUniverse={onChangeUniverse} />;
   }
   return mode === 'fixtures' ? (

@@ -1,5 +1,4 @@
 import type {Finding} from '../../domain/network/rig-check/Finding';
-import {listActiveUniverses} from '../../domain/network/survey/activeUniverses';
 import {getReportedName} from '../../domain/network/survey/matchDevices';
 import type {Scan} from '../../domain/network/survey/startScan';
 import {
@@ -113,8 +112,6 @@ export function describeFinding(finding: Finding, {networkInterface}: Scan) {
 export function describeCoverage(scan: TimedScan): string {
   return intl.formatMessage(messages.coverage, {
     deviceCount: scan.devices.length,
-    universeCount: listActiveUniverses(scan).filter(({hasLevels}) => hasLevels)
-      .length,
     time: scan.timeMs,
   });
 }

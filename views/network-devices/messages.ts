@@ -113,7 +113,7 @@ export const rigCheckMessages = defineScopedMessages('rigCheck', {
   nothingHeardMessage:
     'No console or node was heard. Check that this is the rig’s network.',
   coverage:
-    'Heard {deviceCount, plural, one {# device} other {# devices}} and {universeCount, plural, one {# universe} other {# universes}} at {time, time, short}',
+    'Heard {deviceCount, plural, one {# device} other {# devices}} at {time, time, short}',
   noShow:
     'There is no current show with a patch, so only the network itself was checked.',
   chooseShow: 'Choose show',
