@@ -47,7 +47,7 @@ function findFreeStart(
   patch: Patch,
   fixtures: PatchFixture[],
 ): DmxAddress | null {
-  const slotCount = countRunSlots(fixtures, null);
+  const slotCount = countRunSlots(fixtures, null) ?? Infinity;
   return slotCount > SLOT_COUNT
     ? findNearestFreeAddress(
         patch.fixtures,
