@@ -16,7 +16,7 @@ export const patchMessages = defineScopedMessages('patch', {
   missingType: 'Fixture type missing',
   unmatchedMode: 'Mode not found',
   placeholder: 'Placeholder, footprint unknown',
-  footprint: '{footprint} ch',
+  footprint: '{footprint}\u00a0ch',
   unpatched: 'Unpatched',
   unnamed: 'Unnamed fixture',
   unchecked: 'Unchecked',

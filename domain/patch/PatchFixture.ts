@@ -93,8 +93,9 @@ export function resolvePatch(
   fixtureTypes: FixtureTypesById,
 ): PatchFixture[] {
   return entries
-    .map(entry => resolveFixture(entry, fixtureTypes))
-    .sort((first, second) => first.entry.sortIndex - second.entry.sortIndex);
+    .slice()
+    .sort((first, second) => first.sortIndex - second.sortIndex)
+    .map(entry => resolveFixture(entry, fixtureTypes));
 }
 
 /** Returns the universes that have a patched fixture, in ascending order. */

@@ -5,7 +5,7 @@ import type {SlotSpan} from './PatchFixture';
  * A span is compared with at most this many earlier spans, so that thousands of
  * fixtures on one address cost linear time. Each of them still gets a warning.
  */
-const MAX_OPEN_SPAN_COUNT = 3;
+const MAX_OPEN_SPAN_COUNT = 2;
 
 export interface OverlapWarning {
   kind: 'overlap';
@@ -26,8 +26,10 @@ export interface OverflowWarning {
 export type PatchWarning = OverlapWarning | OverflowWarning;
 
 /** spans belong to one universe and are ordered by first slot. */
-function findUniverseWarnings(spans: readonly SlotSpan[]): PatchWarning[] {
-  const warnings: PatchWarning[] = [];
+function appendUniverseWarnings(
+  spans: readonly SlotSpan[],
+  warnings: PatchWarning[],
+): void {
   // The earlier spans that reach the current slot, by descending last slot.
   const openSpans: SlotSpan[] = [];
   for (const span of spans) {
@@ -58,14 +60,15 @@ function findUniverseWarnings(spans: readonly SlotSpan[]): PatchWarning[] {
       openSpans.pop();
     }
   }
-  return warnings;
 }
 
-/** Returns one warning for each overflow, and one for each overlapping pair. */
+/** Returns one warning for each overflow, and one for each overlapping pair up to MAX_OPEN_SPAN_COUNT. */
 export function findPatchWarnings(
   spansByUniverse: ReadonlyMap<number, readonly SlotSpan[]>,
 ): PatchWarning[] {
-  return [...spansByUniverse.values()].flatMap(findUniverseWarnings);
+  const warnings: PatchWarning[] = [];
+  spansByUniverse.forEach(spans => appendUniverseWarnings(spans, warnings));
+  return warnings;
 }
 
 /** Lists an overlap under both of its fixtures, each time with that fixture as entryId. */
@@ -75,9 +78,12 @@ export function groupWarningsByEntry(
   const groups = new Map<string, PatchWarning[]>();
 
   function addWarning(warning: PatchWarning) {
-    const group = groups.get(warning.entryId) ?? [];
-    group.push(warning);
-    groups.set(warning.entryId, group);
+    const group = groups.get(warning.entryId);
+    if (group) {
+      group.push(warning);
+    } else {
+      groups.set(warning.entryId, [warning]);
+    }
   }
 
   for (const warning of warnings) {
@@ -86,10 +92,15 @@ export function groupWarningsByEntry(
       warning.kind === 'overlap' &&
       warning.otherEntryId !== warning.entryId
     ) {
+      const {kind, entryId, otherEntryId, universe, firstSlot, lastSlot} =
+        warning;
       addWarning({
-        ...warning,
-        entryId: warning.otherEntryId,
-        otherEntryId: warning.entryId,
+        kind,
+        entryId: otherEntryId,
+        otherEntryId: entryId,
+        universe,
+        firstSlot,
+        lastSlot,
       });
     }
   }

@@ -105,7 +105,8 @@ export class ReportPrinter {
       const y = this.startLine(background);
       cellLines.forEach((lines, index) => {
         if (lines[lineIndex]) {
-          drawText(this.page, lines[lineIndex], {...columns[index].style, y});
+          const {typeface, size, align, x} = columns[index].style;
+          drawText(this.page, lines[lineIndex], {typeface, size, align, x, y});
         }
       });
     }

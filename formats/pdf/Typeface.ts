@@ -8,8 +8,8 @@ const INVISIBLE_PATTERN =
 // eslint-disable-next-line no-control-regex -- a control character prints as a space
 const BLANK_PATTERN = /[\s\u0000-\u001f]/g;
 
-interface Glyph {
-  hexCode: string;
+interface GlyphRun {
+  hexCodes: string;
   /** At a font size of 1. */
   width: number;
 }
@@ -39,23 +39,24 @@ function splitCharacters(text: string): string[] {
 }
 
 /**
- * Caches each character's glyph. PDFFont runs OpenType layout on every call,
+ * Caches characters and texts. PDFFont runs OpenType layout on every call,
  * which would dominate the time of a long report on Hermes.
  */
 export function createTypeface(
   font: PDFFont,
   {hasGlyph, onMissingCharacter}: TypefaceOptions,
 ): Typeface {
-  const glyphs = new Map<string, Glyph>();
+  const glyphs = new Map<string, GlyphRun>();
+  const runs = new Map<string, GlyphRun>();
 
-  function loadGlyph(character: string): Glyph {
+  function loadGlyph(character: string): GlyphRun {
     const isMissing = !hasGlyph(character.codePointAt(0)!);
     if (isMissing) {
       onMissingCharacter(character);
     }
     const printedCharacter = isMissing ? REPLACEMENT_CHARACTER : character;
     const glyph = {
-      hexCode: font.encodeText(printedCharacter).asString(),
+      hexCodes: font.encodeText(printedCharacter).asString(),
       width: font.widthOfTextAtSize(printedCharacter, 1),
     };
     glyphs.set(character, glyph);
@@ -65,17 +66,22 @@ export function createTypeface(
   const getGlyph = (character: string) =>
     glyphs.get(character) ?? loadGlyph(character);
 
+  function loadRun(text: string): GlyphRun {
+    const run = {hexCodes: '', width: 0};
+    for (const character of splitCharacters(text)) {
+      const glyph = getGlyph(character);
+      run.hexCodes += glyph.hexCodes;
+      run.width += glyph.width;
+    }
+    runs.set(text, run);
+    return run;
+  }
+
+  const getRun = (text: string) => runs.get(text) ?? loadRun(text);
+
   return {
     font,
-    measureText: (text, size) =>
-      size *
-      splitCharacters(text).reduce(
-        (width, character) => width + getGlyph(character).width,
-        0,
-      ),
-    encodeText: text =>
-      splitCharacters(text)
-        .map(character => getGlyph(character).hexCode)
-        .join(''),
+    measureText: (text, size) => size * getRun(text).width,
+    encodeText: text => getRun(text).hexCodes,
   };
 }

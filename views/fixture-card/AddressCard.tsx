@@ -1,5 +1,5 @@
 import {useIntl} from 'react-intl';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Card} from '../../components/Card';
 import {DipSwitchBlock} from '../../components/dip/DipSwitchBlock';
 import {patchMessages} from '../../components/patch/messages';
@@ -20,6 +20,7 @@ import {messages} from './messages';
 
 /** A longer address takes the smaller size, so that it fits a 360 pt phone. */
 const MAX_LARGE_ADDRESS_LENGTH = 6;
+const TABLET_ADDRESS_MIN_WINDOW_WIDTH = 1000;
 
 /** What someone on a ladder sets on the fixture: its address, mode and switches. */
 export function AddressCard({fixture}: {fixture: PatchFixture}) {
@@ -73,6 +74,10 @@ function BreakReadout({
   const {dmxBreak, universe, address} = start;
   const span = fixture.spans.find(other => other.dmxBreak === dmxBreak);
   const footprint = span?.footprint ?? undefined;
+  const largeStyle =
+    useWindowDimensions().width >= TABLET_ADDRESS_MIN_WINDOW_WIDTH
+      ? styles.tabletAddress
+      : styles.largeAddress;
   const addressText = formatAddress(start);
   const captions = [
     fixture.entry.addresses.length > 1 &&
@@ -95,8 +100,7 @@ function BreakReadout({
           allowFontScaling={false}
           style={[
             styles.centered,
-            addressText.length <= MAX_LARGE_ADDRESS_LENGTH &&
-              styles.largeAddress,
+            addressText.length <= MAX_LARGE_ADDRESS_LENGTH && largeStyle,
           ]}>
           {addressText}
         </Text>
@@ -124,6 +128,7 @@ const styles = StyleSheet.create({
   card: {padding: spacing.lg},
   centered: {textAlign: 'center'},
   largeAddress: {fontSize: 80},
+  tabletAddress: {fontSize: 128},
   switches: {gap: spacing.sm},
   switchBlock: {flexDirection: 'row', justifyContent: 'center'},
 });

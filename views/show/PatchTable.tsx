@@ -109,7 +109,9 @@ export function PatchTableRow({fixture, patch}: PatchRowProps) {
       </Cell>
       <Cell style={columnStyles.circuit}>{entry.circuit}</Cell>
       <View style={[styles.cells, columnStyles.address]}>
-        <StatusIcon fixture={fixture} patch={patch} />
+        <View style={styles.fill}>
+          <StatusIcon fixture={fixture} patch={patch} />
+        </View>
         <AddressText fixture={fixture} />
       </View>
     </View>

@@ -4,9 +4,8 @@ import type {PatchFixture} from '../../patch/PatchFixture';
 import type {Show} from '../../patch/records';
 import {sumFixtures, type Total} from '../../patch/totals';
 import {sortNaturally} from '../../text/naturalOrder';
+import {WEIGHT_UNITS} from '../../units/weight';
 import type {Report} from '../Report';
-
-const KILOGRAMS_PER_POUND = 0.45359237;
 
 export type WeightUnit = 'kg' | 'lb';
 
@@ -47,7 +46,7 @@ export function convertWeight(
   weightUnit: WeightUnit,
 ): number {
   return round(
-    weightUnit === 'kg' ? weightKg : weightKg / KILOGRAMS_PER_POUND,
+    weightUnit === 'kg' ? weightKg : weightKg / WEIGHT_UNITS.feet.kilograms,
     1,
   );
 }
