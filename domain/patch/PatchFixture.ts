@@ -6,6 +6,7 @@ import {
 } from '../fixtures/FixtureType';
 import {formatAddress, getEndAddress} from './address';
 import type {BreakAddress, PatchEntry} from './records';
+import {sortByInteger} from './sortByInteger';
 
 export type FixtureTypesById = Readonly<
   Record<string, FixtureType | undefined>
@@ -92,10 +93,9 @@ export function resolvePatch(
   entries: readonly PatchEntry[],
   fixtureTypes: FixtureTypesById,
 ): PatchFixture[] {
-  return entries
-    .slice()
-    .sort((first, second) => first.sortIndex - second.sortIndex)
-    .map(entry => resolveFixture(entry, fixtureTypes));
+  return sortByInteger(entries, entry => entry.sortIndex).map(entry =>
+    resolveFixture(entry, fixtureTypes),
+  );
 }
 
 /** Returns the universes that have a patched fixture, in ascending order. */
@@ -122,8 +122,11 @@ export function groupSpansByUniverse(
       }
     }
   }
-  groups.forEach(group =>
-    group.sort((first, second) => first.firstSlot - second.firstSlot),
+  groups.forEach((group, universe) =>
+    groups.set(
+      universe,
+      sortByInteger(group, span => span.firstSlot),
+    ),
   );
   return groups;
 }

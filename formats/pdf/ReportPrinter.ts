@@ -22,6 +22,7 @@ import {
 } from './tableLayout';
 import {
   drawText,
+  drawTextRow,
   measureText,
   truncateText,
   wrapText,
@@ -103,12 +104,10 @@ export class ReportPrinter {
     this.drawBand(ROW_PADDING, background);
     for (let lineIndex = 0; lineIndex < cellLineCount; lineIndex++) {
       const y = this.startLine(background);
-      cellLines.forEach((lines, index) => {
-        if (lines[lineIndex]) {
-          const {typeface, size, align, x} = columns[index].style;
-          drawText(this.page, lines[lineIndex], {typeface, size, align, x, y});
-        }
-      });
+      const texts = columns
+        .map(({style}, index) => ({text: cellLines[index][lineIndex], style}))
+        .filter(({text}) => text);
+      drawTextRow(this.page, texts, y);
     }
     this.drawLines(warningLines, warningStyle, background);
     this.drawBand(ROW_PADDING, background);

@@ -15,6 +15,7 @@ import {
 import {inks} from './inks';
 import type {Typeface} from './Typeface';
 
+const LINE_BREAK_PATTERN = /\r\n?|\n/;
 const ELLIPSIS = '…';
 const ALIGNMENT_FRACTIONS = {left: 0, center: 0.5, right: 1};
 /** Absorbs rounding, so that text fits a box of its own measured width. */
@@ -87,6 +88,40 @@ export function drawText(
   );
 }
 
+export interface RowText {
+  text: string;
+  style: Omit<TextStyle, 'color'> & Pick<TextPlacement, 'x' | 'align'>;
+}
+
+/** Draws texts on the baseline y as one text object, which takes less than half the operators of drawText. */
+export function drawTextRow(
+  page: PDFPage,
+  texts: readonly RowText[],
+  y: number,
+): void {
+  const operators = [
+    beginText(),
+    setFillingColor(inks.text)!,
+    moveText(0, roundCoordinate(y)),
+  ];
+  let previousStyle: RowText['style'] | undefined;
+  let previousX = 0;
+  for (const {text, style} of texts) {
+    const {typeface, size, align = 'left'} = style;
+    if (typeface !== previousStyle?.typeface || size !== previousStyle.size) {
+      operators.push(setFontAndSize(getFontKey(page, typeface.font), size));
+    }
+    const x = style.x - measureText(text, style) * ALIGNMENT_FRACTIONS[align];
+    operators.push(
+      moveText(roundCoordinate(x - previousX), 0),
+      showText(PDFHexString.of(typeface.encodeText(text))),
+    );
+    previousStyle = style;
+    previousX = x;
+  }
+  page.pushOperators(...operators, endText());
+}
+
 /** Joins pieces into lines of at most maxWidth. A wider piece gets its own line. */
 function packLines(
   pieces: string[],
@@ -124,10 +159,10 @@ export function wrapText(
   style: TextStyle,
   maxWidth: number,
 ): string[] {
-  return text.split(/\r\n?|\n/).flatMap(paragraph => {
-    if (fitsWidth(paragraph, style, maxWidth)) {
-      return paragraph;
-    }
+  if (!LINE_BREAK_PATTERN.test(text) && fitsWidth(text, style, maxWidth)) {
+    return [text];
+  }
+  return text.split(LINE_BREAK_PATTERN).flatMap(paragraph => {
     const pieces = paragraph
       .split(/( )/)
       .filter(Boolean)

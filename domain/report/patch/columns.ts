@@ -145,7 +145,19 @@ export const COLUMNS = {
   },
   type: {heading: 'Type', medium: 'spreadsheet', getCell: getTypeName},
   printedType: {heading: 'Type', medium: 'print', getCell: describeType},
-  mode: {heading: 'Mode', getCell: ({entry}) => entry.modeName},
+  mode: {
+    heading: 'Mode',
+    medium: 'spreadsheet',
+    getCell: ({entry}) => entry.modeName,
+  },
+  printedMode: {
+    heading: 'Mode',
+    medium: 'print',
+    getCell: ({entry, typeIssue}) =>
+      typeIssue === 'unmatchedMode'
+        ? `${entry.modeName} (not found)`.trim()
+        : entry.modeName,
+  },
   label: {heading: 'Label', getCell: ({entry}) => entry.label},
   position: {heading: 'Position', getCell: ({entry}) => entry.positionName},
   unit: {heading: 'Unit', getCell: ({entry}) => entry.unitNumber},

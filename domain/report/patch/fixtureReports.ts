@@ -91,6 +91,7 @@ export function createPatchSheet(source: PatchReportSource): Report {
       COLUMNS.label,
       ...TYPE_COLUMNS,
       COLUMNS.mode,
+      COLUMNS.printedMode,
       COLUMNS.position,
       COLUMNS.unit,
       ...[COLUMNS.color, COLUMNS.circuit, COLUMNS.notes, COLUMNS.check].map(
@@ -141,6 +142,7 @@ export function createInstrumentSchedule(source: PatchReportSource): Report {
       {...COLUMNS.unit, isKey: true},
       ...TYPE_COLUMNS,
       COLUMNS.mode,
+      COLUMNS.printedMode,
       COLUMNS.watts,
       COLUMNS.label,
       COLUMNS.color,
