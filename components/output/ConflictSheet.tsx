@@ -4,6 +4,7 @@ import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {
   getMergeOutcome,
+  type MergeOutcome,
   type OtherSource,
 } from '../../domain/console/output/otherSources';
 import type {Output} from '../../domain/console/output/Output';
@@ -21,6 +22,16 @@ import {Text} from '../Text';
 import {messages} from './messages';
 import {describeUniverses} from './outputText';
 
+const OUTCOME_TONES = {
+  overridesUniverse: 'danger',
+  overridesControlledSlots: 'danger',
+  highestLevelWins: 'warning',
+  dependsOnSlot: 'warning',
+  dependsOnNode: 'warning',
+  isOverridden: 'warning',
+  otherIsOutranked: 'data',
+} as const;
+
 interface ConflictSheetProps {
   output: Output;
   conflicts: OtherSource[];
@@ -28,8 +39,11 @@ interface ConflictSheetProps {
 
 export function ConflictSheet({output, conflicts}: ConflictSheetProps) {
   const {formatMessage} = useIntl();
+  const settings = useAppSelector(selectOutputSettings);
+  const getOutcome = (source: OtherSource) =>
+    getMergeOutcome(settings, source, conflicts);
   const conflictsBySender = groupBy(conflicts, source =>
-    JSON.stringify({...source, universe: undefined}),
+    JSON.stringify([{...source, universe: undefined}, getOutcome(source)]),
   );
   return (
     <Sheet
@@ -45,18 +59,28 @@ export function ConflictSheet({output, conflicts}: ConflictSheetProps) {
         />
       }>
       {Object.entries(conflictsBySender).map(([key, sources]) => (
-        <SenderCard key={key} sources={sources} />
+        <SenderCard
+          key={key}
+          sources={sources}
+          outcome={getOutcome(sources[0])}
+        />
       ))}
     </Sheet>
   );
 }
 
 /** sources differ only in universe. */
-function SenderCard({sources}: {sources: OtherSource[]}) {
+function SenderCard({
+  sources,
+  outcome,
+}: {
+  sources: OtherSource[];
+  outcome: MergeOutcome;
+}) {
   const {formatMessage} = useIntl();
   const settings = useAppSelector(selectOutputSettings);
   const [{address, protocol, priorities}] = sources;
-  const outcome = getMergeOutcome(settings, sources[0]);
+
   const universes = sources.map(({universe}) => universe);
   return (
     <Card>
@@ -80,7 +104,7 @@ function SenderCard({sources}: {sources: OtherSource[]}) {
         )}
       </View>
       <Banner
-        tone={outcome.startsWith('overrides') ? 'danger' : 'warning'}
+        tone={OUTCOME_TONES[outcome]}
         message={formatMessage(messages[outcome], {
           priority: settings.priority,
         })}

@@ -38,6 +38,8 @@ export const messages = defineScopedMessages('output', {
     'It outranks your priority {priority}, so the stage won’t change. If it stops, your levels take over.',
   dependsOnSlot:
     'It sets a priority for each channel. At {priority} you may take over some channels and be ignored on others.',
+  otherIsOutranked:
+    'A higher-priority source outranks it, so it has no effect on the stage for now.',
   dependsOnNode:
     'It uses the other protocol. A node that accepts both may merge the two or switch to you.',
 

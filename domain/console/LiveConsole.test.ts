@@ -16,7 +16,7 @@ import {encodeArtDmx, encodeArtPollReply} from '../artnet/encode';
 import {decodeSacnPacket} from '../sacn/decode';
 import {startCommand, toggleBlackout} from './fixtureActions';
 import {createLiveConsole} from './LiveConsole';
-import {getMergeOutcome} from './output/otherSources';
+import {getMergeOutcome, type OtherSource} from './output/otherSources';
 import {FRAME_INTERVAL_MS} from './output/Output';
 import {
   DEFAULT_OUTPUT_SETTINGS,
@@ -307,6 +307,25 @@ describe('listening first', () => {
     });
   });
 
+  function createOtherSource(min: number, max = min): OtherSource {
+    return {
+      universe: 1,
+      protocol: 'sacn',
+      name: '',
+      address: '',
+      priorities: {min, max},
+      hasSlotPriorities: min < max,
+    };
+  }
+
+  test('does not promise to take over from a backup that the main console outranks', () => {
+    const [main, backup] = [createOtherSource(150), createOtherSource(90)];
+
+    expect(
+      getMergeOutcome(DEFAULT_OUTPUT_SETTINGS, backup, [main, backup]),
+    ).toBe('otherIsOutranked');
+  });
+
   test.each([
     [{priority: 101}, 100, 100, 'overridesControlledSlots'],
     [{priority: 101, usesSlotPriority: false}, 100, 100, 'overridesUniverse'],
@@ -319,13 +338,8 @@ describe('listening first', () => {
     (settings, min, max, expected) => {
       const outcome = getMergeOutcome(
         {...DEFAULT_OUTPUT_SETTINGS, ...settings},
-        {
-          universe: 1,
-          protocol: 'sacn',
-          name: '',
-          address: '',
-          priorities: {min, max},
-        },
+        createOtherSource(min, max),
+        [],
       );
 
       expect(outcome).toBe(expected);

@@ -81,20 +81,19 @@ export function supportsEffectTarget(
   return getEffectChannels(layout)[target].length > 0;
 }
 
-/** Modulates, in place, the levels of each fixture of effect. */
+/** Modulates, in place, the levels of members, which are in phase order. */
 export function applyEffect(
   effect: Effect,
   elapsedMs: number,
-  fixturesById: ReadonlyMap<string, {layout: ModeLayout; levels: number[]}>,
+  members: readonly ({layout: ModeLayout; levels: number[]} | undefined)[],
 ): void {
-  const {patchEntryIds, target, size} = effect;
+  const {target, size} = effect;
   const getWave = WAVES[effect.waveform];
   const modulate = MODULATORS[target];
   const firstPhase = (elapsedMs * effect.cyclesPerMinute) / MS_PER_MINUTE;
-  const phaseStep = effect.spread / patchEntryIds.length;
+  const phaseStep = effect.spread / members.length;
 
-  patchEntryIds.forEach((id, fixtureIndex) => {
-    const fixture = fixturesById.get(id);
+  members.forEach((fixture, fixtureIndex) => {
     if (!fixture) {
       return;
     }

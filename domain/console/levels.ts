@@ -100,7 +100,8 @@ export function computeBaseLevels(
   {playback, manualLevels}: ConsoleState,
   fadeProgress: number,
 ): number[] {
-  const levels = resolveLevels(layout, playback.toLevels[id]).levels.slice();
+  // On Hermes, concat copies an array faster than slice.
+  const levels = resolveLevels(layout, playback.toLevels[id]).levels.concat();
   if (fadeProgress < 1) {
     const {parameters} = layout;
     const fromLevels = resolveLevels(layout, playback.fromLevels[id]).levels;

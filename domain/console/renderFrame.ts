@@ -8,55 +8,27 @@ import {
   writeFixture,
   type Frame,
 } from './Frame';
-import {computeBaseLevels, getFadeProgress} from './levels';
-import {computeLocateLevels} from './locate';
-import type {ModeLayout} from './ModeLayout';
+import {getFadeProgress} from './levels';
 import {getSafeValue} from './protectedRanges';
-import type {Rig, RigFixture} from './Rig';
+import {getRenderPlan, type FixturePlan} from './RenderPlan';
+import type {Rig} from './Rig';
 
 // Loops that run per channel are indexed, because an iterator costs several times more on Hermes.
 
-interface LiveFixture {
-  fixture: RigFixture;
-  layout: ModeLayout;
-  /** Fractions in 0..1, by parameter index. */
-  levels: number[];
-}
-
-function computeLiveFixtures(
-  {rig, effects}: ConsoleShow,
-  state: ConsoleState,
-  timeMs: number,
-): Map<string, LiveFixture> {
-  const fadeProgress = getFadeProgress(state.playback, timeMs);
-  const liveFixtures = new Map<string, LiveFixture>();
-  Object.keys(state.manualLevels).forEach(id => {
-    const fixture = rig.fixturesById.get(id);
-    if (fixture) {
-      const levels = computeBaseLevels(fixture, state, fadeProgress);
-      liveFixtures.set(id, {fixture, layout: fixture.layout, levels});
-    }
-  });
-  for (const effect of effects) {
-    const startTimeMs = state.effectStartTimesMs.get(effect.id);
-    if (startTimeMs !== undefined) {
-      applyEffect(effect, timeMs - startTimeMs, liveFixtures);
-    }
+function interpolateLevels(
+  {fadeStartLevels, fadeEndLevels, levels}: FixturePlan,
+  fadeProgress: number,
+): void {
+  const remainingFraction = 1 - fadeProgress;
+  for (let index = levels.length - 1; index >= 0; index--) {
+    const endLevel = fadeEndLevels[index];
+    levels[index] =
+      endLevel + (fadeStartLevels[index] - endLevel) * remainingFraction;
   }
-  const solo = liveFixtures.get(state.soloFixtureId ?? '');
-  if (solo) {
-    // It moves to the end, so that no overlapping fixture overwrites it.
-    liveFixtures.delete(solo.fixture.id);
-    liveFixtures.set(solo.fixture.id, {
-      ...solo,
-      levels: computeLocateLevels(solo.layout),
-    });
-  }
-  return liveFixtures;
 }
 
 /** Cell dimmers go to zero with their master, in case the fixture does not link them. */
-function scaleIntensity({layout, levels}: LiveFixture, factor: number): void {
+function scaleIntensity({layout, levels}: FixturePlan, factor: number): void {
   const {masterDimmerIndexes, cellDimmerIndexes} = layout;
   let total = 0;
   for (let position = 0; position < masterDimmerIndexes.length; position++) {
@@ -140,10 +112,16 @@ export function renderFrame(
   const {soloFixtureId, command} = state;
   const frame: Frame = new Map();
   const masterLevel = state.isBlackout ? 0 : state.grandMaster;
-  computeLiveFixtures(show, state, timeMs).forEach((liveFixture, id) => {
-    const isMuted = soloFixtureId !== null && id !== soloFixtureId;
-    scaleIntensity(liveFixture, isMuted ? 0 : masterLevel);
-    writeFixture(frame, liveFixture.fixture, liveFixture.levels);
+  const {fixtures, effects} = getRenderPlan(show, state);
+  const fadeProgress = getFadeProgress(state.playback, timeMs);
+  fixtures.forEach(plan => interpolateLevels(plan, fadeProgress));
+  for (const {effect, startTimeMs, members} of effects) {
+    applyEffect(effect, timeMs - startTimeMs, members);
+  }
+  fixtures.forEach(plan => {
+    const isMuted = soloFixtureId !== null && plan.fixture.id !== soloFixtureId;
+    scaleIntensity(plan, isMuted ? 0 : masterLevel);
+    writeFixture(frame, plan.fixture, plan.levels);
   });
   writeRawValues(frame, show.rig, state);
   excludeProtectedValues(frame, show.rig);

@@ -109,6 +109,7 @@ export function createTestEffect(fields: Partial<Effect>): Effect {
 /** Drives the pure engine with explicit times. */
 export function createTestEngine(patch: TestPatch, effects: Effect[] = []) {
   const rig = createTestRig(patch);
+  const show = {rig, effects};
   const engine = {
     rig,
     state: INITIAL_CONSOLE_STATE,
@@ -122,8 +123,7 @@ export function createTestEngine(patch: TestPatch, effects: Effect[] = []) {
     }),
     setLevel: (id: string, name: string, level: number) =>
       engine.apply(setFaderLevel(engine.getTarget(id, name), level)),
-    renderFrame: (timeMs = 0) =>
-      renderFrame({rig, effects}, engine.state, timeMs),
+    renderFrame: (timeMs = 0) => renderFrame(show, engine.state, timeMs),
     /** Returns the first slotCount values of universe 1. */
     renderSlots: (slotCount: number, timeMs = 0) => [
       ...engine.renderFrame(timeMs).get(1)!.values.subarray(0, slotCount),

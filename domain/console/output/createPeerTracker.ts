@@ -22,7 +22,6 @@ interface TrackedSource extends OtherSource {
 }
 
 interface TrackedNode {
-  name: string;
   address: string;
   outputUniverses: number[];
   expiryTimeMs: number;
@@ -44,6 +43,8 @@ function readSlotPriorities({slots}: SacnDataPacket) {
 export function createPeerTracker(firstArtNetUniverse: number) {
   const sources = new Map<string, TrackedSource>();
   const nodes = new Map<string, TrackedNode>();
+  // ArtDmx carries no name, so its sender is named from its other packets.
+  const namesByAddress = new Map<string, string>();
   const convertPortAddress = (universe: number) =>
     getShowUniverse({protocol: 'artnet', universe}, firstArtNetUniverse);
 
@@ -64,19 +65,23 @@ export function createPeerTracker(firstArtNetUniverse: number) {
       name: readSourceName(packet),
       address,
       priorities: {min: priority, max: priority},
+      hasSlotPriorities: false,
       expiryTimeMs: 0,
       slotPriorityExpiryTimeMs: -Infinity,
     };
     source.expiryTimeMs = timeMs + SOURCE_TIMEOUTS_MS.sacn;
     if (startCode === PRIORITIES_START_CODE) {
       source.priorities = readSlotPriorities(packet);
+      source.hasSlotPriorities = true;
       source.slotPriorityExpiryTimeMs = source.expiryTimeMs;
     } else if (startCode !== LEVELS_START_CODE) {
       return;
     } else if (timeMs > source.slotPriorityExpiryTimeMs) {
       source.priorities = {min: priority, max: priority};
+      source.hasSlotPriorities = false;
     }
     setBounded(sources, key, source);
+    setBounded(namesByAddress, address, source.name);
   }
 
   function receiveArtNet(bytes: Uint8Array, address: string, timeMs: number) {
@@ -86,15 +91,16 @@ export function createPeerTracker(firstArtNetUniverse: number) {
       setBounded(sources, `${address}/${universe}`, {
         universe,
         protocol: 'artnet',
-        name: nodes.get(`${address}/1`)?.name ?? '',
+        name: '',
         address,
         priorities: null,
+        hasSlotPriorities: false,
         expiryTimeMs: timeMs + SOURCE_TIMEOUTS_MS.artnet,
         slotPriorityExpiryTimeMs: -Infinity,
       });
     } else if (packet?.kind === 'pollReply') {
+      setBounded(namesByAddress, address, packet.longName || packet.shortName);
       setBounded(nodes, `${address}/${packet.bindIndex}`, {
-        name: packet.longName || packet.shortName,
         address,
         outputUniverses: packet.ports
           .filter(port => port.direction === 'output')
@@ -121,12 +127,13 @@ export function createPeerTracker(firstArtNetUniverse: number) {
     listSources: (universes: readonly number[]): OtherSource[] =>
       [...sources.values()]
         .filter(source => universes.includes(source.universe))
-        .map(({universe, protocol, name, address, priorities}) => ({
-          universe,
-          protocol,
-          name,
-          address,
-          priorities,
+        .map(source => ({
+          universe: source.universe,
+          protocol: source.protocol,
+          name: source.name || (namesByAddress.get(source.address) ?? ''),
+          address: source.address,
+          priorities: source.priorities,
+          hasSlotPriorities: source.hasSlotPriorities,
         })),
 
     listNodeAddresses: (universe: number): string[] =>

@@ -10,6 +10,8 @@ export interface OtherSource {
   address: string;
   /** Null for Art-Net. The two differ only with per-address priority. */
   priorities: {min: number; max: number} | null;
+  /** True when it sends start code 0xDD, and so may leave some slots to others. */
+  hasSlotPriorities: boolean;
 }
 
 /** What our output does to the stage beside another source. */
@@ -19,12 +21,32 @@ export type MergeOutcome =
   | 'highestLevelWins'
   | 'isOverridden'
   | 'dependsOnSlot'
-  | 'dependsOnNode';
+  | 'dependsOnNode'
+  | 'otherIsOutranked';
 
+function isOutranked(
+  {universe, priorities}: OtherSource,
+  sources: readonly OtherSource[],
+): boolean {
+  return sources.some(
+    rival =>
+      priorities &&
+      rival.priorities &&
+      !rival.hasSlotPriorities &&
+      rival.universe === universe &&
+      rival.priorities.min > priorities.max,
+  );
+}
+
+/** sources holds every other sender, because one that is outranked has no part in the stage. */
 export function getMergeOutcome(
   {protocol, priority, usesSlotPriority}: OutputSettings,
   other: OtherSource,
+  sources: readonly OtherSource[],
 ): MergeOutcome {
+  if (isOutranked(other, sources)) {
+    return 'otherIsOutranked';
+  }
   if (protocol !== other.protocol) {
     return 'dependsOnNode';
   }

@@ -1,0 +1,120 @@
+import type {ConsoleShow, ConsoleState, Playback} from './ConsoleState';
+import {computeBaseLevels} from './levels';
+import {computeLocateLevels} from './locate';
+import type {ModeLayout} from './ModeLayout';
+import type {Effect, FixtureLevels} from './records';
+import type {RigFixture} from './Rig';
+
+/** The arrays hold fractions in 0..1, by parameter index. */
+export interface FixturePlan {
+  fixture: RigFixture;
+  layout: ModeLayout;
+  fadeStartLevels: readonly number[];
+  fadeEndLevels: readonly number[];
+  /** Working memory, which each frame overwrites completely. */
+  levels: number[];
+}
+
+/** The part of a frame that does not depend on time. With it, a frame looks up and allocates nothing per fixture. */
+export interface RenderPlan {
+  /** In the order of writing. */
+  fixtures: FixturePlan[];
+  effects: {
+    effect: Effect;
+    startTimeMs: number;
+    /** In phase order. Undefined for a fixture that is not under control. */
+    members: (FixturePlan | undefined)[];
+  }[];
+}
+
+// Every input is immutable, so a plan stays valid while its inputs are the same objects.
+const fixturePlanCache = new WeakMap<
+  RigFixture,
+  {playback: Playback; manualLevels: FixtureLevels; plan: FixturePlan}
+>();
+const renderPlanCache = new WeakMap<
+  ConsoleShow,
+  {state: ConsoleState; plan: RenderPlan}
+>();
+
+function createFixturePlan(
+  fixture: RigFixture,
+  fadeStartLevels: number[],
+  fadeEndLevels: number[],
+): FixturePlan {
+  return {
+    fixture,
+    layout: fixture.layout,
+    fadeStartLevels,
+    fadeEndLevels,
+    levels: fadeEndLevels.concat(),
+  };
+}
+
+function getFixturePlan(
+  fixture: RigFixture,
+  manualLevels: FixtureLevels,
+  state: ConsoleState,
+): FixturePlan {
+  const {playback} = state;
+  const cached = fixturePlanCache.get(fixture);
+  if (cached?.playback === playback && cached.manualLevels === manualLevels) {
+    return cached.plan;
+  }
+  const plan = createFixturePlan(
+    fixture,
+    computeBaseLevels(fixture, state, 0),
+    computeBaseLevels(fixture, state, 1),
+  );
+  fixturePlanCache.set(fixture, {playback, manualLevels, plan});
+  return plan;
+}
+
+function buildRenderPlan(
+  {rig, effects}: ConsoleShow,
+  state: ConsoleState,
+): RenderPlan {
+  const fixtures: FixturePlan[] = [];
+  const plansById: Record<string, FixturePlan> = Object.create(null);
+  Object.keys(state.manualLevels).forEach(id => {
+    const fixture = rig.fixturesById.get(id);
+    if (fixture) {
+      plansById[id] = getFixturePlan(fixture, state.manualLevels[id], state);
+      fixtures.push(plansById[id]);
+    }
+  });
+
+  // The solo fixture is written again last, over its own levels and any overlapping fixture.
+  const soloFixture = rig.fixturesById.get(state.soloFixtureId ?? '');
+  if (soloFixture) {
+    const levels = computeLocateLevels(soloFixture.layout);
+    fixtures.push(createFixturePlan(soloFixture, levels, levels));
+  }
+
+  return {
+    fixtures,
+    effects: effects.flatMap(effect => {
+      const startTimeMs = state.effectStartTimesMs.get(effect.id);
+      return startTimeMs === undefined
+        ? []
+        : {
+            effect,
+            startTimeMs,
+            members: effect.patchEntryIds.map(id => plansById[id]),
+          };
+    }),
+  };
+}
+
+export function getRenderPlan(
+  show: ConsoleShow,
+  state: ConsoleState,
+): RenderPlan {
+  const cached = renderPlanCache.get(show);
+  if (cached?.state === state) {
+    return cached.plan;
+  }
+  const plan = buildRenderPlan(show, state);
+  renderPlanCache.set(show, {state, plan});
+  return plan;
+}
