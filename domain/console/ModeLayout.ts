@@ -9,6 +9,7 @@ import {
   getAttributeGroup,
   isEmitter,
   isSelector,
+  isUnnamed,
   type AttributeGroup,
 } from './attributeGroups';
 import {
@@ -58,6 +59,8 @@ export interface ModeLayout {
   defaultLevels: number[];
   masterDimmerIndexes: number[];
   cellDimmerIndexes: number[];
+  /** The masters treat these like raw slots. */
+  unnamedIndexes: number[];
   /** The parts that repeat an attribute, and so can be controlled singly. */
   cellNames: string[];
 }
@@ -138,6 +141,9 @@ function buildModeLayout(type: FixtureType, mode: FixtureMode): ModeLayout {
       .map(({index}) => index),
     cellDimmerIndexes: dimmers
       .filter(({name}) => name === CELL_DIMMER)
+      .map(({index}) => index),
+    unnamedIndexes: parameters
+      .filter(({name}) => isUnnamed(name))
       .map(({index}) => index),
     cellNames: cellNames.length > 1 ? cellNames : [],
   };

@@ -7,6 +7,7 @@ export type AttributeGroup = 'intensity' | PaletteKind | 'control';
 const DIMMER_PATTERN = /^Dimmer ?\d*$/i;
 const INDIRECT_EMITTER_PATTERN =
   /^(ColorRGB_(Red|Green|Blue)|(HSB|CIE)_Brightness)$/;
+const UNNAMED_PATTERN = /^Channel\d+$/;
 // Many files leave Snap unset on channels that select one of several things.
 const SELECTOR_PATTERN =
   /^(Color|Gobo|Prism|AnimationWheel|Effects)\d*$|Shutter|Strobe|Macro|Mode|Select|Control|Function|Spin|Rotate/i;
@@ -31,6 +32,11 @@ export function getAttributeGroup(attribute: string): AttributeGroup {
 /** True when the attribute gives light by itself on a fixture with no dimmer. */
 export function isEmitter(attribute: string): boolean {
   return isAdditiveColor(attribute) || INDIRECT_EMITTER_PATTERN.test(attribute);
+}
+
+/** True for a channel that is known only by its number, and so may be an intensity. */
+export function isUnnamed(attribute: string): boolean {
+  return UNNAMED_PATTERN.test(attribute);
 }
 
 export function isSelector(attribute: string): boolean {

@@ -4,6 +4,7 @@ import {
   createTestEngine,
   SPOT_TYPE,
 } from '../../test/console/testRig';
+import {buildFixtureType} from '../fixtures/buildFixtureType';
 import {GENERIC_FIXTURES} from '../fixtures/genericFixtures';
 import {setGrandMaster} from './fixtureActions';
 import {
@@ -51,6 +52,19 @@ describe('cues', () => {
     engine.apply(fadeTo({}));
 
     expect(engine.renderSlots(3, 8000)).toEqual([51, 0, 51]);
+  });
+
+  test('stops an omitted hazer', () => {
+    const hazer = buildFixtureType({
+      name: 'Hazer',
+      modes: [{name: 'Mode', channels: ['Haze1']}],
+    });
+    const engine = createTestEngine({a: [hazer, '1/1']});
+    engine.setLevel('a', 'Haze1', 1);
+
+    engine.apply(fadeTo({}));
+
+    expect(engine.renderSlots(1, 10_000)).toEqual([0]);
   });
 
   test('lets a fader override a running fade', () => {

@@ -12,7 +12,8 @@ import {findFixtures, type RigFixture} from './Rig';
 
 /**
  * Crossfades the whole stage from where it is, manual levels included, to look.
- * A fixture that look omits fades out and keeps its other attributes.
+ * A fixture that look omits fades out and keeps its other attributes. One with
+ * no dimmer, such as a hazer, returns to its defaults.
  */
 export function recallLook(
   look: Look & {id: string},
@@ -29,7 +30,8 @@ export function recallLook(
       const levels = computeBaseLevels(fixture, state, fadeProgress);
       fromLevels[id] = packLevels(layout, levels);
       layout.masterDimmerIndexes.forEach(index => (levels[index] = 0));
-      toLevels[id] ??= packLevels(layout, levels);
+      const hasDimmer = layout.masterDimmerIndexes.length > 0;
+      toLevels[id] ??= hasDimmer ? packLevels(layout, levels) : NO_LEVELS;
     }
     return {
       ...state,

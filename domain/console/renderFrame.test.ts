@@ -4,7 +4,10 @@ import {
   type TestPatch,
 } from '../../test/console/testRig';
 import {buildFixtureType, type ChannelSpec} from '../fixtures/buildFixtureType';
-import {GENERIC_FIXTURES} from '../fixtures/genericFixtures';
+import {
+  createChannelCountFixture,
+  GENERIC_FIXTURES,
+} from '../fixtures/genericFixtures';
 import {
   locateFixtures,
   selectRange,
@@ -213,6 +216,22 @@ describe('masters', () => {
     expect(engine.renderSlots(11)).toEqual([
       0, 128, 0, 128, 32, 0, 0, 0, 0, 0, 0,
     ]);
+  });
+
+  test('blackout zeroes the channels of a fixture known only by its footprint', () => {
+    const engine = createTestEngine({a: [createChannelCountFixture(2), '1/1']});
+    engine.setLevel('a', 'Channel2', 1);
+
+    engine.apply(toggleBlackout);
+
+    expect(engine.renderSlots(2)).toEqual([0, 0]);
+  });
+
+  test('rendering the same state twice gives the same frame', () => {
+    const engine = createLitEngine();
+    engine.apply(setGrandMaster(0.5));
+
+    expect(engine.renderFrame()).toEqual(engine.renderFrame());
   });
 
   test('blackout toggles back to the same levels', () => {

@@ -29,12 +29,15 @@ function interpolateLevels(
 
 /** Cell dimmers go to zero with their master, in case the fixture does not link them. */
 function scaleIntensity({layout, levels}: FixturePlan, factor: number): void {
-  const {masterDimmerIndexes, cellDimmerIndexes} = layout;
+  const {masterDimmerIndexes, cellDimmerIndexes, unnamedIndexes} = layout;
   let total = 0;
   for (let position = 0; position < masterDimmerIndexes.length; position++) {
     const index = masterDimmerIndexes[position];
     levels[index] *= factor;
     total += levels[index];
+  }
+  for (let position = 0; position < unnamedIndexes.length; position++) {
+    levels[unnamedIndexes[position]] *= factor;
   }
   if (total === 0) {
     cellDimmerIndexes.forEach(index => (levels[index] = 0));

@@ -113,7 +113,7 @@ export function Fader({
               key={index}
               variant="caption"
               color="textMuted"
-              numberOfLines={captions ? 1 : 2}
+              numberOfLines={!captions && caption.includes(' ') ? 2 : 1}
               maxFontSizeMultiplier={MAX_TEXT_SCALE}
               style={[styles.caption, !captions && styles.twoLineCaption]}>
               {caption}
@@ -135,7 +135,7 @@ export function Fader({
 }
 
 const useThemedStyles = createThemedStyles(colors => ({
-  fader: {flexGrow: 1, width: MIN_FADER_WIDTH, maxWidth: 110},
+  fader: {flexGrow: 1, width: MIN_FADER_WIDTH, maxWidth: 140},
   value: {
     zIndex: 1,
     height: MIN_TOUCH_SIZE,

@@ -53,7 +53,7 @@ export function Slider({
             style={[styles.fill, {width: Math.max(CAP_WIDTH, level * width)}]}
           />
           <View {...accessibilityProps} style={styles.label}>
-            <Text variant="control" numberOfLines={1}>
+            <Text variant="control" numberOfLines={2}>
               {label}
             </Text>
           </View>
