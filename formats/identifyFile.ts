@@ -6,6 +6,10 @@ import type {Task} from '../domain/tasks/Task';
 import type {FileStore, NamedFile} from '../services/FileStore';
 import {findEntry, type Archive} from './archive/Archive';
 import {hasZipSignature, openArchive} from './archive/openArchive';
+import {
+  BUNDLE_EXTENSION,
+  MANIFEST_ENTRY_NAME as BUNDLE_ENTRY_NAME,
+} from './bundle/manifest';
 import {GDTF_ENTRY_NAME} from './gdtf/readGdtf';
 import {isIesFile} from './ies/isIesFile';
 import {SCENE_ENTRY_NAME} from './mvr/readScene';
@@ -17,7 +21,7 @@ const HEAD_BYTES = 64 * 1024;
 
 /** A format comes before the formats whose files it can hold. */
 const ARCHIVE_FORMATS = [
-  {kind: 'bundle', extension: 'stbundle', entryName: 'bundle.json'},
+  {kind: 'bundle', extension: BUNDLE_EXTENSION, entryName: BUNDLE_ENTRY_NAME},
   {kind: 'mvr', extension: 'mvr', entryName: SCENE_ENTRY_NAME},
   {
     kind: 'showfile',

@@ -60,7 +60,7 @@ export function FindingList({patch, unreadableFiles}: FindingListProps) {
             title={formatMessage(findingTitles[kind], {count: fixtureCount})}
             subtitle={[formatNames(names), formatMessage(findingAdvice[kind])]
               .filter(Boolean)
-              .join('. ')}
+              .join('\n')}
           />
         ))}
       </RowGroup>

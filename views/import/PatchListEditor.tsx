@@ -6,9 +6,11 @@ import {Button} from '../../components/Button';
 import {ScrollContent} from '../../components/ScrollContent';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import type {Table} from '../../formats/patch-list/readTable';
+import {useNavigation} from '../../helpers/navigation';
 import {useIsWideLayout} from '../../helpers/theme';
 import {spacing} from '../../helpers/tokens';
 import {useTopBar} from '../../helpers/useTopBar';
+import type {NamedFile} from '../../services/FileStore';
 import {ColumnMapper} from './ColumnMapper';
 import {ListNotices} from './ListNotices';
 import {ListPreview} from './ListPreview';
@@ -23,27 +25,28 @@ const PHONE_SECTIONS: SectionName[] = ['columns', 'types', 'rows'];
 const TABLET_SECTIONS: SectionName[] = ['rows', 'types'];
 
 interface PatchListEditorProps {
-  fileName: string;
+  file: NamedFile;
   table: Table;
   patchList: ReturnType<typeof usePatchList>;
   onContinue: () => void;
 }
 
 export function PatchListEditor({
-  fileName,
+  file,
   table,
   patchList,
   onContinue,
 }: PatchListEditorProps) {
   const {list, mapping, groups, matches} = patchList;
   const {formatMessage} = useIntl();
+  const {replaceScreen} = useNavigation();
   const isWide = useIsWideLayout();
   const [chosenSection, setChosenSection] = useState<SectionName>('columns');
   const sections = isWide ? TABLET_SECTIONS : PHONE_SECTIONS;
   const section = sections.includes(chosenSection)
     ? chosenSection
     : sections[0];
-  useTopBar({title: formatMessage(messages.listTitle), subtitle: fileName});
+  useTopBar({title: formatMessage(messages.listTitle), subtitle: file.name});
 
   const columns = (
     <ScrollContent>
@@ -52,6 +55,11 @@ export function PatchListEditor({
         table={table}
         mapping={mapping}
         onChange={patchList.setColumn}
+      />
+      <Button
+        variant="plain"
+        label={formatMessage(messages.notPatchList)}
+        onPress={() => replaceScreen('FileImport', {file})}
       />
     </ScrollContent>
   );
@@ -98,5 +106,9 @@ export function PatchListEditor({
 const styles = StyleSheet.create({
   panes: {flex: 1, flexDirection: 'row'},
   pane: {flex: 1},
-  sections: {paddingHorizontal: spacing.lg, paddingTop: spacing.md},
+  sections: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+  },
 });

@@ -23,13 +23,13 @@ export function PatchListImport({file}: {file: NamedFile}) {
   );
   return (
     <FileLoader file={file} load={load}>
-      {table => <PatchListSteps fileName={file.name} table={table} />}
+      {table => <PatchListSteps file={file} table={table} />}
     </FileLoader>
   );
 }
 
 /** The editor and then the review. Going back keeps the user's corrections. */
-function PatchListSteps({fileName, table}: {fileName: string; table: Table}) {
+function PatchListSteps({file, table}: {file: NamedFile; table: Table}) {
   const {formatMessage} = useIntl();
   const patchList = usePatchList(table);
   const runner = useTask();
@@ -37,14 +37,14 @@ function PatchListSteps({fileName, table}: {fileName: string; table: Table}) {
 
   async function reviewShow() {
     const {list, matches} = patchList;
-    const source = {name: getShowName(fileName), rows: list.rows, matches};
+    const source = {name: getShowName(file.name), rows: list.rows, matches};
     setImported(await runner.run(task => createListShow(source, task)));
   }
 
   if (imported) {
     return (
       <ShowReview
-        fileName={fileName}
+        fileName={file.name}
         imported={imported}
         onBack={() => setImported(undefined)}
       />
@@ -53,15 +53,15 @@ function PatchListSteps({fileName, table}: {fileName: string; table: Table}) {
   return (
     <>
       <PatchListEditor
-        fileName={fileName}
+        file={file}
         table={table}
         patchList={patchList}
         onContinue={reviewShow}
       />
       <TaskSheet
         runner={runner}
-        title={formatMessage(messages.reading, {name: fileName})}
-        failureTitle={formatMessage(messages.failedTitle, {name: fileName})}
+        title={formatMessage(messages.reading, {name: file.name})}
+        failureTitle={formatMessage(messages.failedTitle, {name: file.name})}
       />
     </>
   );

@@ -1,5 +1,5 @@
 import CheckCircleOutlined from '@ant-design/icons-svg/es/asn/CheckCircleOutlined';
-import CloseOutlined from '@ant-design/icons-svg/es/asn/CloseOutlined';
+import DisconnectOutlined from '@ant-design/icons-svg/es/asn/DisconnectOutlined';
 import PlusCircleOutlined from '@ant-design/icons-svg/es/asn/PlusCircleOutlined';
 import QuestionCircleOutlined from '@ant-design/icons-svg/es/asn/QuestionCircleOutlined';
 import {useState} from 'react';
@@ -85,7 +85,7 @@ export function TypeMatcher({groups, matches, onChange}: TypeMatcherProps) {
         accessory={
           match && (
             <IconButton
-              icon={CloseOutlined}
+              icon={DisconnectOutlined}
               color="textMuted"
               label={formatMessage(messages.clearMatch, {name: title})}
               onPress={() => onChange(group.key, undefined)}

@@ -55,6 +55,7 @@ export const messages = defineScopedMessages('import', {
   types: 'Types',
   rows: 'Preview',
   columnsHint: 'Tap a field to choose the column that it comes from.',
+  notPatchList: 'Not a patch list? Keep it in Files',
   notImported: 'Not imported',
   numberedColumn: 'Column {number}',
   noAddressTitle: 'No address column',
