@@ -42,11 +42,11 @@ async function readShow(archive: Archive, task: Task): Promise<Show> {
   if (version > SHOWFILE_VERSION) {
     throw new ImportError({kind: 'newerVersion'});
   }
-  validateRecord('show', show);
+  await validateRecord('show', show, task);
   return show as Show;
 }
 
-function parseLine(line: string): TableRecord {
+async function parseLine(line: string, task: Task): Promise<TableRecord> {
   const {table, record} = getFields(parseJson(line, RECORDS_ENTRY_NAME));
   const tableName = SHOWFILE_TABLES.find(name => name === table);
   if (!tableName) {
@@ -55,7 +55,7 @@ function parseLine(line: string): TableRecord {
       detail: `table ${JSON.stringify(table)} is unknown`,
     });
   }
-  validateRecord(tableName, record);
+  await validateRecord(tableName, record, task);
   return {tableName, record: record as StoredRecord};
 }
 
@@ -77,7 +77,7 @@ export async function readRecords(
 
   for (const line of lines) {
     await task.yieldIfDue();
-    const {tableName, record} = parseLine(line);
+    const {tableName, record} = await parseLine(line, task);
     const key = getRecordKey({tableName, id: record.id});
     if (recordsByKey.has(key)) {
       throw new ImportError({

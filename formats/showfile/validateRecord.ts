@@ -2,15 +2,21 @@ import {ValidationError} from 'yup';
 import {parseConsoleRecords} from '../../domain/console/recordSchemas';
 import {ImportError} from '../../domain/imports/ImportError';
 import {parsePlotRecords} from '../../domain/plot/recordSchemas';
+import type {Task} from '../../domain/tasks/Task';
 import {fixtureTypeSchema, hasValidIndexes} from './fixtureTypeSchema';
 import type {ShowfileTable} from './layout';
 import {idSchema} from './schemaParts';
 import {deviceSchema, patchEntrySchema, showSchema} from './showSchemas';
+import {validatePlot} from './validatePlot';
 
 const STRICT = {strict: true};
 const NO_CONSOLE_RECORDS = {palettes: [], presets: [], effects: [], cues: []};
 
-function checkSchema(table: ShowfileTable | 'show', record: unknown): void {
+async function checkSchema(
+  table: ShowfileTable | 'show',
+  record: unknown,
+  task: Task,
+): Promise<void> {
   switch (table) {
     case 'show':
       showSchema.validateSync(record, STRICT);
@@ -27,7 +33,7 @@ function checkSchema(table: ShowfileTable | 'show', record: unknown): void {
       }
       break;
     case 'plots':
-      parsePlotRecords({plots: [record], customSymbols: []});
+      await validatePlot(record, task);
       break;
     case 'customSymbols':
       parsePlotRecords({
@@ -43,12 +49,13 @@ function checkSchema(table: ShowfileTable | 'show', record: unknown): void {
 }
 
 /** Throws an ImportError that names the first invalid field of an untrusted record. */
-export function validateRecord(
+export async function validateRecord(
   table: ShowfileTable | 'show',
   record: unknown,
-): void {
+  task: Task,
+): Promise<void> {
   try {
-    checkSchema(table, record ?? null);
+    await checkSchema(table, record ?? null, task);
   } catch (error) {
     if (error instanceof ValidationError) {
       throw new ImportError(

@@ -1,5 +1,5 @@
 import {createStoredPath, getExtension} from '../../domain/files/paths';
-import {copyShow} from '../../domain/imports/copyShow';
+import {copyShowInSteps} from '../../domain/imports/copyShow';
 import {mergeSharedRecords} from '../../domain/imports/mergeSharedRecords';
 import type {ShowContents} from '../../domain/imports/ShowContents';
 import type {Show} from '../../domain/patch/records';
@@ -40,7 +40,11 @@ export function addImportedShow(
 ): AppThunk<Promise<Show>> {
   return async (dispatch, getState, {clock, fileStore}) => {
     const shared = mergeSharedRecords(contents, getState().records.tables);
-    const {show, plots, ...ownedTables} = copyShow(contents, shared.idMaps);
+    const {show, plots, ...ownedTables} = await copyShowInSteps(
+      contents,
+      shared.idMaps,
+      task,
+    );
     const {fixtureTypes} = shared.records;
 
     // A type that is restored from Recently Deleted keeps its stored file.

@@ -226,6 +226,8 @@ describe('a showfile', () => {
     ],
     ['invalidContent', 'records.jsonl', '"id":"hazer"', '"id":"__proto__"'],
     ['invalidContent', 'records.jsonl', '"id":"haze"', '"id":"spot"'],
+    ['invalidContent', 'records.jsonl', '"x":100', '"x":"left"'],
+    ['invalidContent', 'records.jsonl', '"id":"pipe"', '"id":"other"'],
     ['invalidContent', 'records.jsonl', '"Dimmer":1', '"Dimmer":2'],
     [
       'missingFiles',

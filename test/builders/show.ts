@@ -1,7 +1,7 @@
 import {buildFixtureType} from '../../domain/fixtures/buildFixtureType';
 import {createDevice} from '../../domain/network/records';
 import {createPatchEntry, createShow} from '../../domain/patch/records';
-import {createSymbol} from '../../domain/plot/elements';
+import {createRun, createSymbol} from '../../domain/plot/elements';
 import {createLayer, createPlot} from '../../domain/plot/records';
 import type {RecordBatch} from '../../domain/records/tables';
 import {createTask} from '../../domain/tasks/Task';
@@ -68,7 +68,21 @@ function buildPlot() {
       isLocked: true,
     },
     elements: [
-      createSymbol({...position, symbolId: 'star', patchEntryId: 'spot'}),
+      createSymbol({
+        ...position,
+        symbolId: 'star',
+        patchEntryId: 'spot',
+        attachedRunId: 'pipe',
+        runOffsetUnits: 0,
+      }),
+      createRun({
+        id: 'pipe',
+        layerId: layer.id,
+        points: [
+          {x: 0, y: 0},
+          {x: 100, y: 0},
+        ],
+      }),
       createSymbol({...position, symbolId: 'device', deviceId: 'node'}),
     ],
   });

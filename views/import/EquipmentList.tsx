@@ -1,18 +1,15 @@
-import {useMemo} from 'react';
 import {useIntl} from 'react-intl';
 import {RowGroup} from '../../components/Card';
 import {Row} from '../../components/Row';
 import {Section} from '../../components/Section';
-import {listTypeUsages} from '../../domain/imports/summarizePatch';
-import type {Patch} from '../../domain/patch/Patch';
+import type {TypeUsage} from '../../domain/imports/ImportReport';
 import {getTypeName, type PatchFixture} from '../../domain/patch/PatchFixture';
 import {messages} from './messages';
 
 const MAX_ROW_COUNT = 30;
 
-export function EquipmentList({patch}: {patch: Patch}) {
+export function EquipmentList({usages}: {usages: TypeUsage[]}) {
   const {formatMessage} = useIntl();
-  const usages = useMemo(() => listTypeUsages(patch), [patch]);
   const hiddenCount = usages.length - MAX_ROW_COUNT;
 
   function describeType({entry, fixtureType, footprint}: PatchFixture): string {

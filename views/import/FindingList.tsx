@@ -1,26 +1,18 @@
 import InfoCircleOutlined from '@ant-design/icons-svg/es/asn/InfoCircleOutlined';
 import WarningOutlined from '@ant-design/icons-svg/es/asn/WarningOutlined';
-import {useMemo} from 'react';
 import {useIntl} from 'react-intl';
 import {Banner} from '../../components/Banner';
 import {RowGroup} from '../../components/Card';
 import {Row} from '../../components/Row';
 import {Section} from '../../components/Section';
-import type {UnreadableFile} from '../../domain/imports/ShowContents';
-import {listFindings} from '../../domain/imports/summarizePatch';
-import type {Patch} from '../../domain/patch/Patch';
+import type {ImportReport} from '../../domain/imports/ImportReport';
 import {describeImportError} from '../../helpers/describeImportError';
 import {formatNames} from './formatNames';
 import {findingAdvice, findingTitles, messages} from './messages';
 
-interface FindingListProps {
-  patch: Patch;
-  unreadableFiles: UnreadableFile[];
-}
-
-export function FindingList({patch, unreadableFiles}: FindingListProps) {
+export function FindingList({report}: {report: ImportReport}) {
+  const {patch, findings, unreadableFiles} = report;
   const {formatMessage} = useIntl();
-  const findings = useMemo(() => listFindings(patch), [patch]);
 
   if (patch.fixtures.length === 0) {
     return (

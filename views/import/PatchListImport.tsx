@@ -2,7 +2,10 @@ import {useCallback, useState} from 'react';
 import {useIntl} from 'react-intl';
 import {TaskSheet} from '../../components/sheets/TaskSheet';
 import {getShowName} from '../../domain/imports/getShowName';
-import type {ImportedShow} from '../../domain/imports/ShowContents';
+import {
+  createImportReport,
+  type ImportReport,
+} from '../../domain/imports/ImportReport';
 import type {Task} from '../../domain/tasks/Task';
 import {createListShow} from '../../formats/patch-list/createListShow';
 import {readTable, type Table} from '../../formats/patch-list/readTable';
@@ -33,20 +36,24 @@ function PatchListSteps({file, table}: {file: NamedFile; table: Table}) {
   const {formatMessage} = useIntl();
   const patchList = usePatchList(table);
   const runner = useTask();
-  const [imported, setImported] = useState<ImportedShow>();
+  const [report, setReport] = useState<ImportReport>();
 
   async function reviewShow() {
     const {list, matches} = patchList;
     const source = {name: getShowName(file.name), rows: list.rows, matches};
-    setImported(await runner.run(task => createListShow(source, task)));
+    setReport(
+      await runner.run(async task =>
+        createImportReport(await createListShow(source, task), task),
+      ),
+    );
   }
 
-  if (imported) {
+  if (report) {
     return (
       <ShowReview
         fileName={file.name}
-        imported={imported}
-        onBack={() => setImported(undefined)}
+        report={report}
+        onBack={() => setReport(undefined)}
       />
     );
   }

@@ -1,5 +1,6 @@
 import {useCallback} from 'react';
 import {getShowName} from '../../domain/imports/getShowName';
+import {createImportReport} from '../../domain/imports/ImportReport';
 import type {Task} from '../../domain/tasks/Task';
 import type {Archive} from '../../formats/archive/Archive';
 import {readMvr} from '../../formats/mvr/readMvr';
@@ -16,15 +17,17 @@ interface ShowImportProps {
 
 export function ShowImport({file, kind, archive}: ShowImportProps) {
   const load = useCallback(
-    (task: Task) =>
-      kind === 'mvr'
+    async (task: Task) => {
+      const imported = await (kind === 'mvr'
         ? readMvr(archive, getShowName(file.name), task)
-        : readShowfile(archive, task),
+        : readShowfile(archive, task));
+      return createImportReport(imported, task);
+    },
     [archive, file.name, kind],
   );
   return (
     <FileLoader file={file} load={load}>
-      {imported => <ShowReview fileName={file.name} imported={imported} />}
+      {report => <ShowReview fileName={file.name} report={report} />}
     </FileLoader>
   );
 }

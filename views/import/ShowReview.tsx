@@ -1,5 +1,4 @@
-import keyBy from 'lodash-es/keyBy';
-import {useMemo, useState} from 'react';
+import {useState} from 'react';
 import {useIntl} from 'react-intl';
 import {BottomBar} from '../../components/BottomBar';
 import {Button} from '../../components/Button';
@@ -9,8 +8,7 @@ import {PaperworkSheet} from '../../components/patch/PaperworkSheet';
 import {ScrollContent} from '../../components/ScrollContent';
 import {TaskSheet} from '../../components/sheets/TaskSheet';
 import {createUniqueName} from '../../domain/files/uniqueNames';
-import type {ImportedShow} from '../../domain/imports/ShowContents';
-import {createPatch} from '../../domain/patch/Patch';
+import type {ImportReport} from '../../domain/imports/ImportReport';
 import {useTopBar} from '../../helpers/useTopBar';
 import {useAppSelector} from '../../store/hooks';
 import {selectRecords} from '../../store/records/selectors';
@@ -22,16 +20,13 @@ import {useAddShow} from './useAddShow';
 
 interface ShowReviewProps {
   fileName: string;
-  imported: ImportedShow;
+  report: ImportReport;
   onBack?: () => void;
 }
 
 /** The report on a show that has been read. Nothing is stored until the user adds it. */
-export function ShowReview({
-  fileName,
-  imported: {contents, unreadableFiles},
-  onBack,
-}: ShowReviewProps) {
+export function ShowReview({fileName, report, onBack}: ShowReviewProps) {
+  const {contents, patch} = report;
   const {formatMessage} = useIntl();
   const shows = useAppSelector(state => selectRecords(state, 'shows'));
   const [defaultName] = useState(() =>
@@ -40,11 +35,6 @@ export function ShowReview({
   const [name, setName] = useState(defaultName);
   const [isExporting, setIsExporting] = useState(false);
   const {addShow, isAdded, runner} = useAddShow();
-  const patch = useMemo(
-    () =>
-      createPatch(contents.patchEntries, keyBy(contents.fixtureTypes, 'id')),
-    [contents],
-  );
   const show = {...contents.show, name: name.trim() || defaultName};
 
   useTopBar({
@@ -67,13 +57,16 @@ export function ShowReview({
         }
       />
       <ShowCounts contents={contents} patch={patch} />
-      <FindingList patch={patch} unreadableFiles={unreadableFiles} />
+      <FindingList report={report} />
     </>
   );
   return (
     <>
       <ScrollContent isFullWidth>
-        <Columns first={summary} second={<EquipmentList patch={patch} />} />
+        <Columns
+          first={summary}
+          second={<EquipmentList usages={report.typeUsages} />}
+        />
       </ScrollContent>
       <BottomBar>
         {patch.fixtures.length > 0 && (

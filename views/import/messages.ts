@@ -1,4 +1,4 @@
-import type {FindingKind} from '../../domain/imports/summarizePatch';
+import type {FindingKind} from '../../domain/imports/ImportReport';
 import type {ListField} from '../../formats/patch-list/columns';
 import {defineScopedMessages} from '../../helpers/intl';
 

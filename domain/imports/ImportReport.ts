@@ -1,4 +1,5 @@
-import type {Patch} from '../patch/Patch';
+import keyBy from 'lodash-es/keyBy';
+import {createPatch, type Patch} from '../patch/Patch';
 import {
   getShortName,
   getTypeName,
@@ -6,6 +7,8 @@ import {
   type TypeIssue,
 } from '../patch/PatchFixture';
 import type {PatchWarning} from '../patch/warnings';
+import type {Task} from '../tasks/Task';
+import type {ImportedShow} from './ShowContents';
 
 export type FindingKind = PatchWarning['kind'] | TypeIssue | 'unpatched';
 
@@ -48,20 +51,18 @@ function hasFinding(
   }
 }
 
-export function listFindings(patch: Patch): Finding[] {
-  return FINDING_KINDS.map(kind => {
-    const fixtures = patch.fixtures.filter(fixture =>
-      hasFinding(patch, fixture, kind),
-    );
-    const names = fixtures.map(fixture =>
-      fixture.typeIssue === kind ? getTypeName(fixture) : getShortName(fixture),
-    );
-    return {
-      kind,
-      fixtureCount: fixtures.length,
-      names: [...new Set(names)].filter(Boolean),
-    };
-  }).filter(({fixtureCount}) => fixtureCount > 0);
+function createFinding(patch: Patch, kind: FindingKind): Finding {
+  const fixtures = patch.fixtures.filter(fixture =>
+    hasFinding(patch, fixture, kind),
+  );
+  const names = fixtures.map(fixture =>
+    fixture.typeIssue === kind ? getTypeName(fixture) : getShortName(fixture),
+  );
+  return {
+    kind,
+    fixtureCount: fixtures.length,
+    names: [...new Set(names)].filter(Boolean),
+  };
 }
 
 export interface TypeUsage {
@@ -71,7 +72,7 @@ export interface TypeUsage {
 }
 
 /** Counts fixtures by type and mode, the most numerous first. */
-export function listTypeUsages({fixtures}: Patch): TypeUsage[] {
+function listTypeUsages({fixtures}: Patch): TypeUsage[] {
   const usages = new Map<string, TypeUsage>();
   for (const fixture of fixtures) {
     const {fixtureTypeId, missingTypeName, modeName} = fixture.entry;
@@ -83,4 +84,31 @@ export function listTypeUsages({fixtures}: Patch): TypeUsage[] {
   return [...usages.values()].sort(
     (first, second) => second.fixtureCount - first.fixtureCount,
   );
+}
+
+/** What the user reviews before adding a show. */
+export interface ImportReport extends ImportedShow {
+  patch: Patch;
+  findings: Finding[];
+  typeUsages: TypeUsage[];
+}
+
+export async function createImportReport(
+  imported: ImportedShow,
+  task: Task,
+): Promise<ImportReport> {
+  const {patchEntries, fixtureTypes} = imported.contents;
+  await task.yieldIfDue();
+  const patch = createPatch(patchEntries, keyBy(fixtureTypes, 'id'));
+  const findings: Finding[] = [];
+  for (const kind of FINDING_KINDS) {
+    await task.yieldIfDue();
+    findings.push(createFinding(patch, kind));
+  }
+  return {
+    ...imported,
+    patch,
+    findings: findings.filter(({fixtureCount}) => fixtureCount > 0),
+    typeUsages: listTypeUsages(patch),
+  };
 }
