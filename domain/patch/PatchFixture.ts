@@ -1,8 +1,10 @@
+import keyBy from 'lodash-es/keyBy';
 import {
   findMode,
   getModeFootprint,
   type FixtureMode,
   type FixtureType,
+  type ModeBreak,
 } from '../fixtures/FixtureType';
 import {formatAddress, getEndAddress} from './address';
 import type {BreakAddress, PatchEntry} from './records';
@@ -39,53 +41,71 @@ export interface PatchFixture {
   spans: SlotSpan[];
 }
 
-function findTypeIssue(
-  fixtureType: FixtureType | undefined,
-  mode: FixtureMode | undefined,
-): TypeIssue | null {
-  if (!fixtureType) {
-    return 'missingType';
-  }
-  if (fixtureType.source === 'placeholder') {
-    return 'placeholder';
-  }
-  return mode ? null : 'unmatchedMode';
+interface ResolvedMode extends Pick<
+  PatchFixture,
+  'mode' | 'typeIssue' | 'footprint'
+> {
+  breaksByNumber: Record<number, ModeBreak | undefined>;
 }
 
-function createSlotSpan(
-  entryId: string,
-  {dmxBreak, universe, address}: BreakAddress,
-  mode: FixtureMode | undefined,
-): SlotSpan {
-  const modeBreak = mode?.breaks.find(other => other.dmxBreak === dmxBreak);
-  return {
-    entryId,
-    dmxBreak,
-    universe,
-    address,
-    firstSlot: getEndAddress(address, modeBreak?.firstOffset ?? 1),
-    lastSlot: getEndAddress(address, modeBreak?.footprint ?? 1),
-    footprint: modeBreak?.footprint ?? null,
-  };
+function createUnknownMode(typeIssue: TypeIssue): ResolvedMode {
+  return {typeIssue, mode: undefined, footprint: null, breaksByNumber: {}};
+}
+
+function resolveMode(
+  fixtureType: FixtureType | undefined,
+  modeName: string,
+): ResolvedMode {
+  if (!fixtureType) {
+    return createUnknownMode('missingType');
+  }
+  if (fixtureType.source === 'placeholder') {
+    return createUnknownMode('placeholder');
+  }
+  const mode = findMode(fixtureType, modeName);
+  return mode
+    ? {
+        typeIssue: null,
+        mode,
+        footprint: getModeFootprint(mode),
+        breaksByNumber: keyBy(mode.breaks, 'dmxBreak'),
+      }
+    : createUnknownMode('unmatchedMode');
+}
+
+function createFixture(
+  entry: PatchEntry,
+  fixtureType: FixtureType | undefined,
+  {mode, typeIssue, footprint, breaksByNumber}: ResolvedMode,
+): PatchFixture {
+  const spans: SlotSpan[] = [];
+  for (const {dmxBreak, universe, address} of footprint === 0
+    ? []
+    : entry.addresses) {
+    const modeBreak = breaksByNumber[dmxBreak];
+    spans.push({
+      entryId: entry.id,
+      dmxBreak,
+      universe,
+      address,
+      firstSlot: address + (modeBreak?.firstOffset ?? 1) - 1,
+      lastSlot: getEndAddress(address, modeBreak?.footprint ?? 1),
+      footprint: modeBreak?.footprint ?? null,
+    });
+  }
+  return {entry, fixtureType, mode, typeIssue, footprint, spans};
 }
 
 export function resolveFixture(
   entry: PatchEntry,
   fixtureTypes: FixtureTypesById,
 ): PatchFixture {
-  const fixtureType =
-    entry.fixtureTypeId === null
-      ? undefined
-      : fixtureTypes[entry.fixtureTypeId];
-  const namedMode = findMode(fixtureType, entry.modeName);
-  const typeIssue = findTypeIssue(fixtureType, namedMode);
-  const mode = typeIssue ? undefined : namedMode;
-  const footprint = mode ? getModeFootprint(mode) : null;
-  const spans =
-    footprint === 0
-      ? []
-      : entry.addresses.map(address => createSlotSpan(entry.id, address, mode));
-  return {entry, fixtureType, mode, typeIssue, footprint, spans};
+  const fixtureType = fixtureTypes[entry.fixtureTypeId ?? ''];
+  return createFixture(
+    entry,
+    fixtureType,
+    resolveMode(fixtureType, entry.modeName),
+  );
 }
 
 /** Returns the fixtures in order of import or creation. */
@@ -93,9 +113,17 @@ export function resolvePatch(
   entries: readonly PatchEntry[],
   fixtureTypes: FixtureTypesById,
 ): PatchFixture[] {
-  return sortByInteger(entries, entry => entry.sortIndex).map(entry =>
-    resolveFixture(entry, fixtureTypes),
-  );
+  const modesByType = new Map<FixtureType | undefined, ResolvedMode>();
+  return sortByInteger(entries, entry => entry.sortIndex).map(entry => {
+    const fixtureType = fixtureTypes[entry.fixtureTypeId ?? ''];
+    // The fixtures of one type usually share a mode, so the last one is kept.
+    let resolvedMode = modesByType.get(fixtureType);
+    if (resolvedMode?.mode?.name !== entry.modeName) {
+      resolvedMode = resolveMode(fixtureType, entry.modeName);
+      modesByType.set(fixtureType, resolvedMode);
+    }
+    return createFixture(entry, fixtureType, resolvedMode);
+  });
 }
 
 /** Returns the universes that have a patched fixture, in ascending order. */

@@ -1,12 +1,6 @@
 import {SLOT_COUNT} from './address';
 import type {SlotSpan} from './PatchFixture';
 
-/**
- * A span is compared with at most this many earlier spans, so that thousands of
- * fixtures on one address cost linear time. Each of them still gets a warning.
- */
-const MAX_OPEN_SPAN_COUNT = 2;
-
 export interface OverlapWarning {
   kind: 'overlap';
   entryId: string;
@@ -25,44 +19,58 @@ export interface OverflowWarning {
 
 export type PatchWarning = OverlapWarning | OverflowWarning;
 
-/** spans belong to one universe and are ordered by first slot. */
+/** span starts inside earlierSpan. */
+function createOverlap(
+  span: SlotSpan,
+  earlierSpan: SlotSpan,
+  maxSlot: number,
+): OverlapWarning {
+  return {
+    kind: 'overlap',
+    entryId: span.entryId,
+    otherEntryId: earlierSpan.entryId,
+    universe: span.universe,
+    firstSlot: span.firstSlot,
+    lastSlot: Math.min(earlierSpan.lastSlot, maxSlot),
+  };
+}
+
+/**
+ * spans belong to one universe and are ordered by first slot. Each is compared
+ * with the two earlier spans that end last, so thousands of fixtures on one
+ * address cost linear time, and each of them still gets a warning.
+ */
 function appendUniverseWarnings(
   spans: readonly SlotSpan[],
   warnings: PatchWarning[],
 ): void {
-  // The earlier spans that reach the current slot, by descending last slot.
-  const openSpans: SlotSpan[] = [];
+  let furthest: SlotSpan | undefined;
+  let secondFurthest: SlotSpan | undefined;
   for (const span of spans) {
-    const {entryId, universe, firstSlot, lastSlot} = span;
-    if (lastSlot > SLOT_COUNT) {
+    const {entryId, firstSlot, lastSlot} = span;
+    const lastValidSlot = Math.min(lastSlot, SLOT_COUNT);
+    if (lastSlot > lastValidSlot) {
       warnings.push({kind: 'overflow', entryId, endAddress: lastSlot});
     }
-    let insertionIndex = 0;
-    for (const other of openSpans) {
-      const lastSharedSlot = Math.min(lastSlot, other.lastSlot, SLOT_COUNT);
-      if (lastSharedSlot < firstSlot) {
-        break;
-      }
-      warnings.push({
-        kind: 'overlap',
-        entryId,
-        otherEntryId: other.entryId,
-        universe,
-        firstSlot,
-        lastSlot: lastSharedSlot,
-      });
-      if (other.lastSlot > lastSlot) {
-        insertionIndex += 1;
-      }
+    if (firstSlot > lastValidSlot) {
+      continue;
     }
-    openSpans.splice(insertionIndex, 0, span);
-    if (openSpans.length > MAX_OPEN_SPAN_COUNT) {
-      openSpans.pop();
+    if (furthest && furthest.lastSlot >= firstSlot) {
+      warnings.push(createOverlap(span, furthest, lastValidSlot));
+    }
+    if (secondFurthest && secondFurthest.lastSlot >= firstSlot) {
+      warnings.push(createOverlap(span, secondFurthest, lastValidSlot));
+    }
+    if (!furthest || lastSlot >= furthest.lastSlot) {
+      secondFurthest = furthest;
+      furthest = span;
+    } else if (!secondFurthest || lastSlot >= secondFurthest.lastSlot) {
+      secondFurthest = span;
     }
   }
 }
 
-/** Returns one warning for each overflow, and one for each overlapping pair up to MAX_OPEN_SPAN_COUNT. */
+/** Returns one warning for each overflow, and one for each overlapping pair that is compared. */
 export function findPatchWarnings(
   spansByUniverse: ReadonlyMap<number, readonly SlotSpan[]>,
 ): PatchWarning[] {
