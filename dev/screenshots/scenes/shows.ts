@@ -48,6 +48,8 @@ export const scenes: Scene[] = [
       await preview.screen.getByRole('textbox').fill('2/40');
     },
   },
+  {name: 'show-segment-cues', prepare: tapInShow('Cues')},
+  {name: 'show-segment-plots', prepare: tapInShow('Plots')},
   {name: 'show-menu', prepare: tapInShow('More')},
   {name: 'show-filter', prepare: tapInShow('More', 'Sort and filter')},
   {name: 'show-selection', prepare: tapInShow(...SELECT_SPOTS)},
