@@ -20,6 +20,8 @@ export interface Scene {
   metersPerUnit: number;
   /** Excludes hidden layers. */
   figures: Figure[];
+  /** The runs among them, which most snapping searches. */
+  runFigures: Figure[];
 }
 
 const figureCache = new WeakMap<PlotElement, Figure>();
@@ -62,7 +64,8 @@ export function createScene(
   const figures = elements
     .filter(element => !hiddenLayerIds.has(element.layerId))
     .map(element => getFigure(element, metersPerUnit, context));
-  return {plot, context, metersPerUnit, figures};
+  const runFigures = figures.filter(({element}) => element.type === 'run');
+  return {plot, context, metersPerUnit, figures, runFigures};
 }
 
 /** Covers the visible elements and the background. Null when there are none. */

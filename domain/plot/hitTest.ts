@@ -7,6 +7,7 @@ import {
 import type {PlotElement, SymbolElement} from './elements';
 import {
   containsPoint,
+  expandBounds,
   getCenter,
   getCorners,
   getPointsBounds,
@@ -33,12 +34,26 @@ export function isEditable(plot: Plot, element: PlotElement): boolean {
   );
 }
 
+export function listFiguresIn(
+  figures: readonly Figure[],
+  {left, top, right, bottom}: Bounds,
+): Figure[] {
+  return figures.filter(
+    ({bounds}) =>
+      bounds.top <= bottom &&
+      bounds.bottom >= top &&
+      bounds.left <= right &&
+      bounds.right >= left,
+  );
+}
+
 export function listNearbyFigures(
-  scene: Scene,
+  figures: readonly Figure[],
   {point, tolerance}: Touch,
 ): Figure[] {
-  return scene.figures.filter(figure =>
-    containsPoint(figure.bounds, point, tolerance),
+  return listFiguresIn(
+    figures,
+    expandBounds(getPointsBounds([point]), tolerance),
   );
 }
 
@@ -98,7 +113,7 @@ export function findElementAt(
   scene: Scene,
   touch: Touch,
 ): PlotElement | undefined {
-  const hits = listNearbyFigures(scene, touch)
+  const hits = listNearbyFigures(scene.figures, touch)
     .filter(figure => isEditable(scene.plot, figure.element))
     .map(figure => ({figure, distance: getHitDistance(figure, touch)}))
     .filter(hit => hit.distance !== null);

@@ -19,7 +19,7 @@ import {
 } from './geometry/point';
 import {isOnSymbol, listNearbyFigures, type Touch} from './hitTest';
 import {RUN_PROFILES} from './runProfiles';
-import type {Scene} from './Scene';
+import type {Figure, Scene} from './Scene';
 import {getSymbolDefinition} from './symbols/catalog';
 
 /** In screen points, at any zoom. */
@@ -32,8 +32,8 @@ export function createTouch(point: Point, zoom: number): Touch {
   return {point, tolerance: SNAP_DISTANCE / zoom};
 }
 
-function listNearbyElements(scene: Scene, touch: Touch) {
-  return listNearbyFigures(scene, touch).map(figure => figure.element);
+function listNearbyElements(figures: Figure[], touch: Touch) {
+  return listNearbyFigures(figures, touch).map(figure => figure.element);
 }
 
 /** Attaches symbol to the nearest run that can hold it within tolerance, or else detaches it. */
@@ -43,7 +43,10 @@ export function snapToRun(
   tolerance: number,
 ): SymbolElement {
   const {mount} = getSymbolDefinition(symbol.symbolId);
-  const candidates = listNearbyElements(scene, {point: symbol, tolerance})
+  const candidates = listNearbyElements(scene.runFigures, {
+    point: symbol,
+    tolerance,
+  })
     .filter(isRun)
     .filter(run => mount && RUN_PROFILES[run.profileId].mount === mount)
     .map(run => ({run, ...projectPoint(getCenterline(run), symbol)}))
@@ -62,7 +65,7 @@ export function findRunEnd(
   touch: Touch,
   excludedIds: readonly string[] = [],
 ): Point | undefined {
-  const ends = listNearbyElements(scene, touch)
+  const ends = listNearbyElements(scene.runFigures, touch)
     .filter(isRun)
     .filter(run => !excludedIds.includes(run.id))
     .flatMap(getRunEnds)
@@ -76,7 +79,7 @@ export function snapToPort(
   touch: Touch,
   {signal, excludedId}: {signal: Signal; excludedId?: string},
 ): CableEnd {
-  const ends = listNearbyElements(scene, touch)
+  const ends = listNearbyElements(scene.figures, touch)
     .filter(isSymbol)
     .filter(symbol => symbol.id !== excludedId)
     .flatMap(symbol => {

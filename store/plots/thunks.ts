@@ -1,15 +1,17 @@
 import type {Patch} from '../../domain/patch/Patch';
 import {createShow, type PatchEntry} from '../../domain/patch/records';
+import {listPlotDependencies} from '../../domain/plot/copyPlots';
 import {
   listRepositionedEntries,
   patchSymbols,
   type SymbolPatchRequest,
 } from '../../domain/plot/patchSymbols';
 import type {PlotContext} from '../../domain/plot/PlotContext';
-import type {Plot} from '../../domain/plot/records';
+import type {CustomSymbol, Plot} from '../../domain/plot/records';
 import type {RecordBatch} from '../../domain/records/tables';
 import {selectPatch} from '../patch/selectors';
-import {selectRecord} from '../records/selectors';
+import {selectRecord, selectRecords} from '../records/selectors';
+import {deleteRecords, type Undo} from '../records/thunks';
 import type {AppThunk} from '../rootReducer';
 import type {EditHistory} from './editHistory';
 import {selectPlotContext} from './selectors';
@@ -64,4 +66,16 @@ export function patchPlotSymbols(
     history.commit({shows, plots: [linkedPlot], patchEntries: entries});
     return {patch: selectPatch(getState(), showId), entries};
   };
+}
+
+/** Deletes nothing, and returns undefined, while any plot uses the symbol. */
+export function deleteUnusedSymbol(
+  symbol: CustomSymbol,
+): AppThunk<Undo | undefined> {
+  return (dispatch, getState) =>
+    listPlotDependencies(
+      selectRecords(getState(), 'plots'),
+    ).customSymbolIds.has(symbol.id)
+      ? undefined
+      : dispatch(deleteRecords({customSymbols: [symbol]}));
 }

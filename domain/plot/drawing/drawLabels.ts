@@ -1,3 +1,4 @@
+import memoize from 'lodash-es/memoize';
 import {getCenter, getSize, type Bounds} from '../geometry/bounds';
 import {
   createPolygon,
@@ -45,6 +46,9 @@ function createBacking({container, box}: PlacedLine): Shape {
     : createShape('mask', 'structure', createRectangle(box));
 }
 
+const getBacking = memoize(createBacking);
+getBacking.cache = new WeakMap();
+
 function createText({text, box, fontSize, ink, isBold}: PlacedLine): DrawText {
   const {x, y} = getCenter(box);
   return {
@@ -66,7 +70,7 @@ export function drawLabels(
     leader ? createShape('lacing', 'structure', createPolyline(leader)) : [],
   );
   const backings = labels.flatMap(label =>
-    label.isInsideBody ? [] : label.lines.map(createBacking),
+    label.isInsideBody ? [] : label.lines.map(getBacking),
   );
   const texts = labels.flatMap(label => label.lines.map(createText));
   return mergeDrawLists([

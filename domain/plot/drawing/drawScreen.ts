@@ -3,12 +3,15 @@ import range from 'lodash-es/range';
 import sumBy from 'lodash-es/sumBy';
 import takeWhile from 'lodash-es/takeWhile';
 import {chooseRoundLength} from '../../units/roundLength';
-import {expandBounds, intersectsBounds, type Bounds} from '../geometry/bounds';
+import {expandBounds, type Bounds} from '../geometry/bounds';
 import {createPolyline} from '../geometry/path';
 import {toOutputBounds, type Viewport} from '../geometry/viewport';
+import {listFiguresIn} from '../hitTest';
+import {findAttachedRun} from '../plotIndex';
 import type {LabelField} from '../records';
 import type {Figure, Scene} from '../Scene';
 import {getSymbolFacts} from '../symbolFacts';
+import {getSymbolDefinition} from '../symbols/catalog';
 import {
   createDrawList,
   createShape,
@@ -17,6 +20,7 @@ import {
 } from './DrawList';
 import {drawScene, placeLabels, type SceneStyle} from './drawScene';
 import {createElementLabels} from './elementLabels';
+import {createItemCache} from './itemCache';
 import type {Label} from './Label';
 import type {PlacedLabel} from './layoutLabels';
 
@@ -46,23 +50,51 @@ export function getScreenStyle(scene: Scene, viewport: Viewport): SceneStyle {
   };
 }
 
-function createLabels(scene: Scene, isBrief: boolean): Label[] {
+function createScreenLabels(
+  scene: Scene,
+  figure: Figure,
+  isBrief: boolean,
+): Label[] {
   const {plot, context} = scene;
+  const {element} = figure;
+  const isNumbered =
+    element.type === 'symbol' &&
+    plot.labelFields.includes('fixtureNumber') &&
+    getSymbolFacts(element, context).fixtureNumber !== '';
+  if (!isBrief || !isNumbered) {
+    return createElementLabels(scene, figure);
+  }
   const labelFields = plot.labelFields.filter(field =>
     BRIEF_FIELDS.includes(field),
   );
-  const briefScene = {...scene, plot: {...plot, labelFields}};
-  const isNumbered = ({element}: Figure) =>
-    element.type === 'symbol' &&
-    labelFields.includes('fixtureNumber') &&
-    getSymbolFacts(element, context).fixtureNumber !== '';
-  return scene.figures.flatMap(figure =>
-    isBrief && isNumbered(figure)
-      ? createElementLabels(briefScene, figure).filter(
-          label => label.bodyWidth || label.lines[0].container,
+  return createElementLabels(
+    {...scene, plot: {...plot, labelFields}},
+    figure,
+  ).filter(label => label.bodyWidth || label.lines[0].container);
+}
+
+const getFixtureLabels = createItemCache<Figure, Label[]>();
+
+/** The labels of runs and power sources depend on other elements, so only those of fixtures are cached. */
+function createLabels(scene: Scene, isBrief: boolean): Label[] {
+  const {plot, context} = scene;
+  return scene.figures.flatMap(figure => {
+    const {element} = figure;
+    const computeLabels = () => createScreenLabels(scene, figure, isBrief);
+    return element.type === 'symbol' &&
+      getSymbolDefinition(element.symbolId).isFixture
+      ? getFixtureLabels(
+          figure,
+          [
+            context,
+            plot.labelFields,
+            isBrief,
+            findAttachedRun(plot, element)?.profileId,
+          ],
+          computeLabels,
         )
-      : createElementLabels(scene, figure),
-  );
+      : computeLabels();
+  });
 }
 
 /** Shows less text as the view zooms out or fills up, and never more than maxLineCount lines. */
@@ -85,9 +117,12 @@ export function placeScreenLabels(
     );
   }
   const labeledScene = {...scene, figures};
-  let labels = createLabels(labeledScene, pointsPerMeter < FULL_LABEL_SCALE);
+  const isBrief = pointsPerMeter < FULL_LABEL_SCALE;
+  let labels = createLabels(labeledScene, isBrief);
   if (sumBy(labels, label => label.lines.length) > maxLineCount) {
-    labels = createLabels(labeledScene, true).filter(label => !label.bodyWidth);
+    labels = (isBrief ? labels : createLabels(labeledScene, true)).filter(
+      label => !label.bodyWidth,
+    );
   }
   let lineCount = 0;
   return takeWhile(placeLabels(labeledScene, labels, style), label => {
@@ -130,9 +165,7 @@ function drawGrid(
 export function cullScene(scene: Scene, area: Bounds): Scene {
   return {
     ...scene,
-    figures: scene.figures.filter(figure =>
-      intersectsBounds(figure.bounds, area),
-    ),
+    figures: listFiguresIn(scene.figures, area),
   };
 }
 

@@ -12,6 +12,7 @@ import {
   type Point,
 } from '../geometry/point';
 import {toOutputPoint, type Viewport} from '../geometry/viewport';
+import {createItemCache} from './itemCache';
 import type {Label, LabelLine} from './Label';
 import {createOccupancyGrid, type OccupancyGrid} from './occupancyGrid';
 import {estimateTextWidth} from './text';
@@ -106,6 +107,8 @@ export function stackLines(
   });
 }
 
+const getCachedStack = createItemCache<Label, PlacedLine[]>();
+
 function findFreeStack(
   label: Label,
   layout: LabelLayout,
@@ -113,7 +116,11 @@ function findFreeStack(
 ): PlacedLine[] | undefined {
   const maxShiftCount = MAX_SHIFT_COUNTS[layout.medium][label.placement];
   for (let shiftCount = 0; shiftCount <= maxShiftCount; shiftCount++) {
-    const lines = stackLines(label, layout, shiftCount);
+    const lines = getCachedStack(
+      label,
+      [layout.viewport, layout.fontSize, shiftCount],
+      () => stackLines(label, layout, shiftCount),
+    );
     if (
       label.placement === 'fixed' ||
       lines.every(line => grid.isFree(line.box))

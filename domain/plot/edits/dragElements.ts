@@ -63,8 +63,8 @@ export function dragElements(
   const movedIds = new Set(drag.elementIds);
   const targetScene = {
     ...scene,
-    figures: scene.figures.filter(
-      ({element}) => element.type === 'run' && !movedIds.has(element.id),
+    runFigures: scene.runFigures.filter(
+      ({element}) => !movedIds.has(element.id),
     ),
   };
   const {snap, offset = drag.offset} = findSnap(targetScene, drag) ?? {};

@@ -36,6 +36,8 @@ const SCALE_BAR_HEIGHT = 20;
 const LABEL_FONT_SIZE = 7.1;
 const FULL_SIZE_DENOMINATOR = 50;
 const MIN_LABEL_FACTOR = 0.72;
+/** Device names print 3.5 mm high. */
+const DIAGRAM_LABEL_FACTOR = 1.4;
 /** Limits how far a small drawing that is not to scale is enlarged. */
 const MIN_FIT_DENOMINATOR = 15;
 const MAX_OVERHANG_FRACTION = 0.25;
@@ -55,13 +57,13 @@ export const listSceneLabels = memoize((scene: Scene) =>
 listSceneLabels.cache = new WeakMap();
 
 export function getPaperStyle(
-  {metersPerUnit}: Scene,
+  {plot, metersPerUnit}: Scene,
   viewport: Viewport,
 ): SceneStyle {
   const factor = clamp(
     viewport.zoom / getPrintZoom(FULL_SIZE_DENOMINATOR, metersPerUnit),
     MIN_LABEL_FACTOR,
-    1,
+    plot.kind === 'network' ? DIAGRAM_LABEL_FACTOR : 1,
   );
   return {
     viewport,

@@ -4,13 +4,14 @@ import {View} from 'react-native';
 import {IconButton} from '../../../components/IconButton';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
+import type {CustomSymbol} from '../../../domain/plot/records';
 import {commonMessages} from '../../../helpers/messages';
 import {createThemedStyles} from '../../../helpers/theme';
 import {useShowToast} from '../../../helpers/toast';
 import {CORNER_RADIUS, spacing} from '../../../helpers/tokens';
 import {useAppDispatch, useAppSelector} from '../../../store/hooks';
+import {deleteUnusedSymbol} from '../../../store/plots/thunks';
 import {selectRecord} from '../../../store/records/selectors';
-import {deleteRecords} from '../../../store/records/thunks';
 import {paletteMessages} from './messages';
 import type {PaletteItem} from './paletteItems';
 import {SymbolPicture} from './SymbolPicture';
@@ -29,6 +30,18 @@ export function PaletteTile({
   const customSymbol = useAppSelector(state =>
     selectRecord(state, 'customSymbols', id),
   );
+
+  function deleteSymbol(symbol: CustomSymbol) {
+    const onUndo = dispatch(deleteUnusedSymbol(symbol));
+    showToast({
+      message: formatMessage(
+        onUndo ? commonMessages.deleted : paletteMessages.symbolInUse,
+        {name},
+      ),
+      onUndo,
+    });
+  }
+
   return (
     <View style={styles.cell}>
       <Touchable aria-label={name} onPress={onPress} style={styles.tile}>
@@ -51,12 +64,7 @@ export function PaletteTile({
           icon={DeleteOutlined}
           color="textMuted"
           label={formatMessage(paletteMessages.deleteSymbol, {name})}
-          onPress={() =>
-            showToast({
-              message: formatMessage(commonMessages.deleted, {name}),
-              onUndo: dispatch(deleteRecords({customSymbols: [customSymbol]})),
-            })
-          }
+          onPress={() => deleteSymbol(customSymbol)}
         />
       )}
     </View>

@@ -22,6 +22,7 @@ export const paletteMessages = defineScopedMessages('plotPalette', {
   draw: 'Draw symbol',
   importSvg: 'Import SVG',
   deleteSymbol: 'Delete {name}',
+  symbolInUse: '“{name}” is still on a plot. Remove it there first.',
   newSymbol: 'New symbol',
   size: 'Longest side',
   sketchPad: 'Drawing area',

@@ -1,5 +1,5 @@
 import groupBy from 'lodash-es/groupBy';
-import {lazy, object} from 'yup';
+import {object, string} from 'yup';
 import {createNumberSchema} from '../../../components/forms/schemas';
 import {createLengthSchema} from '../../../components/plot/lengthRule';
 import {incrementText} from '../../../domain/patch/numbering';
@@ -116,10 +116,10 @@ export function createFillSchema(scene: Scene, run: RunElement) {
   const unit = scene.context.lengthUnit;
   const length = formatLength(getRunLengthMeters(scene.plot, run), unit);
   return object({
-    count: lazy((_count, {parent}) =>
+    count: string().when('entries', ([entries]) =>
       createNumberSchema({
         min: 1,
-        max: Math.min(MAX_COUNT, parent.entries.length || MAX_COUNT),
+        max: Math.min(MAX_COUNT, entries?.length || MAX_COUNT),
         isInteger: true,
       }),
     ),

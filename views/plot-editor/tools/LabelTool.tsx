@@ -1,37 +1,63 @@
 import TagsOutlined from '@ant-design/icons-svg/es/asn/TagsOutlined';
 import {useImperativeHandle, useState} from 'react';
 import {useIntl} from 'react-intl';
-import {object, string} from 'yup';
 import {Button} from '../../../components/Button';
+import {TextField} from '../../../components/forms/TextField';
+import {SheetButtons} from '../../../components/sheets/SheetButtons';
 import {
-  FormSegmentedField,
-  FormTextField,
-} from '../../../components/forms/formFields';
-import {FormSheet} from '../../../components/forms/FormSheet';
-import {
-  createLabel,
-  LABEL_SIZES,
-  type LabelElement,
-} from '../../../domain/plot/elements';
-import type {Point} from '../../../domain/plot/geometry/point';
+  createPointSnap,
+  type Snap,
+} from '../../../domain/plot/edits/dragElements';
+import {createLabel} from '../../../domain/plot/elements';
 import type {EditorProps} from '../Editor';
-import {createOptions, inspectorMessages} from '../inspector/messages';
+import {inspectorMessages} from '../inspector/messages';
 import {LabelFieldsSheet} from '../sheets/LabelFieldsSheet';
 import {Hint} from './Hint';
 import {toolMessages} from './messages';
 import {createSelectionDrag} from './selectionDrags';
+import {useToolPreview} from './useToolPreview';
 
 export function LabelTool({editor}: EditorProps) {
   const {formatMessage} = useIntl();
-  const [position, setPosition] = useState<Point | null>(null);
+  const [marker, setMarker] = useState<Snap>();
+  const [text, setText] = useState('');
   const [isChoosingFields, setIsChoosingFields] = useState(false);
 
+  useToolPreview(editor, {snap: marker});
   useImperativeHandle(editor.toolRef, () => ({
-    onTap: ({point}) => setPosition(point),
+    onTap: ({point}) => setMarker(createPointSnap(point)),
     createDrag: touch => createSelectionDrag(editor, touch),
   }));
 
-  return (
+  function clearDraft() {
+    setMarker(undefined);
+    setText('');
+  }
+
+  function addLabel() {
+    if (marker && text.trim() !== '') {
+      editor.add([createLabel({...marker.point, text: text.trim()})]);
+      clearDraft();
+    }
+  }
+
+  return marker ? (
+    <>
+      <TextField
+        autoFocus
+        label={formatMessage(inspectorMessages.text)}
+        value={text}
+        onChangeText={setText}
+        onSubmitEditing={addLabel}
+      />
+      <SheetButtons
+        label={formatMessage(toolMessages.add)}
+        isDisabled={text.trim() === ''}
+        onPress={addLabel}
+        onCancel={clearDraft}
+      />
+    </>
+  ) : (
     <>
       <Hint text={formatMessage(toolMessages.labelHint)} />
       <Button
@@ -44,34 +70,6 @@ export function LabelTool({editor}: EditorProps) {
           editor={editor}
           onClose={() => setIsChoosingFields(false)}
         />
-      )}
-      {position && (
-        <FormSheet<Pick<LabelElement, 'text' | 'size'>>
-          title={formatMessage(toolMessages.newLabel)}
-          submitLabel={formatMessage(toolMessages.add)}
-          initialValues={{text: '', size: 'medium'}}
-          schema={object({
-            text: string()
-              .trim()
-              .required(formatMessage(toolMessages.textRequired)),
-          })}
-          onSubmit={({text, size}) => {
-            editor.add([createLabel({...position, text: text.trim(), size})]);
-            setPosition(null);
-          }}
-          onClose={() => setPosition(null)}>
-          <FormTextField
-            name="text"
-            label={formatMessage(inspectorMessages.text)}
-            multiline
-            autoFocus
-          />
-          <FormSegmentedField
-            name="size"
-            label={formatMessage(inspectorMessages.size)}
-            options={createOptions(LABEL_SIZES)}
-          />
-        </FormSheet>
       )}
     </>
   );

@@ -43,7 +43,6 @@ export function SymbolTool({editor}: EditorProps) {
   useImperativeHandle(editor.toolRef, () => ({
     onTap({point, tolerance}) {
       if (!template) {
-        setIsChoosing(true);
         return;
       }
       const symbol = snapToRun(

@@ -20,7 +20,6 @@ export const toolMessages = defineScopedMessages('plotTools', {
   turnSymbol: 'Turn by 45°',
   labelHint:
     'Tap the plot to add text. To move any label, select its owner and drag the label.',
-  newLabel: 'New label',
   add: 'Add',
   textRequired: 'Enter some text',
   labelFields: 'Label fields',

@@ -5,10 +5,14 @@ import type {Editor} from '../Editor';
 /** Shows the tool's guides on the canvas for as long as the tool is mounted. */
 export function useToolPreview(
   {toolPreview}: Editor,
-  {portSignal, referenceLine}: Pick<Preview, 'portSignal' | 'referenceLine'>,
+  {
+    portSignal,
+    referenceLine,
+    snap,
+  }: Pick<Preview, 'portSignal' | 'referenceLine' | 'snap'>,
 ): void {
   useLayoutEffect(() => {
-    toolPreview.setValue({portSignal, referenceLine});
+    toolPreview.setValue({portSignal, referenceLine, snap});
     return () => toolPreview.setValue({});
-  }, [portSignal, referenceLine, toolPreview]);
+  }, [portSignal, referenceLine, snap, toolPreview]);
 }

@@ -1,0 +1,236 @@
+import {
+  attachToRun,
+  buildContext,
+  buildPlot,
+  buildScene,
+  connectPorts,
+  getCurrent,
+  matchPoint,
+} from '../../../test/plotBuilders';
+import {createPatchEntry} from '../../patch/records';
+import {getElementBounds} from '../elementGeometry';
+import {createRun, createSymbol, isRun} from '../elements';
+import {getSize} from '../geometry/bounds';
+import {ORIGIN} from '../geometry/point';
+import {getRunLengthMeters} from '../loads';
+import {createTouch} from '../snapping';
+import {addElements} from './addElements';
+import {alignElements} from './alignElements';
+import {copyElements, createPastedElements} from './clipboard';
+import {deleteElements} from './deleteElements';
+import {drawRun} from './drawRun';
+import {listRunOffsets} from './fillRun';
+import {removeLayer, updateLayer} from './layers';
+import {reshapeRun, setRunLength} from './reshapeRun';
+import {setScale} from './setScale';
+import {moveElements, rotateElements} from './transformElements';
+
+const pipe = createRun({points: [ORIGIN, {x: 1000, y: 0}]});
+const fixture = attachToRun(
+  createSymbol({symbolId: 'par', x: 500, y: 0}),
+  pipe,
+);
+const node = createSymbol({symbolId: 'node', x: 0, y: 300});
+const cable = connectPorts([node, 'uplink'], [fixture, 'dataIn']);
+const plot = buildPlot([pipe, fixture, node, cable]);
+const run = getCurrent(plot, pipe);
+
+describe('a fixture on a run', () => {
+  test('turns with the run', () => {
+    const result = rotateElements(plot, [pipe.id], {
+      center: ORIGIN,
+      angleDeg: 90,
+    });
+
+    expect(getCurrent(result, fixture)).toMatchObject({
+      x: expect.closeTo(0),
+      y: 500,
+      rotationDeg: 90,
+      attachedRunId: pipe.id,
+    });
+  });
+
+  test('follows the run into a curve', () => {
+    const result = reshapeRun(plot, run, {
+      runShape: 'curved',
+      points: [ORIGIN, {x: 500, y: 500}, {x: 1000, y: 0}],
+    });
+
+    expect(getCurrent(result, fixture)).toEqual(matchPoint(500, 500));
+  });
+
+  test.each([
+    [
+      'start',
+      [
+        {x: -300, y: 0},
+        {x: 1000, y: 0},
+      ],
+    ],
+    ['end', [ORIGIN, {x: 1400, y: 0}]],
+  ])('stays in place when the %s of the run is extended', (_end, points) => {
+    expect(getCurrent(reshapeRun(plot, run, {points}), fixture)).toEqual(
+      matchPoint(500, 0),
+    );
+  });
+
+  test('keeps its fraction of a run that becomes too short for it', () => {
+    expect(getCurrent(setRunLength(plot, run, 4), fixture)).toEqual(
+      matchPoint(200, 0),
+    );
+  });
+
+  test('stays attached when it turns on the spot', () => {
+    const result = rotateElements(plot, [fixture.id], {
+      center: fixture,
+      angleDeg: 45,
+    });
+
+    expect(getCurrent(result, fixture).attachedRunId).toBe(pipe.id);
+  });
+
+  test('stays on the plot when the run is deleted', () => {
+    expect(getCurrent(deleteElements(plot, [pipe.id]), fixture)).toMatchObject({
+      x: 500,
+      y: 0,
+      attachedRunId: undefined,
+    });
+  });
+});
+
+test('a cable follows its port', () => {
+  const result = moveElements(plot, [node.id], {x: 40, y: 0});
+
+  // The uplink is in the middle of the rear edge of a box 22 cm deep.
+  expect(getCurrent(result, cable).points[0]).toEqual(matchPoint(40, 289));
+});
+
+test.each([500, -500])(
+  'a semicircle through y = %d is pi times its radius long',
+  y => {
+    const arc = createRun({
+      runShape: 'curved',
+      points: [ORIGIN, {x: 500, y}, {x: 1000, y: 0}],
+    });
+
+    expect(getRunLengthMeters(plot, arc)).toBeCloseTo(5 * Math.PI, 6);
+  },
+);
+
+test('a bent drag from the end of a run adds a section to it', () => {
+  const style = {
+    id: 'new',
+    profileId: 'pipe',
+    runShape: 'bent',
+    lengthMeters: null,
+  } as const;
+
+  const preview = drawRun(buildScene([pipe]), style, [
+    createTouch({x: 1005, y: 4}, 1),
+    createTouch({x: 1003, y: 300}, 1),
+  ]);
+
+  expect(preview.plot?.elements).toMatchObject([
+    {runShape: 'bent', points: [...pipe.points, matchPoint(1000, 300)]},
+  ]);
+});
+
+describe('setScale', () => {
+  test('resizes symbols and leaves positions alone', () => {
+    const result = setScale(plot, {lengthUnits: 100, lengthMeters: 5});
+
+    expect(getCurrent(result, fixture)).toEqual(matchPoint(500, 0));
+    expect(
+      getSize(getElementBounds(fixture, result.scaleMetersPerUnit!)).width,
+    ).toBeCloseTo(0.27 / 0.05);
+  });
+
+  test('rejects a reference line of no length', () => {
+    expect(() => setScale(plot, {lengthUnits: 0, lengthMeters: 5})).toThrow(
+      RangeError,
+    );
+  });
+});
+
+test.each([
+  [
+    'evenly from stage left',
+    {count: 4, spacingMeters: null, isReversed: false},
+    [875, 625, 375, 125],
+  ],
+  [
+    'at a spacing from stage right',
+    {count: 3, spacingMeters: 0.5, isReversed: true},
+    [450, 500, 550],
+  ],
+  [
+    'nowhere when they do not fit',
+    {count: 12, spacingMeters: 1, isReversed: false},
+    null,
+  ],
+])('places fixtures along a run %s', (_name, spacing, expectedOffsets) => {
+  expect(listRunOffsets(plot, run, spacing)).toEqual(expectedOffsets);
+});
+
+test('spaces symbols evenly between the outer two', () => {
+  const symbols = [0, 10, 300].map(x =>
+    createSymbol({symbolId: 'par', x, y: x}),
+  );
+
+  const result = alignElements(
+    buildPlot(symbols),
+    symbols.map(({id}) => id),
+    {axis: 'x', mode: 'distribute'},
+  );
+
+  expect(result.elements[1]).toEqual(matchPoint(150, 10));
+});
+
+describe('paste', () => {
+  test('keeps the real length of a run in a plot of another scale', () => {
+    const target = buildPlot([], {scaleMetersPerUnit: 0.05});
+
+    const copies = createPastedElements(
+      target,
+      {clipboard: copyElements(plot, [pipe.id]), center: ORIGIN},
+      buildContext(),
+    );
+
+    expect(getRunLengthMeters(target, copies.find(isRun)!)).toBeCloseTo(10);
+    expect(copies[1]).toMatchObject({
+      attachedRunId: copies[0].id,
+      runOffsetUnits: expect.closeTo(100),
+    });
+  });
+
+  test('never links a second symbol to one patch entry', () => {
+    const entry = createPatchEntry({
+      showId: 'show',
+      fixtureNumber: '7',
+      color: 'R02',
+    });
+    const source = buildPlot([{...node, patchEntryId: entry.id}]);
+
+    const copies = createPastedElements(
+      source,
+      {clipboard: copyElements(source, [node.id]), center: ORIGIN},
+      buildContext({patchEntries: [entry]}),
+    );
+
+    expect(copies).toMatchObject([
+      {patchEntryId: undefined, fixture: {fixtureNumber: '', color: 'R02'}},
+    ]);
+  });
+});
+
+test('removing a layer keeps its elements', () => {
+  expect(removeLayer(plot, run.layerId).elements).toHaveLength(4);
+});
+
+test('adding to a hidden layer shows it', () => {
+  const result = addElements(updateLayer(plot, run.layerId, {isHidden: true}), [
+    createRun({points: pipe.points}),
+  ]);
+
+  expect(result.layers.filter(layer => layer.isHidden)).toEqual([]);
+});
