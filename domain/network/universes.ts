@@ -1,5 +1,3 @@
-import sortBy from 'lodash-es/sortBy';
-import uniq from 'lodash-es/uniq';
 import {MAX_PORT_ADDRESS} from '../artnet/portAddress';
 import {MAX_UNIVERSE} from '../patch/address';
 
@@ -59,18 +57,4 @@ export function isSameUniverse(
   return (
     first.universe === second.universe && first.protocol === second.protocol
   );
-}
-
-/** Returns "1–4, 6" for 1, 2, 3, 4 and 6, in any order. */
-export function formatNumberRanges(numbers: readonly number[]): string {
-  const runs: [first: number, last: number][] = [];
-  for (const number of sortBy(uniq(numbers))) {
-    const run = runs.at(-1);
-    if (run && run[1] === number - 1) {
-      run[1] = number;
-    } else {
-      runs.push([number, number]);
-    }
-  }
-  return runs.map(run => uniq(run).join('–')).join(', ');
 }

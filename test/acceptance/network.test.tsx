@@ -200,8 +200,8 @@ describe('DMX Viewer', () => {
   test("gives the phone's address and the other protocol when nothing arrives", async () => {
     const {replayPackets} = await openTool('DmxViewer');
 
-    await replayPackets(createArtDmxPacket());
     await advanceTime(2100);
+    await replayPackets(createArtDmxPacket());
 
     expectText('Nothing heard on sACN universe 1');
     expectText('Art-Net 0 (universe 1)');
@@ -312,6 +312,27 @@ describe('Network Devices', () => {
     await press('Export network schedule');
 
     expect(await shareCsv()).toContain('Stage switch,Switch,10.101.1.3');
+  });
+
+  test('renames a device from its detail', async () => {
+    await openTool('NetworkDevices', {records});
+
+    await press('Truss 1 SL');
+    await press('Edit');
+    await fillField('Name', 'LX1 node');
+    await press('Save');
+    await pressBack();
+
+    expectText('LX1 node');
+  });
+
+  test('forgets a device', async () => {
+    await openTool('NetworkDevices', {records});
+
+    await press('Actions for Spare Node');
+    await press('Forget');
+
+    expect(getVisibleScreen().queryByText('Spare Node')).toBeNull();
   });
 
   test('sends one symbol per device to a network plot', async () => {

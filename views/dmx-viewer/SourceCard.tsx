@@ -10,6 +10,7 @@ import {createThemedStyles} from '../../helpers/theme';
 import {CORNER_RADIUS, MIN_TOUCH_SIZE, spacing} from '../../helpers/tokens';
 import {messages} from './messages';
 import {listSourceStatuses} from './sourceStatus';
+import {MAX_CELL_FONT_SCALE} from './useViewerLayout';
 import {useViewerState} from './useViewerState';
 
 const MAX_ROW_COUNT = 3;
@@ -47,6 +48,7 @@ export function SourceCard({
           <Text
             color={selectedId ? 'accent' : 'text'}
             numberOfLines={1}
+            maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
             style={styles.name}>
             {selectedId
               ? formatMessage(messages.onlySource, {
@@ -54,7 +56,10 @@ export function SourceCard({
                 })
               : getSourceTitle(source)}
           </Text>
-          <Text variant="caption" color="textMuted">
+          <Text
+            variant="caption"
+            color="textMuted"
+            maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}>
             {rate}
           </Text>
           <Badge {...badge} />

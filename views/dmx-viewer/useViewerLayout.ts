@@ -3,7 +3,7 @@ import {useIsWideLayout} from '../../helpers/theme';
 import {spacing} from '../../helpers/tokens';
 
 export const INSPECTOR_WIDTH = 360;
-export const MAX_CELL_FONT_SCALE = 1.3;
+export const MAX_CELL_FONT_SCALE = 1.2;
 const MIN_CELL_WIDTH = 32;
 /** Counts in which a channel number is easy to find, widest first. */
 const COLUMN_COUNTS = [20, 16, 10, 8];

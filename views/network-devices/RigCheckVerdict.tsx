@@ -9,7 +9,7 @@ import {Card} from '../../components/Card';
 import {Icon} from '../../components/icons/Icon';
 import {Text} from '../../components/Text';
 import {isWarning, type Finding} from '../../domain/network/rig-check/Finding';
-import {formatNumberRanges} from '../../domain/network/universes';
+import {formatNumberRanges} from '../../domain/text/formatNumberRanges';
 import {spacing} from '../../helpers/tokens';
 import {useCurrentPatch} from '../../helpers/useCurrentPatch';
 import {describeCoverage} from './describeFinding';

@@ -1,10 +1,8 @@
 import type {Finding} from '../../domain/network/rig-check/Finding';
 import {getReportedName} from '../../domain/network/survey/matchDevices';
 import type {Scan} from '../../domain/network/survey/startScan';
-import {
-  formatNumberRanges,
-  PROTOCOL_NAMES,
-} from '../../domain/network/universes';
+import {PROTOCOL_NAMES} from '../../domain/network/universes';
+import {formatNumberRanges} from '../../domain/text/formatNumberRanges';
 import {intl} from '../../helpers/intl';
 import {describeUniverses} from './deviceText';
 import {rigCheckMessages as messages} from './messages';

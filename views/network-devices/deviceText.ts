@@ -8,10 +8,10 @@ import {differenceInMinutes} from 'date-fns/differenceInMinutes';
 import groupBy from 'lodash-es/groupBy';
 import {DEVICE_TYPES, type DeviceType} from '../../domain/network/records';
 import {
-  formatNumberRanges,
   PROTOCOL_NAMES,
   type NetworkUniverse,
 } from '../../domain/network/universes';
+import {formatNumberRanges} from '../../domain/text/formatNumberRanges';
 import {intl} from '../../helpers/intl';
 import {messages} from './messages';
 

@@ -63,6 +63,7 @@ export function createLevelTracker(
       }
       return grid;
     },
+    resumeHistory: (timeMs: number) => history.skipTo(timeMs, levels),
     getHistory(timeMs: number) {
       history.advanceTo(timeMs, levels);
       return history.getFrames();

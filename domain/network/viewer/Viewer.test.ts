@@ -297,6 +297,17 @@ describe('display', () => {
     expect(getPeak()).toBe(0);
   });
 
+  test('leaves the history empty for a gap in listening', () => {
+    const {viewer, stopListening, sendMain, getNextSnapshot} = startViewer();
+    sendMain([9]);
+
+    stopListening();
+    jest.advanceTimersByTime(10_000);
+    viewer.startListening();
+
+    expect(getNextSnapshot().history.at(-10)?.[0]).toBe(NOT_DRIVEN);
+  });
+
   test('paints at most 15 times a second', () => {
     const {viewer, sendMain} = startViewer();
     const onPaint = jest.fn();
@@ -321,6 +332,7 @@ describe('display', () => {
     sendMain([1], {universe: 2});
     jest.advanceTimersByTime(100);
     expect(transport.listJoinedGroups()).toEqual(['239.255.0.2']);
+    expect(transport.listOpenPorts()).toEqual([5568]);
   });
 });
 

@@ -1,17 +1,9 @@
 import type {SocketFailure} from '../../../services/network/Transport';
-import {decodeArtNetPacket} from '../../artnet/decode';
-import {ARTNET_PORT} from '../../artnet/layout';
 import {createObservable} from '../../events/Observable';
-import {decodeSacnPacket} from '../../sacn/decode';
-import {getMulticastGroup, SACN_PORT} from '../../sacn/layout';
 import type {LiveServices} from '../LiveServices';
 import {createReceiver} from '../Receiver';
 import {isDriving, type SourceSummary} from '../Source';
-import {
-  isSameUniverse,
-  isValidUniverse,
-  type NetworkUniverse,
-} from '../universes';
+import {isSameUniverse, type NetworkUniverse} from '../universes';
 import {
   createFlickerFinder,
   hasFindings,
@@ -19,6 +11,7 @@ import {
   type FlickerSummary,
 } from './FlickerFinder';
 import {createLevelTracker, type LevelGrid} from './LevelTracker';
+import {openViewerSockets} from './ViewerSockets';
 
 /** Just under 15 paints a second. */
 export const PAINT_INTERVAL_MS = 67;
@@ -46,19 +39,9 @@ export interface ViewerSnapshot {
 
 export type Viewer = ReturnType<typeof createViewer>;
 
-/** While the universe is silent, its neighbors show whether the number is off by one. */
-function listGroups({protocol, universe}: NetworkUniverse, isSilent: boolean) {
-  const ownUniverses = protocol === 'sacn' ? [universe] : [];
-  return (isSilent ? [universe - 1, universe, universe + 1] : ownUniverses)
-    .filter(number => isValidUniverse({protocol: 'sacn', universe: number}))
-    .map(getMulticastGroup);
-}
-
 /** Watches one universe. It never sends. */
-export function createViewer(
-  {clock, transport}: LiveServices,
-  target: NetworkUniverse,
-) {
+export function createViewer(services: LiveServices, target: NetworkUniverse) {
+  const {clock} = services;
   const receiver = createReceiver();
   let flickerFinder: FlickerFinder | null = null;
   let selectedSourceId: string | null = null;
@@ -107,29 +90,13 @@ export function createViewer(
     snapshot.setValue(createSnapshot());
   }
 
-  function openSockets() {
-    return {
-      sacn: transport.openSocket(SACN_PORT, (bytes, address) => {
-        const packet = decodeSacnPacket(bytes);
-        if (packet?.kind === 'data') {
-          receiver.receiveSacn(packet, address, clock.getMonotonicTimeMs());
-        }
-      }),
-      artnet: transport.openSocket(ARTNET_PORT, (bytes, address) => {
-        const packet = decodeArtNetPacket(bytes);
-        if (packet?.kind === 'dmx') {
-          receiver.receiveArtDmx(packet, address, clock.getMonotonicTimeMs());
-        }
-      }),
-    };
-  }
-
   function startListening() {
     const startedMs = clock.getMonotonicTimeMs();
     receiver.resumeUniverse(target, startedMs);
+    tracker.resumeHistory(startedMs);
     flickerFinder?.recordEvent('resumed', clock.getTimeMs());
-    const sockets = openSockets();
-    sockets.sacn.setGroups(listGroups(target, isSilent));
+    const sockets = openViewerSockets(services, receiver, target);
+    sockets.setSearching(isSilent);
 
     const timer = setInterval(() => {
       const timeMs = clock.getMonotonicTimeMs();
@@ -138,13 +105,13 @@ export function createViewer(
         receiver.table.getSources(target).length === 0 &&
         (wasSilent || timeMs - startedMs >= SILENCE_DELAY_MS);
       if (isSilent !== wasSilent) {
-        sockets.sacn.setGroups(listGroups(target, isSilent));
+        sockets.setSearching(isSilent);
       }
       receiver.expireSources(
         timeMs,
         universe => isSilent || isSameUniverse(universe, target),
       );
-      failure = sockets[target.protocol].failure.getValue();
+      failure = sockets.failure.getValue();
       // The history advances even while the display is frozen.
       const nextSnapshot = createSnapshot();
       if (!isPaused) {
@@ -154,7 +121,7 @@ export function createViewer(
 
     return function stopListening() {
       clearInterval(timer);
-      Object.values(sockets).forEach(socket => socket.close());
+      sockets.close();
       flickerFinder?.recordEvent('suspended', clock.getTimeMs());
     };
   }
