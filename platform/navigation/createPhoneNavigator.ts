@@ -57,6 +57,7 @@ export function createPhoneNavigator(): PhoneNavigator {
   const openedScreens = new Map<string, {openerId: string; isModal: boolean}>();
   /** A second tap during a transition must not open or close a second screen. */
   const transitioningScreenIds = new Set<string>();
+  const subtitledScreenIds = new Set<string>();
   let app: AppDefinition;
 
   async function runTransition(
@@ -147,8 +148,19 @@ export function createPhoneNavigator(): PhoneNavigator {
         await presentScreen(openerId ?? screenId, route);
       }),
 
-    setTopBar: (screenId, topBar) =>
-      Navigation.mergeOptions(screenId, createTopBarOptions(topBar)),
+    setTopBar(screenId, topBar) {
+      if (topBar.subtitle) {
+        subtitledScreenIds.add(screenId);
+      }
+      // Only an empty text clears a subtitle, but on iOS it also raises the title.
+      const subtitle = subtitledScreenIds.has(screenId)
+        ? (topBar.subtitle ?? '')
+        : undefined;
+      Navigation.mergeOptions(
+        screenId,
+        createTopBarOptions({...topBar, subtitle}, app.colors),
+      );
+    },
 
     onButtonPress(screenId, listener) {
       const subscription =

@@ -1,6 +1,7 @@
 import {
   OptionsModalPresentationStyle,
   type Options,
+  type OptionsTopBarBackButton,
   type OptionsTopBarButton,
 } from 'react-native-navigation';
 import {
@@ -10,6 +11,19 @@ import {
   type TopBarButton,
 } from '../../services/Navigator';
 import {BAR_IMAGES} from './barImages';
+
+function createBackButtonOptions(
+  colors: NavigationColors,
+): OptionsTopBarBackButton {
+  return {
+    id: BACK_BUTTON_ID,
+    testID: BACK_BUTTON_ID,
+    color: colors.barText,
+    showTitle: false,
+    // The long-press menu on iOS would pop a screen that intercepts Back.
+    enableMenu: false,
+  };
+}
 
 export function createDefaultOptions(colors: NavigationColors): Options {
   return {
@@ -26,14 +40,9 @@ export function createDefaultOptions(colors: NavigationColors): Options {
       noBorder: true,
       elevation: 0,
       animateRightButtons: false,
-      title: {color: colors.barText},
+      title: {color: colors.barText, fontSize: 18, fontWeight: '600'},
       subtitle: {color: colors.barTextMuted, fontSize: 13},
-      backButton: {
-        id: BACK_BUTTON_ID,
-        testID: BACK_BUTTON_ID,
-        color: colors.barText,
-        showTitle: false,
-      },
+      backButton: createBackButtonOptions(colors),
       leftButtonColor: colors.barText,
       rightButtonColor: colors.barText,
       rightButtonDisabledColor: colors.barTextMuted,
@@ -65,7 +74,10 @@ function createButtonOptions(button: TopBarButton): OptionsTopBarButton {
   };
 }
 
-export function createTopBarOptions(topBar: TopBar): Options {
+export function createTopBarOptions(
+  topBar: TopBar,
+  colors: NavigationColors,
+): Options {
   const closesOnBack = !topBar.isBackIntercepted;
   return {
     popGesture: closesOnBack,
@@ -76,8 +88,12 @@ export function createTopBarOptions(topBar: TopBar): Options {
     topBar: {
       visible: !topBar.isHidden,
       title: {text: topBar.title},
-      subtitle: {text: topBar.subtitle ?? ''},
-      backButton: {popStackOnPress: closesOnBack},
+      subtitle: {text: topBar.subtitle},
+      // Android redraws the button from these options alone.
+      backButton: {
+        ...createBackButtonOptions(colors),
+        popStackOnPress: closesOnBack,
+      },
       // An empty list would remove Android's back button.
       ...(topBar.leftButton && {
         leftButtons: [createButtonOptions(topBar.leftButton)],
