@@ -1,4 +1,5 @@
 import {configureStore} from '@reduxjs/toolkit';
+import {shallowEqual} from 'react-redux';
 import {persistReducer, persistStore, type PersistConfig} from 'redux-persist';
 import autoMergeLevel2 from 'redux-persist/es/stateReconciler/autoMergeLevel2';
 import {createObservable} from '../domain/events/Observable';
@@ -56,10 +57,20 @@ export function createAppStore(services: Services) {
     },
   };
 
-  // Android stops timers in the background, so the write must start here.
-  services.lifecycle.isForeground.subscribe(isForeground => {
-    if (!isForeground) {
+  // Android stops timers in the background, and redux-persist writes on one.
+  function flushInBackground() {
+    if (!services.lifecycle.isForeground.getValue()) {
       persistence.flush();
+    }
+  }
+  services.lifecycle.isForeground.subscribe(flushInBackground);
+  // flush() dispatches an action of its own, which changes no slice.
+  let previousState = store.getState();
+  store.subscribe(() => {
+    const hasChanged = !shallowEqual(previousState, store.getState());
+    previousState = store.getState();
+    if (hasChanged) {
+      flushInBackground();
     }
   });
 

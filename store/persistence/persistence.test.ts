@@ -131,6 +131,15 @@ test('starts the write on entering the background, without a timer', async () =>
   expect(await readTourVenue()).toBe('Arena');
 });
 
+test('writes an edit made in the background, without a timer', async () => {
+  const {store} = await openTestStore(services);
+  services.lifecycle.isForeground.setValue(false);
+
+  store.dispatch(updateRecord('shows', 'tour', {venue: 'Arena'}));
+
+  expect(await readTourVenue()).toBe('Arena');
+});
+
 test('overwrites nothing after a failed read', async () => {
   const expectedRows = new Map(rows);
   jest
