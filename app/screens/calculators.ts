@@ -1,6 +1,10 @@
 import type {CalculatorsScreenProps} from '../../services/screens/calculators';
 import {Cct} from '../../views/cct/Cct';
 import {Dip} from '../../views/dip/Dip';
+import {ProfileComparison} from '../../views/photometrics/comparison/ProfileComparison';
+import {Photometrics} from '../../views/photometrics/Photometrics';
+import {IesImport} from '../../views/photometrics/profiles/IesImport';
+import {MeterProfileForm} from '../../views/photometrics/profiles/MeterProfileForm';
 import {Timecode} from '../../views/timecode/Timecode';
 
 import type {ScreenList} from './ScreenList';
@@ -9,6 +13,8 @@ export const calculatorsScreens: ScreenList<CalculatorsScreenProps> = {
   Timecode: {getComponent: () => Timecode},
   Dip: {getComponent: () => Dip},
   Cct: {getComponent: () => Cct},
-  Photometrics: {getComponent: () => () => null},
-  IesImport: {getComponent: () => () => null, isModal: true},
+  Photometrics: {getComponent: () => Photometrics},
+  ProfileComparison: {getComponent: () => ProfileComparison},
+  MeterProfileForm: {getComponent: () => MeterProfileForm, isModal: true},
+  IesImport: {getComponent: () => IesImport, isModal: true},
 };

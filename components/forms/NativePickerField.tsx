@@ -28,7 +28,7 @@ export function NativePickerField<Value extends string>({
 
   const picker = (
     <Picker
-      aria-label={label}
+      accessibilityLabel={label}
       mode="dropdown"
       selectedValue={value}
       onValueChange={nextValue => onChange(nextValue)}

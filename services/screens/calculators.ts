@@ -7,5 +7,8 @@ export interface CalculatorsScreenProps {
   Cct: NoProps;
   /** fixtureTypeId selects that fixture's beam data in the solver. */
   Photometrics: {fixtureTypeId?: string};
+  ProfileComparison: {profileId?: string};
+  /** Edits the user's meter readings, or starts new ones. */
+  MeterProfileForm: {profileId?: string};
   IesImport: {file: NamedFile};
 }

@@ -1,5 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {SwitchCount} from '../../domain/dip/dipSwitches';
+import type {DimmerCurve} from '../../domain/photometrics/solver';
 import type {FrameRateName} from '../../domain/timecode/frameRates';
 
 /** Each tool reopens as it was left. Fields hold text as typed, valid or not. */
@@ -41,7 +42,7 @@ const initialState = {
     /** Gels and custom modifiers. An id may repeat. */
     modifierIds: [] as string[],
     dimmerText: '100',
-    dimmerCurve: 'linear' as 'linear' | 'squareLaw',
+    dimmerCurve: 'linear' as DimmerCurve,
   },
 };
 
@@ -51,6 +52,13 @@ export const calculatorsSlice = createSlice({
   name: 'calculators',
   initialState,
   reducers: {
+    profileChosen({solver}, {payload: profileId}: PayloadAction<string>) {
+      solver.profileId = profileId;
+      // A profile supplies the intensity, which then cannot be the unknown.
+      if (solver.unknown === 'intensity') {
+        solver.unknown = 'illuminance';
+      }
+    },
     calculatorChanged(
       state,
       {payload}: PayloadAction<{name: keyof CalculatorsState; changes: object}>,
@@ -60,4 +68,4 @@ export const calculatorsSlice = createSlice({
   },
 });
 
-export const {calculatorChanged} = calculatorsSlice.actions;
+export const {calculatorChanged, profileChosen} = calculatorsSlice.actions;

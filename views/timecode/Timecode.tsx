@@ -11,11 +11,13 @@ import {JamPanel} from './JamPanel';
 import {messages} from './messages';
 import {ReceivePanel} from './ReceivePanel';
 import {SessionContext, useNewSession} from './sessionContext';
+import {RouteContext, useObservedRoute} from './useAudioRoute';
 import {MODES, type Mode} from './useReadout';
 
 export function Timecode() {
   const {formatMessage} = useIntl();
   const session = useNewSession();
+  const route = useObservedRoute();
   const [mode, setMode] = useState<Mode>('generate');
   const [unconfirmedMode, setUnconfirmedMode] = useState<Mode | null>(null);
   const [isFullScreen, setIsFullScreen] = useState(false);
@@ -54,35 +56,37 @@ export function Timecode() {
 
   return (
     <SessionContext value={session}>
-      <ModeBar
-        label={formatMessage(messages.mode)}
-        options={MODES.map(value => ({
-          value,
-          label: formatMessage(messages[value]),
-        }))}
-        value={mode}
-        onChange={requestMode}
-      />
-      {mode === 'generate' ? (
-        <GeneratePanel />
-      ) : (
-        <PermissionGuard permission="microphone">
-          {mode === 'receive' ? <ReceivePanel /> : <JamPanel />}
-        </PermissionGuard>
-      )}
-      {isFullScreen && (
-        <FullScreenReadout mode={mode} onClose={exitFullScreen} />
-      )}
-      {unconfirmedMode && (
-        <ConfirmSheet
-          isDestructive
-          title={formatMessage(messages.leaveTitle)}
-          message={formatMessage(messages.leaveMessage)}
-          confirmLabel={formatMessage(messages.leaveConfirm)}
-          onConfirm={() => changeMode(unconfirmedMode)}
-          onClose={() => setUnconfirmedMode(null)}
+      <RouteContext value={route}>
+        <ModeBar
+          label={formatMessage(messages.mode)}
+          options={MODES.map(value => ({
+            value,
+            label: formatMessage(messages[value]),
+          }))}
+          value={mode}
+          onChange={requestMode}
         />
-      )}
+        {mode === 'generate' ? (
+          <GeneratePanel />
+        ) : (
+          <PermissionGuard permission="microphone">
+            {mode === 'receive' ? <ReceivePanel /> : <JamPanel />}
+          </PermissionGuard>
+        )}
+        {isFullScreen && (
+          <FullScreenReadout mode={mode} onClose={exitFullScreen} />
+        )}
+        {unconfirmedMode && (
+          <ConfirmSheet
+            isDestructive
+            title={formatMessage(messages.leaveTitle)}
+            message={formatMessage(messages.leaveMessage)}
+            confirmLabel={formatMessage(messages.leaveConfirm)}
+            onConfirm={() => changeMode(unconfirmedMode)}
+            onClose={() => setUnconfirmedMode(null)}
+          />
+        )}
+      </RouteContext>
     </SessionContext>
   );
 }

@@ -1,16 +1,12 @@
 import {useEffect, useState} from 'react';
 import {useIntl} from 'react-intl';
-import {Platform} from 'react-native';
+import {SIGNED_KEYBOARD} from '../../components/forms/readNumberField';
 import {TextField} from '../../components/forms/TextField';
 import {messages} from './messages';
 import {useSession, useSessionValue} from './sessionContext';
 import {useTimecodeFields} from './useTimecodeFields';
 
 // These fields act on the running session. While one is invalid, its last valid value stays in force.
-
-/** The decimal keypad of iOS has no minus key. */
-const SIGNED_KEYBOARD =
-  Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 export function LevelField() {
   const {formatMessage} = useIntl();

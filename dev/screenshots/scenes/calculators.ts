@@ -1,4 +1,5 @@
 import type {Preview} from '../../browser/openPreview';
+import {SAMPLE_IES_TEXT} from '../../samples/sampleIes';
 import type {Scene} from '../Scene';
 
 /** A name is tapped; a function does anything else. */
@@ -28,6 +29,22 @@ function waitForText(text: string): Step {
   return ({screen}) => screen.getByText(text).first().waitFor();
 }
 
+function importIesText(text: string): Step[] {
+  const file = {name: 'Fresnel 650.ies', bytes: Buffer.from(text)};
+  return [
+    /^Photometrics/,
+    'Profiles',
+    'Add profile',
+    ({pickFile}) => pickFile(/^Import an IES file/, file),
+  ];
+}
+
+const PROFILE_STEPS = [
+  /^Photometrics/,
+  'Profiles',
+  fillField('Search fixtures', 'source four 26 750 cosine'),
+  /^ETC Source Four 26/,
+];
 const JAM_STEPS = [
   /^Timecode/,
   'Jam',
@@ -71,4 +88,46 @@ export const scenes: Scene[] = [
   ]),
   createScene('cct-gel-picker', [/^Colour Temp/, 'Stack gels', 'Add gel']),
   createScene('cct-stack', [/^Colour Temp/, 'Find a gel', /^L201/]),
+
+  createScene('photometrics-solver', [/^Photometrics/]),
+  createScene('photometrics-inclined', [
+    ...PROFILE_STEPS,
+    'Use in solver',
+    'Distance',
+    fillField('Angle of incidence', '45'),
+  ]),
+  createScene('photometrics-falloff', [
+    /^Photometrics/,
+    ({screen}) => screen.getByText('10 m').scrollIntoViewIfNeeded(),
+  ]),
+  createScene('photometrics-profiles', [/^Photometrics/, 'Profiles']),
+  createScene('photometrics-profile', PROFILE_STEPS),
+  createScene('photometrics-compare', [
+    ...PROFILE_STEPS,
+    'Compare',
+    'Second fixture',
+    fillField('Search fixtures', 'par64 mfl'),
+    /^GE Lighting/,
+  ]),
+  createScene('photometrics-readings', [
+    /^Photometrics/,
+    'Profiles',
+    'Add profile',
+    /^Enter meter/,
+    'Add reading',
+  ]),
+  createScene('photometrics-modifiers', [
+    /^Photometrics/,
+    'Modifiers',
+    'Add modifier',
+    /^L202/,
+    'Add modifier',
+    fillField('Search by name or number', '216'),
+    /^L216/,
+  ]),
+  createScene('photometrics-ies', importIesText(SAMPLE_IES_TEXT)),
+  createScene(
+    'photometrics-ies-error',
+    importIesText(SAMPLE_IES_TEXT.slice(0, -20)),
+  ),
 ];

@@ -1,0 +1,65 @@
+import {useIntl} from 'react-intl';
+import {StyleSheet, View} from 'react-native';
+import {Readout} from '../../../components/Readout';
+import {getCandela} from '../../../domain/photometrics/illuminance';
+import type {Solution} from '../../../domain/photometrics/solver';
+import {spacing} from '../../../helpers/tokens';
+import type {CalculatorsState} from '../../../store/calculators/slice';
+import {formatFigure, formatStop} from '../figureText';
+import {messages} from '../messages';
+import {useExposure} from '../useExposure';
+import {useUnits, type Units} from '../useUnits';
+
+type Unknown = CalculatorsState['solver']['unknown'];
+
+function formatResult(
+  unknown: Unknown,
+  {output, lux, distanceMeters}: Solution,
+  units: Units,
+) {
+  switch (unknown) {
+    case 'illuminance':
+      return {
+        value: formatFigure(lux / units.luxPerUnit),
+        unit: units.levelSymbol,
+      };
+    case 'distance':
+      return {value: units.formatDistance(distanceMeters)};
+    case 'intensity':
+      return {value: formatFigure(getCandela(output)), unit: 'cd'};
+  }
+}
+
+export function SolverReadout({
+  unknown,
+  solution,
+}: {
+  unknown: Unknown;
+  solution: Solution | null;
+}) {
+  const {formatMessage} = useIntl();
+  const units = useUnits();
+  const {exposure} = useExposure();
+  const label = formatMessage(messages[unknown]);
+  const formatLevel =
+    unknown === 'illuminance' ? units.formatOtherLevel : units.formatLevel;
+  return (
+    <View style={styles.readout}>
+      {solution ? (
+        <Readout
+          {...formatResult(unknown, solution, units)}
+          label={label}
+          caption={`${formatLevel(solution.lux)} · ${formatStop(solution.lux, exposure)}`}
+        />
+      ) : (
+        <Readout
+          label={label}
+          value={null}
+          caption={formatMessage(messages.noResult)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({readout: {paddingVertical: spacing.xs}});
