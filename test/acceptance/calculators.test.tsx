@@ -87,7 +87,7 @@ describe('CCT', () => {
 
   test('carries a suggested gel into the stack', async () => {
     await openTool('Cct');
-    await press('Find a gel');
+    await press('Find gel');
 
     await press(/^L201 Full/);
 

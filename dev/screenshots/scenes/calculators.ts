@@ -83,11 +83,11 @@ export const scenes: Scene[] = [
   createScene('cct-out-of-range', [/^Colour Temp/, fillField('Kelvin', '0')]),
   createScene('cct-find-gel', [
     /^Colour Temp/,
-    'Find a gel',
+    'Find gel',
     fillField('Target', '4600'),
   ]),
-  createScene('cct-gel-picker', [/^Colour Temp/, 'Stack gels', 'Add gel']),
-  createScene('cct-stack', [/^Colour Temp/, 'Find a gel', /^L201/]),
+  createScene('cct-gel-picker', [/^Colour Temp/, 'Stack', 'Add gel']),
+  createScene('cct-stack', [/^Colour Temp/, 'Find gel', /^L201/]),
 
   createScene('photometrics-solver', [/^Photometrics/]),
   createScene('photometrics-inclined', [

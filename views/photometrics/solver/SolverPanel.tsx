@@ -1,4 +1,5 @@
 import {useIntl} from 'react-intl';
+import {Separator} from '../../../components/Card';
 import {Columns} from '../../../components/Columns';
 import {Field} from '../../../components/forms/Field';
 import {ScrollContent} from '../../../components/ScrollContent';
@@ -29,7 +30,12 @@ export function SolverPanel({onOpenModifiers}: {onOpenModifiers: () => void}) {
   return (
     <>
       {/* On a phone the result stays in view above the fields and the keyboard. */}
-      {!isWide && readout}
+      {!isWide && (
+        <>
+          {readout}
+          <Separator />
+        </>
+      )}
       <ScrollContent isFullWidth>
         <Columns
           first={
