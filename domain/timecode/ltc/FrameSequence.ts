@@ -28,6 +28,8 @@ const MAX_PENDING_FRAME_COUNT = 8;
 const MIN_RUNNING_FRAME_COUNT = 2;
 /** A single bit error can make two consecutive labels equal. */
 const MIN_PAUSED_FRAME_COUNT = 3;
+/** What a frame needs by itself to start a sequence just before a second rolls over. */
+const ROLLOVER_CONFIDENCE = 6;
 
 export interface Motion {
   frameRate: FrameRate;
@@ -103,10 +105,17 @@ export class FrameSequence {
     ) {
       return false;
     }
-    const isPaused =
-      this.recentFrames.length === 1
-        ? countLabelSteps(lastFrame, frame, FRAME_RATES['30']) === 0
-        : this.isPaused;
+    // Frame 00 may follow 23, 24 or 29, so it cannot confirm a doubtful first frame.
+    const isFirstPair = this.recentFrames.length === 1;
+    const isRollover = frame.timecode.seconds !== lastFrame.timecode.seconds;
+    const isDoubtful =
+      lastFrame.hasConflict || lastFrame.confidence < ROLLOVER_CONFIDENCE;
+    if (isFirstPair && isRollover && isDoubtful) {
+      return false;
+    }
+    const isPaused = isFirstPair
+      ? countLabelSteps(lastFrame, frame, FRAME_RATES['30']) === 0
+      : this.isPaused;
     const expectedStepCount = isPaused ? 0 : elapsedFrameCount;
     const countingRates = this.countingRates.filter(
       rate =>

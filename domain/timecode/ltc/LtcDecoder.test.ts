@@ -145,6 +145,22 @@ test('reports no wrong frame when dimmer buzz inverts the same transition of eve
   );
 });
 
+test('discards a frame 29 that stands in for frame 24 before a rollover', () => {
+  const samples = createLtcSamples({start: '10:00:00:14'});
+  const strayFrame = createLtcSamples({
+    rateName: '30',
+    start: '10:00:00:29',
+    sampleRate: 30 * FRAME_LENGTH,
+    durationSeconds: 1 / 30,
+  });
+  samples.set(strayFrame, 10 * FRAME_LENGTH);
+
+  expect(decodeLtc(samples).labels.slice(9, 11)).toEqual([
+    '10:00:00:23',
+    '10:00:01:00',
+  ]);
+});
+
 test('recovers after a sample that is not a number', () => {
   const samples = CLEAN_SAMPLES.slice().fill(NaN, 5000, 5001);
 

@@ -10,7 +10,7 @@ const MAX_SEQUENCE_COUNT = 6;
 /** Decodes a stream of audio. A frame is reported only when its neighbors confirm it, and none is inferred. */
 export class LtcDecoder {
   private readonly demodulator: LtcDemodulator;
-  /** The most recently extended comes first. */
+  /** Oldest first, so that a confirmed sequence has the first claim on a frame. */
   private sequences: FrameSequence[] = [];
   private confirmedSequence: FrameSequence | null = null;
 
@@ -43,12 +43,8 @@ export class LtcDecoder {
     if (confirmedFrames.length > 0) {
       this.confirmedSequence = sequence;
       this.sequences = [sequence];
-    } else {
-      const otherSequences = this.sequences.filter(other => other !== sequence);
-      this.sequences = [sequence, ...otherSequences].slice(
-        0,
-        MAX_SEQUENCE_COUNT,
-      );
+    } else if (!this.sequences.includes(sequence)) {
+      this.sequences = [...this.sequences, sequence].slice(-MAX_SEQUENCE_COUNT);
     }
     return confirmedFrames;
   }
