@@ -172,7 +172,7 @@ export async function createSample({
         await createPhoto('panel', 'Basement panel', [
           createRing({x: 0.79, y: 0.42}, {x: 0.15, y: 0.1}),
         ]),
-        {kind: 'plot', plotId: 'sample-plot-power', body: 'Power'},
+        {kind: 'plot', plotId: 'sample-plot-power', body: 'Loft power'},
         {
           kind: 'file',
           body: 'Site rules.txt',

@@ -32,18 +32,21 @@ interface BlockFields extends StoredRecord {
 
 interface PictureFields {
   filePath: string;
-  /** A downscaled JPEG of the photo, or of the video's first frame. */
-  thumbnailFilePath: string;
+
   /** Upright width divided by upright height. */
   aspectRatio: number;
 }
 
 export interface PhotoContent extends PictureFields {
   kind: 'photo';
+  /** A downscaled JPEG. */
+  thumbnailFilePath: string;
 }
 
 export interface VideoContent extends PictureFields {
   kind: 'video';
+  /** A JPEG of the first frame, or null when it could not be extracted. */
+  thumbnailFilePath: string | null;
   durationMs: number;
 }
 

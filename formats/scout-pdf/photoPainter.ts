@@ -50,7 +50,7 @@ export function createPhotoPainter(
   });
 
   return async ({thumbnailFilePath}, box) => {
-    if (await fileStore.hasFile(thumbnailFilePath)) {
+    if (thumbnailFilePath && (await fileStore.hasFile(thumbnailFilePath))) {
       drawUprightImage(
         flow.page,
         await embedPhoto(thumbnailFilePath),
@@ -59,7 +59,7 @@ export function createPhotoPainter(
       return;
     }
     flow.fillBox(box, inks.band);
-    flow.drawLabel('Picture not yet synced', {
+    flow.drawLabel('Picture not available', {
       ...getCenter(createBounds(box)),
       typeface: flow.pdf.regular,
       size: 10,

@@ -14,7 +14,9 @@ import {wrapText} from '../pdf/text';
 import {type PageFlow, type Printable} from './PageFlow';
 
 /** Two pictures and a heading fit on a page. */
-const MAX_PICTURE_HEIGHT = 300;
+const MAX_PICTURE_HEIGHT = 330;
+/** A picture shrinks this far before it moves to the next page. */
+const MIN_PICTURE_SCALE = 0.75;
 const PICTURE_GAP = 14;
 const CAPTION_LINE_HEIGHT = 12;
 const CAPTION_TOP_MARGIN = 4;
@@ -49,42 +51,40 @@ export function preparePictureRow(
     color: inks.muted,
   };
   const maxWidth = (flow.width + PICTURE_GAP) / pictures.length - PICTURE_GAP;
-  const cells = pictures.map((picture, index) => {
-    const size = fitAspectRatio(picture.aspectRatio, {
-      width: maxWidth,
-      height: MAX_PICTURE_HEIGHT,
-    });
-    const captionLines = wrapText(picture.caption, captionStyle, maxWidth);
-    return {
-      picture,
-      size,
-      captionLines,
-      x: flow.left + index * (maxWidth + PICTURE_GAP),
-      height:
-        size.height +
-        CAPTION_TOP_MARGIN +
-        captionLines.length * CAPTION_LINE_HEIGHT,
-    };
-  });
-  const height = Math.max(...cells.map(cell => cell.height));
+  const captions = pictures.map(({caption}) =>
+    wrapText(caption, captionStyle, maxWidth),
+  );
+  const captionHeight =
+    CAPTION_TOP_MARGIN +
+    Math.max(...captions.map(lines => lines.length)) * CAPTION_LINE_HEIGHT;
+  const fullHeight = Math.min(
+    MAX_PICTURE_HEIGHT,
+    Math.max(...pictures.map(({aspectRatio}) => maxWidth / aspectRatio)),
+  );
 
   return {
-    minHeight: height,
+    minHeight: fullHeight * MIN_PICTURE_SCALE + captionHeight,
     async print() {
-      for (const {picture, size, captionLines, x} of cells) {
-        const box = {...size, x, y: flow.y};
+      const height = Math.min(fullHeight, flow.bottom - flow.y - captionHeight);
+      for (const [index, picture] of pictures.entries()) {
+        const x = flow.left + index * (maxWidth + PICTURE_GAP);
+        const box = {
+          ...fitAspectRatio(picture.aspectRatio, {width: maxWidth, height}),
+          x,
+          y: flow.y,
+        };
         await picture.draw(box);
         drawMarkup(flow, picture.markup, box);
-        const captionTop = flow.y + size.height + CAPTION_TOP_MARGIN;
-        captionLines.forEach((line, index) =>
+        const captionTop = box.y + box.height + CAPTION_TOP_MARGIN;
+        captions[index].forEach((line, lineIndex) =>
           flow.drawLabel(line, {
             ...captionStyle,
             x,
-            y: captionTop + (index + 0.5) * CAPTION_LINE_HEIGHT,
+            y: captionTop + (lineIndex + 0.5) * CAPTION_LINE_HEIGHT,
           }),
         );
       }
-      flow.y += height;
+      flow.y += height + captionHeight;
     },
   };
 }

@@ -19,6 +19,7 @@ import {addBlock, setBlockBody} from './blockThunks';
 
 /** Sharp across a phone, and about 200 dpi across a page. */
 const THUMBNAIL_OPTIONS = {maxSidePx: 1440, quality: 70};
+const MISSING_STILL = {thumbnailFilePath: null, aspectRatio: 16 / 9};
 
 async function storeFile(
   fileStore: FileStore,
@@ -34,21 +35,30 @@ export function addMedia(
   {path, ...media}: CapturedMedia,
 ): AppThunk<Promise<ScoutBlock>> {
   return async (dispatch, _getState, {fileStore, imageProcessor}) => {
-    const imagePath =
+    async function createThumbnail(imagePath: string) {
+      const image = await imageProcessor.resizeImage(
+        imagePath,
+        THUMBNAIL_OPTIONS,
+      );
+      return {
+        thumbnailFilePath: await storeFile(fileStore, image.path),
+        aspectRatio: image.width / image.height,
+      };
+    }
+
+    // A recording cannot be repeated, so it is kept even without a still. Its card shows a placeholder.
+    const createStill = () =>
+      imageProcessor
+        .extractVideoFrame(path)
+        .then(createThumbnail)
+        .catch(() => MISSING_STILL);
+
+    const content =
       media.kind === 'video'
-        ? await imageProcessor.extractVideoFrame(path)
-        : path;
-    const thumbnail = await imageProcessor.resizeImage(
-      imagePath,
-      THUMBNAIL_OPTIONS,
-    );
+        ? {...media, ...(await createStill())}
+        : {...media, ...(await createThumbnail(path))};
     return dispatch(
-      addBlock(tab, {
-        ...media,
-        thumbnailFilePath: await storeFile(fileStore, thumbnail.path),
-        filePath: await storeFile(fileStore, path),
-        aspectRatio: thumbnail.width / thumbnail.height,
-      }),
+      addBlock(tab, {...content, filePath: await storeFile(fileStore, path)}),
     );
   };
 }

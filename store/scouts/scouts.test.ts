@@ -136,6 +136,24 @@ test('adds no block when its file cannot be stored', async () => {
   expect(listBodies()).toEqual([['a']]);
 });
 
+test('keeps a video whose still cannot be extracted', async () => {
+  const {store, services, tabs} = await openScout({Kitchen: []});
+  await services.fileStore.writeText('tmp/clip.mp4', 'video');
+  jest
+    .spyOn(services.imageProcessor, 'extractVideoFrame')
+    .mockRejectedValue(new Error('Unsupported codec'));
+
+  const block = await store.dispatch(
+    addMedia(tabs[0], {kind: 'video', path: 'tmp/clip.mp4', durationMs: 1000}),
+  );
+
+  expect(block).toMatchObject({
+    kind: 'video',
+    filePath: expect.stringMatching(/^files/),
+    thumbnailFilePath: null,
+  });
+});
+
 test('puts a transcript after text that was typed during recognition', async () => {
   const {store, blocks, listBodies} = await openScout({Kitchen: [buildMemo()]});
   const transcription = store.dispatch(transcribeMemo(blocks[0].id));

@@ -5,10 +5,10 @@ import {Icon} from '../../components/icons/Icon';
 import {useServices} from '../../services/useServices';
 
 /** Fills its parent. An icon stands in for a file that cannot be shown, such as one that has yet to sync. */
-export function Thumbnail({path}: {path: string}) {
+export function Thumbnail({path}: {path: string | null}) {
   const {fileStore} = useServices();
   const [failedPath, setFailedPath] = useState<string>();
-  if (failedPath === path) {
+  if (path === null || path === failedPath) {
     return (
       <View style={[StyleSheet.absoluteFill, styles.placeholder]}>
         <Icon icon={FileImageOutlined} size={28} color="textMuted" />

@@ -6,12 +6,9 @@ import {messages} from './messages';
 const STORAGE_FULL_PATTERN =
   /ENOSPC|no space|enough (free )?(space|storage)|out of space|disk (is )?full|insufficient.storage/i;
 
-export function isStorageFullError(error: unknown): boolean {
-  return STORAGE_FULL_PATTERN.test(getErrorMessage(error));
-}
-
 export function describeSaveError(error: unknown): string {
-  return isStorageFullError(error)
+  const message = getErrorMessage(error);
+  return STORAGE_FULL_PATTERN.test(message)
     ? intl.formatMessage(messages.storageFull)
-    : getErrorMessage(error);
+    : message;
 }

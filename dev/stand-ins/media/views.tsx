@@ -44,6 +44,7 @@ export function recordPicture(
     recorder.ondataavailable = ({data}) => resolve(data);
   });
   recorder.start();
+  context.drawImage(picture, 0, 0);
 
   return {
     video: recorded.then(async blob => {

@@ -135,6 +135,7 @@ const useThemedStyles = createThemedStyles(colors => ({
     alignItems: 'center',
     borderTopWidth: StyleSheet.hairlineWidth,
     borderColor: colors.border,
+    overflow: 'hidden',
   },
   handle: {width: HANDLE_WIDTH, alignItems: 'center'},
   handles: {

@@ -3,7 +3,7 @@ import FontSizeOutlined from '@ant-design/icons-svg/es/asn/FontSizeOutlined';
 import GatewayOutlined from '@ant-design/icons-svg/es/asn/GatewayOutlined';
 import MenuOutlined from '@ant-design/icons-svg/es/asn/MenuOutlined';
 import PaperClipOutlined from '@ant-design/icons-svg/es/asn/PaperClipOutlined';
-import UndoOutlined from '@ant-design/icons-svg/es/asn/UndoOutlined';
+
 import {useState} from 'react';
 import {useIntl} from 'react-intl';
 import {View} from 'react-native';
@@ -98,7 +98,7 @@ export function ScoutArrange({scoutId, tabId}: TabReference) {
       <BottomBar>
         <Button
           label={formatMessage(messages.undoMove)}
-          icon={UndoOutlined}
+
           isDisabled={undoSteps.length === 0}
           onPress={undoReorder}
         />

@@ -68,7 +68,7 @@ export function MediaCard(props: BlockProps<MediaBlock>) {
       aspectRatio={block.aspectRatio}
       caption={caption}
       onOpen={() => openScreen('ScoutViewer', {blockId: block.id})}>
-      <Thumbnail path={block.thumbnailFilePath} />
+      {block.thumbnailFilePath && <Thumbnail path={block.thumbnailFilePath} />}
       {block.kind === 'video' && (
         <View style={styles.playBadge}>
           <Icon icon={CaretRightFilled} color="barText" />

@@ -1,5 +1,5 @@
 import type {PropsWithChildren} from 'react';
-import {Text as NativeText, useWindowDimensions, View} from 'react-native';
+import {Text as NativeText, StyleSheet, View} from 'react-native';
 import {CheckMark} from '../../../components/forms/CheckMark';
 import {Text, type TextProps} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
@@ -13,11 +13,10 @@ import {
   type Line,
   type TextSpan,
 } from '../../../domain/scout/text/lines';
-import {createThemedStyles, useColors} from '../../../helpers/theme';
+import {useColors} from '../../../helpers/theme';
 import {
   applyOpacity,
   MIN_TOUCH_SIZE,
-  PILL_RADIUS,
   spacing,
   type ColorName,
 } from '../../../helpers/tokens';
@@ -71,8 +70,6 @@ export function TextLine({
   measurer,
   onToggle,
 }: TextLineProps) {
-  const styles = useThemedStyles();
-  const {fontScale} = useWindowDimensions();
   const isChecked = line.style === 'checked';
   const textProps: TextProps = {
     color: isChecked ? 'textMuted' : color,
@@ -84,7 +81,9 @@ export function TextLine({
       onLayout={measurer?.measureLine(line)}
       style={[styles.line, styles[line.style]]}>
       {line.style === 'bullet' && (
-        <View style={[styles.dot, {top: (TEXT_LINE_HEIGHT * fontScale) / 2}]} />
+        <Text aria-hidden color="accent" style={[styles.text, styles.dot]}>
+          •
+        </Text>
       )}
       {(isChecked || line.style === 'unchecked') && (
         <Touchable
@@ -126,7 +125,7 @@ const CHECKLIST_LINE = {
   paddingVertical: (MIN_TOUCH_SIZE - TEXT_LINE_HEIGHT) / 2,
 };
 
-const useThemedStyles = createThemedStyles(colors => ({
+const styles = StyleSheet.create({
   line: {
     minHeight: spacing.md,
     flexDirection: 'row',
@@ -145,14 +144,7 @@ const useThemedStyles = createThemedStyles(colors => ({
     pointerEvents: 'none',
   },
   headingText: {fontSize: 18, fontWeight: '600'},
-  dot: {
-    position: 'absolute',
-    left: 3,
-    width: 5,
-    height: 5,
-    borderRadius: PILL_RADIUS,
-    backgroundColor: colors.accent,
-  },
+  dot: {position: 'absolute', top: 2, left: 2, fontWeight: '700'},
   checkbox: {
     position: 'absolute',
     top: 0,
@@ -161,4 +153,4 @@ const useThemedStyles = createThemedStyles(colors => ({
     height: MIN_TOUCH_SIZE,
     justifyContent: 'center',
   },
-}));
+});

@@ -1,5 +1,6 @@
+import minBy from 'lodash-es/minBy';
 import {useMemo, useReducer, useState} from 'react';
-import {useWindowDimensions, type LayoutChangeEvent} from 'react-native';
+import type {LayoutChangeEvent} from 'react-native';
 import type {Box} from '../../../domain/scout/markup/Mark';
 import {
   createTextSurface,
@@ -21,7 +22,6 @@ export interface TextMeasurer {
 
 /** Collects where each word of lines is drawn, relative to the parent of the text. */
 export function useTextSurface(lines: Line[], isMeasured: boolean) {
-  const {fontScale} = useWindowDimensions();
   const [boxes] = useState(() => new Map<string, Box>());
   const [, requestRender] = useReducer(count => count + 1, 0);
 
@@ -53,11 +53,11 @@ export function useTextSurface(lines: Line[], isMeasured: boolean) {
     });
   }
 
+  const words = isMeasured ? lines.flatMap(listWordBoxes) : [];
+  // A word is one line tall at the user's text size, unless it is long enough to wrap.
+  const lineHeight = minBy(words, 'height')?.height ?? TEXT_LINE_HEIGHT;
   return {
-    surface: createTextSurface(
-      isMeasured ? lines.flatMap(listWordBoxes) : [],
-      TEXT_LINE_HEIGHT * fontScale,
-    ),
+    surface: createTextSurface(words, lineHeight),
     measurer: isMeasured ? measurer : undefined,
   };
 }

@@ -50,9 +50,9 @@ export function SunPathChart({day}: {day: SunDay}) {
       onLayout={onLayout}
       style={styles.chart}>
       <Svg width="100%" height="100%">
-        {ringRadii.map(radius => (
+        {ringRadii.map((radius, index) => (
           <Circle
-            key={radius}
+            key={index}
             cx={center.x}
             cy={center.y}
             r={radius}
