@@ -7,51 +7,51 @@ import type {LiveServices} from '../LiveServices';
 import type {Receiver} from '../Receiver';
 import {isValidUniverse, type NetworkUniverse} from '../universes';
 
-function openSacnSocket({clock, transport}: LiveServices, receiver: Receiver) {
-  return transport.openSocket(SACN_PORT, (bytes, address) => {
-    const packet = decodeSacnPacket(bytes);
-    if (packet?.kind === 'data') {
-      receiver.receiveSacn(packet, address, clock.getMonotonicTimeMs());
-    }
-  });
-}
-
-function openArtNetSocket(
-  {clock, transport}: LiveServices,
-  receiver: Receiver,
-) {
-  return transport.openSocket(ARTNET_PORT, (bytes, address) => {
-    const packet = decodeArtNetPacket(bytes);
-    if (packet?.kind === 'dmx') {
-      receiver.receiveArtDmx(packet, address, clock.getMonotonicTimeMs());
-    }
-  });
-}
-
 function listGroups(universes: number[]): string[] {
   return universes
     .filter(universe => isValidUniverse({protocol: 'sacn', universe}))
     .map(getMulticastGroup);
 }
 
-/** Feeds receiver with the target's protocol. setSearching joins the groups. */
+/** Feeds receiver with the packets of one universe. setSearching joins the groups. */
 export function openViewerSockets(
-  services: LiveServices,
+  {clock, transport}: LiveServices,
   receiver: Receiver,
   {protocol, universe}: NetworkUniverse,
 ) {
   const isSacn = protocol === 'sacn';
-  const [openOwnSocket, openOtherSocket] = isSacn
-    ? [openSacnSocket, openArtNetSocket]
-    : [openArtNetSocket, openSacnSocket];
-  const ownSocket = openOwnSocket(services, receiver);
-  let otherSocket: Socket | null = null;
+  /** The socket of the other protocol. It is open only during a search. */
+  let searchSocket: Socket | null = null;
+  const ownSocket = isSacn ? openSacnSocket() : openArtNetSocket();
+
+  function isTracked(packetUniverse: number): boolean {
+    return packetUniverse === universe || searchSocket !== null;
+  }
+
+  function openSacnSocket() {
+    return transport.openSocket(SACN_PORT, (bytes, address) => {
+      const packet = decodeSacnPacket(bytes);
+      if (packet?.kind === 'data' && isTracked(packet.universe)) {
+        receiver.receiveSacn(packet, address, clock.getMonotonicTimeMs());
+      }
+    });
+  }
+
+  function openArtNetSocket() {
+    return transport.openSocket(ARTNET_PORT, (bytes, address) => {
+      const packet = decodeArtNetPacket(bytes);
+      if (packet?.kind === 'dmx' && isTracked(packet.portAddress)) {
+        receiver.receiveArtDmx(packet, address, clock.getMonotonicTimeMs());
+      }
+    });
+  }
 
   /** A search adds the other protocol and the neighboring universes, to explain a silence. */
   function setSearching(isSearching: boolean) {
-    otherSocket?.close();
-    otherSocket = isSearching ? openOtherSocket(services, receiver) : null;
-    const sacnSocket = isSacn ? ownSocket : otherSocket;
+    const openSearchSocket = isSacn ? openArtNetSocket : openSacnSocket;
+    searchSocket?.close();
+    searchSocket = isSearching ? openSearchSocket() : null;
+    const sacnSocket = isSacn ? ownSocket : searchSocket;
     sacnSocket?.setGroups(
       listGroups(
         isSearching ? [universe - 1, universe, universe + 1] : [universe],
@@ -64,7 +64,7 @@ export function openViewerSockets(
     setSearching,
     close() {
       ownSocket.close();
-      otherSocket?.close();
+      searchSocket?.close();
     },
   };
 }
