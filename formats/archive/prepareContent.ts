@@ -32,6 +32,8 @@ export async function deflateText(
     end += text.codePointAt(end - 1)! > MAX_CODE_UNIT ? 1 : 0;
     const bytes = strToU8(text.slice(start, end));
     deflater.push(bytes);
+    // Without a flush, fflate collects several chunks and compresses them in one long step.
+    deflater.flush();
     checksum = updateChecksum(bytes, checksum);
     sizeBytes += bytes.length;
     start = end;
