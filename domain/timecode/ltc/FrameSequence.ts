@@ -110,7 +110,7 @@ export class FrameSequence {
     const isRollover = frame.timecode.seconds !== lastFrame.timecode.seconds;
     const isDoubtful =
       lastFrame.hasConflict || lastFrame.confidence < ROLLOVER_CONFIDENCE;
-    if (isFirstPair && isRollover && isDoubtful) {
+    if (isFirstPair && isRollover && (isDoubtful || elapsedFrameCount > 1)) {
       return false;
     }
     const isPaused = isFirstPair
