@@ -3,8 +3,8 @@ import groupBy from 'lodash-es/groupBy';
 import orderBy from 'lodash-es/orderBy';
 import {
   findRecord,
-  getFixtureTypeReference,
   getParentReference,
+  listDependencies,
 } from '../records/relations';
 import {
   getRecordKey,
@@ -70,7 +70,7 @@ export function collectRestoredRecords(
   );
 }
 
-/** Returns roots with everything inside them, except fixture types that another record still uses. */
+/** Returns roots with everything inside them, except fixture types and symbols that another record still uses. */
 export function collectPurgedRecords(
   tables: RecordTables,
   roots: readonly TableRecord[],
@@ -85,9 +85,10 @@ export function collectPurgedRecords(
     childrenByKey[key]?.forEach(child => collected.set(getKey(child), child));
   }
   for (const tableRecord of allRecords) {
-    const fixtureType = getFixtureTypeReference(tableRecord.record);
-    if (fixtureType && !collected.has(getKey(tableRecord))) {
-      collected.delete(getRecordKey(fixtureType));
+    if (!collected.has(getKey(tableRecord))) {
+      for (const dependency of listDependencies(tableRecord)) {
+        collected.delete(getRecordKey(dependency));
+      }
     }
   }
   return [...collected.values()];

@@ -1,5 +1,12 @@
+import compact from 'lodash-es/compact';
+import type {Plot} from '../plot/records';
 import type {StoredRecord} from './StoredRecord';
-import type {RecordReference, RecordTables, TableName} from './tables';
+import type {
+  RecordReference,
+  RecordTables,
+  TableName,
+  TableRecord,
+} from './tables';
 
 /** A record is inside the record that one of these fields names, and is deleted with it. */
 const PARENT_FIELDS: [field: string, tableName: TableName][] = [
@@ -30,10 +37,18 @@ export function getParentReference(
   return undefined;
 }
 
-export function getFixtureTypeReference(
-  record: StoredRecord,
-): RecordReference | undefined {
-  return getReference(record, 'fixtureTypeId', 'fixtureTypes');
+/** Lists the fixture type and the plot symbols that a record cannot be shown without. */
+export function listDependencies({
+  tableName,
+  record,
+}: TableRecord): RecordReference[] {
+  return compact(
+    tableName === 'plots'
+      ? (record as Plot).elements.map(element =>
+          getReference(element, 'symbolId', 'customSymbols'),
+        )
+      : [getReference(record, 'fixtureTypeId', 'fixtureTypes')],
+  );
 }
 
 export function findRecord(

@@ -51,14 +51,20 @@ export function includesVersion(
   return (version.vector[other.deviceId] ?? -Infinity) >= other.updatedAt;
 }
 
-/** Ignores when the two were saved or deleted. */
+/** Ignores when the two were saved or deleted, and what every network scan rewrites in a device. */
 export function hasSameContent(
   first: StoredRecord | null,
   second: StoredRecord | null,
 ): boolean {
   const serializeContent = (record: StoredRecord | null) =>
     JSON.stringify(
-      record && {...record, updatedAt: 0, deletedAt: record.deletedAt !== null},
+      record && {
+        ...record,
+        updatedAt: 0,
+        lastSeen: undefined,
+        report: undefined,
+        deletedAt: record.deletedAt !== null,
+      },
     );
   return serializeContent(first) === serializeContent(second);
 }

@@ -2,6 +2,7 @@ import chunk from 'lodash-es/chunk';
 import type {FileStore} from '../../services/FileStore';
 import type {SyncStore} from '../../services/sync/SyncStore';
 import {createTemporaryPath, STORED_DIRECTORY} from '../files/paths';
+import {settlePromise} from '../tasks/settlePromise';
 import type {Task} from '../tasks/Task';
 import type {Replica} from './Replica';
 
@@ -25,7 +26,7 @@ export async function runTransfers<Item>(
   for (const group of chunk(items, PARALLEL_TRANSFER_COUNT)) {
     await task.yieldIfDue();
     const transfers = group.map(transfer);
-    await Promise.allSettled(transfers);
+    await Promise.all(transfers.map(settlePromise));
     await Promise.all(transfers);
   }
 }

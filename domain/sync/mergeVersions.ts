@@ -2,8 +2,8 @@ import compact from 'lodash-es/compact';
 import groupBy from 'lodash-es/groupBy';
 import {
   findRecord,
-  getFixtureTypeReference,
   getParentReference,
+  listDependencies,
 } from '../records/relations';
 import {getRecordKey, listTableRecords} from '../records/tables';
 import {
@@ -58,8 +58,11 @@ function findNeededRemovals(
         ({tableName, record}) =>
           !removedKeys.has(getRecordKey({tableName, id: record.id})),
       )
-      .flatMap(({record}) =>
-        compact([getParentReference(record), getFixtureTypeReference(record)]),
+      .flatMap(survivor =>
+        compact([
+          getParentReference(survivor.record),
+          ...listDependencies(survivor),
+        ]),
       )
       .map(getRecordKey),
   );

@@ -5,6 +5,7 @@ import {listReferencedPaths} from '../files/referencedPaths';
 import {getFilePaths} from '../records/filePaths';
 import type {StoredRecord} from '../records/StoredRecord';
 import {getRecordKey} from '../records/tables';
+import {settlePromise} from '../tasks/settlePromise';
 import {parseChangeSet, SYNC_FORMAT_VERSION, type ChangeSet} from './ChangeSet';
 import {mergeVersions} from './mergeVersions';
 import {compareVersions, type RemoteVersion} from './RecordVersion';
@@ -48,9 +49,9 @@ function downloadChangeSet(
     if (!(await allowMissingFile(session.syncStore.downloadFile(name, path)))) {
       return undefined;
     }
-    const [result] = await Promise.allSettled([
+    const [result] = await settlePromise(
       session.fileStore.readText(path).then(parseChangeSet),
-    ]);
+    );
     return result.status === 'fulfilled' ? result.value : undefined;
   });
 }

@@ -13,7 +13,7 @@ import {writeBundle} from './writeBundle';
 
 const INPUT_PATH = 'tmp/input.stbundle';
 const VERSION_1_BYTES = new Uint8Array(
-  readFileSync(`${__dirname}/samples/version-1.stbundle`),
+  readFileSync('test/inputs/version-1.stbundle'),
 );
 const EXPECTED_ITEMS = [
   {

@@ -8,6 +8,7 @@ import {
 } from '../../domain/subscription/Entitlement';
 import {PRODUCT_IDS} from '../../domain/subscription/products';
 import {decideEntitlement} from '../../domain/subscription/purchases';
+import {settlePromise} from '../../domain/tasks/settlePromise';
 import type {Billing, PurchaseOutcome} from '../../services/billing/Billing';
 import type {CoreServices} from '../../services/CoreServices';
 
@@ -53,13 +54,11 @@ export function createStoreBilling(
     const trialEndsAt = await getTrialEndsAt();
     const purchases = await getModule().queryPurchases(ORDERED_PRODUCT_IDS);
     // Access never waits for these. The next query repeats one that failed.
-    Promise.allSettled(
-      purchases
-        .filter(
-          ({state, isAcknowledged}) => state !== 'pending' && !isAcknowledged,
-        )
-        .map(({token}) => getModule().acknowledgePurchase(token)),
-    );
+    for (const {state, isAcknowledged, token} of purchases) {
+      if (state !== 'pending' && !isAcknowledged) {
+        settlePromise(getModule().acknowledgePurchase(token));
+      }
+    }
     const entitlement = decideEntitlement(
       purchases,
       trialEndsAt,
@@ -104,7 +103,7 @@ export function createStoreBilling(
       const unsubscribe = changes.subscribe(listener);
       const subscription = getModule().onPurchasesChanged(() => {
         // After a failure the cached entitlement stands until the next refresh.
-        Promise.allSettled([getEntitlement().then(listener)]);
+        settlePromise(getEntitlement().then(listener));
       });
       return () => {
         unsubscribe();

@@ -2,6 +2,8 @@ import {millisecondsInDay} from 'date-fns/constants';
 import {createFileItem, createFolder} from '../../domain/files/records';
 import {GENERIC_FIXTURES} from '../../domain/fixtures/genericFixtures';
 import {createPatchEntry, createShow} from '../../domain/patch/records';
+import {createSymbol} from '../../domain/plot/elements';
+import {createPlot} from '../../domain/plot/records';
 import {listTableRecords, type RecordBatch} from '../../domain/records/tables';
 import {
   createFakeServices,
@@ -109,6 +111,26 @@ describe('Recently Deleted', () => {
       );
     },
   );
+
+  test('keeps an expired custom symbol that a plot uses', async () => {
+    const symbol = createSymbol({symbolId: 'star', x: 0, y: 0});
+    await storeRecords({
+      plots: [createPlot({name: 'Stage', elements: [symbol]})],
+      customSymbols: [
+        {
+          id: 'star',
+          name: 'Star',
+          svg: '',
+          widthMeters: 1,
+          lengthMeters: 1,
+          updatedAt: 0,
+          deletedAt: 1,
+        },
+      ],
+    });
+
+    expect((await launchCleanup()).listIds()).toContain('star');
+  });
 
   test('with sync on, purges only after a sync', async () => {
     const earlier = await storeRecords({shows: [expiredShow]});

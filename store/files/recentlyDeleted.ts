@@ -30,7 +30,7 @@ export function restoreDeletion({records}: Deletion): AppThunk<Undo> {
   };
 }
 
-/** Returns false when it kept a fixture type that is still in use. */
+/** Returns false when it kept a fixture type or symbol that is still in use. */
 export function purgeDeletions(
   deletions: readonly Deletion[],
 ): AppThunk<boolean> {

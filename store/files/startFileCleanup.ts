@@ -2,6 +2,7 @@ import intersection from 'lodash-es/intersection';
 import isEqual from 'lodash-es/isEqual';
 import {STORED_DIRECTORY} from '../../domain/files/paths';
 import {listReferencedPaths} from '../../domain/files/referencedPaths';
+import {settlePromise} from '../../domain/tasks/settlePromise';
 import {hasQuarantinedRows} from '../persistence/valueStore';
 import {watchState, type StoreContext} from '../StoreContext';
 import {purgeExpiredDeletions} from './recentlyDeleted';
@@ -66,7 +67,7 @@ export async function startFileCleanup(context: StoreContext): Promise<void> {
   watchState(
     store,
     state => state.files.releasedPaths,
-    paths => Promise.allSettled([deleteUnreferenced(context, paths)]),
+    paths => settlePromise(deleteUnreferenced(context, paths)),
   );
 
   // With sync on, the purge waits to learn whether another device has restored a record.
@@ -83,5 +84,5 @@ export async function startFileCleanup(context: StoreContext): Promise<void> {
     store.dispatch(purgeExpiredDeletions());
   }
 
-  await Promise.allSettled([sweepStoredFiles(context)]);
+  await settlePromise(sweepStoredFiles(context));
 }

@@ -1,6 +1,7 @@
 import {getTrialEntitlement} from '../../domain/subscription/Entitlement';
 import type {Product} from '../../domain/subscription/products';
 import {rejectAfterTimeout} from '../../domain/tasks/rejectAfterTimeout';
+import {settlePromise} from '../../domain/tasks/settlePromise';
 import type {AppThunk} from '../rootReducer';
 import {entitlementChanged, selectEntitlement} from './slice';
 
@@ -21,15 +22,15 @@ function refreshTrial(): AppThunk<Promise<void>> {
 /** Resolves false, and keeps a cached subscription, when the store is slow or unreachable. */
 export function refreshEntitlement(): AppThunk<Promise<boolean>> {
   return async (dispatch, _getState, {billing}) => {
-    const [result] = await Promise.allSettled([
+    const [result] = await settlePromise(
       rejectAfterTimeout(billing.getEntitlement(), STORE_TIMEOUT_MS),
-    ]);
+    );
     if (result.status === 'fulfilled') {
       dispatch(entitlementChanged(result.value));
       return true;
     }
     // An unreadable keychain leaves the cached trial as it is.
-    await Promise.allSettled([dispatch(refreshTrial())]);
+    await settlePromise(dispatch(refreshTrial()));
     return false;
   };
 }

@@ -9,6 +9,7 @@ import {
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {createFileItem} from '../../domain/files/records';
+import {createDevice} from '../../domain/network/records';
 import {createPatchEntry, createShow} from '../../domain/patch/records';
 import type {RecordBatch} from '../../domain/records/tables';
 import {SYNC_FORMAT_VERSION, type ChangeSet} from '../../domain/sync/ChangeSet';
@@ -179,6 +180,17 @@ describe('conflicts', () => {
     await syncInOrder(tablet, phone);
 
     expect(phone.getConflicts()).toHaveLength(1);
+  });
+
+  test('scanning the same node on both devices is no conflict', async () => {
+    const node = createDevice({name: 'Node'});
+    await shareRecords({devices: [node]});
+
+    phone.dispatch(updateRecord('devices', node.id, {lastSeen: 1}));
+    tablet.dispatch(updateRecord('devices', node.id, {lastSeen: 2}));
+    await syncInOrder(tablet, phone);
+
+    expect(phone.getConflicts()).toEqual([]);
   });
 
   test('equal edits are no conflict', async () => {

@@ -10,7 +10,6 @@ import {createAppStore} from '../../store/createAppStore';
 import {startFileCleanup} from '../../store/files/startFileCleanup';
 import type {StoreContext} from '../../store/StoreContext';
 import {runSyncSession} from '../../store/sync/runSyncSession';
-import {createFakeStateStorage} from '../fakes/core/FakeStateStorage';
 
 /** It starts no timer, so a run depends on its seed alone. */
 const IMMEDIATE_TASK: Task = {
@@ -24,6 +23,7 @@ export type Fault =
 
 export interface Environment {
   remoteFiles: Map<string, Uint8Array>;
+  stateStorage: Services['stateStorage'];
   getTimeMs(): number;
   /** Called for every service call. */
   chooseFault(call: {isWrite: boolean; isRemote: boolean}): Fault;
@@ -34,7 +34,6 @@ export interface Environment {
 /** The app's real store, persistence, sync and file cleanup, on storage that outlives a crash. */
 export class SimulatedDevice {
   readonly files = new Map<string, Uint8Array>();
-  private readonly stateStorage = createFakeStateStorage();
   private reportCrash = noop;
   /** Null until the launch, and after a crash. */
   context: StoreContext | null = null;
@@ -105,7 +104,7 @@ export class SimulatedDevice {
       secretStore: {getSecret: async () => this.id} as Partial<
         Services['secretStore']
       > as Services['secretStore'],
-      stateStorage: injectFaults(this.stateStorage),
+      stateStorage: injectFaults(environment.stateStorage),
       syncStore: injectFaults(
         {
           ...syncStore,

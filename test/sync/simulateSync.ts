@@ -6,6 +6,7 @@ import {getErrorMessage} from '../../domain/text/getErrorMessage';
 import {purgeRecords, saveRecords} from '../../store/records/thunks';
 import {selectConflicts, selectPendingCount} from '../../store/sync/selectors';
 import {discardConflicts} from '../../store/sync/thunks';
+import {createFakeStateStorage} from '../fakes/core/FakeStateStorage';
 import {createRandom, type Random} from './createRandom';
 import {SimulatedDevice, type Fault} from './SimulatedDevice';
 
@@ -43,6 +44,7 @@ class Simulation {
         : 0;
       const device: SimulatedDevice = new SimulatedDevice(id, {
         remoteFiles,
+        stateStorage: createFakeStateStorage(),
         getTimeMs: () => this.timeMs - skewMs,
         chooseFault: call =>
           this.hasFaults ? this.chooseFault(device, call) : null,

@@ -18,7 +18,7 @@ import {
 
 const BUNDLE_FILE = {
   name: 'download.bin',
-  bytes: readFileSync('formats/bundle/samples/version-1.stbundle'),
+  bytes: readFileSync('test/inputs/version-1.stbundle'),
 };
 const PDF_FILE = {name: 'Rider.pdf', bytes: strToU8('%PDF-1.7')};
 
@@ -55,6 +55,8 @@ async function pressAll(...names: (string | RegExp)[]) {
 
 const queryText = (text: string | RegExp) =>
   getVisibleScreen().queryByText(text);
+
+beforeEach(() => jest.useFakeTimers());
 
 describe('the library', () => {
   test('adds a link and opens it', async () => {

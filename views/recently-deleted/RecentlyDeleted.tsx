@@ -64,7 +64,7 @@ export function RecentlyDeleted() {
 
   function eraseDeletions(deletions: Deletion[]) {
     if (!dispatch(purgeDeletions(deletions))) {
-      showToast({message: formatMessage(messages.fixtureTypeKept)});
+      showToast({message: formatMessage(messages.dependencyKept)});
     }
   }
 

@@ -19,6 +19,6 @@ export const messages = defineScopedMessages('recentlyDeleted', {
   eraseMessage:
     'This also erases what is inside, on every device that syncs. It can’t be undone.',
   confirmErase: 'Erase',
-  fixtureTypeKept:
-    'A fixture type stays here while a show or curve still uses it.',
+  dependencyKept:
+    'A fixture type or symbol stays here while a show, plot or curve still uses it.',
 });

@@ -11,6 +11,8 @@ import {openSyncDevice} from '../../test/sync/openSyncDevice';
 const expectText = (text: string | RegExp) =>
   waitFor(() => expect(getVisibleScreen().getByText(text)).toBeOnTheScreen());
 
+beforeEach(() => jest.useFakeTimers());
+
 test.each([
   ['Feet', {lengthUnit: 'feet'}],
   ['Light', {theme: 'light'}],

@@ -36,7 +36,11 @@ export function Benefits() {
 }
 
 const styles = StyleSheet.create({
-  list: {gap: spacing.md, paddingHorizontal: spacing.md},
+  list: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingBottom: spacing.sm,
+  },
   benefit: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   texts: {flex: 1},
 });

@@ -120,7 +120,7 @@ export function Paywall() {
 }
 
 const styles = StyleSheet.create({
-  header: {gap: spacing.xs},
+  header: {gap: spacing.sm, paddingBottom: spacing.xs},
   centered: {textAlign: 'center'},
   plans: {gap: spacing.sm},
   notice: {

@@ -7,6 +7,8 @@ import {Card, Separator} from '../../components/Card';
 import {IconTile} from '../../components/IconTile';
 import {Text} from '../../components/Text';
 import {findRecord} from '../../domain/records/relations';
+import type {StoredRecord} from '../../domain/records/StoredRecord';
+import {getRecordKey} from '../../domain/records/tables';
 import type {Conflict} from '../../domain/sync/RecordVersion';
 import {describeRecord} from '../../helpers/describeRecord';
 import {spacing} from '../../helpers/tokens';
@@ -30,12 +32,12 @@ export function ConflictCard({
 }: ConflictCardProps) {
   const {formatMessage} = useIntl();
   const tables = useAppSelector(state => state.records.tables);
-  const deviceName = useAppSelector(
-    state => state.syncIndex.deviceNames[conflict.deviceId],
-  );
+  const {entries, deviceNames} = useAppSelector(state => state.syncIndex);
   const {tableName, record} = conflict;
   const {icon, title, context} = describeRecord(tables, conflict);
   const current = findRecord(tables, {tableName, id: record.id});
+  const entry = entries[getRecordKey({tableName, id: record.id})];
+  const isCurrentSynced = entry && entry.updatedAt === current?.updatedAt;
   const [shown, unshown] = partition(
     current ? listDifferences(current, record) : [],
     ({currentText, otherText}) => currentText !== otherText,
@@ -56,27 +58,16 @@ export function ConflictCard({
       </View>
       <Separator />
       <View style={styles.columns}>
-        <View accessible style={styles.cell}>
-          <Text variant="label" color="success">
-            {formatMessage(messages.currentVersion)}
-          </Text>
-          <Text variant="caption" color="textMuted">
-            {formatMessage(current ? messages.time : messages.erased, {
-              time: current?.updatedAt,
-            })}
-          </Text>
-        </View>
-        <View accessible style={styles.cell}>
-          <Text variant="label" color="warning">
-            {formatMessage(messages.otherVersion)}
-          </Text>
-          <Text variant="caption" color="textMuted">
-            {formatMessage(messages.time, {time: record.updatedAt})}
-          </Text>
-          <Text variant="caption" color="textMuted">
-            {deviceName ?? formatMessage(messages.anotherDevice)}
-          </Text>
-        </View>
+        <VersionHeading
+          kind="currentVersion"
+          record={current}
+          deviceName={isCurrentSynced ? deviceNames[entry.deviceId] : undefined}
+        />
+        <VersionHeading
+          kind="otherVersion"
+          record={record}
+          deviceName={deviceNames[conflict.deviceId]}
+        />
       </View>
       {shown.map(({label, currentText, otherText}) => (
         <View key={label} accessible>
@@ -112,6 +103,36 @@ export function ConflictCard({
         <Button label={formatMessage(messages.restore)} onPress={onRestore} />
       </ButtonRow>
     </Card>
+  );
+}
+
+interface VersionHeadingProps {
+  kind: 'currentVersion' | 'otherVersion';
+  /** Undefined when it was erased. */
+  record: StoredRecord | undefined;
+  deviceName: string | undefined;
+}
+
+function VersionHeading({kind, record, deviceName}: VersionHeadingProps) {
+  const {formatMessage} = useIntl();
+  return (
+    <View accessible style={styles.cell}>
+      <Text
+        variant="label"
+        color={kind === 'currentVersion' ? 'success' : 'warning'}>
+        {formatMessage(messages[kind])}
+      </Text>
+      <Text variant="caption" color="textMuted">
+        {formatMessage(record ? messages.time : messages.erased, {
+          time: record?.updatedAt,
+        })}
+      </Text>
+      {deviceName ? (
+        <Text variant="caption" color="textMuted">
+          {formatMessage(messages.onDevice, {deviceName})}
+        </Text>
+      ) : null}
+    </View>
   );
 }
 

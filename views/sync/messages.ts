@@ -46,7 +46,7 @@ export const messages = defineScopedMessages('sync', {
     'If two devices change the same thing between syncs, the earlier version is kept here.',
   currentVersion: 'In use',
   otherVersion: 'Other version',
-  anotherDevice: 'Another device',
+  onDevice: 'On {deviceName}',
   erased: 'Erased',
   restore: 'Restore other',
   discard: 'Discard other',

@@ -2,7 +2,7 @@ import {readFileSync} from 'node:fs';
 import type {Preview} from '../../browser/openPreview';
 import type {Scene} from '../Scene';
 
-const BUNDLE_BYTES = readFileSync('formats/bundle/samples/version-1.stbundle');
+const BUNDLE_BYTES = readFileSync('test/inputs/version-1.stbundle');
 const ENABLE_SYNC = ['Settings', /^Sync/, 'Sync with iCloud'];
 
 function createScene(
@@ -13,11 +13,7 @@ function createScene(
   return {
     name,
     query,
-    async prepare({tap}) {
-      for (const controlName of controlNames) {
-        await tap(controlName);
-      }
-    },
+    prepare: ({tap}) => tap(...controlNames),
   };
 }
 

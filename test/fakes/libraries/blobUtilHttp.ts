@@ -43,7 +43,7 @@ function config({path}: {path?: string}) {
       const task: object = Object.assign(promise, {
         progress: () => task,
         uploadProgress: () => task,
-        cancel: () => request.destroy(new Error('canceled')),
+        cancel: () => request.destroy(),
       });
       return task;
     },
