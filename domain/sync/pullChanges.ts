@@ -49,7 +49,7 @@ function downloadChangeSet(
     if (!(await allowMissingFile(session.syncStore.downloadFile(name, path)))) {
       return undefined;
     }
-    const [result] = await settlePromise(
+    const result = await settlePromise(
       session.fileStore.readText(path).then(parseChangeSet),
     );
     return result.status === 'fulfilled' ? result.value : undefined;

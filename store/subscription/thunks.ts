@@ -22,7 +22,7 @@ function refreshTrial(): AppThunk<Promise<void>> {
 /** Resolves false, and keeps a cached subscription, when the store is slow or unreachable. */
 export function refreshEntitlement(): AppThunk<Promise<boolean>> {
   return async (dispatch, _getState, {billing}) => {
-    const [result] = await settlePromise(
+    const result = await settlePromise(
       rejectAfterTimeout(billing.getEntitlement(), STORE_TIMEOUT_MS),
     );
     if (result.status === 'fulfilled') {

@@ -101,6 +101,8 @@ const LOCKED_ACTIONS: [string, AnyRoute, Controls][] = [
   ['add to a scout', ['ScoutEditor', {scoutId: 'scout'}], ['Text']],
   ['create a fixture type', ['Fixtures'], ['Downloads', 'New fixture']],
   ['import a fixture type', getImportRoute('a.gdtf'), ['See plans']],
+  ['add a photometric profile', ['Photometrics'], ['Profiles', 'Add profile']],
+  ['create a modifier', ['Photometrics'], ['Modifiers', 'New custom']],
   ['create a folder', ['Files'], ['New folder']],
   ['add a file or link', ['Files'], ['Add']],
   ['save an incoming file', getImportRoute('a.pdf'), ['Save']],
@@ -118,6 +120,7 @@ const OPEN_ACTIONS: [string, AnyRoute, Controls, string | RegExp][] = [
   ['receive timecode', ['Timecode'], ['Receive'], 'Input'],
   ['use the DIP calculator', ['Dip', {address: 5}], [], /^DIP/],
   ['use the CCT converter', ['Cct'], [], /mired/i],
+  ['use the photometric solver', ['Photometrics'], [], 'Solver'],
   [
     'restore a deleted show',
     ['RecentlyDeleted'],
