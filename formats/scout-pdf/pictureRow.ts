@@ -16,7 +16,7 @@ import {type PageFlow, type Printable} from './PageFlow';
 /** Two pictures and a heading fit on a page. */
 const MAX_PICTURE_HEIGHT = 330;
 /** A picture shrinks this far before it moves to the next page. */
-const MIN_PICTURE_SCALE = 0.75;
+const MIN_PICTURE_SCALE = 0.65;
 const PICTURE_GAP = 14;
 const CAPTION_LINE_HEIGHT = 12;
 const CAPTION_TOP_MARGIN = 4;

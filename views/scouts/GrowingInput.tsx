@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {StyleSheet, TextInput, type TextInputProps} from 'react-native';
 import {useColors} from '../../helpers/theme';
 
@@ -7,22 +6,14 @@ export const TEXT_LINE_HEIGHT = 23;
 /** A borderless input that is as tall as its text. */
 export function GrowingInput({style, ...props}: TextInputProps) {
   const colors = useColors();
-  const [contentHeight, setContentHeight] = useState(0);
   return (
     <TextInput
       multiline
       scrollEnabled={false}
       placeholderTextColor={colors.textMuted}
       selectionColor={colors.accent}
-      onContentSizeChange={({nativeEvent}) =>
-        setContentHeight(nativeEvent.contentSize.height)
-      }
       {...props}
-      style={[
-        styles.input,
-        {minHeight: contentHeight, color: colors.text},
-        style,
-      ]}
+      style={[styles.input, {color: colors.text}, style]}
     />
   );
 }

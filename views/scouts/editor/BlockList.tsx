@@ -69,6 +69,13 @@ export function BlockList({
     return () => subscription.remove();
   }, [revealBlock, typingIndex]);
 
+  /** Keeps a growing note above the keyboard, for as long as all of it fits. */
+  function revealTypingBlock(height: number) {
+    if (listRef.current && height < listRef.current.getWindowSize().height) {
+      revealBlock(typingIndex);
+    }
+  }
+
   if (blockIds.length === 0) {
     return (
       <StateView
@@ -91,7 +98,11 @@ export function BlockList({
       maintainVisibleContentPosition={{disabled: true}}
       contentContainerStyle={styles.content}
       renderItem={({item: id}) => (
-        <View style={styles.block}>
+        <View
+          onLayout={({nativeEvent}) =>
+            id === typingBlockId && revealTypingBlock(nativeEvent.layout.height)
+          }
+          style={styles.block}>
           <BlockView
             key={id}
             {...blockProps}
