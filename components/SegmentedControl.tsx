@@ -58,7 +58,7 @@ const useThemedStyles = createThemedStyles(colors => ({
   thumb: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderRadius: CORNER_RADIUS - THUMB_INSET,
   },
   selected: {backgroundColor: colors.surfaceRaised},

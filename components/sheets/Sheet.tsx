@@ -106,7 +106,7 @@ function SheetPanel({
         style={[
           styles.panel,
           isWide && styles.widePanel,
-          isFullHeight && styles.fill,
+          isFullHeight && styles.fullHeightPanel,
           enterStyle,
         ]}>
         <View style={styles.header}>
@@ -164,6 +164,7 @@ const useThemedStyles = createThemedStyles(colors => ({
     overflow: 'hidden',
   },
   widePanel: {width: 540, borderRadius: SHEET_RADIUS, borderWidth: 1},
+  fullHeightPanel: {flexGrow: 1},
   fill: {flex: 1},
   header: {
     flexDirection: 'row',

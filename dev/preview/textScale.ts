@@ -8,6 +8,7 @@ const textScaleControl = defineControl({
 });
 
 interface Fiber {
+  type: unknown;
   return: Fiber | null;
   memoizedProps: {
     maxFontSizeMultiplier?: number;
@@ -15,15 +16,20 @@ interface Fiber {
   } | null;
 }
 
-/** react-native-web drops the scaling props, so they are read from the component above the element. */
+/** react-native-web drops the scaling props, so they are read from the components above the element. */
 function getMaxScale(element: Element): number {
   const fiber: Fiber | undefined = Object.entries(element).find(([key]) =>
     key.startsWith('__reactFiber'),
   )?.[1];
-  const props = {
-    ...fiber?.return?.return?.memoizedProps,
-    ...fiber?.return?.memoizedProps,
-  };
+  const props: Fiber['memoizedProps'] = {};
+  // A string type is the parent element.
+  for (
+    let parent = fiber?.return;
+    parent && typeof parent.type !== 'string';
+    parent = parent.return
+  ) {
+    Object.assign(props, parent.memoizedProps);
+  }
   return props.allowFontScaling === false
     ? 1
     : (props.maxFontSizeMultiplier ?? Infinity);
