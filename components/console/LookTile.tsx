@@ -110,7 +110,6 @@ const useThemedStyles = createThemedStyles(colors => ({
     height: 6,
     flexDirection: 'row',
     borderRadius: PILL_RADIUS,
-    backgroundColor: colors.surfaceRaised,
     overflow: 'hidden',
   },
   more: {position: 'absolute', top: 0, right: 0},

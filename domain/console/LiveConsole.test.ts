@@ -295,6 +295,18 @@ describe('listening first', () => {
     expect(getStatus().liveUniverses).toEqual([1, 2]);
   });
 
+  test('listens again after a socket failure before it sends a new universe', async () => {
+    const {desk, transport, getStatus} = await startConsole();
+    transport.setFailure(5568, 'join');
+    desk.apply(setRawValue(UNIVERSE_2_SLOT_1, 255));
+    await jest.advanceTimersByTimeAsync(1600);
+
+    transport.setFailure(5568, null);
+    await jest.advanceTimersByTimeAsync(500);
+
+    expect(getStatus().pendingUniverses).toEqual([2]);
+  });
+
   test('reports a source that arrives later, and keeps sending', async () => {
     const {transport, getStatus} = await startConsole();
 

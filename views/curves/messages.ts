@@ -54,7 +54,7 @@ export const messages = defineScopedMessages('curves', {
   correction: 'Correction',
   correctionDescription: 'CSV of the level to send for each of the 256 inputs',
   qlc: 'QLC+',
-  qlcDescription: 'A channel modifier for QLC+’s ModifiersTemplates folder',
+  qlcDescription: 'A channel modifier template for QLC+',
 
   levelCount: 'Number of levels',
   levelCountOption: '{count} levels',

@@ -63,6 +63,12 @@ export function openOutputLink(
           }),
 
     listenTo(universes: readonly number[], timeMs: number) {
+      // Time during which the socket could not hear does not count as listening.
+      if (socket.failure.getValue()) {
+        joinTimesMs.forEach((_timeMs, universe) =>
+          joinTimesMs.set(universe, timeMs),
+        );
+      }
       if (!isEqual(universes, [...joinTimesMs.keys()])) {
         joinTimesMs = new Map(
           universes.map(universe => [
