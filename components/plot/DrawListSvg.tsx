@@ -11,6 +11,7 @@ import {
 import {formatBatch} from '../../domain/plot/drawing/formatBatch';
 import type {Palette} from '../../domain/plot/drawing/pens';
 import {
+  expandBounds,
   getSize,
   type Bounds,
   type Size,
@@ -21,6 +22,9 @@ const FONT_FAMILY = Platform.select({
   ios: 'System',
   default: 'Roboto, sans-serif',
 });
+
+/** Covers the strip that is left when size has a slightly different shape from area. */
+const PAPER_BLEED = 10;
 
 interface DrawListSvgProps {
   drawList: DrawList;
@@ -89,6 +93,7 @@ function DrawListView({
 }: DrawListSvgProps) {
   const {fileStore} = useServices();
   const {width, height} = getSize(area);
+  const paperArea = expandBounds(area, PAPER_BLEED);
   const textsByStyle = groupBy(
     texts,
     ({ink, align, isBold}) => `${ink} ${align} ${Boolean(isBold)}`,
@@ -101,10 +106,9 @@ function DrawListView({
       viewBox={`${area.left} ${area.top} ${width} ${height}`}>
       {isOpaque && (
         <Rect
-          x={area.left}
-          y={area.top}
-          width={width}
-          height={height}
+          x={paperArea.left}
+          y={paperArea.top}
+          {...getSize(paperArea)}
           fill={palette.paper}
         />
       )}

@@ -61,9 +61,13 @@ export function createScene(
   const hiddenLayerIds = new Set(
     plot.layers.filter(layer => layer.isHidden).map(layer => layer.id),
   );
-  const figures = elements
-    .filter(element => !hiddenLayerIds.has(element.layerId))
-    .map(element => getFigure(element, metersPerUnit, context));
+  const visibleElements =
+    hiddenLayerIds.size > 0
+      ? elements.filter(element => !hiddenLayerIds.has(element.layerId))
+      : elements;
+  const figures = visibleElements.map(element =>
+    getFigure(element, metersPerUnit, context),
+  );
   const runFigures = figures.filter(({element}) => element.type === 'run');
   return {plot, context, metersPerUnit, figures, runFigures};
 }

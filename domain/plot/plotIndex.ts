@@ -1,63 +1,60 @@
-import type {
-  CableElement,
-  PlotElement,
-  RunElement,
-  SymbolElement,
+import groupBy from 'lodash-es/groupBy';
+import memoize from 'lodash-es/memoize';
+import {
+  isCable,
+  isRun,
+  isSymbol,
+  type CableElement,
+  type PlotElement,
+  type RunElement,
+  type SymbolElement,
 } from './elements';
 import type {Plot} from './records';
 
-interface PlotIndex {
-  elementsById: Map<string, PlotElement>;
-  symbolsByRunId: Map<string, SymbolElement[]>;
-  cablesBySymbolId: Map<string, CableElement[]>;
-}
+// Each lookup table is built on first use, and lives as long as its list of elements.
 
-const indexCache = new WeakMap<PlotElement[], PlotIndex>();
+const getIndexesById = memoize(
+  (elements: PlotElement[]) =>
+    new Map(elements.map(({id}, index) => [id, index])),
+);
+getIndexesById.cache = new WeakMap();
 
-function appendItem<Item>(lists: Map<string, Item[]>, key: string, item: Item) {
-  const list = lists.get(key);
-  if (list) {
-    list.push(item);
-  } else {
-    lists.set(key, [item]);
-  }
-}
+const getSymbolsByRunId = memoize((elements: PlotElement[]) =>
+  groupBy(elements.filter(isSymbol), symbol => symbol.attachedRunId),
+);
+getSymbolsByRunId.cache = new WeakMap();
 
-function createIndex(elements: PlotElement[]): PlotIndex {
-  const index: PlotIndex = {
-    elementsById: new Map(),
-    symbolsByRunId: new Map(),
-    cablesBySymbolId: new Map(),
-  };
-  for (const element of elements) {
-    index.elementsById.set(element.id, element);
-    if (element.type === 'symbol' && element.attachedRunId) {
-      appendItem(index.symbolsByRunId, element.attachedRunId, element);
-    } else if (element.type === 'cable') {
-      for (const {port} of element.points) {
-        if (port) {
-          appendItem(index.cablesBySymbolId, port.elementId, element);
-        }
-      }
-    }
-  }
-  return index;
-}
-
-function getIndex({elements}: Plot): PlotIndex {
-  let index = indexCache.get(elements);
-  if (!index) {
-    index = createIndex(elements);
-    indexCache.set(elements, index);
-  }
-  return index;
-}
+const getCablesByEndId = memoize((elements: PlotElement[]) => {
+  const cables = elements.filter(isCable);
+  return [0, 1].map(endIndex =>
+    groupBy(cables, cable => cable.points[endIndex].port?.elementId),
+  );
+});
+getCablesByEndId.cache = new WeakMap();
 
 export function findElement(
-  plot: Plot,
+  {elements}: Plot,
   elementId: string,
 ): PlotElement | undefined {
-  return getIndex(plot).elementsById.get(elementId);
+  const index = getIndexesById(elements).get(elementId);
+  return index === undefined ? undefined : elements[index];
+}
+
+/** Swaps in elements by id. The order stays, so the result shares the plot's lookup table by id. */
+export function substituteElements(
+  plot: Plot,
+  replacements: readonly PlotElement[],
+): Plot {
+  const indexesById = getIndexesById(plot.elements);
+  const elements = plot.elements.slice();
+  for (const element of replacements) {
+    const index = indexesById.get(element.id);
+    if (index !== undefined) {
+      elements[index] = element;
+    }
+  }
+  getIndexesById.cache.set(elements, indexesById);
+  return {...plot, elements};
 }
 
 /** Skips an id that the plot lacks. */
@@ -80,7 +77,7 @@ export function listAttachedSymbols(
   plot: Plot,
   runId: string,
 ): readonly SymbolElement[] {
-  return getIndex(plot).symbolsByRunId.get(runId) ?? [];
+  return getSymbolsByRunId(plot.elements)[runId] ?? [];
 }
 
 /** Lists the elements, and the symbols on any run among them. */
@@ -88,17 +85,20 @@ export function listWithAttachments(
   plot: Plot,
   elementIds: readonly string[],
 ): PlotElement[] {
-  const attachedSymbols = elementIds.flatMap(id =>
-    listAttachedSymbols(plot, id),
-  );
-  return [...new Set([...listElements(plot, elementIds), ...attachedSymbols])];
+  const elements = listElements(plot, elementIds);
+  const attachedSymbols = elements
+    .filter(isRun)
+    .flatMap(run => listAttachedSymbols(plot, run.id));
+  return [...new Set([...elements, ...attachedSymbols])];
 }
 
 export function listConnectedCables(
   plot: Plot,
   symbolId: string,
 ): readonly CableElement[] {
-  return getIndex(plot).cablesBySymbolId.get(symbolId) ?? [];
+  return getCablesByEndId(plot.elements).flatMap(
+    cablesById => cablesById[symbolId] ?? [],
+  );
 }
 
 /** Lists the elements that an edit added or replaced. After a deletion it also lists those that shifted. */

@@ -211,6 +211,7 @@ describe('the patch', () => {
     await press('Patch 2 fixtures');
     await press('Fixture');
     await press(new RegExp(`^${dimmer.name}`));
+    await press(/^8-bit/);
     await press('Add to patch');
 
     const entries = getPlot()

@@ -3,7 +3,6 @@ import {Keyboard} from 'react-native';
 import {plotMessages} from '../../components/plot/messages';
 import {joinTexts} from '../../domain/plot/loadText';
 import {commonMessages} from '../../helpers/messages';
-import {useIsWideLayout} from '../../helpers/theme';
 import {useShowToast} from '../../helpers/toast';
 import {useObservable} from '../../helpers/useObservable';
 import {useTopBar, type TopBarAction} from '../../helpers/useTopBar';
@@ -18,7 +17,6 @@ export function useEditorTopBar(
 ): void {
   const {formatMessage} = useIntl();
   const showToast = useShowToast();
-  const isWide = useIsWideLayout();
   const {canUndo, canRedo} = useObservable(history.status);
 
   function applyStep(direction: 'undo' | 'redo') {
@@ -63,6 +61,6 @@ export function useEditorTopBar(
       formatMessage(plotMessages[plot.kind]),
       context.shows[plot.showId ?? '']?.name,
     ]),
-    rightButtons: buttons.filter(button => !isWide || button.icon !== 'layers'),
+    rightButtons: buttons,
   });
 }

@@ -129,10 +129,7 @@ export const scenes: Scene[] = [
     'Patch 6 fixtures',
   ]),
   defineScene('plot-label-fields', [openStudio, 'Label fields']),
-  defineScene('plot-layers', [
-    openStudio,
-    async ({page, tap}) => page.viewportSize()!.width < 700 && tap('Layers'),
-  ]),
+  defineScene('plot-layers', [openStudio, 'Layers']),
   defineScene('plot-export', [openStudio, 'Export']),
   defineScene('room-scan-routes', ['Plots', 'Room scan']),
   defineScene('room-scan', ['Plots', 'Room scan', /^Scan this room/]),

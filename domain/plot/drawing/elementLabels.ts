@@ -18,7 +18,7 @@ import {formatRunLoad, joinTexts} from '../loadText';
 import {RUN_PROFILES, type RunProfileId} from '../runProfiles';
 import {isToScale} from '../scale';
 import type {Figure, Scene} from '../Scene';
-import {DOWN, getAxisDirection, type Label} from './Label';
+import {DOWN, getAxisDirection, UP, type Label} from './Label';
 import {getCableInk} from './lineShapes';
 import {createSymbolLabels} from './symbolLabels';
 import {wrapText} from './text';
@@ -62,13 +62,16 @@ function createRunLabel(scene: Scene, run: RunElement): Label {
     lines: [{text: getRunText(scene, run), ink: 'structure' as const}],
   };
   const centerline = getCenterline(run);
+  const middle = getPose(centerline, centerline.length / 2);
   const halfWidth = getRunWidthUnits(run, scene.metersPerUnit) / 2;
   if (RUN_PROFILES[run.profileId].mount === 'rigging') {
     const lowerLeftEnd = minBy(getRunEnds(run), ({x, y}) => x - y)!;
+    // Under the end of a run that descends, the label would cover it.
+    const isAbove = middle.y > lowerLeftEnd.y + halfWidth;
     return {
       ...label,
-      anchor: movePoint(lowerLeftEnd, 90, halfWidth),
-      direction: DOWN,
+      anchor: movePoint(lowerLeftEnd, isAbove ? -90 : 90, halfWidth),
+      direction: isAbove ? UP : DOWN,
       placement: 'distant',
       isLeftAligned: true,
       sizeFactor: POSITION_SIZE_FACTOR,
@@ -83,7 +86,6 @@ function createRunLabel(scene: Scene, run: RunElement): Label {
       placement: 'adjacent',
     };
   }
-  const middle = getPose(centerline, centerline.length / 2);
   return {
     ...label,
     anchor: movePoint(middle, middle.directionDeg - 90, halfWidth),

@@ -117,7 +117,7 @@ export function createSymbolLabels(
   bounds: Bounds,
 ): Label[] {
   const {plot, context, metersPerUnit} = scene;
-  const {isFixture, unitNumberY, category} = getSymbolDefinition(
+  const {isFixture, unitNumberY, category, ports} = getSymbolDefinition(
     symbol.symbolId,
   );
   const texts = getFieldTexts(getSymbolFacts(symbol, context));
@@ -142,9 +142,8 @@ export function createSymbolLabels(
       ? createSupplyLines(scene, symbol)
       : [];
     // Equipment has no number, so its name shows whichever fields are chosen.
-    const nameLines = texts.purpose
-      ? [createLine('purpose', texts.purpose)]
-      : [];
+    const name = texts.purpose || (ports.length > 0 && texts.type);
+    const nameLines = name ? [createLine('purpose', name)] : [];
     const lines = [
       ...nameLines,
       ...createLines(scene, EQUIPMENT_FIELDS, texts),

@@ -1,6 +1,11 @@
 import {getPortPosition} from '../elementGeometry';
-import type {CableElement, CableEnd, PlotElement} from '../elements';
-import {listElements} from '../plotIndex';
+import {
+  isCable,
+  type CableElement,
+  type CableEnd,
+  type PlotElement,
+} from '../elements';
+import {listElements, substituteElements} from '../plotIndex';
 import type {Plot} from '../records';
 import {getMetersPerUnit} from '../scale';
 import {getSymbolDefinition} from '../symbols/catalog';
@@ -30,19 +35,17 @@ export function replaceElements(
       : {x: end.x, y: end.y};
   }
 
-  function followPorts(cable: CableElement): CableElement {
-    const start = followPort(cable.points[0]);
-    const end = followPort(cable.points[1]);
-    return start === cable.points[0] && end === cable.points[1]
-      ? cable
-      : {...cable, points: [start, end]};
-  }
-
-  const elements = plot.elements.map(previous => {
-    const element = replacementsById.get(previous.id) ?? previous;
-    return element.type === 'cable' ? followPorts(element) : element;
-  });
-  return {...plot, elements};
+  const isOnReplacement = ({port}: CableEnd) =>
+    port && replacementsById.has(port.elementId);
+  const nextPlot = substituteElements(plot, replacements);
+  const movedCables = nextPlot.elements
+    .filter(isCable)
+    .filter(cable => cable.points.some(isOnReplacement))
+    .map((cable): CableElement => ({
+      ...cable,
+      points: [followPort(cable.points[0]), followPort(cable.points[1])],
+    }));
+  return substituteElements(nextPlot, movedCables);
 }
 
 /** Applies changes to the plot's current versions of elements. */

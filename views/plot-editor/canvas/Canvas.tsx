@@ -52,7 +52,9 @@ export function Canvas({editor}: EditorProps) {
             nativeEvent: {
               layout: {width, height},
             },
-          }) => camera.setSize({width, height})}
+          }) =>
+            camera.setSize({width: Math.ceil(width), height: Math.ceil(height)})
+          }
           style={styles.canvas}>
           {camera.size.width > 0 && (
             <CameraFrame camera={camera}>

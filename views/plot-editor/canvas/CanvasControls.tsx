@@ -3,6 +3,7 @@ import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {IconButton} from '../../../components/IconButton';
 import {Text} from '../../../components/Text';
+import {isToScale} from '../../../domain/plot/scale';
 import {createThemedStyles} from '../../../helpers/theme';
 import {PILL_RADIUS, spacing} from '../../../helpers/tokens';
 import {useObservable} from '../../../helpers/useObservable';
@@ -50,7 +51,9 @@ export function CanvasControls({editor, dragPreview}: DrawingProps) {
           </View>
         )}
       <Readout dragPreview={dragPreview} />
-      <ScaleBar editor={editor} />
+      {(plot.kind !== 'network' || isToScale(plot)) && (
+        <ScaleBar editor={editor} />
+      )}
       <IconButton
         icon={ExpandOutlined}
         label={formatMessage(messages.zoomToFit)}

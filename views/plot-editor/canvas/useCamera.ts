@@ -2,7 +2,6 @@ import isEqual from 'lodash-es/isEqual';
 import {useCallback, useMemo, useState} from 'react';
 import {useSharedValue} from 'react-native-reanimated';
 import {
-  clampToBounds,
   createBounds,
   expandBounds,
   getPointsBounds,
@@ -22,17 +21,17 @@ import {getSceneBounds, type Scene} from '../../../domain/plot/Scene';
 
 /** In screen points. It leaves room for labels. */
 const FIT_MARGIN = 28;
-const REVEAL_MARGIN = 56;
+const REVEAL_MARGIN = 90;
 // In points per meter. Network symbols are small, so their plots start closer.
 const EMPTY_PLOT_SCALES = {lighting: 32, power: 32, network: 96};
 const MAX_FIT_SCALES = {lighting: 70, power: 70, network: 150};
 
 export type Camera = ReturnType<typeof useCamera>;
 
-function getFrame(size: Size, margin: number): Bounds {
+function getFrame(size: Size): Bounds {
   return expandBounds(
     createBounds({...ORIGIN, ...size}),
-    -Math.min(margin, size.width / 4, size.height / 4),
+    -Math.min(FIT_MARGIN, size.width / 4, size.height / 4),
   );
 }
 
@@ -41,7 +40,7 @@ function getFitViewport(
   size: Size,
   bounds: Bounds | null,
 ): Viewport {
-  const frame = getFrame(size, FIT_MARGIN);
+  const frame = getFrame(size);
   const {kind} = scene.plot;
   return bounds
     ? centerViewport(
@@ -100,13 +99,10 @@ export function useCamera(scene: Scene) {
     },
     /** Pans up if a panel or the keyboard has come over point. */
     revealPoint(point: Point) {
-      const position = toOutputPoint(viewport, point);
-      const target = clampToBounds(getFrame(size, REVEAL_MARGIN), position);
-      if (target.y < position.y) {
-        moveCamera({
-          ...viewport,
-          offsetY: viewport.offsetY + target.y - position.y,
-        });
+      const maxY = Math.max(size.height - REVEAL_MARGIN, size.height / 2);
+      const overshoot = toOutputPoint(viewport, point).y - maxY;
+      if (overshoot > 0) {
+        moveCamera({...viewport, offsetY: viewport.offsetY - overshoot});
       }
     },
   };

@@ -18,6 +18,7 @@ export function useCanvasGesture(
 ) {
   const isMovingCamera = useSharedValue(false);
   const isPanActive = useSharedValue(false);
+  const focalPoint = useSharedValue({x: 0, y: 0});
 
   return useMemo(() => {
     const {beginTouch, moveDrag, finishDrag, cancelDrag, handleTap} =
@@ -77,8 +78,20 @@ export function useCanvasGesture(
 
     const pinch = Gesture.Pinch()
       .withTestId('plot.pinch')
-      .onChange(({focalX, focalY, scaleChange}) => {
+      .onTouchesMove(({allTouches}) => {
+        const first = allTouches[0];
+        const second = allTouches[1];
+        // Unlike the pinch's own focal point, touches are relative to the view in every renderer.
+        if (second) {
+          focalPoint.set({
+            x: (first.x + second.x) / 2,
+            y: (first.y + second.y) / 2,
+          });
+        }
+      })
+      .onChange(({scaleChange}) => {
         startCameraMove();
+        const {x: focalX, y: focalY} = focalPoint.get();
         const {offsetX, offsetY, zoom} = liveViewport.get();
         const factor =
           clamp(
@@ -109,6 +122,7 @@ export function useCanvasGesture(
   }, [
     commitViewport,
     controller,
+    focalPoint,
     isMovingCamera,
     isPanActive,
     liveViewport,

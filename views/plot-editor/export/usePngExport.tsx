@@ -5,12 +5,15 @@ import {DrawListSvg} from '../../../components/plot/DrawListSvg';
 import type {DrawList} from '../../../domain/plot/drawing/DrawList';
 import {PRINT_PALETTE} from '../../../domain/plot/drawing/pens';
 import {createBounds, type Size} from '../../../domain/plot/geometry/bounds';
+import {roundToStep} from '../../../domain/plot/geometry/point';
 import {rejectAfterTimeout} from '../../../domain/tasks/rejectAfterTimeout';
 import {CanceledError} from '../../../domain/tasks/Task';
 import {encodeBase64} from '../../../formats/base64';
 import {useServices} from '../../../services/useServices';
 
 const LONG_SIDE_PX = 3600;
+/** An Svg takes whole points, and an iOS screen has 2 or 3 pixels to the point. */
+const SIZE_STEP_PX = 6;
 const RENDER_TIMEOUT_MS = 30_000;
 /** Native views are mounted a few frames after React commits them. */
 const MOUNT_DELAY_MS = 100;
@@ -27,7 +30,7 @@ interface Request {
 export function getPngSize({width, height}: Size): Size {
   return {
     width: LONG_SIDE_PX,
-    height: Math.round((LONG_SIDE_PX * height) / width),
+    height: roundToStep((LONG_SIDE_PX * height) / width, SIZE_STEP_PX),
   };
 }
 
@@ -93,15 +96,17 @@ function ExportView({
 
   return (
     <View aria-hidden collapsable={false} style={styles.clip}>
-      <DrawListSvg
-        {...frame}
-        ref={svgRef}
-        drawList={drawList}
-        palette={PRINT_PALETTE}
-        isOpaque
-        imageUri={imageUri}
-        onImageLoad={onReady}
-      />
+      <View style={frame.size}>
+        <DrawListSvg
+          {...frame}
+          ref={svgRef}
+          drawList={drawList}
+          palette={PRINT_PALETTE}
+          isOpaque
+          imageUri={imageUri}
+          onImageLoad={onReady}
+        />
+      </View>
     </View>
   );
 }
