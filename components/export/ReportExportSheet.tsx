@@ -47,8 +47,8 @@ function useReportFormats(report: Report): ExportFormat[] {
       await fileStore.writeFile(path, pdfFile.bytes);
       return pdfFile;
     }),
-    createFormat('xlsx', path =>
-      fileStore.writeFile(path, writeReportXlsx(report)),
+    createFormat('xlsx', (path, task) =>
+      writeReportXlsx(fileStore, path, report, task),
     ),
     createFormat('csv', path =>
       fileStore.writeText(path, writeReportCsv(report)),

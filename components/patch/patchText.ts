@@ -6,13 +6,15 @@ import {
   getTypeName,
   type PatchFixture,
 } from '../../domain/patch/PatchFixture';
-import type {PatchWarning} from '../../domain/patch/warnings';
+import {
+  MAX_LISTED_WARNING_COUNT,
+  type PatchWarning,
+} from '../../domain/patch/warnings';
 import {intl} from '../../helpers/intl';
 import {describeModeFootprint, getModeLabel} from '../fixtures/fixtureText';
 import type {Option} from '../Option';
 import {patchMessages} from './messages';
 
-const MAX_LISTED_WARNING_COUNT = 3;
 const SEPARATOR = ' · ';
 
 export function describeWarning(warning: PatchWarning, patch: Patch): string {

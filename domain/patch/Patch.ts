@@ -1,12 +1,12 @@
 import {
   groupSpansByUniverse,
-  listUniverses,
   resolvePatch,
   type FixtureTypesById,
   type PatchFixture,
   type SlotSpan,
 } from './PatchFixture';
 import type {PatchEntry} from './records';
+import {sortByInteger} from './sortByInteger';
 import {
   findPatchWarnings,
   groupWarningsByEntry,
@@ -20,6 +20,7 @@ export interface Patch {
   /** In order of import or creation. */
   fixtures: PatchFixture[];
   fixturesById: Map<string, PatchFixture>;
+  /** Those in which a fixture uses a slot, in ascending order. */
   universes: number[];
   /** Ordered by first slot. */
   spansByUniverse: Map<number, SlotSpan[]>;
@@ -40,7 +41,7 @@ export function createPatch(
   return {
     fixtures,
     fixturesById,
-    universes: listUniverses(fixtures),
+    universes: sortByInteger([...spansByUniverse.keys()], universe => universe),
     spansByUniverse,
     warnings,
     warningsByEntryId: groupWarningsByEntry(warnings),

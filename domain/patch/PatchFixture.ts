@@ -6,7 +6,7 @@ import {
   type FixtureType,
   type ModeBreak,
 } from '../fixtures/FixtureType';
-import {formatAddress, getEndAddress} from './address';
+import {formatAddress} from './address';
 import type {BreakAddress, PatchEntry} from './records';
 import {sortByInteger} from './sortByInteger';
 
@@ -73,26 +73,41 @@ function resolveMode(
     : createUnknownMode('unmatchedMode');
 }
 
+function createSpan(
+  entryId: string,
+  {dmxBreak, universe, address}: BreakAddress,
+  {breaksByNumber}: ResolvedMode,
+): SlotSpan {
+  const modeBreak = breaksByNumber[dmxBreak];
+  const slotBefore = address - 1;
+  return {
+    entryId,
+    dmxBreak,
+    universe,
+    address,
+    firstSlot: slotBefore + (modeBreak?.firstOffset ?? 1),
+    lastSlot: slotBefore + (modeBreak?.footprint ?? 1),
+    footprint: modeBreak?.footprint ?? null,
+  };
+}
+
+function createSpans(
+  {id, addresses}: PatchEntry,
+  resolvedMode: ResolvedMode,
+): SlotSpan[] {
+  // Most fixtures have one break, and on Hermes map costs as much as the span.
+  return addresses.length === 1
+    ? [createSpan(id, addresses[0], resolvedMode)]
+    : addresses.map(start => createSpan(id, start, resolvedMode));
+}
+
 function createFixture(
   entry: PatchEntry,
   fixtureType: FixtureType | undefined,
-  {mode, typeIssue, footprint, breaksByNumber}: ResolvedMode,
+  resolvedMode: ResolvedMode,
 ): PatchFixture {
-  const spans: SlotSpan[] = [];
-  for (const {dmxBreak, universe, address} of footprint === 0
-    ? []
-    : entry.addresses) {
-    const modeBreak = breaksByNumber[dmxBreak];
-    spans.push({
-      entryId: entry.id,
-      dmxBreak,
-      universe,
-      address,
-      firstSlot: address + (modeBreak?.firstOffset ?? 1) - 1,
-      lastSlot: getEndAddress(address, modeBreak?.footprint ?? 1),
-      footprint: modeBreak?.footprint ?? null,
-    });
-  }
+  const {mode, typeIssue, footprint} = resolvedMode;
+  const spans = footprint === 0 ? [] : createSpans(entry, resolvedMode);
   return {entry, fixtureType, mode, typeIssue, footprint, spans};
 }
 
@@ -124,15 +139,6 @@ export function resolvePatch(
     }
     return createFixture(entry, fixtureType, resolvedMode);
   });
-}
-
-/** Returns the universes that have a patched fixture, in ascending order. */
-export function listUniverses(fixtures: readonly PatchFixture[]): number[] {
-  const universes = new Set<number>();
-  for (const {entry} of fixtures) {
-    entry.addresses.forEach(({universe}) => universes.add(universe));
-  }
-  return [...universes].sort((first, second) => first - second);
 }
 
 /** Returns each universe's spans, ordered by first slot. */

@@ -23,6 +23,12 @@ test.each([
   expect(listNumbers(searchFixtures(fixtures, query))).toEqual(expected);
 });
 
+test('lists the fixture with the typed number before other matches', () => {
+  const {fixtures} = buildPatch(['1/1', {positionName: 'LX 2'}], '1/17');
+
+  expect(listNumbers(searchFixtures(fixtures, '2'))).toEqual(['2', '1']);
+});
+
 test('sorts fixture numbers naturally, with an empty one last', () => {
   const {fixtures} = buildPatch(
     ...['', '10', '7A', '7', '2'].map((fixtureNumber): EntrySpec => [

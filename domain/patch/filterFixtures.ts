@@ -1,3 +1,4 @@
+import partition from 'lodash-es/partition';
 import {createSearchKey, splitSearchTerms} from '../text/search';
 import {parseAddress} from './address';
 import type {Patch} from './Patch';
@@ -75,7 +76,10 @@ function getSearchKey(fixture: PatchFixture): string {
   return searchKey;
 }
 
-/** A query such as 2/40 finds the fixtures on that slot. Any other query matches words in any order. */
+/**
+ * A query such as 2/40 finds the fixtures on that slot. Any other query matches
+ * words in any order, and lists the fixtures with exactly that number first.
+ */
 export function searchFixtures(
   fixtures: readonly PatchFixture[],
   query: string,
@@ -95,7 +99,12 @@ export function searchFixtures(
     );
   }
   const terms = splitSearchTerms(query);
-  return fixtures.filter(fixture =>
+  const matches = fixtures.filter(fixture =>
     terms.every(term => getSearchKey(fixture).includes(term)),
   );
+  const number = query.trim();
+  return partition(
+    matches,
+    ({entry}) => number !== '' && entry.fixtureNumber === number,
+  ).flat();
 }

@@ -8,8 +8,16 @@ export function sortByInteger<Item>(
 ): Item[] {
   const itemCount = items.length;
   const packedKeys = new Float64Array(itemCount);
+  let isSorted = true;
+  let previousKey = 0;
   for (let index = 0; index < itemCount; index++) {
-    packedKeys[index] = (getKey(items[index]) >>> 0) * itemCount + index;
+    const key = getKey(items[index]) >>> 0;
+    packedKeys[index] = key * itemCount + index;
+    isSorted &&= previousKey <= key;
+    previousKey = key;
+  }
+  if (isSorted) {
+    return items.slice();
   }
   packedKeys.sort();
   return items.map((_, index) => items[packedKeys[index] % itemCount]);

@@ -1,6 +1,9 @@
 import {SLOT_COUNT} from './address';
 import type {SlotSpan} from './PatchFixture';
 
+/** Screens and reports name this many warnings of a fixture, and then say that there are more. */
+export const MAX_LISTED_WARNING_COUNT = 3;
+
 export interface OverlapWarning {
   kind: 'overlap';
   entryId: string;
@@ -61,10 +64,10 @@ function appendUniverseWarnings(
     if (secondFurthest && secondFurthest.lastSlot >= firstSlot) {
       warnings.push(createOverlap(span, secondFurthest, lastValidSlot));
     }
-    if (!furthest || lastSlot >= furthest.lastSlot) {
+    if (!furthest || lastSlot > furthest.lastSlot) {
       secondFurthest = furthest;
       furthest = span;
-    } else if (!secondFurthest || lastSlot >= secondFurthest.lastSlot) {
+    } else if (!secondFurthest || lastSlot > secondFurthest.lastSlot) {
       secondFurthest = span;
     }
   }
@@ -79,37 +82,46 @@ export function findPatchWarnings(
   return warnings;
 }
 
-/** Lists an overlap under both of its fixtures, each time with that fixture as entryId. */
+function swapEntries(overlap: OverlapWarning): OverlapWarning {
+  const {kind, entryId, otherEntryId, universe, firstSlot, lastSlot} = overlap;
+  return {
+    kind,
+    entryId: otherEntryId,
+    otherEntryId: entryId,
+    universe,
+    firstSlot,
+    lastSlot,
+  };
+}
+
+/**
+ * Lists an overlap under both of its fixtures, each time with that fixture as entryId.
+ * A fixture that many later ones overlap keeps one more than MAX_LISTED_WARNING_COUNT.
+ */
 export function groupWarningsByEntry(
   warnings: readonly PatchWarning[],
 ): Map<string, PatchWarning[]> {
   const groups = new Map<string, PatchWarning[]>();
 
-  function addWarning(warning: PatchWarning) {
-    const group = groups.get(warning.entryId);
-    if (group) {
-      group.push(warning);
-    } else {
-      groups.set(warning.entryId, [warning]);
+  function getGroup(entryId: string): PatchWarning[] {
+    let group = groups.get(entryId);
+    if (!group) {
+      group = [];
+      groups.set(entryId, group);
     }
+    return group;
   }
 
   for (const warning of warnings) {
-    addWarning(warning);
+    getGroup(warning.entryId).push(warning);
     if (
       warning.kind === 'overlap' &&
       warning.otherEntryId !== warning.entryId
     ) {
-      const {kind, entryId, otherEntryId, universe, firstSlot, lastSlot} =
-        warning;
-      addWarning({
-        kind,
-        entryId: otherEntryId,
-        otherEntryId: entryId,
-        universe,
-        firstSlot,
-        lastSlot,
-      });
+      const otherGroup = getGroup(warning.otherEntryId);
+      if (otherGroup.length <= MAX_LISTED_WARNING_COUNT) {
+        otherGroup.push(swapEntries(warning));
+      }
     }
   }
   return groups;

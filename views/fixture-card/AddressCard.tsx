@@ -22,13 +22,25 @@ import {messages} from './messages';
 const MAX_LARGE_ADDRESS_LENGTH = 6;
 const TABLET_ADDRESS_MIN_WINDOW_WIDTH = 1000;
 
-/** What someone on a ladder sets on the fixture: its address, mode and switches. */
+/** What someone on a ladder needs: where the fixture hangs, and its mode, address and switches. */
 export function AddressCard({fixture}: {fixture: PatchFixture}) {
   const {formatMessage} = useIntl();
   const {entry, fixtureType, typeIssue} = fixture;
+  const {positionName, unitNumber} = entry;
+  const location = [
+    positionName,
+    unitNumber && formatMessage(messages.unit, {unitNumber}),
+  ]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <Card style={styles.card}>
       <View accessible>
+        {location !== '' && (
+          <Text variant="rowTitle" style={styles.centered}>
+            {location}
+          </Text>
+        )}
         <Text color="textMuted" style={styles.centered}>
           {fixtureType
             ? getFixtureTypeTitle(fixtureType)

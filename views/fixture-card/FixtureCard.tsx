@@ -91,7 +91,7 @@ export function FixtureCard({
           }
           second={
             <>
-              <FixtureCheck key={entryId} entry={fixture.entry} />
+              <FixtureCheck key={entryId} fixture={fixture} />
               <FixtureDetails fixture={fixture} />
             </>
           }

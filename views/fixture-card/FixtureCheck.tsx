@@ -1,8 +1,12 @@
+import {useState} from 'react';
 import {useIntl} from 'react-intl';
-import {TextField} from '../../components/forms/TextField';
+import {Banner} from '../../components/Banner';
+import {FaultSheet} from '../../components/patch/FaultSheet';
 import {patchMessages} from '../../components/patch/messages';
+import {describeFault} from '../../components/patch/patchText';
 import {Section} from '../../components/Section';
 import {SegmentedControl} from '../../components/SegmentedControl';
+import type {PatchFixture} from '../../domain/patch/PatchFixture';
 import {
   FIXTURE_CHECK_STATUSES,
   type PatchEntry,
@@ -11,9 +15,11 @@ import {useAppDispatch} from '../../store/hooks';
 import {updateRecord} from '../../store/records/thunks';
 import {messages} from './messages';
 
-export function FixtureCheck({entry}: {entry: PatchEntry}) {
+export function FixtureCheck({fixture}: {fixture: PatchFixture}) {
   const {formatMessage} = useIntl();
   const dispatch = useAppDispatch();
+  const [isNotingFault, setIsNotingFault] = useState(false);
+  const {entry} = fixture;
   const updateEntry = (changes: Partial<PatchEntry>) =>
     dispatch(updateRecord('patchEntries', entry.id, changes));
   return (
@@ -25,13 +31,29 @@ export function FixtureCheck({entry}: {entry: PatchEntry}) {
           label: formatMessage(patchMessages[value]),
         }))}
         value={entry.fixtureCheckStatus}
-        onChange={fixtureCheckStatus => updateEntry({fixtureCheckStatus})}
+        onChange={fixtureCheckStatus =>
+          fixtureCheckStatus === 'fault'
+            ? setIsNotingFault(true)
+            : updateEntry({fixtureCheckStatus})
+        }
       />
       {entry.fixtureCheckStatus === 'fault' && (
-        <TextField
-          label={formatMessage(messages.faultNote)}
-          value={entry.fixtureCheckNote}
-          onChangeText={fixtureCheckNote => updateEntry({fixtureCheckNote})}
+        <Banner
+          tone="danger"
+          message={describeFault(fixture)}
+          action={{
+            label: formatMessage(messages.editNote),
+            onPress: () => setIsNotingFault(true),
+          }}
+        />
+      )}
+      {isNotingFault && (
+        <FaultSheet
+          fixture={fixture}
+          onSubmit={fixtureCheckNote =>
+            updateEntry({fixtureCheckStatus: 'fault', fixtureCheckNote})
+          }
+          onClose={() => setIsNotingFault(false)}
         />
       )}
     </Section>

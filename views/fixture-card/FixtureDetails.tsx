@@ -7,10 +7,16 @@ import {RowGroup} from '../../components/Card';
 import {patchMessages} from '../../components/patch/messages';
 import {usePatchEdits} from '../../components/patch/usePatchEdits';
 import {Row, ValueRow} from '../../components/Row';
+import {
+  getNetworkUniverse,
+  isValidUniverse,
+} from '../../domain/network/universes';
 import type {PatchFixture} from '../../domain/patch/PatchFixture';
 import {useNavigation} from '../../helpers/navigation';
 import {useAppSelector} from '../../store/hooks';
+import {selectLastViewedUniverse} from '../../store/network/slice';
 import {selectCurrentShow} from '../../store/records/selectors';
+import {selectSettings} from '../../store/settings';
 import {messages} from './messages';
 
 export function FixtureDetails({
@@ -21,17 +27,32 @@ export function FixtureDetails({
   const {formatMessage} = useIntl();
   const {openScreen, closeScreen} = useNavigation();
   const {deleteEntries} = usePatchEdits();
+  const {protocol} = useAppSelector(selectLastViewedUniverse);
+  const {firstArtNetUniverse} = useAppSelector(selectSettings);
   // The viewer names only the fixtures of the current show.
   const isInCurrentShow =
     useAppSelector(selectCurrentShow)?.id === entry.showId;
   const universe = isInCurrentShow ? entry.addresses[0]?.universe : undefined;
   const facts = [
-    {message: patchMessages.position, value: entry.positionName},
-    {message: patchMessages.unit, value: entry.unitNumber},
     {message: patchMessages.circuit, value: entry.circuit},
     {message: patchMessages.color, value: entry.color},
     {message: patchMessages.notes, value: entry.notes},
   ].filter(({value}) => value !== '');
+
+  /** Keeps the protocol last viewed. sACN can carry a universe beyond Art-Net's range. */
+  function openViewer(showUniverse: number) {
+    const target = getNetworkUniverse(
+      protocol,
+      showUniverse,
+      firstArtNetUniverse,
+    );
+    openScreen(
+      'DmxViewer',
+      isValidUniverse(target)
+        ? target
+        : {protocol: 'sacn', universe: showUniverse},
+    );
+  }
 
   async function deleteFixture() {
     await closeScreen();
@@ -65,9 +86,7 @@ export function FixtureDetails({
             hasChevron
             icon={TableOutlined}
             title={formatMessage(messages.openViewer, {universe})}
-            onPress={() =>
-              openScreen('DmxViewer', {protocol: 'sacn', universe})
-            }
+            onPress={() => openViewer(universe)}
           />
         )}
         {fixtureType?.deletedAt === null && (

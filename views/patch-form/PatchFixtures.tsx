@@ -1,4 +1,5 @@
 import {useFormikContext} from 'formik';
+import {useState} from 'react';
 import {useIntl} from 'react-intl';
 import {FieldRow} from '../../components/forms/Field';
 import {FormTextField} from '../../components/forms/formFields';
@@ -56,17 +57,19 @@ export function PatchFixtures(props: ScreenProps['PatchFixtures']) {
 function BatchFields({context}: {context: BatchContext}) {
   const {formatMessage} = useIntl();
   const {values, initialValues, setValues} = useFormikContext<BatchValues>();
+  const [defaultStart, setDefaultStart] = useState(initialValues.startAddress);
   const fixtures = createBatchFixtures(values, context);
 
+  /** The start address follows the footprint until the user types another. */
   function pickMode(type: FixtureType, mode: FixtureMode) {
-    const isStartTyped = values.startAddress !== initialValues.startAddress;
+    const start = getDefaultStartAddress(context, getModeFootprint(mode));
+    setDefaultStart(start);
     setValues({
       ...values,
       fixtureTypeId: type.id,
       modeName: mode.name,
-      startAddress: isStartTyped
-        ? values.startAddress
-        : getDefaultStartAddress(context, getModeFootprint(mode)),
+      startAddress:
+        values.startAddress === defaultStart ? start : values.startAddress,
     });
   }
 

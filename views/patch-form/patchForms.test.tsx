@@ -30,6 +30,19 @@ test('patches a numbered batch from the next free address into the next universe
   ]);
 });
 
+test('moves the default start address back when a smaller mode fits', async () => {
+  const {listAddresses} = await openShow(['1/481']);
+  await press('Patch fixtures');
+  await press(/Spot 500/);
+  await press(/^Extended/);
+
+  await press('Mode');
+  await press('Basic · 16 ch');
+  await press('Save');
+
+  expect(listAddresses()).toEqual(['1/481', '1/497']);
+});
+
 test('previews the last fixture of a batch', async () => {
   await openShow([]);
   await startPatchingSpots();

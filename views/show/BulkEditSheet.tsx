@@ -5,7 +5,9 @@ import DisconnectOutlined from '@ant-design/icons-svg/es/asn/DisconnectOutlined'
 import EnvironmentOutlined from '@ant-design/icons-svg/es/asn/EnvironmentOutlined';
 import NodeIndexOutlined from '@ant-design/icons-svg/es/asn/NodeIndexOutlined';
 import NumberOutlined from '@ant-design/icons-svg/es/asn/NumberOutlined';
+import OrderedListOutlined from '@ant-design/icons-svg/es/asn/OrderedListOutlined';
 import SwapOutlined from '@ant-design/icons-svg/es/asn/SwapOutlined';
+import TagOutlined from '@ant-design/icons-svg/es/asn/TagOutlined';
 import ThunderboltOutlined from '@ant-design/icons-svg/es/asn/ThunderboltOutlined';
 import UndoOutlined from '@ant-design/icons-svg/es/asn/UndoOutlined';
 import compact from 'lodash-es/compact';
@@ -26,7 +28,9 @@ import {messages} from './messages';
 
 const FIELD_ACTIONS = [
   {field: 'fixtureNumber', icon: NumberOutlined},
+  {field: 'label', icon: TagOutlined},
   {field: 'positionName', icon: EnvironmentOutlined},
+  {field: 'unitNumber', icon: OrderedListOutlined},
   {field: 'circuit', icon: ThunderboltOutlined},
   {field: 'color', icon: BgColorsOutlined},
 ] as const;

@@ -8,7 +8,13 @@ import {incrementText, MAX_FIXTURE_NUMBER} from '../../domain/patch/numbering';
 import type {PatchEntry} from '../../domain/patch/records';
 import {messages} from './messages';
 
-export type BulkField = 'fixtureNumber' | 'positionName' | 'circuit' | 'color';
+export type BulkField =
+  | 'fixtureNumber'
+  | 'label'
+  | 'positionName'
+  | 'unitNumber'
+  | 'circuit'
+  | 'color';
 
 interface BulkFieldSheetProps {
   entries: readonly PatchEntry[];
@@ -16,11 +22,11 @@ interface BulkFieldSheetProps {
   onClose: () => void;
 }
 
-/** Gives every entry the same text, or consecutive fixture numbers. */
+/** Gives every entry the same text, or consecutive fixture or unit numbers. */
 export function BulkFieldSheet({entries, field, onClose}: BulkFieldSheetProps) {
   const {formatMessage} = useIntl();
   const {changeEntries} = usePatchEdits();
-  const isSequence = field === 'fixtureNumber';
+  const isSequence = field === 'fixtureNumber' || field === 'unitNumber';
   const firstText = entries[0][field];
 
   function saveText(text: string) {

@@ -49,7 +49,7 @@ export function PatchList({listing, selection}: PatchListProps) {
         onPress={() =>
           selection.isActive ? selection.toggleFixture(item) : openCard(item)
         }
-        onLongPress={() => selection.toggleFixture(item)}
+        onLongPress={() => selection.extendSelection(item)}
         style={[styles.row, isSelected && styles.selectedRow]}>
         {selection.isActive && <CheckMark isChecked={isSelected} />}
         <RowContent fixture={item} patch={patch} />

@@ -1,6 +1,9 @@
+import {fireEvent} from '@testing-library/react-native';
 import times from 'lodash-es/times';
+import {universeViewed} from '../../store/network/slice';
 import {
   fillField,
+  flushUpdates,
   getVisibleScreen,
   press,
   pressBack,
@@ -19,6 +22,11 @@ async function editAllFixtures(actionName: string) {
   await press('Select all');
   await press('Edit selected');
   await press(actionName);
+}
+
+async function holdRow(name: RegExp) {
+  fireEvent(getVisibleScreen().getByText(name), 'longPress');
+  await flushUpdates();
 }
 
 describe('the list', () => {
@@ -56,13 +64,24 @@ describe('the list', () => {
     expect(getVisibleScreen().getByText('Next free: 17')).toBeOnTheScreen();
   });
 
-  test('finds the fixture on a typed slot', async () => {
-    await openShow(['1/1', '1/17']);
+  test('finds the fixture on a typed slot, whichever universe was listed', async () => {
+    await openShow(['1/1', '1/17', '2/1']);
+    await press('U2');
 
     await press('Search');
     await fillField('Number, name, position or 2/40', '1/20');
 
     expect(listVisibleLabels()).toEqual(['Light 2']);
+  });
+
+  test('stays on all fixtures when a fixed warning returns', async () => {
+    await openShow(['1/1', '1/5', '2/1']);
+    await press('Warnings · 2');
+    await editAllFixtures('Unpatch');
+
+    await press('Undo');
+
+    expect(listVisibleLabels()).toHaveLength(3);
   });
 
   test('filters by the result of the fixture check', async () => {
@@ -139,6 +158,24 @@ describe('editing many fixtures', () => {
     expect(listEntries().map(entry => entry.circuit)).toEqual(['', 'A4']);
   });
 
+  test('numbers the units of a range that two long presses select', async () => {
+    const {listEntries} = await openShow(['1/1', '1/17', '1/33', '1/49']);
+    await holdRow(/Light 4/);
+    await holdRow(/Light 2/);
+
+    await press('Edit selected');
+    await press('Number units');
+    await fillField('First unit number', '7');
+    await press('Save');
+
+    expect(listEntries().map(entry => entry.unitNumber)).toEqual([
+      '',
+      '7',
+      '8',
+      '9',
+    ]);
+  });
+
   test('restores deleted fixtures on Undo', async () => {
     const {listAddresses} = await openShow(['1/1', '1/17']);
     await editAllFixtures('Delete');
@@ -176,6 +213,22 @@ describe('the fixture card', () => {
     expect(
       getVisibleScreen().getByText('Switches on: 1, 3, 5'),
     ).toBeOnTheScreen();
+  });
+
+  test('opens the viewer on Art-Net when that was last viewed', async () => {
+    const {store, services} = await openShow(['2/1']);
+    store.dispatch(universeViewed({protocol: 'artnet', universe: 9}));
+    await press(/Light 1/);
+    const openScreen = jest
+      .spyOn(services.navigator, 'openScreen')
+      .mockResolvedValue();
+
+    await press('Watch universe 2');
+
+    expect(openScreen.mock.calls[0][1]).toEqual({
+      name: 'DmxViewer',
+      props: {protocol: 'artnet', universe: 1},
+    });
   });
 
   test('moves an overlapping fixture to the nearest address that fits', async () => {

@@ -13,18 +13,19 @@ export type PatchListing = ReturnType<typeof usePatchListing>;
 
 /** Which fixtures the patch lists, and in what order. */
 export function usePatchListing(patch: Patch) {
-  const [chosenScope, setScope] = useState<PatchScope>('all');
+  const [scope, setScope] = useState<PatchScope>('all');
   const [filter, setFilter] = useState(EMPTY_FIELD_FILTER);
   const [order, setOrder] = useState<SortOrder>({key: 'number'});
   // Null while the search field is closed.
   const [query, setQuery] = useState<string | null>(null);
 
-  // An edit can empty the chosen scope, whose chip then disappears.
-  const scope = patch.fixtures.some(fixture =>
-    isInScope(patch, fixture, chosenScope),
-  )
-    ? chosenScope
-    : 'all';
+  // An edit can empty the scope, whose chip then disappears.
+  if (
+    scope !== 'all' &&
+    !patch.fixtures.some(fixture => isInScope(patch, fixture, scope))
+  ) {
+    setScope('all');
+  }
   const sortedFixtures = useMemo(
     () => sortFixtures(patch.fixtures, order),
     [order, patch],
@@ -52,5 +53,11 @@ export function usePatchListing(patch: Patch) {
     setOrder,
     query,
     setQuery,
+    /** A search starts on the whole patch, so that a universe chip hides no match. */
+    startSearch() {
+      setScope('all');
+      setQuery('');
+    },
+    endSearch: () => setQuery(null),
   };
 }

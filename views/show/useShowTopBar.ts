@@ -54,7 +54,7 @@ export function useShowTopBar({
     label: formatMessage(
       isSearching ? messages.closeSearch : commonMessages.search,
     ),
-    onPress: () => listing.setQuery(isSearching ? null : ''),
+    onPress: isSearching ? listing.endSearch : listing.startSearch,
   };
   const rightButtons: TopBarAction[] = [
     ...(isListingFixtures || isSearching ? [searchButton] : []),
@@ -82,7 +82,10 @@ export function useShowTopBar({
     title: formatMessage(messages.selectedCount, {
       count: selection.fixtures.length,
     }),
-    subtitle: show?.name,
+    subtitle:
+      selection.fixtures.length === 1
+        ? formatMessage(messages.rangeHint)
+        : show?.name,
     rightButtons: [
       undoButton,
       {

@@ -1,3 +1,4 @@
+import {getFixtureTypeTitle} from '../../fixtures/FixtureType';
 import type {Patch} from '../../patch/Patch';
 import {
   formatAddresses,
@@ -8,10 +9,11 @@ import {
   type TypeIssue,
 } from '../../patch/PatchFixture';
 import type {PatchEntry} from '../../patch/records';
-import type {PatchWarning} from '../../patch/warnings';
+import {
+  MAX_LISTED_WARNING_COUNT,
+  type PatchWarning,
+} from '../../patch/warnings';
 import type {ReportCell, ReportColumn} from '../Report';
-
-const MAX_LISTED_WARNING_COUNT = 3;
 
 const TYPE_ISSUE_TEXTS: Record<TypeIssue, string> = {
   missingType: 'Fixture type missing, footprint unknown',
@@ -28,10 +30,14 @@ function describeWarning(warning: PatchWarning, patch: Patch): string {
   if (warning.kind === 'overflow') {
     return `Ends at ${warning.endAddress}, past the 512 limit`;
   }
+  const slots = `${warning.universe}/${formatSlotRange(warning)}`;
+  if (warning.otherEntryId === warning.entryId) {
+    return `Its breaks overlap on ${slots}`;
+  }
   const otherTitle = getFixtureTitle(
     patch.fixturesById.get(warning.otherEntryId)!,
   );
-  return `Overlaps ${otherTitle || 'another fixture'} on ${warning.universe}/${formatSlotRange(warning)}`;
+  return `Overlaps ${otherTitle || 'another fixture'} on ${slots}`;
 }
 
 export function describeConflicts({entry}: PatchFixture, patch: Patch): string {
@@ -177,8 +183,9 @@ export const COLUMNS = {
 } satisfies Record<string, FixtureColumn>;
 
 export function describeType(fixture: PatchFixture): string {
-  const title =
-    `${fixture.fixtureType?.manufacturer ?? ''} ${getTypeName(fixture)}`.trim();
+  const title = fixture.fixtureType
+    ? getFixtureTypeTitle(fixture.fixtureType)
+    : fixture.entry.missingTypeName;
   switch (fixture.typeIssue) {
     case 'missingType':
       return `${title} (type missing)`.trim();

@@ -72,6 +72,14 @@ describe('patch sheet', () => {
       'Ends at 515, past the 512 limit; Overlaps 1 Light 1 on 1/500–505',
     );
   });
+
+  test('describes an overlap between the breaks of one fixture', () => {
+    const [record] = listRecords(
+      createPatchSheet(createSource(['1/5 1/1', {fixtureTypeId: 'twoBreak'}])),
+    );
+
+    expect(record.Warnings).toBe('Its breaks overlap on 1/11–14');
+  });
 });
 
 test('the channel hookup is ordered by fixture number', () => {
