@@ -52,7 +52,12 @@ export function createAppStore(services: Services) {
     retry: adapter.retry,
     quarantineDamagedRows: adapter.quarantineDamagedRows,
     async flush() {
+      // redux-persist writes only when a slice has changed since its last attempt.
+      const needsRetry = status.getValue().kind === 'writeFailed';
       await persistor.flush();
+      if (needsRetry) {
+        await adapter.retry();
+      }
       return status.getValue().kind === 'ready';
     },
   };

@@ -1,9 +1,10 @@
 import {millisecondsInDay} from 'date-fns/constants';
 import groupBy from 'lodash-es/groupBy';
 import orderBy from 'lodash-es/orderBy';
+import uniqBy from 'lodash-es/uniqBy';
 import {
-  findRecord,
-  getParentReference,
+  findStoredVersions,
+  listAncestors,
   listDependencies,
 } from '../records/relations';
 import {
@@ -48,26 +49,15 @@ export function countDaysLeft({deletedAt}: Deletion, timeMs: number): number {
   return Math.max(0, RETENTION_DAY_COUNT - elapsedDayCount);
 }
 
-/** Returns roots with every deleted show, scout or folder around them, which would still hide them. */
-export function collectRestoredRecords(
+/** Returns the deleted ones among the stored versions of roots and the shows, scouts and folders around them. */
+export function collectDeletedRecords(
   tables: RecordTables,
   roots: readonly TableRecord[],
 ): TableRecord[] {
-  const collected = new Map(roots.map(root => [getKey(root), root]));
-  // A Map's iterator also visits the entries that the loop adds.
-  for (const {record} of collected.values()) {
-    const reference = getParentReference(record);
-    const parent = reference && findRecord(tables, reference);
-    if (parent) {
-      collected.set(getRecordKey(reference), {
-        tableName: reference.tableName,
-        record: parent,
-      });
-    }
-  }
-  return [...collected.values()].filter(
-    ({record}) => record.deletedAt !== null,
-  );
+  const deleted = findStoredVersions(tables, roots)
+    .flatMap(root => [root, ...listAncestors(tables, root)])
+    .filter(({record}) => record.deletedAt !== null);
+  return uniqBy(deleted, getKey);
 }
 
 /** Returns roots with everything inside them, except fixture types and symbols that another record still uses. */
@@ -76,14 +66,15 @@ export function collectPurgedRecords(
   roots: readonly TableRecord[],
 ): TableRecord[] {
   const allRecords = listTableRecords(tables);
-  const childrenByKey = groupBy(allRecords, ({record}) => {
-    const parent = getParentReference(record);
-    return parent ? getRecordKey(parent) : '';
-  });
-  const collected = new Map(roots.map(root => [getKey(root), root]));
-  for (const key of collected.keys()) {
-    childrenByKey[key]?.forEach(child => collected.set(getKey(child), child));
-  }
+  const rootKeys = new Set(roots.map(getKey));
+  const contents = allRecords.filter(tableRecord =>
+    listAncestors(tables, tableRecord).some(ancestor =>
+      rootKeys.has(getKey(ancestor)),
+    ),
+  );
+  const collected = new Map(
+    [...roots, ...contents].map(item => [getKey(item), item]),
+  );
   for (const tableRecord of allRecords) {
     if (!collected.has(getKey(tableRecord))) {
       for (const dependency of listDependencies(tableRecord)) {

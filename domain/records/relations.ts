@@ -57,3 +57,35 @@ export function findRecord(
 ): StoredRecord | undefined {
   return tables[tableName][id];
 }
+
+/** Lists the records around start, nearest first. Synced moves can form a cycle, whose folders have no parent. */
+export function listAncestors(
+  tables: RecordTables,
+  start: TableRecord,
+): TableRecord[] {
+  const chain = [start];
+  // An array's iterator also visits the items that the loop adds.
+  for (const {record} of chain) {
+    const reference = getParentReference(record);
+    const parent = reference && findRecord(tables, reference);
+    const cycleIndex = chain.findIndex(item => item.record === parent);
+    if (cycleIndex >= 0) {
+      return chain.slice(1, cycleIndex + 1);
+    }
+    if (parent) {
+      chain.push({tableName: reference.tableName, record: parent});
+    }
+  }
+  return chain.slice(1);
+}
+
+/** Returns the stored version of each record, which an edit or a sync can have replaced. Purged records are omitted. */
+export function findStoredVersions(
+  tables: RecordTables,
+  tableRecords: readonly TableRecord[],
+): TableRecord[] {
+  return tableRecords.flatMap(({tableName, record: {id}}) => {
+    const record = findRecord(tables, {tableName, id});
+    return record ? [{tableName, record}] : [];
+  });
+}

@@ -50,6 +50,8 @@ export interface RecordReference {
 /** What remains of a purged record, so that sync never brings it back. */
 export interface Tombstone extends RecordReference {
   updatedAt: number;
+  /** Present when the record was purged only because it was inside the record with this key. */
+  parentKey?: string;
 }
 
 export function createEmptyTables(): RecordTables {
@@ -79,6 +81,14 @@ export const TABLE_NAMES = Object.keys(createEmptyTables()) as TableName[];
 /** Returns a key that is unique across all tables. */
 export function getRecordKey({tableName, id}: RecordReference): string {
   return `${tableName}/${id}`;
+}
+
+export function parseRecordKey(key: string): RecordReference {
+  const slashIndex = key.indexOf('/');
+  return {
+    tableName: key.slice(0, slashIndex) as TableName,
+    id: key.slice(slashIndex + 1),
+  };
 }
 
 export interface TableRecord {

@@ -1,8 +1,8 @@
 import type {StoredRecord} from '../records/StoredRecord';
 import {
   getRecordKey,
-  type RecordReference,
   type TableRecord,
+  type Tombstone,
 } from '../records/tables';
 
 export interface VersionStamp {
@@ -13,7 +13,7 @@ export interface VersionStamp {
   vector: Record<string, number>;
 }
 
-export interface RecordVersion extends RecordReference, VersionStamp {
+export interface RecordVersion extends Tombstone, VersionStamp {
   /** Null in a tombstone. */
   record: StoredRecord | null;
 }

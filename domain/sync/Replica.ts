@@ -77,7 +77,7 @@ export function getLocalVersion(
     entry?.updatedAt === updatedAt
       ? {deviceId: entry.deviceId, vector: entry.vector}
       : {deviceId, vector: {...entry?.vector, [deviceId]: updatedAt}};
-  return {tableName, id, updatedAt, ...origin, record};
+  return {...tombstones[key], tableName, id, updatedAt, ...origin, record};
 }
 
 /**

@@ -5,7 +5,11 @@ import {
   getParentReference,
   listDependencies,
 } from '../records/relations';
-import {getRecordKey, listTableRecords} from '../records/tables';
+import {
+  getRecordKey,
+  listTableRecords,
+  type RecordReference,
+} from '../records/tables';
 import {
   compareVersions,
   createConflicts,
@@ -68,21 +72,32 @@ function findNeededRemovals(
   );
 
   function isNeeded(removal: RecordVersion): boolean {
-    const parent =
-      removal.record?.deletedAt === null && getParentReference(removal.record);
-    return (
-      neededKeys.has(getRecordKey(removal)) ||
-      Boolean(
-        parent &&
-        findRecord(tables, parent) &&
-        !removedKeys.has(getRecordKey(parent)),
-      )
-    );
+    const parent = getParentReference(removal.record!);
+    const hasSurvivingParent =
+      parent !== undefined &&
+      getRecordKey(parent) === removal.parentKey &&
+      findRecord(tables, parent) !== undefined &&
+      !removedKeys.has(removal.parentKey);
+    return hasSurvivingParent || neededKeys.has(getRecordKey(removal));
   }
 
   return removals.filter(
     removal => removedKeys.has(getRecordKey(removal)) && isNeeded(removal),
   );
+}
+
+/**
+ * A pending edit builds only on the last synced version. After a restore from a
+ * backup, the cloud can hold edits by this same device that it has not seen.
+ */
+function getVersionToMerge(
+  snapshot: Snapshot,
+  reference: RecordReference,
+  deviceId: string,
+): RecordVersion | undefined {
+  const local = getLocalVersion(snapshot, reference, deviceId);
+  const vector = snapshot.index.entries[getRecordKey(reference)]?.vector ?? {};
+  return local && {...local, vector};
 }
 
 /** The latest updatedAt wins. A version that loses without having been seen becomes a conflict. */
@@ -98,12 +113,12 @@ export function mergeVersions(
 
   for (const versions of Object.values(groupBy(remoteVersions, getRecordKey))) {
     const [latest] = versions.sort(compareVersions);
-    const local = getLocalVersion(snapshot, latest, deviceId);
+    const local = getVersionToMerge(snapshot, latest, deviceId);
     const order = local ? compareVersions(latest, local) : -1;
     if (order < 0) {
       winners.push(latest);
       if (local?.record && !latest.record) {
-        removals.push(local);
+        removals.push({...local, parentKey: latest.parentKey});
       }
     } else if (order === 0) {
       duplicates.push(latest);

@@ -3,6 +3,7 @@ import isEqual from 'lodash-es/isEqual';
 import {listReferencedPaths} from '../files/referencedPaths';
 import {getRecordKey} from '../records/tables';
 import {SYNC_FORMAT_VERSION, type ChangeSet} from './ChangeSet';
+import type {RecordVersion} from './RecordVersion';
 import {
   createChangeSetName,
   getChangeSetDeviceId,
@@ -12,6 +13,7 @@ import {
   addIndexEntries,
   getLocalVersion,
   listPendingReferences,
+  type Replica,
 } from './Replica';
 import {allowMissingFile} from './SyncError';
 import {
@@ -20,6 +22,7 @@ import {
   runWithTemporaryPath,
   type SyncSession,
 } from './SyncSession';
+import {partitionByFiles} from './versionFiles';
 
 const VERSIONS_PER_CHANGE_SET = 500;
 
@@ -30,7 +33,7 @@ async function uploadFiles(session: SyncSession, paths: Set<string>) {
       localPaths.has(path) && !session.remoteNames.has(getRemoteFileName(path)),
   );
   await runTransfers(session, pendingPaths, path =>
-    session.syncStore.uploadFile(getRemoteFileName(path), path),
+    session.syncStore.uploadFile(getRemoteFileName(path), path, session.task),
   );
 }
 
@@ -103,29 +106,47 @@ async function deleteUnusedFiles(
   }
 }
 
-/** Uploads every pending record but those in heldKeys, each after its files. */
+/** Resolves to the current snapshot and its pending versions outside heldKeys, once they are durable. */
+async function preparePush(replica: Replica, heldKeys: ReadonlySet<string>) {
+  const snapshot = replica.getSnapshot();
+  // If a crash undid an uploaded edit, the next edit here would claim to build on it.
+  await replica.flush();
+  const versions = listPendingReferences(snapshot)
+    .filter(reference => !heldKeys.has(getRecordKey(reference)))
+    .map(reference => getLocalVersion(snapshot, reference, replica.deviceId)!);
+  return {snapshot, versions};
+}
+
+async function uploadVersions(session: SyncSession, pending: RecordVersion[]) {
+  for (const versions of chunk(pending, VERSIONS_PER_CHANGE_SET)) {
+    await uploadChangeSet(session, {versions, resolvedConflictIds: []});
+  }
+}
+
+/** Uploads the pending records outside heldKeys that need no file transfer. */
+export async function pushRecords(
+  session: SyncSession,
+  heldKeys: ReadonlySet<string>,
+): Promise<void> {
+  const {versions} = await preparePush(session.replica, heldKeys);
+  const [readyVersions] = partitionByFiles(versions, path =>
+    session.remoteNames.has(getRemoteFileName(path)),
+  );
+  await uploadVersions(session, readyVersions);
+}
+
+/** Uploads the files that the cloud lacks, then every pending record outside heldKeys. */
 export async function pushChanges(
   session: SyncSession,
   heldKeys: ReadonlySet<string>,
 ): Promise<void> {
   const {replica} = session;
-  const snapshot = replica.getSnapshot();
+  const {snapshot, versions} = await preparePush(replica, heldKeys);
   const {conflicts, resolutions, changeSets} = snapshot.index;
-  // If a crash undid an uploaded edit, the next edit here would claim to build on it.
-  await replica.flush();
-
   const referencedPaths = listReferencedPaths(snapshot.tables, conflicts);
   await uploadFiles(session, referencedPaths);
+  await uploadVersions(session, versions);
 
-  const pendingReferences = listPendingReferences(snapshot).filter(
-    reference => !heldKeys.has(getRecordKey(reference)),
-  );
-  for (const references of chunk(pendingReferences, VERSIONS_PER_CHANGE_SET)) {
-    const versions = references.map(reference =>
-      getLocalVersion(snapshot, reference, replica.deviceId)!,
-    );
-    await uploadChangeSet(session, {versions, resolvedConflictIds: []});
-  }
   const resolvedConflictIds = Object.keys(resolutions).filter(
     id => !changeSets[resolutions[id]],
   );

@@ -88,6 +88,23 @@ describe('Recently Deleted', () => {
     expect((await launchCleanup()).listIds()).toEqual([]);
   });
 
+  test('keeps a folder that forms a cycle with a purged one', async () => {
+    await storeRecords({
+      folders: [
+        createFolder({id: 'kept', name: 'Kept', parentId: 'purged'}),
+        createFolder({
+          id: 'purged',
+          name: 'Purged',
+          parentId: 'kept',
+          deletedAt: 1,
+        }),
+      ],
+      fileItems: [{...manual, folderId: 'kept'}],
+    });
+
+    expect((await launchCleanup()).listIds()).toEqual([manual.id, 'kept']);
+  });
+
   test.each([
     ['keeps', null, true],
     ['keeps', getTimeDaysAgo(1), true],

@@ -1,13 +1,18 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {
+  collectDeletedRecords,
   collectPurgedRecords,
-  collectRestoredRecords,
   countDaysLeft,
   listDeletions,
   type Deletion,
 } from '../../domain/files/recentlyDeleted';
 import {getFilePaths} from '../../domain/records/filePaths';
-import {createBatch} from '../../domain/records/tables';
+import {getParentReference} from '../../domain/records/relations';
+import {
+  createBatch,
+  getRecordKey,
+  type TableRecord,
+} from '../../domain/records/tables';
 import {purgeRecords, saveRecords, type Undo} from '../records/thunks';
 import type {AppThunk, RootState} from '../rootReducer';
 import {filesStateChanged} from './slice';
@@ -19,7 +24,7 @@ export const selectDeletions = createSelector(
 
 export function restoreDeletion({records}: Deletion): AppThunk<Undo> {
   return (dispatch, getState) => {
-    const restored = collectRestoredRecords(
+    const restored = collectDeletedRecords(
       getState().records.tables,
       records,
     ).map(({tableName, record}) => ({
@@ -27,6 +32,15 @@ export function restoreDeletion({records}: Deletion): AppThunk<Undo> {
       record: {...record, deletedAt: null},
     }));
     return dispatch(saveRecords(createBatch(restored)));
+  };
+}
+
+function createPurge({tableName, record}: TableRecord) {
+  const parent = record.deletedAt === null && getParentReference(record);
+  return {
+    tableName,
+    id: record.id,
+    ...(parent && {parentKey: getRecordKey(parent)}),
   };
 }
 
@@ -42,11 +56,7 @@ export function purgeDeletions(
       .flatMap(({records}) => records);
     const purged = collectPurgedRecords(getState().records.tables, roots);
     if (purged.length > 0) {
-      dispatch(
-        purgeRecords(
-          purged.map(({tableName, record}) => ({tableName, id: record.id})),
-        ),
-      );
+      dispatch(purgeRecords(purged.map(createPurge)));
       dispatch(
         filesStateChanged({
           releasedPaths: purged.flatMap(({record}) => getFilePaths(record)),
@@ -58,10 +68,19 @@ export function purgeDeletions(
   };
 }
 
+/** A deletion does not expire while it, or a record inside it, has an unresolved conflict. */
 export function purgeExpiredDeletions(): AppThunk {
   return (dispatch, getState, {clock}) => {
+    const {records, syncIndex} = getState();
+    const retainedRecords = new Set(
+      collectDeletedRecords(records.tables, syncIndex.conflicts).map(
+        ({record}) => record,
+      ),
+    );
     const expired = selectDeletions(getState()).filter(
-      deletion => countDaysLeft(deletion, clock.getTimeMs()) === 0,
+      deletion =>
+        countDaysLeft(deletion, clock.getTimeMs()) === 0 &&
+        !deletion.records.some(({record}) => retainedRecords.has(record)),
     );
     if (expired.length > 0) {
       dispatch(purgeDeletions(expired));

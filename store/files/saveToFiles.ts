@@ -32,25 +32,33 @@ export function saveToFiles(
       item => item.folderId === folderId,
     );
     const fileItems: FileItem[] = [];
-    for (const file of files) {
-      const {kind, sizeBytes} = await inspectFile(fileStore, file.path);
-      const filePath = createStoredPath(
-        kind === 'pdf' ? 'pdf' : getExtension(file.name),
+    try {
+      for (const file of files) {
+        const {kind, sizeBytes} = await inspectFile(fileStore, file.path);
+        const filePath = createStoredPath(
+          kind === 'pdf' ? 'pdf' : getExtension(file.name),
+        );
+        await fileStore.copyFile(file.path, filePath);
+        fileItems.push(
+          createFileItem({
+            name: createUniqueName(file.name, [...siblings, ...fileItems]),
+            createdAt: clock.getTimeMs(),
+            kind,
+            sizeBytes,
+            filePath,
+            folderId,
+            category,
+          }),
+        );
+        task.reportProgress(fileItems.length / files.length);
+        await task.yieldIfDue();
+      }
+    } catch (error) {
+      // Copies that filled the storage would otherwise block every later write.
+      await Promise.all(
+        fileItems.map(item => fileStore.deletePath(item.filePath!)),
       );
-      await fileStore.copyFile(file.path, filePath);
-      fileItems.push(
-        createFileItem({
-          name: createUniqueName(file.name, [...siblings, ...fileItems]),
-          createdAt: clock.getTimeMs(),
-          kind,
-          sizeBytes,
-          filePath,
-          folderId,
-          category,
-        }),
-      );
-      task.reportProgress(fileItems.length / files.length);
-      await task.yieldIfDue();
+      throw error;
     }
     dispatch(saveRecords({fileItems}));
     return fileItems;

@@ -2,6 +2,8 @@ import {canMoveInto} from '../../domain/files/FolderTree';
 import {createTemporaryPath} from '../../domain/files/paths';
 import type {Folder, LibraryContents} from '../../domain/files/records';
 import {createUniqueName} from '../../domain/files/uniqueNames';
+import {findStoredVersions} from '../../domain/records/relations';
+import {createBatch, listBatchRecords} from '../../domain/records/tables';
 import type {Task} from '../../domain/tasks/Task';
 import {BUNDLE_EXTENSION} from '../../formats/bundle/manifest';
 import {extractBundle, type Bundle} from '../../formats/bundle/readBundle';
@@ -22,12 +24,17 @@ export function moveEntries(
         `folderId must name a folder outside the moved folders, got ${folderId}`,
       );
     }
-    return dispatch(
-      saveRecords({
-        folders: folders.map(folder => ({...folder, parentId: folderId})),
-        fileItems: fileItems.map(item => ({...item, folderId})),
-      }),
-    );
+    const moved = findStoredVersions(
+      getState().records.tables,
+      listBatchRecords({folders, fileItems}),
+    ).map(({tableName, record}) => ({
+      tableName,
+      record: {
+        ...record,
+        ...(tableName === 'folders' ? {parentId: folderId} : {folderId}),
+      },
+    }));
+    return dispatch(saveRecords(createBatch(moved)));
   };
 }
 

@@ -187,6 +187,21 @@ test('keeps a quarantined row and loads the other records', async () => {
   expect(rows.get('quarantine/record/shows/tour')).toBe('1:{"tableName":"sho');
 });
 
+test.each([
+  ['record/shows/tour', '1:null'],
+  ['record/shows/tour', '1:{"tableName":"shoes","record":{"id":"tour"}}'],
+  ['slice/settings', '1:7'],
+  ['formatVersion', '1:"x"'],
+])('opens the rest when %s holds the invalid value %s', async (key, row) => {
+  rows.set(key, row);
+  const {persistence} = await launchAndEdit();
+
+  await persistence.quarantineDamagedRows();
+  await persistence.loaded;
+
+  expect(rows.get(`quarantine/${key}`)).toBe(row);
+});
+
 test('overwrites nothing that a newer version stored', async () => {
   rows.set('formatVersion', '1:99');
   const expectedRows = new Map(rows);
@@ -240,6 +255,19 @@ test('retries a failed write', async () => {
   await jest.advanceTimersByTimeAsync(WRITE_RETRY_DELAY_MS);
 
   expect(persistence.status.getValue().kind).toBe('ready');
+  expect(await readTourVenue()).toBe('Arena');
+});
+
+test('retries a failed write on entering the background, without a timer', async () => {
+  const setMany = jest
+    .spyOn(services.stateStorage, 'setMany')
+    .mockRejectedValue(new Error('SQLITE_FULL'));
+  await saveTourVenue('Arena');
+  setMany.mockRestore();
+
+  services.lifecycle.isForeground.setValue(false);
+  await jest.advanceTimersByTimeAsync(0);
+
   expect(await readTourVenue()).toBe('Arena');
 });
 

@@ -1,3 +1,4 @@
+import isPlainObject from 'lodash-es/isPlainObject';
 import type {StoredRecord} from '../../domain/records/StoredRecord';
 import {
   createEmptyTables,
@@ -25,6 +26,25 @@ export interface StoredState {
 // A tombstone takes its record's key, so one transaction replaces one with the other.
 type RecordValue =
   {tableName: TableName; record: StoredRecord} | {tombstone: Tombstone};
+
+function isValidValue(key: string, value: unknown): boolean {
+  if (key === FORMAT_VERSION_KEY) {
+    return Number.isInteger(value) && Number(value) >= 1;
+  }
+  if (key.startsWith(RECORD_PREFIX)) {
+    const {tombstone, tableName, record} = Object(value);
+    const reference = tombstone ?? {tableName, id: record?.id};
+    return key === RECORD_PREFIX + getRecordKey(reference);
+  }
+  return !key.startsWith(SLICE_PREFIX) || isPlainObject(value);
+}
+
+/** Throws TypeError for JSON that cannot be the value of key. */
+export function assertValidValue(key: string, value: unknown): void {
+  if (!isValidValue(key, value)) {
+    throw new TypeError(`The value of ${key} does not match its key`);
+  }
+}
 
 export function buildState(values: StoredValues): StoredState {
   const records: RecordsState = {tables: createEmptyTables(), tombstones: {}};

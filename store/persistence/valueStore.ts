@@ -11,7 +11,7 @@ import {
   readAllRows,
   type Rows,
 } from './rows';
-import type {StoredValues} from './storedValues';
+import {assertValidValue, type StoredValues} from './storedValues';
 
 const QUARANTINE_PREFIX = 'quarantine/';
 
@@ -67,7 +67,9 @@ export function createValueStore(storage: StateStorage) {
       for (const key of rowKeys) {
         if (isFirstRow(key) && !key.startsWith(QUARANTINE_PREFIX)) {
           try {
-            values.set(key, decodeValue(rows, key));
+            const value = decodeValue(rows, key);
+            assertValidValue(key, value);
+            values.set(key, value);
           } catch (error) {
             failures.push({key, error});
           }

@@ -59,3 +59,32 @@ test('removes the tombstone of a record that is saved again', async () => {
 
   expect(store.getState().records.tombstones).toEqual({});
 });
+
+test('keeps a later change to another field when an edit is undone', async () => {
+  const {store, getShow} = await openStoreWithShow();
+  const undo = store.dispatch(updateRecord('shows', show.id, {name: 'Gala'}));
+  store.dispatch(updateRecord('shows', show.id, {venue: 'Arena'}));
+
+  undo();
+
+  expect(getShow()).toMatchObject({name: 'Winter Tour', venue: 'Arena'});
+});
+
+test('removes an added field when an edit is undone', async () => {
+  const {store, getShow} = await openStoreWithShow();
+  const extendedShow = {...show, addedField: 1};
+  const undo = store.dispatch(saveRecords({shows: [extendedShow]}));
+
+  undo();
+
+  expect(getShow()).not.toHaveProperty('addedField');
+});
+
+test('keeps the stored content when a stale copy is deleted', async () => {
+  const {store} = await openStoreWithShow();
+  store.dispatch(updateRecord('shows', show.id, {venue: 'Arena'}));
+
+  store.dispatch(deleteRecords({shows: [show]}));
+
+  expect(selectTable(store.getState(), 'shows').tour.venue).toBe('Arena');
+});

@@ -1,3 +1,6 @@
+import {findStoredVersions} from '../../domain/records/relations';
+import {revertFields} from '../../domain/records/revertFields';
+import type {StoredRecord} from '../../domain/records/StoredRecord';
 import {
   createBatch,
   getRecordKey,
@@ -7,12 +10,15 @@ import {
   type RecordTypes,
   type TableName,
   type TableRecord,
+  type Tombstone,
 } from '../../domain/records/tables';
 import type {AppThunk} from '../rootReducer';
 import {recordsWritten, type RecordsState} from './slice';
 
-/** Reverts one edit. */
+/** Reverts the fields that one edit changed. */
 export type Undo = () => void;
+
+type Purge = Omit<Tombstone, 'updatedAt'>;
 
 /** An edit is later than the version that it replaces, even on a slow clock. */
 function getNextUpdatedAt(
@@ -26,10 +32,7 @@ function getNextUpdatedAt(
   return previous ? Math.max(timeMs, previous.updatedAt + 1) : timeMs;
 }
 
-function writeRecords(
-  saved: TableRecord[],
-  purged: RecordReference[],
-): AppThunk {
+function writeRecords(saved: TableRecord[], purged: Purge[]): AppThunk {
   return (dispatch, getState, {clock}) => {
     const {records} = getState();
     const timeMs = clock.getTimeMs();
@@ -41,12 +44,28 @@ function writeRecords(
       );
       return {tableName, record: {...record, updatedAt}};
     });
-    const tombstones = purged.map(({tableName, id}) => ({
-      tableName,
-      id,
-      updatedAt: getNextUpdatedAt(records, {tableName, id}, timeMs),
+    const tombstones = purged.map(purge => ({
+      ...purge,
+      updatedAt: getNextUpdatedAt(records, purge, timeMs),
     }));
     dispatch(recordsWritten({batch: createBatch(stampedRecords), tombstones}));
+  };
+}
+
+interface Replacement {
+  tableName: TableName;
+  before: StoredRecord;
+  after: StoredRecord;
+}
+
+function revertSave(replaced: Replacement[], created: Purge[]): AppThunk {
+  return (dispatch, getState) => {
+    const {tables} = getState().records;
+    const reverted = replaced.map(({tableName, before, after}) => ({
+      tableName,
+      record: revertFields(tables[tableName][after.id] ?? after, before, after),
+    }));
+    dispatch(writeRecords(reverted, created));
   };
 }
 
@@ -55,18 +74,18 @@ export function saveRecords(batch: RecordBatch): AppThunk<Undo> {
   return (dispatch, getState) => {
     const {tables} = getState().records;
     const saved = listBatchRecords(batch);
-    const replaced: TableRecord[] = [];
+    const replaced: Replacement[] = [];
     const created: RecordReference[] = [];
     for (const {tableName, record} of saved) {
-      const previous = tables[tableName][record.id];
-      if (previous) {
-        replaced.push({tableName, record: previous});
+      const before = tables[tableName][record.id];
+      if (before) {
+        replaced.push({tableName, before, after: record});
       } else {
         created.push({tableName, id: record.id});
       }
     }
     dispatch(writeRecords(saved, []));
-    return () => dispatch(writeRecords(replaced, created));
+    return () => dispatch(revertSave(replaced, created));
   };
 }
 
@@ -84,11 +103,15 @@ export function updateRecord<Name extends TableName>(
   };
 }
 
-/** Marks records as deleted. The records inside a deleted show or scout stay unchanged. */
+/** Marks the stored versions as deleted. The records inside a deleted show or scout stay unchanged. */
 export function deleteRecords(batch: RecordBatch): AppThunk<Undo> {
-  return (dispatch, _getState, {clock}) => {
+  return (dispatch, getState, {clock}) => {
     const deletedAt = clock.getTimeMs();
-    const deleted = listBatchRecords(batch).map(({tableName, record}) => ({
+    const stored = findStoredVersions(
+      getState().records.tables,
+      listBatchRecords(batch),
+    );
+    const deleted = stored.map(({tableName, record}) => ({
       tableName,
       record: {...record, deletedAt},
     }));
@@ -97,6 +120,6 @@ export function deleteRecords(batch: RecordBatch): AppThunk<Undo> {
 }
 
 /** Replaces records with tombstones. This cannot be undone. */
-export function purgeRecords(references: RecordReference[]): AppThunk {
-  return writeRecords([], references);
+export function purgeRecords(purged: Purge[]): AppThunk {
+  return writeRecords([], purged);
 }

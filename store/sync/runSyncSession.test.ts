@@ -1,3 +1,4 @@
+import {millisecondsInDay} from 'date-fns/constants';
 import times from 'lodash-es/times';
 import {
   mkdtempSync,
@@ -9,18 +10,21 @@ import {
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {createFileItem} from '../../domain/files/records';
+import {GENERIC_FIXTURES} from '../../domain/fixtures/genericFixtures';
 import {createDevice} from '../../domain/network/records';
 import {createPatchEntry, createShow} from '../../domain/patch/records';
 import type {RecordBatch} from '../../domain/records/tables';
 import {SYNC_FORMAT_VERSION, type ChangeSet} from '../../domain/sync/ChangeSet';
+import {settlePromise} from '../../domain/tasks/settlePromise';
 import {openSyncDevice} from '../../test/sync/openSyncDevice';
 import {
   purgeDeletions,
+  purgeExpiredDeletions,
   restoreDeletion,
   selectDeletions,
 } from '../files/recentlyDeleted';
 import {MIGRATIONS} from '../persistence/migrations';
-import {saveRecords, updateRecord} from '../records/thunks';
+import {deleteRecords, saveRecords, updateRecord} from '../records/thunks';
 import {selectPendingCount} from './selectors';
 import {discardConflicts, restoreConflicts} from './thunks';
 
@@ -240,6 +244,16 @@ describe('purges', () => {
     expect(tablet.getConflicts()).toMatchObject([{record: {name: 'Tour'}}]);
   });
 
+  test('give no conflict when the other device missed the deletion', async () => {
+    await shareRecords({shows: [show], patchEntries: [entry]});
+
+    phone.dispatch(deleteRecords({patchEntries: [entry]}));
+    purgeAll(phone);
+    await syncInOrder(phone, tablet);
+
+    expect(tablet.getConflicts()).toEqual([]);
+  });
+
   test('free the cloud of the file and of superseded versions', async () => {
     await shareRecords({fileItems: [{...manual, deletedAt: 1}]});
 
@@ -249,6 +263,111 @@ describe('purges', () => {
     expect(readdirSync(directory).map(readChangeSet)).toMatchObject([
       {versions: [{record: null}]},
     ]);
+  });
+});
+
+describe('an edit inside a show that the other device deleted 40 days before', () => {
+  beforeEach(async () => {
+    await shareRecords({shows: [show], patchEntries: [entry]});
+    phone.dispatch(deleteRecords({shows: [show]}));
+    tablet.services.clock.getTimeMs = () => 40 * millisecondsInDay;
+    tablet.dispatch(updateRecord('patchEntries', entry.id, {label: 'Key'}));
+    await syncInOrder(phone, tablet, phone);
+  });
+
+  test('offers the undeleted show on both devices', () => {
+    expect(tablet.getConflicts()).toMatchObject([
+      {record: {name: 'Tour', deletedAt: null}},
+    ]);
+    expect(phone.getConflicts()).toEqual(tablet.getConflicts());
+  });
+
+  test('does not expire while the conflict is unresolved', () => {
+    tablet.dispatch(purgeExpiredDeletions());
+
+    expect(tablet.getTables().patchEntries[entry.id].label).toBe('Key');
+  });
+
+  test('expires once the conflict is discarded', async () => {
+    phone.dispatch(discardConflicts(phone.getConflicts()));
+    await syncInOrder(phone, tablet);
+
+    tablet.dispatch(purgeExpiredDeletions());
+
+    expect(tablet.getTables().patchEntries).toEqual({});
+  });
+});
+
+describe.each([
+  ['upload', () => phone],
+  ['download', () => tablet],
+] as const)('a file that fails to %s', (direction, getDevice) => {
+  beforeEach(async () => {
+    const {syncStore} = getDevice().services;
+    const transfer = syncStore[`${direction}File`];
+    syncStore[`${direction}File`] = (name, filePath) =>
+      name.startsWith('files-')
+        ? Promise.reject(new Error('Timeout'))
+        : transfer(name, filePath);
+    const type = {...GENERIC_FIXTURES.dimmer, filePath: manual.filePath};
+    phone.dispatch(
+      saveRecords({
+        shows: [show],
+        fixtureTypes: [type],
+        patchEntries: [{...entry, fixtureTypeId: type.id}],
+      }),
+    );
+    await settlePromise(phone.runSession());
+    await settlePromise(tablet.runSession());
+  });
+
+  test('delays no unrelated record', () => {
+    expect(tablet.getTables().shows[show.id].name).toBe('Tour');
+  });
+
+  test('delays the fixtures of its fixture type', () => {
+    expect(tablet.getTables().patchEntries).toEqual({});
+  });
+});
+
+describe('a device that lost stored state', () => {
+  const relaunchPhone = () => openSyncDevice(directory, 20_000, phone.services);
+
+  test('downloads a record whose row was damaged', async () => {
+    await shareRecords({shows: [show]});
+    phone.services.stateStorage.rows.delete(`record/shows/${show.id}`);
+    const relaunched = await relaunchPhone();
+
+    await relaunched.runSession();
+
+    expect(relaunched.getTables().shows[show.id].name).toBe('Tour');
+  });
+
+  test('keeps its own edit that a restored backup lacks', async () => {
+    await shareRecords({shows: [show]});
+    const {stateStorage} = phone.services;
+    const backup = Object.fromEntries(stateStorage.rows);
+    renameShow(phone, 'After the backup');
+    await phone.runSession();
+    await stateStorage.setMany(backup);
+    const restored = await relaunchPhone();
+
+    restored.dispatch(updateRecord('shows', show.id, {venue: 'Arena'}));
+    await restored.runSession();
+
+    expect(restored.getConflicts()).toMatchObject([
+      {record: {name: 'After the backup'}},
+    ]);
+  });
+
+  test('syncs when its device id cannot be decrypted', async () => {
+    jest
+      .spyOn(tablet.services.secretStore, 'getSecret')
+      .mockRejectedValue(new Error('Decryption failed'));
+
+    await shareRecords({shows: [show]});
+
+    expect(tablet.getTables()).toEqual(phone.getTables());
   });
 });
 

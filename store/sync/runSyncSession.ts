@@ -1,26 +1,26 @@
-import {createBatch} from '../../domain/records/tables';
-import {pullChanges, type PullResult} from '../../domain/sync/pullChanges';
-import {pushChanges} from '../../domain/sync/pushChanges';
+import pick from 'lodash-es/pick';
+import {createBatch, getRecordKey} from '../../domain/records/tables';
+import {getOrCreateSecret} from '../../domain/secrets/getOrCreateSecret';
+import {pullFiles} from '../../domain/sync/pullFiles';
+import {listUnappliedNames, pullRecords} from '../../domain/sync/pullRecords';
+import {pushChanges, pushRecords} from '../../domain/sync/pushChanges';
 import type {RecordVersion} from '../../domain/sync/RecordVersion';
 import {createShortId} from '../../domain/sync/remoteNames';
 import type {Replica} from '../../domain/sync/Replica';
 import type {Task} from '../../domain/tasks/Task';
-import type {SecretStore} from '../../services/device';
 import {recordsWritten, type RecordWrite} from '../records/slice';
 import type {StoreContext} from '../StoreContext';
 import {syncIndexChanged} from './indexSlice';
 import {selectSnapshot} from './selectors';
 
+/** The id is in the keychain, so that a backup restored to a second device does not share it. */
 const DEVICE_ID_KEY = 'syncDeviceId';
 
-/** It is in the keychain, so that a backup restored to a second device does not share it. */
-async function getDeviceId(secretStore: SecretStore): Promise<string> {
-  let deviceId = await secretStore.getSecret(DEVICE_ID_KEY);
-  if (deviceId === null) {
-    deviceId = createShortId();
-    await secretStore.setSecret(DEVICE_ID_KEY, deviceId);
-  }
-  return deviceId;
+export interface SessionResult {
+  /** True when a newer version of the app has changed a record. */
+  hasNewerFormat: boolean;
+  /** True when a change set is unreadable, or waits for a file. */
+  isIncomplete: boolean;
 }
 
 function createRecordWrite(versions: readonly RecordVersion[]): RecordWrite {
@@ -30,9 +30,11 @@ function createRecordWrite(versions: readonly RecordVersion[]): RecordWrite {
         record ? [{tableName, record}] : [],
       ),
     ),
-    tombstones: versions.flatMap(({tableName, id, updatedAt, record}) =>
-      record ? [] : [{tableName, id, updatedAt}],
-    ),
+    tombstones: versions
+      .filter(({record}) => !record)
+      .map(version =>
+        pick(version, 'tableName', 'id', 'updatedAt', 'parentKey'),
+      ),
   };
 }
 
@@ -42,7 +44,11 @@ async function createReplica({
   persistence,
 }: StoreContext): Promise<Replica> {
   return {
-    deviceId: await getDeviceId(services.secretStore),
+    deviceId: await getOrCreateSecret(
+      services.secretStore,
+      DEVICE_ID_KEY,
+      createShortId,
+    ),
     deviceName: services.deviceInfo.getDeviceName(),
     getSnapshot: () => selectSnapshot(store.getState()),
     // Actions of one tick reach the storage in one transaction.
@@ -64,7 +70,7 @@ async function createReplica({
 export async function runSyncSession(
   context: StoreContext,
   task: Task,
-): Promise<PullResult> {
+): Promise<SessionResult> {
   const {syncStore, fileStore} = context.services;
   const session = {
     replica: await createReplica(context),
@@ -73,8 +79,17 @@ export async function runSyncSession(
     fileStore,
     task,
   };
-  const result = await pullChanges(session);
-  await pushChanges(session, result.newerFormatKeys);
+  // Records go first, so that a large or failing file transfer delays no other edit.
+  const {newerFormatKeys, blockedVersions} = await pullRecords(session);
+  await pushRecords(
+    session,
+    new Set([...newerFormatKeys, ...blockedVersions.map(getRecordKey)]),
+  );
+  await pullFiles(session, blockedVersions);
+  await pushChanges(session, newerFormatKeys);
   await syncStore.checkUploads?.();
-  return result;
+  return {
+    hasNewerFormat: newerFormatKeys.size > 0,
+    isIncomplete: listUnappliedNames(session).length > 0,
+  };
 }

@@ -1,7 +1,6 @@
-import type {PullResult} from '../../domain/sync/pullChanges';
 import {createTask} from '../../domain/tasks/Task';
 import {watchState, type StoreContext} from '../StoreContext';
-import {runSyncSession} from './runSyncSession';
+import {runSyncSession, type SessionResult} from './runSyncSession';
 import {syncStateChanged, type SyncProblem} from './slice';
 import {createSyncProblem} from './thunks';
 
@@ -10,11 +9,11 @@ export const POLL_INTERVAL_MS = 120_000;
 export const FIRST_RETRY_DELAY_MS = 15_000;
 const MAX_RETRY_DELAY_MS = 900_000;
 
-function getPullProblem({
-  newerFormatKeys,
+function getSessionProblem({
+  hasNewerFormat,
   isIncomplete,
-}: PullResult): SyncProblem | null {
-  if (newerFormatKeys.size > 0) {
+}: SessionResult): SyncProblem | null {
+  if (hasNewerFormat) {
     return {kind: 'newerFormat'};
   }
   return isIncomplete ? {kind: 'incomplete'} : null;
@@ -54,7 +53,7 @@ export function startSyncScheduler(context: StoreContext): void {
     try {
       const result = await runSyncSession(context, createTask({signal}));
       outcome = {
-        problem: getPullProblem(result),
+        problem: getSessionProblem(result),
         lastSyncedAt: clock.getTimeMs(),
       };
       failureCount = 0;

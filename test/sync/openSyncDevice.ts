@@ -7,8 +7,8 @@ import {openTestStore} from '../openTestStore';
 export async function openSyncDevice(
   cloudDirectory: string,
   timeMs = Date.now(),
+  services = createFakeServices(),
 ) {
-  const services = createFakeServices();
   services.syncStore.cloud.directory = cloudDirectory;
   services.clock.getTimeMs = () => timeMs;
   const context = await openTestStore(services);
