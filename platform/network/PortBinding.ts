@@ -73,30 +73,37 @@ export function bindPort({
     return socket;
   }
 
+  async function joinGroup(group: string) {
+    const vacantSocket =
+      sockets.find(socket => socket.groups.size < MAX_GROUPS_PER_SOCKET) ??
+      (await addSocket());
+    await vacantSocket.joinGroup(group);
+  }
+
+  /** A group that fails does not stop the others. Returns the first failure. */
   async function updateMemberships(groups: ReadonlySet<string>) {
+    const errors: unknown[] = [];
+    const recordError = (error: unknown) => errors.push(error);
     for (const socket of sockets) {
       for (const group of socket.groups) {
         if (!groups.has(group)) {
-          await socket.leaveGroup(group);
+          await socket.leaveGroup(group).catch(recordError);
         }
       }
     }
     for (const group of groups) {
       if (!sockets.some(socket => socket.groups.has(group))) {
-        const vacantSocket =
-          sockets.find(socket => socket.groups.size < MAX_GROUPS_PER_SOCKET) ??
-          (await addSocket());
-        await vacantSocket.joinGroup(group);
+        await joinGroup(group).catch(recordError);
       }
     }
-    return null;
+    return errors.length > 0 ? createFailure('join', errors[0]) : null;
   }
 
   return {
     setGroups(groups) {
-      lastOperation = lastOperation
-        .then(async () => (await bindFailure) ?? updateMemberships(groups))
-        .catch(error => createFailure('join', error));
+      lastOperation = lastOperation.then(
+        async () => (await bindFailure) ?? updateMemberships(groups),
+      );
       return lastOperation;
     },
     send(bytes, address) {

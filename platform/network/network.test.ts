@@ -224,6 +224,16 @@ describe('failures', () => {
     expect(socket.failure.getValue()).toBeNull();
   });
 
+  test('joins the groups that follow a failed join', async () => {
+    udpNetwork.unreachableAddresses.add('239.255.0.2');
+    const {openSocket} = await startServices();
+    const {received} = await openSocket(['239.255.0.2', GROUP]);
+
+    udpNetwork.deliver(PORT, GROUP, [1]);
+
+    expect(received).toEqual([[1]]);
+  });
+
   test('reports and replaces a socket that the system closed', async () => {
     const {socket, received} = await (await startServices()).openSocket();
 
