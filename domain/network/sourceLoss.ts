@@ -1,4 +1,4 @@
-import type {Source} from './Source';
+import {isDriving, type Source, type SourceSummary} from './Source';
 
 /** An idle Art-Net sender may repeat only every 4 s. */
 export const SOURCE_TIMEOUTS_MS = {sacn: 2500, artnet: 10_000};
@@ -20,4 +20,15 @@ export function findLostSources(
   return overdueSources.every(source => getSilence(source) >= 1)
     ? overdueSources
     : [];
+}
+
+/** True when source alone drives its universe while another of its sources is still lost. */
+export function isFirstToReturn(
+  source: SourceSummary,
+  sources: readonly SourceSummary[],
+): boolean {
+  return (
+    sources.every(other => isDriving(other) === (other === source)) &&
+    sources.some(({status}) => status === 'lost')
+  );
 }

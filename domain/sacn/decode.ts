@@ -1,12 +1,11 @@
-import {
-  formatHex,
-  hasBytesAt,
-  readText,
-  readUint16,
-  readUint32,
-} from '../network/packetFields';
-import {MAX_UNIVERSE, SLOT_COUNT} from '../patch/address';
-import {
+import * as packetFields from '../network/packetFields';
+import * as patchAddress from '../patch/address';
+import * as layout from './layout';
+
+// Metro resolves a named import on every use, which costs more than decoding the packet.
+const {formatHex, hasBytesAt, readText, readUint16, readUint32} = packetFields;
+const {MAX_UNIVERSE, SLOT_COUNT} = patchAddress;
+const {
   ACN_IDENTIFIER,
   CID_SIZE,
   DATA_OFFSETS,
@@ -26,7 +25,7 @@ import {
   SYNC_PACKET_SIZE,
   TERMINATED_OPTION,
   UNIVERSES_PER_PAGE,
-} from './layout';
+} = layout;
 
 export interface SacnDataPacket {
   kind: 'data';

@@ -38,7 +38,7 @@ export const DATA_OFFSETS = {
   slots: 126,
 };
 /** Set Property, address type, first address 0 and increment 1. */
-export const DMP_HEADER = [0x02, 0xa1, 0x00, 0x00, 0x00, 0x01];
+export const DMP_HEADER = Uint8Array.of(0x02, 0xa1, 0x00, 0x00, 0x00, 0x01);
 export const PREVIEW_OPTION = 0x80;
 export const TERMINATED_OPTION = 0x40;
 

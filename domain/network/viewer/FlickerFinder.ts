@@ -63,7 +63,7 @@ export function createFlickerFinder(levels: Int16Array, startedAtMs: number) {
 
   function recordChange(slotIndex: number, level: number, timeMs: number) {
     // Losing the source is one source event, not a change on every slot.
-    if (level === NOT_DRIVEN || level === lastLevels[slotIndex]) {
+    if (level === NOT_DRIVEN) {
       return;
     }
     const startLevel = startLevels[slotIndex];
@@ -106,7 +106,14 @@ export function createFlickerFinder(levels: Int16Array, startedAtMs: number) {
   }
 
   return {
-    recordChange,
+    recordLevels(nextLevels: Int16Array, timeMs: number) {
+      const slotCount = nextLevels.length;
+      for (let index = 0; index < slotCount; index++) {
+        if (nextLevels[index] !== lastLevels[index]) {
+          recordChange(index, nextLevels[index], timeMs);
+        }
+      }
+    },
     recordEvent(
       kind: SourceEvent['kind'],
       timeMs: number,

@@ -28,10 +28,16 @@ export function createLevelHistory() {
   return {
     /** Oldest first. Neither the list nor a frame changes after it is returned. */
     getFrames: () => frames,
-    recordChange(slotIndex: number, level: number) {
-      const origin = latestFrame[slotIndex];
-      if (Math.abs(level - origin) > Math.abs(excursions[slotIndex] - origin)) {
-        excursions[slotIndex] = level;
+    recordLevels(levels: Int16Array) {
+      for (let index = SLOT_COUNT - 1; index >= 0; index--) {
+        const level = levels[index];
+        const widestLevel = excursions[index];
+        if (level !== widestLevel) {
+          const origin = latestFrame[index];
+          if (Math.abs(level - origin) > Math.abs(widestLevel - origin)) {
+            excursions[index] = level;
+          }
+        }
       }
     },
     advanceTo,

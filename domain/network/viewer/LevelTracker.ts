@@ -13,9 +13,7 @@ export interface LevelGrid {
 }
 
 /** Merges one universe and detects its changes. Times are monotonic. */
-export function createLevelTracker(
-  onChange: (slotIndex: number, level: number) => void,
-) {
+export function createLevelTracker() {
   const merge = createMerge();
   const levels = merge.levels.slice();
   const highlightEndsMs = new Float64Array(SLOT_COUNT).fill(-Infinity);
@@ -23,37 +21,45 @@ export function createLevelTracker(
   let grid: LevelGrid;
   let gridExpiryMs = -Infinity;
 
-  function applyChange(slotIndex: number, level: number, timeMs: number) {
-    // A slot that gains or loses a source at level 0 has not visibly changed.
-    if (level > 0 || levels[slotIndex] > 0) {
-      highlightEndsMs[slotIndex] = timeMs + HIGHLIGHT_DURATION_MS;
+  /** Returns true when any slot differs. */
+  function highlightChanges(nextLevels: Int16Array, endMs: number): boolean {
+    let hasChanged = false;
+    for (let index = levels.length - 1; index >= 0; index--) {
+      const level = nextLevels[index];
+      if (level !== levels[index]) {
+        hasChanged = true;
+        // A slot that gains or loses a source at level 0 has not visibly changed.
+        if (level > 0 || levels[index] > 0) {
+          highlightEndsMs[index] = endMs;
+        }
+      }
     }
-    levels[slotIndex] = level;
-    gridExpiryMs = timeMs;
-    history.recordChange(slotIndex, level);
-    onChange(slotIndex, level);
+    return hasChanged;
   }
 
   function rebuildGrid(timeMs: number) {
     const highlights = new Uint8Array(SLOT_COUNT);
     gridExpiryMs = Infinity;
-    for (let index = 0; index < SLOT_COUNT; index++) {
-      if (highlightEndsMs[index] > timeMs) {
+    for (let index = SLOT_COUNT - 1; index >= 0; index--) {
+      const endMs = highlightEndsMs[index];
+      if (endMs > timeMs) {
         highlights[index] = 1;
-        gridExpiryMs = Math.min(gridExpiryMs, highlightEndsMs[index]);
+        gridExpiryMs = Math.min(gridExpiryMs, endMs);
       }
     }
     grid = {levels: levels.slice(), highlights};
   }
 
   return {
+    /** The present merge. updateLevels overwrites it. */
+    levels,
     /** Call it for every packet, so that no change falls between two paints. */
     updateLevels(sources: readonly SourceSummary[], timeMs: number) {
       const merged = mergeSources(sources, merge).levels;
-      for (let index = 0; index < merged.length; index++) {
-        if (merged[index] !== levels[index]) {
-          applyChange(index, merged[index], timeMs);
-        }
+      if (highlightChanges(merged, timeMs + HIGHLIGHT_DURATION_MS)) {
+        levels.set(merged);
+        gridExpiryMs = timeMs;
+        history.recordLevels(levels);
       }
     },
     /** The result is the same object until a level or a highlight changes. */

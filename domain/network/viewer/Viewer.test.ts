@@ -200,6 +200,19 @@ describe('sACN source loss', () => {
     expect(getNextSnapshot().sources).toMatchObject([{status: 'lost'}]);
   });
 
+  test('keeps a source whose packets are queued behind a stall of 3 s', () => {
+    const {sendMain, getNextSnapshot} = startViewer();
+    sendMain([5]);
+
+    const getTime = jest
+      .spyOn(systemClock, 'getMonotonicTimeMs')
+      .mockReturnValue(performance.now() + 3000);
+    const {sources} = getNextSnapshot();
+    getTime.mockRestore();
+
+    expect(sources).toMatchObject([{status: 'live'}]);
+  });
+
   test('hands over to the backup at once after three terminated packets', () => {
     const {sendMain, sendBackup, getLevels} = startViewer();
     sendMain([5]);
@@ -380,6 +393,30 @@ describe('flicker finder', () => {
       {kind: 'lost', sourceTitle: 'Main'},
       {kind: 'live', sourceTitle: 'Main'},
     ]);
+  });
+
+  test('logs no flicker when the backup is heard first after an outage', () => {
+    const {sendMain, sendBackup, getLog} = startFinder();
+    sendBackup([0, 0]);
+    jest.advanceTimersByTime(3000);
+
+    sendBackup([0, 0]);
+    jest.advanceTimersByTime(900);
+    sendMain([100, 100]);
+
+    expect(getLog().slots).toEqual([]);
+  });
+
+  test('logs the levels of the backup when only it returns from an outage', () => {
+    const {sendBackup, getLog} = startFinder();
+    sendBackup([100, 0]);
+    jest.advanceTimersByTime(3000);
+
+    sendBackup([100, 0]);
+    jest.advanceTimersByTime(1500);
+    sendBackup([100, 0]);
+
+    expect(getLog().slots).toMatchObject([{slotIndex: 1, minimum: 0}]);
   });
 
   test('limits the log to 5,000 departures and counts the rest', () => {

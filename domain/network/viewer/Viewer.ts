@@ -3,6 +3,7 @@ import {createObservable} from '../../events/Observable';
 import type {LiveServices} from '../LiveServices';
 import {createReceiver} from '../Receiver';
 import {isDriving, type SourceSummary} from '../Source';
+import {isFirstToReturn} from '../sourceLoss';
 import {isSameUniverse, type NetworkUniverse} from '../universes';
 import {
   createFlickerFinder,
@@ -17,6 +18,8 @@ import {openViewerSockets} from './ViewerSockets';
 export const PAINT_INTERVAL_MS = 67;
 /** Longer than the keep-alive interval of an idle sACN source. */
 const SILENCE_DELAY_MS = 2000;
+/** After an outage, the time in which every source and its priorities are heard again. */
+const SAMPLING_PERIOD_MS = 1500;
 
 export interface ViewerSnapshot {
   grid: LevelGrid;
@@ -48,9 +51,8 @@ export function createViewer(services: LiveServices, target: NetworkUniverse) {
   let failure: SocketFailure | null = null;
   let isPaused = false;
   let isSilent = false;
-  const tracker = createLevelTracker((slotIndex, level) =>
-    flickerFinder?.recordChange(slotIndex, level, clock.getTimeMs()),
-  );
+  let samplingEndMs = -Infinity;
+  const tracker = createLevelTracker();
   const snapshot = createObservable(createSnapshot());
 
   function createSnapshot(): ViewerSnapshot {
@@ -82,7 +84,19 @@ export function createViewer(services: LiveServices, target: NetworkUniverse) {
           ? isDriving(source)
           : source.id === selectedSourceId && source.status === 'live',
       );
-    tracker.updateLevels(shownSources, clock.getMonotonicTimeMs());
+    const timeMs = clock.getMonotonicTimeMs();
+    tracker.updateLevels(shownSources, timeMs);
+    if (timeMs >= samplingEndMs) {
+      flickerFinder?.recordLevels(tracker.levels, clock.getTimeMs());
+    }
+  }
+
+  function recordStatus(source: SourceSummary) {
+    flickerFinder?.recordEvent(source.status, clock.getTimeMs(), source);
+    // A backup that happens to be heard first has not taken over the rig.
+    if (isFirstToReturn(source, receiver.table.getSources(target))) {
+      samplingEndMs = clock.getMonotonicTimeMs() + SAMPLING_PERIOD_MS;
+    }
   }
 
   function setPaused(shouldPause: boolean) {
@@ -97,6 +111,7 @@ export function createViewer(services: LiveServices, target: NetworkUniverse) {
     flickerFinder?.recordEvent('resumed', clock.getTimeMs());
     const sockets = openViewerSockets(services, receiver, target);
     sockets.setSearching(isSilent);
+    let previousTickMs = startedMs;
 
     const timer = setInterval(() => {
       const timeMs = clock.getMonotonicTimeMs();
@@ -107,10 +122,12 @@ export function createViewer(services: LiveServices, target: NetworkUniverse) {
       if (isSilent !== wasSilent) {
         sockets.setSearching(isSilent);
       }
+      // After a stall of the JavaScript thread, newer packets are still queued behind this tick.
       receiver.expireSources(
-        timeMs,
+        previousTickMs,
         universe => isSilent || isSameUniverse(universe, target),
       );
+      previousTickMs = timeMs;
       failure = sockets.failure.getValue();
       // The history advances even while the display is frozen.
       const nextSnapshot = createSnapshot();
@@ -133,7 +150,7 @@ export function createViewer(services: LiveServices, target: NetworkUniverse) {
   });
   receiver.onStatusChange(source => {
     if (isSameUniverse(source, target)) {
-      flickerFinder?.recordEvent(source.status, clock.getTimeMs(), source);
+      recordStatus(source);
     }
   });
 
@@ -150,8 +167,7 @@ export function createViewer(services: LiveServices, target: NetworkUniverse) {
     },
     /** Takes the present levels as the starting levels, and discards any earlier log. */
     startFlickerFinder() {
-      const {levels} = tracker.getGrid(clock.getMonotonicTimeMs());
-      flickerFinder = createFlickerFinder(levels, clock.getTimeMs());
+      flickerFinder = createFlickerFinder(tracker.levels, clock.getTimeMs());
       setPaused(false);
     },
     stopFlickerFinder() {
