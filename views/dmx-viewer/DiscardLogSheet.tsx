@@ -2,10 +2,14 @@ import {useIntl} from 'react-intl';
 import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
 import {messages} from './messages';
 
+export type DiscardAction = 'close' | 'restart';
+
 export function DiscardLogSheet({
+  action,
   onDiscard,
   onClose,
 }: {
+  action: DiscardAction;
   onDiscard: () => void;
   onClose: () => void;
 }) {
@@ -13,9 +17,9 @@ export function DiscardLogSheet({
   return (
     <ConfirmSheet
       isDestructive
-      title={formatMessage(messages.closeFinderTitle)}
-      message={formatMessage(messages.closeFinderMessage)}
-      confirmLabel={formatMessage(messages.closeAndClear)}
+      title={formatMessage(messages[`${action}FinderTitle`])}
+      message={formatMessage(messages.discardLogMessage)}
+      confirmLabel={formatMessage(messages[`${action}AndClear`])}
       onConfirm={onDiscard}
       onClose={onClose}
     />

@@ -95,6 +95,7 @@ export function DmxViewer(props: ScreenProps['DmxViewer']) {
       </NetworkGuard>
       {isConfirmingExit && (
         <DiscardLogSheet
+          action="close"
           onDiscard={closeScreen}
           onClose={() => setIsConfirmingExit(false)}
         />

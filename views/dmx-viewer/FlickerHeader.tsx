@@ -1,5 +1,5 @@
 import CloseOutlined from '@ant-design/icons-svg/es/asn/CloseOutlined';
-import ThunderboltOutlined from '@ant-design/icons-svg/es/asn/ThunderboltOutlined';
+import ReloadOutlined from '@ant-design/icons-svg/es/asn/ReloadOutlined';
 import {useState} from 'react';
 import {useIntl} from 'react-intl';
 import {RowGroup} from '../../components/Card';
@@ -11,14 +11,18 @@ import {
   hasFindings,
   type FlickerSummary,
 } from '../../domain/network/viewer/FlickerFinder';
-import {DiscardLogSheet} from './DiscardLogSheet';
+import {DiscardLogSheet, type DiscardAction} from './DiscardLogSheet';
 import {formatClockTime} from './formatClockTime';
 import {messages} from './messages';
 import type {ViewerControls} from './ViewerControls';
 
 const MODES = ['flicker', 'channels', 'fixtures'] as const;
+const BUTTONS = [
+  {action: 'restart', icon: ReloadOutlined},
+  {action: 'close', icon: CloseOutlined},
+] as const;
 
-/** Takes the place of the universe selector while the flicker finder runs. */
+/** Replaces the universe selector while the flicker finder runs. */
 export function FlickerHeader({
   viewer,
   flicker,
@@ -27,33 +31,39 @@ export function FlickerHeader({
 }: ViewerControls & {flicker: FlickerSummary}) {
   const {formatMessage} = useIntl();
   const describeUniverse = useDescribeUniverse();
-  const [isConfirming, setIsConfirming] = useState(false);
-
-  function closeFinder() {
-    viewer.stopFlickerFinder();
-    onChangeMode('channels');
-  }
+  const [pendingAction, setPendingAction] = useState<DiscardAction | null>(
+    null,
+  );
+  const actions = {
+    restart: viewer.startFlickerFinder,
+    close() {
+      viewer.stopFlickerFinder();
+      onChangeMode('channels');
+    },
+  };
 
   return (
     <>
       <RowGroup>
         <Row
-          icon={ThunderboltOutlined}
-          iconColor="accent"
+          titleColor="accent"
           title={formatMessage(messages.flickerFinder)}
           subtitle={formatMessage(messages.watchingSince, {
             universe: describeUniverse(viewer.target),
             time: formatClockTime(flicker.startedAtMs),
           })}
-          accessory={
+          accessory={BUTTONS.map(({action, icon}) => (
             <IconButton
-              icon={CloseOutlined}
-              label={formatMessage(messages.closeFinder)}
+              key={action}
+              icon={icon}
+              label={formatMessage(messages[`${action}Finder`])}
               onPress={
-                hasFindings(flicker) ? () => setIsConfirming(true) : closeFinder
+                hasFindings(flicker)
+                  ? () => setPendingAction(action)
+                  : actions[action]
               }
             />
-          }
+          ))}
         />
       </RowGroup>
       <SegmentedControl
@@ -65,10 +75,11 @@ export function FlickerHeader({
         value={mode}
         onChange={onChangeMode}
       />
-      {isConfirming && (
+      {pendingAction && (
         <DiscardLogSheet
-          onDiscard={closeFinder}
-          onClose={() => setIsConfirming(false)}
+          action={pendingAction}
+          onDiscard={actions[pendingAction]}
+          onClose={() => setPendingAction(null)}
         />
       )}
     </>

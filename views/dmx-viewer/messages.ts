@@ -104,8 +104,11 @@ export const messages = defineScopedMessages('dmxViewer', {
   flickerFinder: 'Flicker finder',
   closeFinder: 'Close flicker finder',
   closeFinderTitle: 'Close the flicker finder?',
-  closeFinderMessage: 'Its log is cleared. Export it first if you need it.',
+  discardLogMessage: 'Its log is cleared. Export it first if you need it.',
   closeAndClear: 'Close and clear',
+  restartFinder: 'Restart from these levels',
+  restartFinderTitle: 'Restart from these levels?',
+  restartAndClear: 'Clear and restart',
   watchingSince: '{universe} · since {time}',
   steadyTitle: 'Steady so far',
   steadyMessage:

@@ -6,13 +6,15 @@ import {isWarning, type Finding} from '../../domain/network/rig-check/Finding';
 import {matchDevices} from '../../domain/network/survey/matchDevices';
 import type {Scan} from '../../domain/network/survey/startScan';
 import {useNavigation} from '../../helpers/navigation';
+import {useServices} from '../../services/useServices';
 import {useAppSelector} from '../../store/hooks';
 import {selectRecords} from '../../store/records/selectors';
 import {describeFinding} from './describeFinding';
 
-/** One finding, which opens the device or the universe that it is about. */
+/** One finding, which opens the device, universe or setting that it is about. */
 export function FindingRow({finding, scan}: {finding: Finding; scan: Scan}) {
   const {openScreen} = useNavigation();
+  const {links} = useServices();
   const devices = useAppSelector(state => selectRecords(state, 'devices'));
   const {title, hint} = describeFinding(finding, scan);
 
@@ -29,9 +31,13 @@ export function FindingRow({finding, scan}: {finding: Finding; scan: Scan}) {
   function openSubject(): Promise<void> {
     switch (finding.kind) {
       case 'noData':
+      case 'idleOutputs':
       case 'unpatchedPorts':
       case 'otherSubnet':
         return openDevice(finding.device);
+      case 'phoneSubnet':
+        return links.openNetworkSettings();
+      case 'idleNodes':
       case 'offByOne':
         return openDevice(finding.devices[0]);
       case 'duplicateAddress':

@@ -1,15 +1,13 @@
-import CheckCircleOutlined from '@ant-design/icons-svg/es/asn/CheckCircleOutlined';
 import SafetyOutlined from '@ant-design/icons-svg/es/asn/SafetyOutlined';
-import WarningOutlined from '@ant-design/icons-svg/es/asn/WarningOutlined';
 import {useIntl} from 'react-intl';
 import {Card, RowGroup} from '../../components/Card';
 import {ProgressBar} from '../../components/ProgressBar';
 import {Row, type RowProps} from '../../components/Row';
 import {Text} from '../../components/Text';
-import {isWarning} from '../../domain/network/rig-check/Finding';
 import {useNavigation} from '../../helpers/navigation';
 import {useCurrentPatch} from '../../helpers/useCurrentPatch';
 import {describeCoverage, describeFinding} from './describeFinding';
+import {getVerdict} from './getVerdict';
 import {messages, rigCheckMessages} from './messages';
 import type {ScanControl} from './useScan';
 
@@ -38,24 +36,12 @@ export function RigCheckCard({
         ),
       };
     }
-    const count = findings.filter(isWarning).length;
+    const {title, icon, color} = getVerdict(scan, findings);
     const subtitle =
       findings.length > 0
         ? describeFinding(findings[0], scan).title
         : describeCoverage(scan);
-    return count > 0
-      ? {
-          icon: WarningOutlined,
-          iconColor: 'warning',
-          title: formatMessage(rigCheckMessages.warningCount, {count}),
-          subtitle,
-        }
-      : {
-          icon: CheckCircleOutlined,
-          iconColor: 'success',
-          title: formatMessage(rigCheckMessages.healthy),
-          subtitle,
-        };
+    return {icon, iconColor: color, title, subtitle};
   }
 
   if (isScanning) {

@@ -1,6 +1,3 @@
-import CheckCircleOutlined from '@ant-design/icons-svg/es/asn/CheckCircleOutlined';
-import QuestionCircleOutlined from '@ant-design/icons-svg/es/asn/QuestionCircleOutlined';
-import WarningOutlined from '@ant-design/icons-svg/es/asn/WarningOutlined';
 import difference from 'lodash-es/difference';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
@@ -8,19 +5,14 @@ import {Badge} from '../../components/Badge';
 import {Card} from '../../components/Card';
 import {Icon} from '../../components/icons/Icon';
 import {Text} from '../../components/Text';
-import {isWarning, type Finding} from '../../domain/network/rig-check/Finding';
+import type {Finding} from '../../domain/network/rig-check/Finding';
 import {formatNumberRanges} from '../../domain/text/formatNumberRanges';
 import {spacing} from '../../helpers/tokens';
 import {useCurrentPatch} from '../../helpers/useCurrentPatch';
 import {describeCoverage} from './describeFinding';
+import {getVerdict} from './getVerdict';
 import {rigCheckMessages as messages} from './messages';
 import type {TimedScan} from './useScan';
-
-const VERDICTS = {
-  nothingHeard: {icon: QuestionCircleOutlined, color: 'textMuted'},
-  warningCount: {icon: WarningOutlined, color: 'warning'},
-  healthy: {icon: CheckCircleOutlined, color: 'success'},
-} as const;
 
 /** The overall result, and what is known about each patched universe. */
 export function RigCheckVerdict({
@@ -32,10 +24,7 @@ export function RigCheckVerdict({
 }) {
   const {formatMessage} = useIntl();
   const {patch} = useCurrentPatch();
-  const count = findings.filter(isWarning).length;
-  const isNothingHeard = scan.devices.length === 0;
-  const heardVerdict = count > 0 ? 'warningCount' : 'healthy';
-  const verdict = isNothingHeard ? 'nothingHeard' : heardVerdict;
+  const {title, icon, color} = getVerdict(scan, findings);
 
   const listUniverses = (kind: 'noData' | 'unchecked') =>
     findings.flatMap(finding =>
@@ -57,12 +46,12 @@ export function RigCheckVerdict({
 
   return (
     <Card style={styles.card}>
-      <Icon {...VERDICTS[verdict]} size={40} />
+      <Icon icon={icon} color={color} size={40} />
       <Text role="heading" variant="title" style={styles.text}>
-        {formatMessage(messages[verdict], {count})}
+        {title}
       </Text>
       <Text variant="caption" color="textMuted" style={styles.text}>
-        {isNothingHeard
+        {scan.devices.length === 0
           ? formatMessage(messages.nothingHeardMessage)
           : describeCoverage(scan)}
       </Text>

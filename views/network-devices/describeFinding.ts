@@ -44,14 +44,20 @@ function formatTexts(
 }
 
 export function describeFinding(finding: Finding, {networkInterface}: Scan) {
+  const subnet = `${networkInterface.address}/${networkInterface.prefixLength}`;
   switch (finding.kind) {
     case 'noData':
+    case 'idleOutputs':
     case 'unchecked':
       return formatTexts(finding.kind, `${finding.kind}Hint`, {
-        device:
-          finding.kind === 'noData' ? getReportedName(finding.device) : '',
+        device: 'device' in finding ? getReportedName(finding.device) : '',
         count: finding.showUniverses.length,
         universes: formatNumberRanges(finding.showUniverses),
+      });
+    case 'idleNodes':
+      return formatTexts('idleNodes', 'idleNodesHint', {
+        count: finding.devices.length,
+        devices: joinNames(finding.devices.map(getReportedName)),
       });
     case 'tie':
       return formatTexts(
@@ -93,7 +99,12 @@ export function describeFinding(finding: Finding, {networkInterface}: Scan) {
       return formatTexts('otherSubnet', 'otherSubnetHint', {
         device: getReportedName(finding.device),
         ip: finding.device.ip,
-        subnet: `${networkInterface.address}/${networkInterface.prefixLength}`,
+        subnet,
+      });
+    case 'phoneSubnet':
+      return formatTexts('phoneSubnet', 'phoneSubnetHint', {
+        ip: finding.devices[0].ip,
+        subnet,
       });
     case 'packetLoss':
       return formatTexts(

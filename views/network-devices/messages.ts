@@ -109,6 +109,7 @@ export const rigCheckMessages = defineScopedMessages('rigCheck', {
   checkAgain: 'Check again',
   warningCount: '{count, plural, one {# thing} other {# things}} to check',
   healthy: 'No problems found',
+  incomplete: 'Only partly checked',
   nothingHeard: 'Nothing to check yet',
   nothingHeardMessage:
     'No console or node was heard. Check that this is the rig’s network.',
@@ -129,6 +130,14 @@ export const rigCheckMessages = defineScopedMessages('rigCheck', {
     'Could not check {count, plural, one {universe} other {universes}} {universes}',
   uncheckedHint:
     'Patched, but not heard here, and no node reports on it. The phone can’t hear unicast, so this may be fine.',
+  idleOutputs:
+    '{device} isn’t outputting {count, plural, one {universe} other {universes}} {universes}',
+  idleOutputsHint:
+    'The data is on the network, but this node reports no output. Check the port’s protocol, and the console’s unicast list.',
+  idleNodes:
+    '{devices} {count, plural, one {reports} other {report}} no output',
+  idleNodesHint:
+    'The data is on the network. Some nodes never report their output, so this may be fine. If the fixtures are dark, check sACN or Art-Net on the node.',
   'tie.sacn': '{sources} are tied at priority {priority}',
   'tie.sacnHint':
     'On sACN {universes} the higher level wins channel by channel, so neither has full control. Lower the priority of one.',
@@ -151,6 +160,9 @@ export const rigCheckMessages = defineScopedMessages('rigCheck', {
   otherSubnet: '{device} is on another subnet',
   otherSubnetHint:
     'It is at {ip}, outside this phone’s {subnet}. Unicast from this range may not reach it.',
+  phoneSubnet: 'This phone is outside the rig’s subnet',
+  phoneSubnetHint:
+    'It is {subnet}, and every device is elsewhere, such as {ip}. Nodes may not answer until you give it an address in the rig’s range.',
   packetLoss:
     '{lostFraction, number, percent} of packets from {source} were lost',
   'packetLossHint.wifi':

@@ -20,6 +20,10 @@ export type Finding =
   | {kind: 'noData'; device: DeviceReport; showUniverses: number[]}
   /** Nothing is heard and no node reports on them. Unicast would look the same, so it is not a warning. */
   | {kind: 'unchecked'; showUniverses: number[]}
+  /** These show universes have data elsewhere, yet the device's outputs on them are idle. */
+  | {kind: 'idleOutputs'; device: DeviceReport; showUniverses: number[]}
+  /** As idleOutputs, on every port. Some nodes never report their status, so it is not a warning. */
+  | {kind: 'idleNodes'; devices: DeviceReport[]}
   | {
       kind: 'tie';
       protocol: DmxProtocol;
@@ -37,6 +41,8 @@ export type Finding =
       expectedUniverses: number[];
     }
   | {kind: 'otherSubnet'; device: DeviceReport}
+  /** Several devices are heard, and none is in the phone's subnet. */
+  | {kind: 'phoneSubnet'; devices: DeviceReport[]}
   | {
       kind: 'packetLoss';
       sourceTitle: string;
@@ -46,5 +52,5 @@ export type Finding =
     };
 
 export function isWarning({kind}: Finding): boolean {
-  return kind !== 'unchecked';
+  return kind !== 'unchecked' && kind !== 'idleNodes';
 }

@@ -10,8 +10,9 @@ import {createNetworkFakes} from '../../../test/fakes/network';
 import {startScan, type Scan} from '../survey/startScan';
 import {checkRig} from './checkRig';
 
+const FRAMES_PER_SECOND = 8;
 const SHOW_UNIVERSES = range(1, 7);
-const [MAIN] = SCENARIOS.healthy.consoles;
+const [MAIN, BACKUP] = SCENARIOS.healthy.consoles;
 const [NODE, OTHER_NODE] = SCENARIOS.healthy.nodes;
 
 function scanRig(
@@ -20,7 +21,11 @@ function scanRig(
   firstArtNetUniverse = 0,
 ) {
   const {transport} = createNetworkFakes();
-  const stopRig = startSimulatedRig(transport, () => scenario);
+  const stopRig = startSimulatedRig(
+    transport,
+    () => scenario,
+    FRAMES_PER_SECOND,
+  );
   let scan: Scan | undefined;
   let maxGroupCount = 0;
   startScan(
@@ -117,6 +122,8 @@ describe('findings', () => {
   test.each([
     {kind: 'noData', device: {name: 'Truss 2 SL'}, showUniverses: [5]},
     {kind: 'unchecked', showUniverses: [5, 6]},
+    {kind: 'idleOutputs', device: {name: 'Truss 2 SL'}, showUniverses: [5]},
+    {kind: 'idleNodes', devices: {length: 3}},
     {
       kind: 'tie',
       priority: 100,
@@ -137,6 +144,7 @@ describe('findings', () => {
     {kind: 'duplicateAddress', ip: '10.101.50.21'},
     {kind: 'duplicateCid', ips: ['10.101.90.101', '10.101.90.102']},
     {kind: 'otherSubnet', device: {ip: '2.0.0.14'}},
+    {kind: 'phoneSubnet', devices: {length: 3}},
     {
       kind: 'packetLoss',
       sourceTitle: 'FOH Console',
@@ -174,6 +182,28 @@ describe('findings', () => {
       universes: [1, 2],
       expectedUniverses: [0, 1],
     });
+  });
+
+  test('calls no neighboring sender off by one when the patch arrives by unicast', () => {
+    const mediaServer = {...BACKUP, universes: [7]};
+    const consoles = [
+      {...MAIN, isUnicast: true, omitsDiscovery: true},
+      mediaServer,
+    ];
+
+    expect(scanRig({...SCENARIOS.healthy, consoles}).findings).toEqual([]);
+  });
+
+  test('names tied Art-Net senders after their devices', () => {
+    const consoles = [MAIN, BACKUP].map(sender => ({
+      ...sender,
+      protocols: ['artnet' as const],
+      universes: [1],
+    }));
+
+    expect(scanRig({consoles, nodes: []}, [1]).findings).toMatchObject([
+      {kind: 'tie', sourceTitles: ['FOH Console', 'Backup']},
+    ]);
   });
 
   test('accepts Art-Net from 1 when the setting says so', () => {

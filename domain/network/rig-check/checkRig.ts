@@ -4,9 +4,29 @@ import {isWarning, type Finding, type RigCheckInput} from './Finding';
 import {compareWithPatch} from './patchFindings';
 import {findPacketLoss, findTies} from './sourceFindings';
 
+function findOtherSubnets({
+  devices,
+  networkInterface,
+}: RigCheckInput): Finding[] {
+  const outside = devices.filter(({ip}) => !isInSubnet(ip, networkInterface));
+  return outside.length > 1 && outside.length === devices.length
+    ? [{kind: 'phoneSubnet', devices}]
+    : outside.map(device => ({kind: 'otherSubnet', device}));
+}
+
+/** ArtDmx carries no name, so such a source takes the name of its device. */
+function listNamedSources({sources, devices}: RigCheckInput) {
+  const namesByAddress = new Map(devices.map(({ip, name}) => [ip, name]));
+  return sources.map(source => ({
+    ...source,
+    name: source.name || (namesByAddress.get(source.address) ?? ''),
+  }));
+}
+
 /** Compares a scan with the show. Warnings come first, the most disruptive at the top. */
 export function checkRig(input: RigCheckInput): Finding[] {
-  const {conflicts, devices, sources, networkInterface} = input;
+  const {conflicts} = input;
+  const sources = listNamedSources(input);
   // Two senders with one CID interleave their sequence numbers, which would read as loss.
   const cloneAddresses = conflicts.flatMap(conflict =>
     conflict.kind === 'duplicateCid' ? conflict.ips : [],
@@ -18,9 +38,7 @@ export function checkRig(input: RigCheckInput): Finding[] {
     ...findPacketLoss(
       sources.filter(({address}) => !cloneAddresses.includes(address)),
     ),
-    ...devices
-      .filter(({ip}) => !isInSubnet(ip, networkInterface))
-      .map(device => ({kind: 'otherSubnet' as const, device})),
+    ...findOtherSubnets(input),
   ];
   return sortBy(findings, finding => !isWarning(finding));
 }

@@ -1,5 +1,6 @@
 import difference from 'lodash-es/difference';
 import intersection from 'lodash-es/intersection';
+import partition from 'lodash-es/partition';
 import uniq from 'lodash-es/uniq';
 import type {DevicePort, DeviceReport} from '../records';
 import {isDriving} from '../Source';
@@ -24,15 +25,53 @@ function listShowUniverses(
   );
 }
 
+function listActiveOutputs(device: DeviceReport): DevicePort[] {
+  return listOutputs(device).filter(port => port.isActive);
+}
+
+/** Returns the show universes that are heard, or that a node reports as active. */
+function listUniversesWithData(input: RigCheckInput): number[] {
+  return listShowUniverses(
+    [
+      ...input.sources.filter(isDriving),
+      ...input.devices.flatMap(listActiveOutputs),
+    ],
+    input,
+  );
+}
+
+function findIdleOutputs(input: RigCheckInput): Finding[] {
+  const expectedUniverses = intersection(
+    input.patchedUniverses,
+    listUniversesWithData(input),
+  );
+  const [reporting, idle] = partition(
+    input.devices
+      .map(device => ({
+        kind: 'idleOutputs' as const,
+        device,
+        showUniverses: difference(
+          intersection(
+            expectedUniverses,
+            listShowUniverses(listOutputs(device), input),
+          ),
+          listShowUniverses(listActiveOutputs(device), input),
+        ),
+      }))
+      .filter(({showUniverses}) => showUniverses.length > 0),
+    ({device}) => listActiveOutputs(device).length > 0,
+  );
+  const devices = idle.map(({device}) => device);
+  return devices.length > 0
+    ? [...reporting, {kind: 'idleNodes', devices}]
+    : reporting;
+}
+
 function findMissingUniverses(input: RigCheckInput): Finding[] {
   const outputs = input.devices.flatMap(listOutputs);
-  const evidence = [
-    ...input.sources.filter(isDriving),
-    ...outputs.filter(port => port.isActive),
-  ];
   const missing = difference(
     input.patchedUniverses,
-    listShowUniverses(evidence, input),
+    listUniversesWithData(input),
   );
   const findings = [
     ...input.devices.map(device => ({
@@ -60,8 +99,12 @@ function findOffByOne(
   listUniverses: (device: DeviceReport) => NetworkUniverse[],
 ): OffByOne[] {
   const {patchedUniverses} = input;
+  // A universe that reaches a node by unicast is no gap.
   const covered = listShowUniverses(
-    input.devices.flatMap(listUniverses),
+    input.devices.flatMap(device => [
+      ...listUniverses(device),
+      ...listActiveOutputs(device),
+    ]),
     input,
   );
   const fitsPatch = (universes: number[]) =>
@@ -123,6 +166,7 @@ export function compareWithPatch(input: RigCheckInput): Finding[] {
     ...findOffByOne(input, ({sentUniverses}) => sentUniverses),
     ...shiftedOutputs,
     ...findMissingUniverses(input),
+    ...findIdleOutputs(input),
     ...findUnpatchedPorts(difference(input.devices, explainedDevices), input),
   ];
 }

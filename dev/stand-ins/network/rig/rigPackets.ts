@@ -25,7 +25,7 @@ import {getSampleLevels} from './sampleLevels';
 import type {Scenario, SimulatedConsole} from './scenarios';
 
 export const FRAMES_PER_SECOND = 44;
-const DISCOVERY_FRAME_INTERVAL = 10 * FRAMES_PER_SECOND;
+const DISCOVERY_INTERVAL_SECONDS = 10;
 const FLICKER_FRAME_INTERVAL = 60;
 const BROADCAST_ADDRESS = '10.101.255.255';
 
@@ -141,8 +141,10 @@ function listDiscoveryPackets(sender: SimulatedConsole): UdpPacket[] {
 export function listFramePackets(
   {consoles}: Scenario,
   frame: number,
+  framesPerSecond = FRAMES_PER_SECOND,
 ): UdpPacket[] {
-  const isDiscoveryDue = frame % DISCOVERY_FRAME_INTERVAL === FRAMES_PER_SECOND;
+  const isDiscoveryDue =
+    (frame / framesPerSecond) % DISCOVERY_INTERVAL_SECONDS === 1;
   return [
     ...consoles.flatMap(sender => listLevelPackets(sender, frame)),
     ...(isDiscoveryDue ? consoles.flatMap(listDiscoveryPackets) : []),

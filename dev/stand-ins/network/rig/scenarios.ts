@@ -85,6 +85,8 @@ export const SCENARIOS = {
   },
   noData: {...HEALTHY, consoles: WITHOUT_UNIVERSE_5},
   unchecked: {consoles: changeConsoles({isUnicast: true}), nodes: [TRUSS_1]},
+  idleOutputs: {...HEALTHY, consoles: [WITHOUT_UNIVERSE_5[0], BACKUP]},
+  idleNodes: {...HEALTHY, consoles: changeConsoles({protocols: ['sacn']})},
   tie: {...HEALTHY, consoles: changeConsoles({priority: 100})},
   unpatchedPorts: {
     ...HEALTHY,
@@ -103,6 +105,13 @@ export const SCENARIOS = {
   },
   duplicateCid: {...HEALTHY, consoles: changeConsoles({cidByte: 0})},
   otherSubnet: {...HEALTHY, nodes: [TRUSS_1, TRUSS_2, STRAY_FLOOR]},
+  phoneSubnet: {
+    consoles: [
+      {...MAIN, address: '2.0.0.1'},
+      {...BACKUP, address: '2.0.0.2'},
+    ],
+    nodes: [STRAY_FLOOR],
+  },
   packetLoss: {...HEALTHY, consoles: [{...MAIN, lossInterval: 12}, BACKUP]},
   large: {
     consoles: [

@@ -7,14 +7,15 @@ import {
 } from './rigPackets';
 import type {Scenario} from './scenarios';
 
-const FRAME_INTERVAL_MS = 1000 / FRAMES_PER_SECOND;
 const REPLY_DELAY_MS = 200;
 
 /** Plays a scenario as real packet bytes, while the app has a socket open. Returns the function that stops it. */
 export function startSimulatedRig(
   transport: MemoryTransport,
   getScenario: () => Scenario,
+  framesPerSecond = FRAMES_PER_SECOND,
 ): () => void {
+  const frameIntervalMs = 1000 / framesPerSecond;
   let frame = 0;
   let nextFrameMs = performance.now();
 
@@ -22,13 +23,15 @@ export function startSimulatedRig(
     const timeMs = performance.now();
     // A late timer catches up, by at most a second.
     nextFrameMs = Math.max(nextFrameMs, timeMs - 1000);
-    for (; nextFrameMs <= timeMs; nextFrameMs += FRAME_INTERVAL_MS) {
+    for (; nextFrameMs <= timeMs; nextFrameMs += frameIntervalMs) {
       if (transport.listOpenPorts().length > 0) {
         frame += 1;
-        listFramePackets(getScenario(), frame).forEach(transport.deliver);
+        listFramePackets(getScenario(), frame, framesPerSecond).forEach(
+          transport.deliver,
+        );
       }
     }
-  }, FRAME_INTERVAL_MS);
+  }, frameIntervalMs);
 
   const unsubscribe = transport.onSend(({bytes}) => {
     if (decodeArtNetPacket(bytes)?.kind === 'poll') {
