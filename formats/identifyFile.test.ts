@@ -32,6 +32,11 @@ test.each([
   ],
   ['patchList', 'download', strToU8('\ufeffChannel;Address\n1;1/1')],
   ['patchList', 'Liste.csv', strToU8('Kanal;Adresse\n1;1/1')],
+  [
+    'patchList',
+    'UTF-16.txt',
+    Buffer.from('\ufeffChannel\tType\tAddress\r\n', 'utf16le'),
+  ],
   ['other', 'Manual.csv', strToU8('%PDF-1.7')],
   ['other', 'Notes.txt', strToU8('Load in at 8')],
   ['other', 'Budget.xlsx', buildZip({'xl/workbook.xml': ''})],

@@ -56,7 +56,10 @@ function identifyHead(head: Uint8Array): PlainKind | undefined {
   if (isRoomScan(text)) {
     return 'roomScan';
   }
-  return hasPatchListHeadings(text) ? 'patchList' : undefined;
+  // Without its NULs a UTF-16 list is recognized too, so that its reader can name the problem.
+  return hasPatchListHeadings(text.replaceAll('\0', ''))
+    ? 'patchList'
+    : undefined;
 }
 
 /**

@@ -10,7 +10,8 @@ import type {PatchWarning} from '../patch/warnings';
 import type {Task} from '../tasks/Task';
 import type {ImportedShow} from './ShowContents';
 
-export type FindingKind = PatchWarning['kind'] | TypeIssue | 'unpatched';
+export type FindingKind =
+  PatchWarning['kind'] | TypeIssue | 'partlyPatched' | 'unpatched';
 
 /** One reason why imported fixtures need attention. */
 export interface Finding {
@@ -27,6 +28,7 @@ const FINDING_KINDS: FindingKind[] = [
   'missingType',
   'unmatchedMode',
   'placeholder',
+  'partlyPatched',
   'unpatched',
 ];
 
@@ -35,7 +37,7 @@ function hasFinding(
   fixture: PatchFixture,
   kind: FindingKind,
 ): boolean {
-  const {entry, footprint, typeIssue} = fixture;
+  const {entry, footprint, mode, typeIssue} = fixture;
   switch (kind) {
     case 'overlap':
     case 'overflow':
@@ -43,6 +45,11 @@ function hasFinding(
         patch.warningsByEntryId
           .get(entry.id)
           ?.some(warning => warning.kind === kind) ?? false
+      );
+    case 'partlyPatched':
+      return (
+        entry.addresses.length > 0 &&
+        entry.addresses.length < (mode?.breaks.length ?? 0)
       );
     case 'unpatched':
       return entry.addresses.length === 0 && footprint !== 0;

@@ -56,5 +56,7 @@ export async function copyShowInSteps(
   task: Task,
 ): Promise<OwnedRecords> {
   const {copyEntry, finishCopy} = createShowCopier(records, sharedIdMaps);
-  return finishCopy(await mapInSteps(records.patchEntries, task, copyEntry));
+  const patchEntries = await mapInSteps(records.patchEntries, task, copyEntry);
+  await task.yieldIfDue();
+  return finishCopy(patchEntries);
 }

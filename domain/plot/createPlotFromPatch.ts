@@ -1,6 +1,9 @@
+import compact from 'lodash-es/compact';
 import memoize from 'lodash-es/memoize';
 import type {FixtureType} from '../fixtures/FixtureType';
 import type {PatchEntry, Show} from '../patch/records';
+import {mapInSteps} from '../tasks/mapInSteps';
+import type {Task} from '../tasks/Task';
 import {createSymbol, type SymbolElement} from './elements';
 import {normalizeAngle} from './geometry/point';
 import {createLayer, createPlot, type Layer, type Plot} from './records';
@@ -15,11 +18,12 @@ function hasLayout([first, ...others]: SymbolElement[]): boolean {
 }
 
 /** Draws the entries that have a placement. Returns null when they hold no layout. */
-export function createPlotFromPatch(
+export async function createPlotFromPatch(
   show: Pick<Show, 'id' | 'name'>,
   patchEntries: readonly PatchEntry[],
   fixtureTypes: readonly FixtureType[],
-): Plot | null {
+  task: Task,
+): Promise<Plot | null> {
   const symbolIds = new Map(
     fixtureTypes.map(type => [type.id, chooseSymbolId(type)]),
   );
@@ -29,22 +33,33 @@ export function createPlotFromPatch(
     return layers[layers.length - 1].id;
   });
 
-  const elements = patchEntries.flatMap(
-    ({id, placement, fixtureTypeId, missingTypeName}) =>
-      placement
-        ? createSymbol({
-            symbolId:
-              symbolIds.get(fixtureTypeId ?? '') ??
-              chooseSymbolId({name: missingTypeName, channelDefinitions: []}),
-            patchEntryId: id,
-            layerId: getLayerId(placement.layerName || 'Fixtures'),
-            // MVR's y axis points upstage, which is up the page.
-            x: placement.xMeters / DEFAULT_METERS_PER_UNIT,
-            y: -placement.yMeters / DEFAULT_METERS_PER_UNIT,
-            rotationDeg: normalizeAngle(-placement.rotationDeg),
-          })
-        : [],
+  const chooseSymbolIdByName = memoize((name: string) =>
+    chooseSymbolId({name, channelDefinitions: []}),
   );
+
+  function drawEntry({
+    id,
+    placement,
+    fixtureTypeId,
+    missingTypeName,
+  }: PatchEntry) {
+    return (
+      placement &&
+      createSymbol({
+        symbolId:
+          symbolIds.get(fixtureTypeId ?? '') ??
+          chooseSymbolIdByName(missingTypeName),
+        patchEntryId: id,
+        layerId: getLayerId(placement.layerName || 'Fixtures'),
+        // MVR's y axis points upstage, which is up the page.
+        x: placement.xMeters / DEFAULT_METERS_PER_UNIT,
+        y: -placement.yMeters / DEFAULT_METERS_PER_UNIT,
+        rotationDeg: normalizeAngle(-placement.rotationDeg),
+      })
+    );
+  }
+
+  const elements = compact(await mapInSteps(patchEntries, task, drawEntry));
   if (!hasLayout(elements)) {
     return null;
   }

@@ -72,6 +72,40 @@ describe('reading', () => {
     },
   );
 
+  test('reads a break that an exporter counts from 1', async () => {
+    expect(
+      await readFirstEntry([
+        buildFixtureXml().replace('break="0"', 'break="1"'),
+      ]),
+    ).toMatchObject({addresses: [{dmxBreak: 1, address: 1}]});
+  });
+
+  test('uses FixtureIDNumeric when FixtureID is empty', async () => {
+    expect(
+      await readFirstEntry([
+        buildFixtureXml({
+          fixtureId: '',
+          xml: '<FixtureIDNumeric>7</FixtureIDNumeric>',
+        }),
+      ]),
+    ).toMatchObject({fixtureNumber: '7'});
+  });
+
+  test('gives a multipatched fixture the number of the fixture that it names', async () => {
+    const entry = await readFirstEntry([
+      buildFixtureXml({fixtureId: ''}).replace(
+        '<Fixture ',
+        '<Fixture multipatch="ab-12" ',
+      ),
+      buildFixtureXml({fixtureId: 101}).replace(
+        '<Fixture ',
+        '<Fixture uuid="AB-12" ',
+      ),
+    ]);
+
+    expect(entry.fixtureNumber).toBe('101');
+  });
+
   test('gives one type to specs that differ in extension or case', async () => {
     const specs = [
       PROFILE_FILE_NAME,

@@ -1,20 +1,13 @@
-import sortBy from 'lodash-es/sortBy';
 import uniq from 'lodash-es/uniq';
 import uniqBy from 'lodash-es/uniqBy';
-import {
-  findMode,
-  type FixtureMode,
-  type FixtureType,
-} from '../../domain/fixtures/FixtureType';
+import {findMode, type FixtureType} from '../../domain/fixtures/FixtureType';
 import {
   createShowContents,
   type ImportedShow,
 } from '../../domain/imports/ShowContents';
-import {parseAddress} from '../../domain/patch/address';
 import {
   createPatchEntry,
   createShow,
-  type BreakAddress,
   type PatchEntry,
 } from '../../domain/patch/records';
 import {createPlotFromPatch} from '../../domain/plot/createPlotFromPatch';
@@ -24,6 +17,7 @@ import type {Archive} from '../archive/Archive';
 import {createPlacement} from './placement';
 import {readEmbeddedTypes} from './readEmbeddedTypes';
 import {readScene, type SceneFixture} from './readScene';
+import {resolveAddresses} from './resolveAddresses';
 
 const SCENE_PROGRESS_SHARE = 0.25;
 
@@ -32,28 +26,23 @@ function parseNumberText(text: string): string {
   return text.trim().replace(/^(0|None)$/, '');
 }
 
-function resolveAddresses(
-  fixture: SceneFixture,
-  mode: FixtureMode | undefined,
-): BreakAddress[] {
-  const breakNumbers = mode?.breaks.map(({dmxBreak}) => dmxBreak) ?? [];
-  const patched = fixture.addresses.flatMap(({breakIndex, text}) => {
-    const address = parseAddress(text);
-    return address ? [{breakIndex, address}] : [];
-  });
-  // For a mode with breaks 1 and 4, the second address can have index 3 or index 1.
-  const isIndexedByNumber = patched.every(({breakIndex}) =>
-    breakNumbers.includes(breakIndex + 1),
+function getOwnNumber(fixture: SceneFixture | undefined): string {
+  return fixture
+    ? parseNumberText(fixture.fixtureId) ||
+        parseNumberText(fixture.numericFixtureId)
+    : '';
+}
+
+/** A multipatched fixture has no number of its own, and takes that of the fixture it names. */
+function createNumberFinder(fixtures: SceneFixture[]) {
+  const fixturesByUuid = new Map(
+    fixtures
+      .filter(({uuid}) => uuid)
+      .map(fixture => [fixture.uuid.toLowerCase(), fixture]),
   );
-  const addresses = patched.map(({breakIndex, address}) => ({
-    dmxBreak:
-      (isIndexedByNumber ? undefined : breakNumbers[breakIndex]) ??
-      breakIndex + 1,
-    ...address,
-  }));
-  return addresses.length > 1
-    ? sortBy(uniqBy(addresses, 'dmxBreak'), 'dmxBreak')
-    : addresses;
+  return (fixture: SceneFixture) =>
+    getOwnNumber(fixture) ||
+    getOwnNumber(fixturesByUuid.get(fixture.multipatchUuid.toLowerCase()));
 }
 
 function convertFixture(
@@ -70,7 +59,6 @@ function convertFixture(
       fixture,
       findMode(fixtureType, fixture.modeName),
     ),
-    fixtureNumber: parseNumberText(fixture.fixtureId),
     label: fixture.name,
     positionName: fixture.positionName,
     unitNumber: parseNumberText(fixture.unitNumber),
@@ -95,9 +83,11 @@ export async function readMvr(
     createSubtask(task, SCENE_PROGRESS_SHARE, 1),
   );
   const show = createShow({name: showName});
+  const findNumber = createNumberFinder(fixtures);
   const patchEntries = await mapInSteps(fixtures, task, (fixture, sortIndex) =>
     createPatchEntry({
       ...convertFixture(fixture, typesBySpec.get(fixture.gdtfSpec)),
+      fixtureNumber: findNumber(fixture),
       showId: show.id,
       sortIndex,
     }),
@@ -106,8 +96,12 @@ export async function readMvr(
     [...typesBySpec.values()].filter(type => type !== undefined),
     'id',
   );
-  await task.yieldIfDue();
-  const plot = createPlotFromPatch(show, patchEntries, fixtureTypes);
+  const plot = await createPlotFromPatch(
+    show,
+    patchEntries,
+    fixtureTypes,
+    task,
+  );
   return {
     contents: createShowContents({
       show,

@@ -34,6 +34,9 @@ export interface SceneFixture {
   uuid: string;
   name: string;
   fixtureId: string;
+  numericFixtureId: string;
+  /** The fixture whose number this one shares. Empty for most. */
+  multipatchUuid: string;
   unitNumber: string;
   purpose: string;
   gdtfSpec: string;
@@ -95,6 +98,8 @@ export async function readScene(
       uuid: element.attributes.uuid ?? '',
       name: element.attributes.name ?? '',
       fixtureId: getChildText(element, 'FixtureID'),
+      numericFixtureId: getChildText(element, 'FixtureIDNumeric'),
+      multipatchUuid: element.attributes.multipatch ?? '',
       unitNumber: getChildText(element, 'UnitNumber'),
       purpose: getChildText(element, 'Function'),
       gdtfSpec: getChildText(element, 'GDTFSpec'),

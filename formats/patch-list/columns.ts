@@ -1,4 +1,8 @@
 import {createSearchKey} from '../../domain/text/search';
+import {getCellText} from './cells';
+import type {Table} from './readTable';
+
+const SAMPLE_ROW_COUNT = 50;
 
 /** The headings of each field, best first, without case, spaces or punctuation. */
 const FIELD_HEADINGS = {
@@ -8,37 +12,65 @@ const FIELD_HEADINGS = {
     'channel',
     'chan',
     'channelnumber',
+    'channelno',
+    'channumber',
     'ch',
+    'chnumber',
     'fixtureid',
+    'fixid',
+    'fixnumber',
     'fid',
+    'channelid',
     'headno',
+    'headnumber',
+    'head',
     'usernumber',
     'number',
     'no',
     'id',
   ],
   label: ['label', 'purpose', 'use', 'fixturename', 'name'],
-  universe: ['universe', 'dmxuniverse', 'univ', 'uni', 'dmxline'],
+  universe: [
+    'universe',
+    'dmxuniverse',
+    'universenumber',
+    'univ',
+    'uni',
+    'dmxline',
+  ],
   address: [
     'universeaddress',
     'address',
     'dmxaddress',
     'startaddress',
+    'dmxstartaddress',
+    'addressnumber',
     'dmxstart',
     'addr',
+    'dmxaddr',
+    'startaddr',
+    'uaddr',
+    'uniaddr',
+    'univaddr',
+    'patchaddress',
     'patch',
     'dmxpatch',
     'dmx',
     'dmxchannel',
+    'startchannel',
     'absoluteaddress',
+    'absaddress',
     'start',
   ],
   manufacturer: ['manufacturer', 'make', 'brand'],
   typeName: [
     'fixturetype',
     'instrumenttype',
-    'type',
+    'insttype',
+    'instrtype',
+    'fixturemodel',
     'model',
+    'type',
     'instrument',
     'luminaire',
     'fixture',
@@ -76,7 +108,8 @@ function createHeadingKey(heading: string): string {
   return createSearchKey(heading.replace('#', 'number'));
 }
 
-export function recognizeColumns(headings: readonly string[]): ColumnMapping {
+/** Maps fields to columns by their headings alone. */
+export function matchHeadings(headings: readonly string[]): ColumnMapping {
   const keys = headings.map(createHeadingKey);
   const mapping: ColumnMapping = {};
   for (const field of LIST_FIELDS) {
@@ -84,6 +117,37 @@ export function recognizeColumns(headings: readonly string[]): ColumnMapping {
     if (key) {
       mapping[field] = keys.indexOf(key);
     }
+  }
+  return mapping;
+}
+
+function holdsNumbers({rows}: Table, columnIndex: number): boolean {
+  const texts = rows
+    .slice(0, SAMPLE_ROW_COUNT)
+    .map(({cells}) => getCellText(cells, columnIndex))
+    .filter(Boolean);
+  return texts.filter(text => /^[\d.]+$/.test(text)).length > texts.length / 2;
+}
+
+/** As matchHeadings, and also resolves the two headings that have a second meaning. */
+export function recognizeColumns(table: Table): ColumnMapping {
+  const keys = table.headings.map(createHeadingKey);
+  const mapping = matchHeadings(table.headings);
+  const {universe, address, fixtureNumber} = mapping;
+
+  // In "Universe, Channel" with no address column, the channel is the DMX slot.
+  if (
+    address === undefined &&
+    universe !== undefined &&
+    /^(channel|chan|ch)$/.test(keys[universe + 1])
+  ) {
+    keys[universe + 1] = 'address';
+    return recognizeColumns({...table, headings: keys});
+  }
+  const fixtureIndex = keys.indexOf('fixture');
+  if (fixtureNumber === undefined && holdsNumbers(table, fixtureIndex)) {
+    keys[fixtureIndex] = 'fixturenumber';
+    return matchHeadings(keys);
   }
   return mapping;
 }

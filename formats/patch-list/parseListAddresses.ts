@@ -8,29 +8,36 @@ import {normalizeNumber} from './cells';
 const UNPATCHED_PATTERN = /^(|0+|\d+\s*\/\s*0+|n\/a|none|unpatched)$/i;
 /** Separates the addresses of a fixture with several breaks. */
 const BREAK_SEPARATOR_PATTERN = /\s*;\s*|,\s+|\s\+\s/;
-const RANGE_END_PATTERN = /\s*[-–]\s*\d+([/.]\d+)?$/;
+/** Eos writes a range as 3/278<282. */
+const RANGE_END_PATTERN = /\s*[-–<]\s*\d+([/.]\d+)?$/;
+const UNIVERSE_PREFIX_PATTERN = /^(universe|univ?|u|dmx)\s*/i;
 const INTEGER_PATTERN = /^\d+$/;
-/** "1,025" can be absolute address 1025, or 1/25. */
-const GROUPED_THOUSANDS_PATTERN = /^\d+,\d{3}$/;
+/** "1,025" can be absolute address 1025, or 1/25. "1-49" can be a range, or 1/49. */
+const AMBIGUOUS_PATTERN = /^\d+(,\d{3}$|\s*[-–])/;
+
+function removeRangeEnd(text: string): string {
+  return text.replace(RANGE_END_PATTERN, '');
+}
+
+/** True for an address such as "17", which can lie in any universe. */
+export function isBareSlot(text: string): boolean {
+  const startText = removeRangeEnd(normalizeNumber(text));
+  return INTEGER_PATTERN.test(startText) && Number(startText) <= SLOT_COUNT;
+}
 
 function parseWithoutUniverse(text: string): DmxAddress | null {
-  const startText = text.replace(RANGE_END_PATTERN, '');
-  // "1-49" can be a range, or 1/49.
-  const isAmbiguous =
-    GROUPED_THOUSANDS_PATTERN.test(text) ||
-    (startText !== text && INTEGER_PATTERN.test(startText));
-  return isAmbiguous ? null : parseAddress(startText);
+  return AMBIGUOUS_PATTERN.test(text)
+    ? null
+    : parseAddress(removeRangeEnd(text));
 }
 
 function parseWithUniverse(
   text: string,
   universeText: string,
 ): DmxAddress | null {
-  const startText = text.replace(RANGE_END_PATTERN, '');
-  const isSlot =
-    INTEGER_PATTERN.test(startText) && Number(startText) <= SLOT_COUNT;
+  const startText = removeRangeEnd(text);
   const address = parseAddress(
-    isSlot ? `${universeText}/${startText}` : startText,
+    isBareSlot(text) ? `${universeText}/${startText}` : startText,
   );
   return address?.universe === Number(universeText) ? address : null;
 }
@@ -49,7 +56,9 @@ export function parseListAddresses(
   }
   const splitBreaks = (text: string) =>
     text.split(BREAK_SEPARATOR_PATTERN).map(normalizeNumber);
-  const universeTexts = splitBreaks(universeText.replace(/^U\s*/i, ''));
+  const universeTexts = splitBreaks(
+    universeText.replace(UNIVERSE_PREFIX_PATTERN, ''),
+  );
   const addresses = splitBreaks(addressText).map((text, index) =>
     universeText
       ? parseWithUniverse(text, universeTexts[index] ?? universeTexts[0])

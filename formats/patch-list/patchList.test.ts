@@ -18,7 +18,7 @@ const CLEAN_CSV =
 
 async function readList(text: string) {
   const table = await parseTable(text, createTask());
-  return readListRows(table, recognizeColumns(table.headings), createTask());
+  return readListRows(table, recognizeColumns(table), createTask());
 }
 
 async function importList(text: string) {
@@ -111,7 +111,66 @@ test.each([
   await expect(readList(text)).rejects.toMatchObject({problem});
 });
 
+test.each([
+  [
+    'an Eos export',
+    'START_LEVELS\nTARGET_TYPE,CHANNEL,LEVEL\nCue,1,100\nEND_LEVELS\nSTART_CHANNELS\nCHANNEL,FIXTURE_TYPE,ADDRESS\n1,Spot,513<528\n2,Spot,3/120<135\nEND_CHANNELS\nSTART_FIXTURES\nSpot,Pan,1\n',
+  ],
+  [
+    'a padded universe and address with a hyphen',
+    'Head No,DMX\n1,02-001\n2,03-120',
+  ],
+  [
+    'dotted addresses that a spreadsheet saved as decimals',
+    'FID,Patch\n1,2.001\n2,3.12',
+  ],
+  [
+    'addresses that are protected from a spreadsheet',
+    'Channel,Address\n1,="2/1"\n2,="3/120"',
+  ],
+  [
+    'a subheading per universe',
+    'Universe 2\nChannel,Address\n1,1\nUniverse 3: FOH\n2,120',
+  ],
+  [
+    'the word Universe in each cell',
+    'Channel,Universe,Address\n1,Universe 2,1\n2,Universe 3,120',
+  ],
+  ['a Channel column of DMX slots', 'ID,Universe,Channel\n1,2,1\n2,3,120'],
+  ['a Fixture column of numbers', 'Fixture,Address\n1,2/1\n2,3/120'],
+  ['channels in parentheses', 'Channel,Address\n(1),2/1\n(2),3/120'],
+])('reads the numbers and addresses of %s', async (_name, text) => {
+  expect((await importList(text)).patchEntries).toMatchObject([
+    {fixtureNumber: '1', addresses: [{universe: 2, address: 1}]},
+    {fixtureNumber: '2', addresses: [{universe: 3, address: 120}]},
+  ]);
+});
+
+test('numbers the rows of an Eos export as they are in the whole file', async () => {
+  const {rows} = await readList(
+    'START_LEVELS\nEND_LEVELS\nSTART_CHANNELS\nCHANNEL,ADDRESS\n1,1',
+  );
+
+  expect(rows).toMatchObject([{rowNumber: 5}]);
+});
+
 describe('addresses', () => {
+  test.each([
+    ['1.5\n2,1.50', [5, 50]],
+    ['1.5\n2,1.12', [5, 12]],
+    ['1.005\n2,1.12\n3,1.040', [5, 12, 40]],
+  ])('adds no zeros to the dotted column %j', async (text, expected) => {
+    const {rows} = await readList(`Channel,Address\n1,${text}`);
+
+    expect(rows.map(row => row.addresses[0].address)).toEqual(expected);
+  });
+
+  test('does not read a blank universe cell as universe 1', async () => {
+    const {rows} = await readList('Channel,Universe,Address\n1,2,1\n2,,17');
+
+    expect(rows[1]).toMatchObject({addresses: [], invalidAddress: '? / 17'});
+  });
+
   test.each([
     ['7/001', '', [[7, 1]]],
     ['7 / 1-15', '', [[7, 1]]],

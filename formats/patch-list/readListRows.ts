@@ -1,17 +1,12 @@
 import isEqual from 'lodash-es/isEqual';
 import truncate from 'lodash-es/truncate';
 import uniq from 'lodash-es/uniq';
-import {SLOT_COUNT, type DmxAddress} from '../../domain/patch/address';
+import {SLOT_COUNT} from '../../domain/patch/address';
 import {mapInSteps} from '../../domain/tasks/mapInSteps';
 import type {Task} from '../../domain/tasks/Task';
-import {cleanCell, normalizeNumber} from './cells';
-import {
-  recognizeFurtherBreaks,
-  type BreakColumns,
-  type ColumnMapping,
-  type ListField,
-} from './columns';
-import {parseListAddresses} from './parseListAddresses';
+import {cleanCell, getCellText, normalizeNumber} from './cells';
+import type {ColumnMapping, ListField} from './columns';
+import {createAddressReader, type RowAddresses} from './createAddressReader';
 import type {Table, TableRow} from './readTable';
 
 const TOTAL_PATTERN = /^(sub|grand )?totals?\b/i;
@@ -26,12 +21,9 @@ export interface ListedType {
   footprint: number | null;
 }
 
-export interface ListRow {
+export interface ListRow extends RowAddresses {
   rowNumber: number;
   listedType: ListedType;
-  addresses: DmxAddress[];
-  /** The text of an address that could not be read. The fixture is then unpatched. */
-  invalidAddress: string | null;
   fields: Record<
     | 'fixtureNumber'
     | 'label'
@@ -51,7 +43,7 @@ export interface PatchList {
 }
 
 function parseFootprint(text: string): number | null {
-  const footprint = Number(normalizeNumber(text));
+  const footprint = Number(normalizeNumber(text.replace(/\s*ch[a-z.]*$/i, '')));
   return Number.isInteger(footprint) &&
     footprint >= 1 &&
     footprint <= SLOT_COUNT
@@ -59,37 +51,17 @@ function parseFootprint(text: string): number | null {
     : null;
 }
 
-function getCellText(cells: string[], columnIndex: number | undefined): string {
-  return columnIndex === undefined ? '' : cleanCell(cells[columnIndex]);
-}
-
-function readAddresses(
-  cells: string[],
-  breaks: BreakColumns[],
-): Pick<ListRow, 'addresses' | 'invalidAddress'> {
-  const addresses: DmxAddress[] = [];
-  for (const columns of breaks) {
-    const universeText = getCellText(cells, columns.universe);
-    const addressText = getCellText(cells, columns.address);
-    const parsed = parseListAddresses(addressText, universeText);
-    if (!parsed) {
-      return {
-        addresses: [],
-        invalidAddress: [universeText, addressText].filter(Boolean).join(' / '),
-      };
-    }
-    addresses.push(...parsed);
-  }
-  return {addresses, invalidAddress: null};
+/** Lightwright prints a channel as "(101)". */
+function parseFixtureNumber(text: string): string {
+  return normalizeNumber(text.replace(/^\((.*)\)$/, '$1'));
 }
 
 function convertRow(
   {rowNumber, cells}: TableRow,
   mapping: ColumnMapping,
-  breaks: BreakColumns[],
+  {addresses, invalidAddress}: RowAddresses,
 ): ListRow {
   const getText = (field: ListField) => getCellText(cells, mapping[field]);
-  const {addresses, invalidAddress} = readAddresses(cells, breaks);
   return {
     rowNumber,
     listedType: {
@@ -103,7 +75,7 @@ function convertRow(
     addresses,
     invalidAddress,
     fields: {
-      fixtureNumber: normalizeNumber(getText('fixtureNumber')),
+      fixtureNumber: parseFixtureNumber(getText('fixtureNumber')),
       label: getText('label'),
       positionName: getText('positionName'),
       unitNumber: normalizeNumber(getText('unitNumber')),
@@ -137,16 +109,14 @@ export async function readListRows(
   task: Task,
 ): Promise<PatchList> {
   const list: PatchList = {rows: [], skippedRowNumbers: []};
-  const breaks =
-    mapping.address === undefined
-      ? []
-      : [mapping, ...recognizeFurtherBreaks(table.headings)];
+  const {readAddresses, readSubheading} = createAddressReader(table, mapping);
   await mapInSteps(table.rows, task, tableRow => {
-    const row = convertRow(tableRow, mapping, breaks);
+    const row = convertRow(tableRow, mapping, readAddresses(tableRow));
     if (isFixtureRow(row, tableRow, table.headings)) {
       list.rows.push(row);
     } else {
       list.skippedRowNumbers.push(row.rowNumber);
+      readSubheading(tableRow);
     }
   });
   return list;

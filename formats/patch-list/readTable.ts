@@ -1,17 +1,20 @@
 import maxBy from 'lodash-es/maxBy';
+import partition from 'lodash-es/partition';
 import Papa from 'papaparse';
 import {ImportError} from '../../domain/imports/ImportError';
 import {MAX_TEXT_BYTES} from '../../domain/imports/limits';
 import {MAX_FIXTURE_COUNT} from '../../domain/patch/Patch';
 import type {Task} from '../../domain/tasks/Task';
 import type {FileStore} from '../../services/FileStore';
-import {recognizeColumns} from './columns';
+import {matchHeadings} from './columns';
 
 const DELIMITERS = [',', '\t', ';', '|'];
 /** The text that is parsed in one step. No row may be longer. */
 const WINDOW_LENGTH = 32 * 1024;
 const MAX_TITLE_ROW_COUNT = 20;
 const MIN_HEADING_COUNT = 2;
+const EOS_PATCH_START_PATTERN = /^START_CHANNELS[,;]*\n/m;
+const EOS_SECTION_END_PATTERN = /^(END|START)_[A-Z_]+[,;]*$/m;
 const UNUSED_QUOTE = '\0';
 /** Decoding as UTF-8 leaves NUL in UTF-16 text, and U+FFFD in a legacy code page. */
 const WRONG_ENCODING_CHARACTERS = ['\0', '\ufffd'];
@@ -23,10 +26,18 @@ export interface TableRow {
 }
 
 export interface Table {
+  /** The rows above the headings. */
+  titleRows: TableRow[];
   /** One per column. All are empty when the file has no heading row. */
   headings: string[];
   /** The rows below the headings, without the blank ones. */
   rows: TableRow[];
+}
+
+interface TextSection {
+  text: string;
+  /** The rows of the file that lie above text. */
+  skippedRowCount: number;
 }
 
 interface ParsedRow {
@@ -37,6 +48,20 @@ interface ParsedRow {
 
 function normalizeText(text: string): string {
   return text.replace(/^\ufeff/, '').replace(/\r\n?/g, '\n');
+}
+
+/** An Eos export has a table per kind of record, and the patch is the one named CHANNELS. */
+function findPatchSection(text: string): TextSection {
+  const match = EOS_PATCH_START_PATTERN.exec(text);
+  if (!match) {
+    return {text, skippedRowCount: 0};
+  }
+  return {
+    text: text
+      .slice(match.index + match[0].length)
+      .split(EOS_SECTION_END_PATTERN, 1)[0],
+    skippedRowCount: text.slice(0, match.index).split('\n').length,
+  };
 }
 
 function parseRows(
@@ -71,7 +96,7 @@ function findLayout(text: string) {
       rowIndex,
       cells,
       headingCount:
-        cells.length > 1 ? Object.keys(recognizeColumns(cells)).length : 0,
+        cells.length > 1 ? Object.keys(matchHeadings(cells)).length : 0,
     })),
   );
   const best = maxBy(candidates, 'headingCount');
@@ -88,12 +113,12 @@ export function hasPatchListHeadings(text: string): boolean {
 }
 
 async function readRows(
-  text: string,
+  {text, skippedRowCount}: TextSection,
   delimiter: string,
   task: Task,
 ): Promise<TableRow[]> {
   const rows: TableRow[] = [];
-  let rowNumber = 0;
+  let rowNumber = skippedRowCount;
   let offset = 0;
 
   function addRow(cells: string[]) {
@@ -145,24 +170,33 @@ export async function parseTable(rawText: string, task: Task): Promise<Table> {
   }
   const text = normalizeText(rawText);
   await task.yieldIfDue();
-  const layout = findLayout(text);
+  const section = findPatchSection(text);
+  await task.yieldIfDue();
+  const layout = findLayout(section.text);
   if (!layout) {
     throw new ImportError({kind: 'noRows'});
   }
   const {cells, delimiter, rowIndex, isRecognized} = layout;
   // Headings in another language are still words, whereas a fixture has a number or an address.
   const hasHeadings = isRecognized || !cells.some(cell => /^\s*\d/.test(cell));
-  const allRows = await readRows(text, delimiter, task);
-  const rows = hasHeadings
-    ? allRows.filter(({rowNumber}) => rowNumber > rowIndex + 1)
-    : allRows;
+  const headingRowNumber = hasHeadings
+    ? section.skippedRowCount + rowIndex + 1
+    : 0;
+  const [rows, upperRows] = partition(
+    await readRows(section, delimiter, task),
+    ({rowNumber}) => rowNumber > headingRowNumber,
+  );
   if (rows.length === 0) {
     throw new ImportError({kind: 'noRows'});
   }
   if (rows.length > MAX_FIXTURE_COUNT) {
     throw new ImportError({kind: 'tooManyFixtures'});
   }
-  return {headings: cells.map(cell => (hasHeadings ? cell.trim() : '')), rows};
+  return {
+    titleRows: upperRows.slice(0, -1),
+    headings: cells.map(cell => (hasHeadings ? cell.trim() : '')),
+    rows,
+  };
 }
 
 export async function readTable(

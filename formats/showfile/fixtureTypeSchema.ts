@@ -1,4 +1,4 @@
-import {array, boolean, mixed, object, string, type ObjectSchema} from 'yup';
+import * as v from 'valibot';
 import type {
   ChannelDefinition,
   FixtureMode,
@@ -8,9 +8,8 @@ import type {
 import {
   createIntegerSchema,
   finiteSchema,
-  optionalNumberSchema,
+  nullableNumberSchema,
   recordFields,
-  textSchema,
 } from './schemaParts';
 
 const SOURCES: FixtureSource[] = [
@@ -25,74 +24,71 @@ const SOURCES: FixtureSource[] = [
 const indexSchema = createIntegerSchema(0);
 const ordinalSchema = createIntegerSchema(1);
 
-const definitionSchema: ObjectSchema<ChannelDefinition> = object({
-  attribute: textSchema,
+const definitionSchema: v.GenericSchema<ChannelDefinition> = v.object({
+  attribute: v.string(),
   byteCount: createIntegerSchema(1, 4),
   defaultValue: indexSchema,
-  highlightValue: optionalNumberSchema,
-  isSnap: boolean().required(),
-  ranges: array(
-    object({
-      name: textSchema,
+  highlightValue: nullableNumberSchema,
+  isSnap: v.boolean(),
+  ranges: v.array(
+    v.object({
+      name: v.string(),
       from: indexSchema,
       to: indexSchema,
-      isProtected: mixed<true>().oneOf([true]),
-    }).required(),
-  ).required(),
+      isProtected: v.optional(v.literal(true)),
+    }),
+  ),
 });
 
-const modeSchema: ObjectSchema<FixtureMode> = object({
-  name: textSchema,
-  breaks: array(
-    object({
+const modeSchema: v.GenericSchema<FixtureMode> = v.object({
+  name: v.string(),
+  breaks: v.array(
+    v.object({
       dmxBreak: ordinalSchema,
       firstOffset: ordinalSchema,
       footprint: indexSchema,
-    }).required(),
-  ).required(),
-  channels: array(
-    object({
+    }),
+  ),
+  channels: v.array(
+    v.object({
       definitionIndex: indexSchema,
       dmxBreak: ordinalSchema,
-      offsets: array(ordinalSchema).required(),
-      geometry: textSchema,
-      cell: textSchema,
-      followerIndexes: array(indexSchema),
-    }).required(),
-  ).required(),
+      offsets: v.array(ordinalSchema),
+      geometry: v.string(),
+      cell: v.string(),
+      followerIndexes: v.optional(v.array(indexSchema)),
+    }),
+  ),
 });
 
-export const fixtureTypeSchema: ObjectSchema<FixtureType> = object({
+const fieldsSchema: v.GenericSchema<FixtureType> = v.object({
   ...recordFields,
-  gdtfUuid: string().nullable().defined(),
-  libraryRevisionId: optionalNumberSchema,
-  manufacturer: textSchema,
-  name: textSchema,
-  longName: textSchema,
-  revision: textSchema,
-  source: string().required().oneOf(SOURCES),
-  modes: array(modeSchema.required()).required(),
-  channelDefinitions: array(definitionSchema.required()).required(),
-  weightKg: optionalNumberSchema,
-  powerWatts: optionalNumberSchema,
-  beam: object({
-    beamAngleDeg: optionalNumberSchema,
-    fieldAngleDeg: optionalNumberSchema,
-    luminousFluxLumens: optionalNumberSchema,
-    colorTemperatureKelvin: optionalNumberSchema,
-  })
-    .nullable()
-    .defined(),
-  filePath: string().nullable().defined(),
-  favorite: boolean().required(),
+  gdtfUuid: v.nullable(v.string()),
+  libraryRevisionId: nullableNumberSchema,
+  manufacturer: v.string(),
+  name: v.string(),
+  longName: v.string(),
+  revision: v.string(),
+  source: v.picklist(SOURCES),
+  modes: v.array(modeSchema),
+  channelDefinitions: v.array(definitionSchema),
+  weightKg: nullableNumberSchema,
+  powerWatts: nullableNumberSchema,
+  beam: v.nullable(
+    v.object({
+      beamAngleDeg: nullableNumberSchema,
+      fieldAngleDeg: nullableNumberSchema,
+      luminousFluxLumens: nullableNumberSchema,
+      colorTemperatureKelvin: nullableNumberSchema,
+    }),
+  ),
+  filePath: v.nullable(v.string()),
+  favorite: v.boolean(),
   downloadedAt: finiteSchema,
 });
 
 /** True when every index of every channel resolves. */
-export function hasValidIndexes({
-  modes,
-  channelDefinitions,
-}: FixtureType): boolean {
+function hasValidIndexes({modes, channelDefinitions}: FixtureType): boolean {
   return modes.every(({channels}) =>
     channels.every(
       ({definitionIndex, followerIndexes = []}) =>
@@ -101,3 +97,8 @@ export function hasValidIndexes({
     ),
   );
 }
+
+export const fixtureTypeSchema = v.pipe(
+  fieldsSchema,
+  v.check(hasValidIndexes, 'a channel index does not resolve'),
+);

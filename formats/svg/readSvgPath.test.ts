@@ -1,9 +1,10 @@
 import fc from 'fast-check';
+import * as v from 'valibot';
 import {createMemoryFileStore} from '../../dev/stand-ins/core/MemoryFileStore';
 import {formatPath, getPathBounds} from '../../domain/plot/geometry/path';
-import {parsePlotRecords} from '../../domain/plot/recordSchemas';
 import {createCustomSymbol} from '../../domain/plot/symbols/createCustomSymbol';
 import {createTask} from '../../domain/tasks/Task';
+import {customSymbolSchema} from '../showfile/plotSchemas';
 import {readSvgPath, SvgError} from './readSvgPath';
 
 const LINE = '<line x2="10" y2="5"/>';
@@ -78,9 +79,9 @@ test('gives a valid custom symbol or an SvgError for any path data', async () =>
       ).catch(error => error);
       const customSymbols =
         path instanceof SvgError ? [] : [createCustomSymbol('Test', path, 1)];
-      expect(
-        parsePlotRecords({plots: [], customSymbols}).customSymbols,
-      ).toEqual(customSymbols);
+      expect(v.parse(v.array(customSymbolSchema), customSymbols)).toEqual(
+        customSymbols,
+      );
     }),
     {seed: 6},
   );

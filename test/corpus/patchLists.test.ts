@@ -26,7 +26,7 @@ describe.each(Object.entries(expectedLists))('%s', (fileName, expected) => {
 
     const {rows} = await readListRows(
       table,
-      recognizeColumns(table.headings),
+      recognizeColumns(table),
       createTask(),
     );
 

@@ -24,9 +24,7 @@ const EMPTY_LIST: PatchList = {rows: [], skippedRowNumbers: []};
 /** Holds the user's corrections to a table's columns and types, and the list that results. */
 export function usePatchList(table: Table) {
   const fixtureTypes = useAppSelector(selectAvailableFixtureTypes);
-  const [mapping, setMapping] = useState(() =>
-    recognizeColumns(table.headings),
-  );
+  const [mapping, setMapping] = useState(() => recognizeColumns(table));
   const [chosenMatches, setChosenMatches] = useState<TypeMatches>({});
   const {value: list = EMPTY_LIST, state} = useLoadedValue(
     useCallback(

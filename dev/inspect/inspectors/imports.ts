@@ -63,7 +63,7 @@ function describeShow({contents, unreadableFiles}: ImportedShow) {
 }
 
 async function describeTable(table: Table) {
-  const mapping = recognizeColumns(table.headings);
+  const mapping = recognizeColumns(table);
   if (mapping.address === undefined && mapping.typeName === undefined) {
     throw new Error(
       'No heading names an address or a fixture type. The app asks the user to choose the columns.',
