@@ -1,3 +1,4 @@
+import {formatClockTime} from './dates';
 import type {MediaBlock, ScoutBlock, ScoutTab} from './records';
 
 /** A linked plot is fitted into a picture of this shape. */
@@ -69,4 +70,9 @@ export function moveItem<Item>(
 export function formatDuration(durationMs: number): string {
   const seconds = Math.floor(durationMs / 1000);
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}
+
+/** Returns null for a library pick. Crews judge daylight by this time, so an import time would mislead. */
+export function formatCaptureTime(block: MediaBlock): string | null {
+  return block.isFromLibrary ? null : formatClockTime(block.createdAt);
 }

@@ -56,14 +56,7 @@ export function shiftDate(isoDate: string, dayCount: number): string {
   return formatIsoDate(addDays(parseISO(isoDate), dayCount));
 }
 
-/** Returns HH:mm in timeZone, or else in the device's zone. */
-export function formatClockTime(timeMs: number, timeZone?: string): string {
-  return timeZone
-    ? new Intl.DateTimeFormat('en-GB', {
-        timeZone,
-        hour: '2-digit',
-        minute: '2-digit',
-        hourCycle: 'h23',
-      }).format(timeMs)
-    : format(timeMs, 'HH:mm');
+/** Returns HH:mm in the device's time zone. */
+export function formatClockTime(timeMs: number): string {
+  return format(timeMs, 'HH:mm');
 }

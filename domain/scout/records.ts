@@ -32,9 +32,10 @@ interface BlockFields extends StoredRecord {
 
 interface PictureFields {
   filePath: string;
-
   /** Upright width divided by upright height. */
   aspectRatio: number;
+  /** When true, createdAt is the time of the import and not of the capture. */
+  isFromLibrary?: boolean;
 }
 
 export interface PhotoContent extends PictureFields {

@@ -8,7 +8,7 @@ import {
 import {fitAspectRatio} from '../../domain/scout/fitSize';
 import {createStrokePaths} from '../../domain/scout/markup/drawList';
 import type {Box, Mark} from '../../domain/scout/markup/Mark';
-import {createPictureSurface} from '../../domain/scout/markup/surface';
+import type {MarkupSurface} from '../../domain/scout/markup/surface';
 import {inks} from '../pdf/inks';
 import {wrapText} from '../pdf/text';
 import {type PageFlow, type Printable} from './PageFlow';
@@ -25,10 +25,15 @@ export interface Picture {
   aspectRatio: number;
   caption: string;
   markup: Mark[];
+  createSurface(width: number): MarkupSurface | null;
   draw(box: Box): Promise<void>;
 }
 
-function drawMarkup(flow: PageFlow, markup: Mark[], box: Box) {
+function drawMarkup(flow: PageFlow, picture: Picture, box: Box) {
+  const surface = picture.createSurface(box.width);
+  if (!surface) {
+    return;
+  }
   const {x, y, width, height} = flow.convertToPdfBox(box);
   flow.page.pushOperators(
     pushGraphicsState(),
@@ -36,7 +41,7 @@ function drawMarkup(flow: PageFlow, markup: Mark[], box: Box) {
     clip(),
     endPath(),
   );
-  flow.drawPaths(createStrokePaths(markup, createPictureSurface(width)), box);
+  flow.drawPaths(createStrokePaths(picture.markup, surface), box);
   flow.page.pushOperators(popGraphicsState());
 }
 
@@ -74,7 +79,7 @@ export function preparePictureRow(
           y: flow.y,
         };
         await picture.draw(box);
-        drawMarkup(flow, picture.markup, box);
+        drawMarkup(flow, picture, box);
         const captionTop = box.y + box.height + CAPTION_TOP_MARGIN;
         captions[index].forEach((line, lineIndex) =>
           flow.drawLabel(line, {

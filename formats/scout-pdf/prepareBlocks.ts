@@ -1,9 +1,13 @@
+import {createScene} from '../../domain/plot/Scene';
 import {
+  formatCaptureTime,
   formatDuration,
   isMediaBlock,
   PLOT_ASPECT_RATIO,
 } from '../../domain/scout/blocks';
 import {formatClockTime} from '../../domain/scout/dates';
+import {createPlotSurface} from '../../domain/scout/markup/plotSurface';
+import {createPictureSurface} from '../../domain/scout/markup/surface';
 import type {
   BlockOfKind,
   MediaBlock,
@@ -26,7 +30,7 @@ interface PrintContext extends Pick<ScoutReport, 'plots' | 'plotContext'> {
   task: Task;
 }
 
-function joinParts(...parts: (string | false)[]): string {
+function joinParts(...parts: (string | false | null)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
 
@@ -40,8 +44,9 @@ function createMediaPicture(
       block.kind === 'video' &&
         `Video still (${formatDuration(block.durationMs)})`,
       block.body,
-      formatClockTime(block.createdAt),
+      formatCaptureTime(block),
     ),
+    createSurface: createPictureSurface,
     draw: box => paintPhoto(block, box),
   };
 }
@@ -58,6 +63,8 @@ function preparePlot(
     aspectRatio: PLOT_ASPECT_RATIO,
     caption: joinParts('Plot', plot.name),
     markup: block.markup,
+    createSurface: width =>
+      createPlotSurface(createScene(plot, plotContext), width),
     async draw(flowBox) {
       const {pdf, page} = flow;
       const box = flow.convertToPdfBox(flowBox);

@@ -127,6 +127,7 @@ describe('a full report', () => {
         Kitchen: [
           buildText('# Łódź tie-in\n• 200 A\n[x] Keys'),
           buildPhoto('South wall'),
+          {...buildPhoto('Agent photo'), isFromLibrary: true},
           {...buildPhoto('Walk-through'), kind: 'video', durationMs: 12_000},
           {...buildPhoto(), thumbnailFilePath: 'files/unsynced.jpg'},
           buildMemo('Panel is in the basement'),
@@ -170,6 +171,10 @@ describe('a full report', () => {
     'Local time in Europe/London',
   ])('prints "%s"', expected => {
     expect(pageTexts.join(' ')).toContain(expected);
+  });
+
+  test('prints no capture time for a library pick', () => {
+    expect(pageTexts.join(' ')).toMatch(/Agent photo(?! ·)/);
   });
 
   test('leaves out a tab that was not chosen', () => {

@@ -1,6 +1,7 @@
 import type {CoreServices} from '../../services/CoreServices';
 import type {MediaServices} from '../../services/media';
 import {CameraView} from './CameraView';
+import {createDatePicker} from './datePicker';
 import {createImageProcessor} from './imageProcessor';
 import {createMediaPicker} from './mediaPicker';
 import {createMemoPlayer} from './memoPlayer';
@@ -11,6 +12,7 @@ import {VideoView} from './VideoView';
 export function createMediaServices({fileStore}: CoreServices): MediaServices {
   return {
     CameraView,
+    datePicker: createDatePicker(),
     imageProcessor: createImageProcessor(fileStore),
     mediaPicker: createMediaPicker(fileStore),
     memoPlayer: createMemoPlayer(fileStore),

@@ -23,7 +23,9 @@ import {writePhoto} from '../../test/fakes/media/images';
 import {createTestPhoto} from '../../test/fakes/media/testPhoto';
 import {fileStore} from '../files/fileStore';
 import {createMediaServices} from '.';
+import {createDatePicker} from './datePicker';
 
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock(
   '@trimheight/speech',
   () => require('../../test/fakes/libraries/speech').speechModule,
@@ -387,3 +389,28 @@ describe('transcriber', () => {
     expect(events).toEqual(['start', 'end', 'start', 'end']);
   });
 });
+
+test.each([
+  ['ios', 0],
+  ['android', 1],
+] as const)(
+  'reports the picked local day on %s, with %i close events',
+  (os, closeCount) => {
+    jest.replaceProperty(Platform, 'OS', os);
+    const {View} = createDatePicker();
+    const handlers = {onChange: jest.fn(), onClose: jest.fn()};
+    render(
+      <View
+        date="2027-01-09"
+        theme="dark"
+        accentColor="orange"
+        {...handlers}
+      />,
+    );
+
+    fireEvent(screen.root, 'valueChange', {}, new Date(2027, 5, 21, 23, 30));
+
+    expect(handlers.onChange).toHaveBeenCalledWith('2027-06-21');
+    expect(handlers.onClose).toHaveBeenCalledTimes(closeCount);
+  },
+);

@@ -1,5 +1,5 @@
 import {createStoredPath, getExtension} from '../../domain/files/paths';
-import type {ScoutBlock} from '../../domain/scout/records';
+import type {MediaBlock, ScoutBlock} from '../../domain/scout/records';
 import type {TabReference} from '../../domain/scout/scouts';
 import {
   TranscriptionError,
@@ -32,7 +32,7 @@ async function storeFile(
 
 export function addMedia(
   tab: TabReference,
-  {path, ...media}: CapturedMedia,
+  {path, ...media}: CapturedMedia & Pick<MediaBlock, 'isFromLibrary'>,
 ): AppThunk<Promise<ScoutBlock>> {
   return async (dispatch, _getState, {fileStore, imageProcessor}) => {
     async function createThumbnail(imagePath: string) {

@@ -1,7 +1,9 @@
+import CalendarOutlined from '@ant-design/icons-svg/es/asn/CalendarOutlined';
 import LeftOutlined from '@ant-design/icons-svg/es/asn/LeftOutlined';
 import RightOutlined from '@ant-design/icons-svg/es/asn/RightOutlined';
+import {useState} from 'react';
 import {useIntl} from 'react-intl';
-import {View} from 'react-native';
+import {Keyboard, View} from 'react-native';
 import {TextField} from '../../components/forms/TextField';
 import {IconButton} from '../../components/IconButton';
 import {Text} from '../../components/Text';
@@ -13,11 +15,17 @@ import {
   shiftDate,
 } from '../../domain/scout/dates';
 import {createThemedStyles} from '../../helpers/theme';
-import {CONTROL_HEIGHT, CORNER_RADIUS, spacing} from '../../helpers/tokens';
+import {
+  CONTROL_HEIGHT,
+  CORNER_RADIUS,
+  MIN_TOUCH_SIZE,
+  spacing,
+} from '../../helpers/tokens';
 import {useServices} from '../../services/useServices';
+import {CalendarSheet} from './CalendarSheet';
 import {messages} from './messages';
 
-/** A typed date, with buttons that step it by a day. */
+/** A date that is typed, stepped by a day or picked from a calendar. */
 export function DateField({
   text,
   onChangeText,
@@ -29,13 +37,15 @@ export function DateField({
   const {clock} = useServices();
   const styles = useThemedStyles();
   const date = parseDate(text, clock.getTimeMs());
+  const validDate = date ?? formatIsoDate(clock.getTimeMs());
+  const [isCalendarOpen, setIsCalendarOpen] = useState(false);
+  const setDate = (nextDate: string) => onChangeText(formatShortDate(nextDate));
+  const stepDate = (dayCount: number) =>
+    setDate(shiftDate(validDate, dayCount));
 
-  function stepDate(dayCount: number) {
-    onChangeText(
-      formatShortDate(
-        shiftDate(date ?? formatIsoDate(clock.getTimeMs()), dayCount),
-      ),
-    );
+  function openCalendar() {
+    Keyboard.dismiss();
+    setIsCalendarOpen(true);
   }
 
   return (
@@ -48,6 +58,12 @@ export function DateField({
             onChangeText={onChangeText}
           />
         </View>
+        <IconButton
+          icon={CalendarOutlined}
+          label={formatMessage(messages.chooseDate)}
+          onPress={openCalendar}
+          style={styles.button}
+        />
         <IconButton
           icon={LeftOutlined}
           label={formatMessage(messages.previousDay)}
@@ -67,6 +83,13 @@ export function DateField({
         color={date ? 'textMuted' : 'danger'}>
         {date ? formatLongDate(date) : formatMessage(messages.dateInvalid)}
       </Text>
+      {isCalendarOpen && (
+        <CalendarSheet
+          date={validDate}
+          onChange={setDate}
+          onClose={() => setIsCalendarOpen(false)}
+        />
+      )}
     </View>
   );
 }
@@ -76,7 +99,7 @@ const useThemedStyles = createThemedStyles(colors => ({
   row: {flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm},
   input: {flex: 1},
   button: {
-    width: CONTROL_HEIGHT,
+    width: MIN_TOUCH_SIZE,
     height: CONTROL_HEIGHT,
     borderRadius: CORNER_RADIUS,
     backgroundColor: colors.surfaceRaised,

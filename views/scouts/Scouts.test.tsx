@@ -1,4 +1,4 @@
-import {act} from '@testing-library/react-native';
+import {act, fireEvent, waitFor} from '@testing-library/react-native';
 import times from 'lodash-es/times';
 import type {NewBlock} from '../../domain/scout/scouts';
 import {TranscriptionError} from '../../domain/scout/TranscriptionError';
@@ -18,8 +18,10 @@ import {
   buildPhoto,
   buildScout,
   buildText,
+  PHOTO_PATH,
 } from '../../test/scouts/buildScout';
 import {drawOnPicture} from '../../test/scouts/gestures';
+import {readPdfDrawings} from '../../test/scouts/readPdfPictures';
 import * as drawingModule from './markup/useDrawing';
 
 async function openEditor(blocksByTab: Record<string, NewBlock[]>) {
@@ -57,6 +59,23 @@ test('opens the paywall instead of the camera after expiry', async () => {
   await press('Photo');
 
   expect(services.navigator.visibleScreenId.getValue()).toMatch('Paywall');
+});
+
+test('saves a date that was picked from the calendar', async () => {
+  const {store} = await openEditor({Kitchen: []});
+  await press('More');
+  await press('Edit details');
+  await press('Choose a date');
+
+  fireEvent(
+    getVisibleScreen().getByTestId('date picker'),
+    'change',
+    '2027-06-21',
+  );
+  await press('Done');
+  await press('Save');
+
+  expect(selectScouts(store.getState())[0].date).toBe('2027-06-21');
 });
 
 describe('a scout with 200 photos', () => {
@@ -171,6 +190,36 @@ describe('blocks and tabs', () => {
     expect(listBlocks()[0].markup).toMatchObject([{kind: 'pen'}]);
   });
 
+  test('shares a marked photo with its stroke', async () => {
+    const {blocks, services} = await openEditor({
+      Kitchen: [buildPhoto('Panel')],
+    });
+    await services.fileStore.writeFile(PHOTO_PATH, createTestPhoto());
+    await press('Markup');
+    await drawOnPicture(blocks[0].id, {x: 0, y: 0}, {x: 100, y: 50});
+    await press('Done');
+
+    await press('Actions for Panel');
+    await press('Share');
+
+    await waitFor(() => expect(services.sharing.sharedFiles).toHaveLength(1), {
+      timeout: 50_000,
+    });
+    expect(
+      readPdfDrawings(services.sharing.sharedFiles[0].bytes),
+    ).toMatchObject({
+      pictures: [{left: 0, top: 360, right: 720}],
+      strokes: [
+        {
+          points: [
+            [0, 360],
+            [360, 180],
+          ],
+        },
+      ],
+    });
+  });
+
   test('keeps the earlier picks and explains when the disk fills', async () => {
     const {services, listBlocks} = await openEditor({Kitchen: []});
     const {resizeImage} = services.imageProcessor;
@@ -213,6 +262,19 @@ describe('camera', () => {
     await press('Take photo');
 
     expect(listBlocks()).toMatchObject([{kind: 'photo'}, {kind: 'photo'}]);
+  });
+
+  test('resizes one photo at a time', async () => {
+    const {services} = await openEditor({Kitchen: []});
+    const resizeSpy = jest
+      .spyOn(services.imageProcessor, 'resizeImage')
+      .mockReturnValue(new Promise(() => {}));
+    await press('Photo');
+
+    await press('Take photo');
+    await press('Take photo');
+
+    expect(resizeSpy).toHaveBeenCalledTimes(1);
   });
 
   test('saves the video when the app goes to the background', async () => {
@@ -340,4 +402,14 @@ test('shows the sunset at pasted coordinates in their own time zone', async () =
 
   // The almanac's sunset for New York at midwinter.
   expect(getVisibleScreen().getByText('16:32')).toBeOnTheScreen();
+});
+
+test('does not keep the valid prefix of invalid coordinates', async () => {
+  const {scout, store, openScreen} = await openEditor({Kitchen: []});
+  await openScreen('ScoutSun', {scoutId: scout.id});
+
+  await fillField('Coordinates', '51.5, 19');
+  await fillField('Coordinates', '51.5, 190');
+
+  expect(selectScouts(store.getState())[0].coordinates).toBeNull();
 });

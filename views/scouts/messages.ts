@@ -16,6 +16,7 @@ export const messages = defineScopedMessages('scouts', {
   locationPlaceholder: 'Address or venue',
   date: 'Date',
   dateInvalid: 'Enter a date, such as 9 Jan 2027 or 9/1/27',
+  chooseDate: 'Choose a date',
   previousDay: 'Previous day',
   nextDay: 'Next day',
   firstTab: 'Notes',

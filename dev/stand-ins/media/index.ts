@@ -1,5 +1,6 @@
 import type {CoreServices} from '../../../services/CoreServices';
 import type {MediaServices} from '../../../services/media';
+import {BrowserDatePickerView} from './BrowserDatePickerView';
 import {createBrowserMediaPicker, createCanvasImageProcessor} from './images';
 import {
   createBrowserMemoPlayer,
@@ -11,6 +12,7 @@ import {BrowserVideoView, SimulatedCameraView} from './views';
 export function createMediaStandIns({fileStore}: CoreServices): MediaServices {
   return {
     CameraView: SimulatedCameraView,
+    datePicker: {isDialog: false, View: BrowserDatePickerView},
     imageProcessor: createCanvasImageProcessor(fileStore),
     mediaPicker: createBrowserMediaPicker(fileStore),
     memoPlayer: createBrowserMemoPlayer(fileStore),

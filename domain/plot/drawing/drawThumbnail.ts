@@ -6,7 +6,7 @@ import {
   type Bounds,
   type Size,
 } from '../geometry/bounds';
-import {centerViewport, getFitZoom} from '../geometry/viewport';
+import {centerViewport, getFitZoom, type Viewport} from '../geometry/viewport';
 import type {PlotContext} from '../PlotContext';
 import {createPlot} from '../records';
 import {createScene, getSceneBounds, type Scene} from '../Scene';
@@ -41,24 +41,29 @@ export function drawThumbnail(scene: Scene, frame: Bounds): DrawList {
   });
 }
 
-/**
- * Fits the plot, with its labels, into a box of this size. Everything scales
- * with the box, so that markup over it lands on the same spot at any size.
- */
-export function drawLabeledThumbnail(scene: Scene, size: Size): DrawList {
+/** Returns the viewport of drawLabeledThumbnail, or null for an empty scene. */
+export function getLabeledViewport(scene: Scene, size: Size): Viewport | null {
   const bounds = getSceneBounds(scene);
   if (!bounds) {
-    return createDrawList([]);
+    return null;
   }
-  const factor = size.width / REFERENCE_WIDTH;
   const frame = expandBounds(
     createBounds({x: 0, y: 0, ...size}),
-    -LABEL_MARGIN * factor,
+    (-LABEL_MARGIN * size.width) / REFERENCE_WIDTH,
   );
-  const viewport = centerViewport(
+  return centerViewport(
     expandBounds(bounds, THUMBNAIL_MARGIN_METERS / scene.metersPerUnit),
     frame,
   );
+}
+
+/** Fits the plot, with its labels, into a box of this size. Everything scales with the box. */
+export function drawLabeledThumbnail(scene: Scene, size: Size): DrawList {
+  const viewport = getLabeledViewport(scene, size);
+  if (!viewport) {
+    return createDrawList([]);
+  }
+  const factor = size.width / REFERENCE_WIDTH;
   const style = {
     viewport,
     medium: 'paper',

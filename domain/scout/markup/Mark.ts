@@ -13,7 +13,7 @@ export interface Stroke {
   points: Point[];
   /**
    * An index into the block's body. Points are relative to the center of the
-   * word at that index, or to the surface's top left corner when it is null.
+   * word at that index, or to the origin of the picture or plot when it is null.
    */
   anchorIndex: number | null;
 }

@@ -14,6 +14,8 @@ export const HIGHLIGHT_OPACITY = 0.38;
 const ARROWHEAD_ANGLE_DEG = 30;
 const ARROWHEAD_BASE_UNITS = 0.035;
 const ARROWHEAD_WIDTH_RATIO = 2.5;
+/** Some renderers draw no caps on a line of zero length. */
+const DOT_LENGTH = 0.1;
 
 /** An unfilled line with round caps and joins. */
 export interface StrokePath {
@@ -40,6 +42,9 @@ function getArrowhead([tail, tip]: Point[], length: number): Point[] {
 
 function createStrokePath(stroke: Stroke, surface: MarkupSurface): StrokePath {
   const points = getSurfacePoints(stroke, surface);
+  if (points.length === 1) {
+    points.push({x: points[0].x + DOT_LENGTH, y: points[0].y});
+  }
   const headUnits = ARROWHEAD_BASE_UNITS + stroke.width * ARROWHEAD_WIDTH_RATIO;
   const polylines =
     stroke.kind === 'arrow'

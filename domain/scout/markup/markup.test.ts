@@ -1,7 +1,12 @@
 import fc from 'fast-check';
+import {buildScene} from '../../../test/plotBuilders';
+import {getLabeledViewport} from '../../plot/drawing/drawThumbnail';
+import {createSymbol} from '../../plot/elements';
+import {toOutputPoint} from '../../plot/geometry/viewport';
 import {splitWords} from '../text/lines';
-import {createStrokePaths, splitByHighlight} from './drawList';
+import {createStrokePaths, formatPolyline, splitByHighlight} from './drawList';
 import type {Mark, TextHighlight} from './Mark';
+import {createPlotSurface} from './plotSurface';
 import {remapMarkup} from './remapMarkup';
 import {
   createPictureSurface,
@@ -94,7 +99,44 @@ test('keeps only the ends of an arrow', () => {
   ]);
 });
 
-test.each(['pen', 'arrow', 'highlighter'] as const)(
+test('keeps a stroke between the same fixtures after a linked plot grows', () => {
+  const [first, second, added] = [
+    {x: 0, y: 0},
+    {x: 300, y: 100},
+    {x: -2000, y: 900},
+  ].map(position => createSymbol({symbolId: 'fresnel', ...position}));
+  const scene = buildScene([first, second]);
+  const grownScene = buildScene([first, second, added]);
+  const locateFixtures = (shownScene: typeof scene) =>
+    [first, second].map(symbol =>
+      toOutputPoint(
+        getLabeledViewport(shownScene, {width: 320, height: 200})!,
+        symbol,
+      ),
+    );
+
+  const markup = applyTool(
+    'pen',
+    createPlotSurface(scene, 320)!,
+    locateFixtures(scene).map(({x, y}) => [x, y]),
+  );
+
+  expect(
+    createStrokePaths(markup, createPlotSurface(grownScene, 320)!),
+  ).toMatchObject([
+    {pathData: formatPolyline(locateFixtures(grownScene)), width: 3.2},
+  ]);
+});
+
+test('draws a dot for a tap with the pen', () => {
+  const surface = createPictureSurface(400);
+
+  expect(
+    createStrokePaths(applyTool('pen', surface, [[10, 20]]), surface),
+  ).toMatchObject([{pathData: 'M10 20L10.1 20'}]);
+});
+
+test.each(['arrow', 'highlighter'] as const)(
   'leaves no mark on a picture after a tap with the %s',
   kind => {
     expect(applyTool(kind, createPictureSurface(400), [[10, 10]])).toEqual([]);

@@ -4,13 +4,8 @@ import {
   createBounds,
   getCenter,
 } from '../../plot/geometry/bounds';
-import {
-  addPoints,
-  getDistance,
-  ORIGIN,
-  scalePoint,
-  type Point,
-} from '../../plot/geometry/point';
+import {getDistance, ORIGIN, type Point} from '../../plot/geometry/point';
+import {toOutputPoint, type Viewport} from '../../plot/geometry/viewport';
 import type {Box, Stroke, TextRange} from './Mark';
 
 /** Makes a unit on text about as long as a picture is wide on a phone, so that pen widths match. */
@@ -24,6 +19,8 @@ export interface MarkupSurface {
   unitLength: number;
   /** In reading order. A picture has none. */
   words: readonly WordBox[];
+  /** Set for a linked plot. The points of its strokes are in plot units, so they follow a change of its extent. */
+  plotViewport?: Viewport;
 }
 
 export function createPictureSurface(width: number): MarkupSurface {
@@ -57,20 +54,22 @@ export function findAnchorWord<Word extends TextRange>(
     : (words.find(word => anchorIndex < word.end) ?? words[words.length - 1]);
 }
 
-export function getStrokeOrigin(
+/** Returns the mapping from a stroke's points to the surface's coordinates. */
+export function getStrokeViewport(
   surface: MarkupSurface,
   anchorIndex: Stroke['anchorIndex'],
-): Point {
+): Viewport {
   const word = findAnchorWord(surface.words, anchorIndex);
-  return word ? getCenter(createBounds(word)) : ORIGIN;
+  const {x, y} = word ? getCenter(createBounds(word)) : ORIGIN;
+  return (
+    surface.plotViewport ?? {offsetX: x, offsetY: y, zoom: surface.unitLength}
+  );
 }
 
 export function getSurfacePoints(
   stroke: Stroke,
   surface: MarkupSurface,
 ): Point[] {
-  const origin = getStrokeOrigin(surface, stroke.anchorIndex);
-  return stroke.points.map(point =>
-    addPoints(origin, scalePoint(point, surface.unitLength)),
-  );
+  const viewport = getStrokeViewport(surface, stroke.anchorIndex);
+  return stroke.points.map(point => toOutputPoint(viewport, point));
 }

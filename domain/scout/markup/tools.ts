@@ -1,12 +1,13 @@
 import meanBy from 'lodash-es/meanBy';
 import round from 'lodash-es/round';
 import {getDistance, type Point} from '../../plot/geometry/point';
+import {toPlotPoint} from '../../plot/geometry/viewport';
 import {eraseMarks} from './erase';
 import type {Mark, Stroke, StrokeKind, TextHighlight} from './Mark';
 import {
   findNearestWord,
   getDistanceToBox,
-  getStrokeOrigin,
+  getStrokeViewport,
   type MarkupSurface,
 } from './surface';
 
@@ -50,16 +51,18 @@ function createStroke(
   const center = {x: meanBy(points, 'x'), y: meanBy(points, 'y')};
   const anchorIndex =
     findNearestWord(surface, kind === 'arrow' ? tip : center)?.start ?? null;
-  const origin = getStrokeOrigin(surface, anchorIndex);
+  const viewport = getStrokeViewport(surface, anchorIndex);
   return {
     kind,
     color: tool.color,
     width: tool.width * (kind === 'highlighter' ? HIGHLIGHTER_WIDTH_RATIO : 1),
     anchorIndex,
-    points: (kind === 'arrow' ? [points[0], tip] : points).map(({x, y}) => ({
-      x: round((x - origin.x) / surface.unitLength, POINT_PRECISION),
-      y: round((y - origin.y) / surface.unitLength, POINT_PRECISION),
-    })),
+    points: (kind === 'arrow' ? [points[0], tip] : points)
+      .map(point => toPlotPoint(viewport, point))
+      .map(({x, y}) => ({
+        x: round(x, POINT_PRECISION),
+        y: round(y, POINT_PRECISION),
+      })),
   };
 }
 
@@ -95,12 +98,13 @@ function getResultingMarkup(gesture: MarkupGesture): Mark[] {
   if (highlight) {
     return [...initialMarkup, highlight];
   }
-  const isTap =
+  // A tap with the pen is a dot, such as a decimal point.
+  const isIgnoredTap =
     tool.kind === 'arrow'
       ? getDistance(points[0], points[points.length - 1]) <
         MIN_ARROW_LENGTH_UNITS * surface.unitLength
-      : points.length === 1;
-  return isTap
+      : tool.kind === 'highlighter' && points.length === 1;
+  return isIgnoredTap
     ? initialMarkup
     : [...initialMarkup, createStroke(tool.kind, gesture)];
 }

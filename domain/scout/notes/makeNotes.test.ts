@@ -79,6 +79,7 @@ test.each([
   "I'm not convinced the beam will hold",
   'under no circumstances use the red sockets',
   "don't ever put tape on the walls",
+  'the genny parks fifty metres away, no closer',
   'none of the steel pipes are rated',
   'we were told not to use the lift',
   'the roof is timber so nothing heavy goes up there',
@@ -97,6 +98,17 @@ test('keeps "you know" where it is the verb', () => {
   expect(listTexts('do you know the gate code')).toEqual([
     'Do you know the gate code',
   ]);
+});
+
+test.each([
+  'OK to drill into the beams',
+  'All right-hand sockets are dead',
+  "The owner won't let me see the panel",
+  'Ask what else is on that circuit',
+  'The nearest ER is across the river',
+  'Bring the 100 Ah battery',
+])('keeps the words that only resemble filler in "%s"', transcript => {
+  expect(listTexts(`${transcript}.`)).toEqual([transcript]);
 });
 
 test.each(['', ' \n', 'Um, okay. Uh...'])(
@@ -126,6 +138,14 @@ test.each([
   ['the one on the left', 'the one on the left'],
   ['two hundred pounds', '200 pounds'],
   ['63 amps', '63 A'],
+  ['sunset is five ten', 'sunset is 5:10'],
+  ['the gate code is twelve thirty four', 'the gate code is 12 34'],
+  ['rated at two fifty', 'rated at 2 50'],
+  ['circuit four twenty amps', 'circuit 4 20 A'],
+  ['ten fifteen feet', '10–15 ft'],
+  ['a couple of hundred feet', 'a couple of hundred feet'],
+  ['one fifty feet', '150 ft'],
+  ['two fifty foot runs', '2 × 50 ft runs'],
 ])('writes "%s" as "%s"', (spoken, expected) => {
   expect(formatQuantities(spoken)).toBe(expected);
 });

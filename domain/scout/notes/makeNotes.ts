@@ -12,13 +12,19 @@ export interface Note {
 /** A longer sentence is speech that the recognizer did not punctuate. */
 const MAX_PUNCTUATED_WORD_COUNT = 18;
 
-const HESITATION_PATTERN = /,? ?\b(?:u+m+|u+h+|erm?|h+m+|ah|basically)\b,?/gi;
+/** It spares "ER", "100 Ah" and "uh-uh". */
+const HESITATION_PATTERN =
+  /,? ?\b(?<!-)(?:[Uu]+[mh]+|[Ee]rm?|[Hh]+m+|(?<!\d )[Aa]h|[Bb]asically)\b(?!-),?/g;
 const YOU_KNOW_PATTERN =
   /(\S+ )?\byou know\b,?(?! (?:if|whether|where|what|how|who)\b)/gi;
 const TOPIC_CHANGE_PATTERN =
-  /\b(?:(?:okay|ok|alright) so|oh and|oh yeah|what else|anyway|let me see|let's see(?! (?:if|whether|what|how))|moving on)\b/gi;
+  /\b(?:(?:okay|ok|alright) so|oh and|oh yeah|what else(?! (?:is|was|runs|shares|needs|can|do|does)\b)|anyway|let(?: me|'s) see(?! (?:if|whether|what|how|where|the|an?|it|them|their|inside)\b)|moving on)\b/gi;
+/** After these words the same phrase is a fact, as in "the power is okay so we can tie in". */
+const FACT_CONTEXT_PATTERN =
+  /(?:\b(?:is|are|was|were|be|not|looks?|seems?|said|says|keeps?|ask|check|know|find out)|n't|'s|'re) $/i;
+const FACT_CONTEXT_LENGTH = 12;
 const OPENING_FILLER_PATTERN =
-  /^(?:(?:okay|ok|alright|all right|so(?! far)|well(?! (?:lit|over|under|above|below))|yeah|oh|and|also|i mean|right(?=,| so\b| okay\b| the\b|$))\b[, ]*)+/i;
+  /^(?:(?:(?:okay|ok|alright|all right)(?! (?:to|for|with|by|until)\b|[ -]hand)|so(?! far)|well(?! (?:lit|over|under|above|below))|yeah|oh|and|also|i mean|right(?=,| so\b| okay\b| the\b|$))\b[, ]*)+/i;
 const SENTENCE_PATTERN =
   /(?:\b(?:approx|st|mr|mrs|ms|dr)\.|\.(?=\S)|[^.!?;\n])+[.!?;]*/gi;
 
@@ -31,9 +37,8 @@ function removeFiller(transcript: string): string {
         : previousWord,
     )
     .replace(TOPIC_CHANGE_PATTERN, (phrase, index: number, text: string) =>
-      // In "the power is okay so we can tie in", okay is the fact.
-      /(?:\b(?:is|are|be|not|looks?|seems?)|n't|'s|'re) $/i.test(
-        text.slice(0, index).slice(-8),
+      FACT_CONTEXT_PATTERN.test(
+        text.slice(0, index).slice(-FACT_CONTEXT_LENGTH),
       )
         ? phrase
         : '\n',

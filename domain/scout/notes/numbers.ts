@@ -17,6 +17,11 @@ const NUMBER_PATTERN = new RegExp(
   'gi',
 );
 
+/** "A couple of 100 ft" would read as two lengths. */
+const VAGUE_COUNT_PATTERN =
+  /(?:few|several|couple|couple of) (?:hundred|thousand)$/i;
+const VAGUE_COUNT_LENGTH = 'couple of '.length;
+
 function getWordValue(word: string): number {
   const tensIndex = TENS.indexOf(word);
   return tensIndex === -1
@@ -68,7 +73,12 @@ export function convertNumberWords(
         words.toLowerCase() === 'one' &&
         !quantityPattern.test(followingText) &&
         followingText.search(NUMBER_PATTERN) !== 1;
-      if (isPronoun) {
+      if (
+        isPronoun ||
+        VAGUE_COUNT_PATTERN.test(
+          text.slice(0, index).slice(-VAGUE_COUNT_LENGTH) + words,
+        )
+      ) {
         return words;
       }
       return (

@@ -40,7 +40,11 @@ const TWO_PART_RATINGS: Record<string, number[]> = {
 const ACRONYM_PATTERN =
   /\b(hmi|led|dmx|cto|ctb|nd|rcd|gfci|swl|dp|dop)(s?)\b(?! to\b)/gi;
 const HOUR = String.raw`\b(1[0-2]|[1-9])`;
-const NOT_BEFORE_UNIT = String.raw`\b(?![.:]\d|["°%]| (?:[AVWK]|k?[WV]A?|[cm]?m|ft|kg)\b)`;
+const NOT_BEFORE_UNIT = String.raw`\b(?![.:]\d|["°%]| (?:[AVWK]|k?[WV]A?|[cm]?m|ft|kg|lux|fc|pounds|tons?|tonnes?)\b)`;
+/** "Sunset is five ten" is a time, and "the code is five ten" is not. */
+const BEFORE_TIME = String.raw`\b(?:(?<!rated |priced )(?:at|by|from|until|till|after|before)(?: about| around)?|(?:[Ss]un\w*|light|dark|dawn|dusk|[Cc]all|[Ww]rap|[Ll]unch|time|curfew|hour|(?:load|get)[ -](?:in|out))(?: [a-z']+){0,4} (?:is|about|around))`;
+/** The number after one of these names it, and is no count. */
+const NOT_AFTER_NUMBERED_NOUN = String.raw`(?<!\b(?:[Cc]ircuit|[Bb]reaker|[Cc]hannel|[Dd]immer|[Ff]loor|[Ll]evel|[Rr]oom|[Ss]tage|[Ss]tudio|[Nn]umber) )`;
 const BEFORE_DIMENSION_END = String.raw`(?=$|[,.;]| (?:high|wide|long|deep|tall|by|to|from|off|at|in|and|the|we)\b)`;
 
 type Rule = [pattern: RegExp, replacement: string];
@@ -75,13 +79,16 @@ const COMPOUND_RULES: Rule[] = [
   [/(\d(?: [cm]?m| ft|")?) by (?=\d)(?![\d ]+[ap]m\b)/g, '$1 × '],
   [new RegExp(`${HOUR} ([0-5]\\d)(?= [ap]m\\b)`, 'gi'), '$1:$2'],
   [
-    new RegExp(
-      `\\b(at|by|from|until|till|after|before|around|about|is) ${HOUR} ([0-5]\\d)${NOT_BEFORE_UNIT}`,
-      'g',
-    ),
+    new RegExp(`(${BEFORE_TIME}) ${HOUR} ([0-5]\\d)${NOT_BEFORE_UNIT}`, 'g'),
     '$1 $2:$3',
   ],
-  [/(^| )(\d\d?) (\d[\d.]*(?:K| [AW]| kW| m| ft))s?\b/g, '$1$2 × $3'],
+  [
+    new RegExp(
+      String.raw`(^| )${NOT_AFTER_NUMBERED_NOUN}(\d\d?) (\d[\d.]*(?:K| [AW]| kW| m| ft))s?\b`,
+      'g',
+    ),
+    '$1$2 × $3',
+  ],
 ];
 
 function applyRules(text: string, rules: Rule[]): string {
@@ -101,9 +108,29 @@ function joinTwoPartRatings(text: string): string {
   );
 }
 
+/** Before a plural unit, "ten fifteen feet" is a range and "one fifty feet" is one length. */
+function joinTwoPartLengths(text: string): string {
+  return text.replace(
+    new RegExp(
+      String.raw`(^| )${NOT_AFTER_NUMBERED_NOUN}(\d\d?) (\d\d?)(?= (?:feet|met(?:re|er)s)\b)`,
+      'g',
+    ),
+    (spoken, space: string, first: string, second: string) => {
+      const ratio = Number(second) / Number(first);
+      if (ratio > 1 && ratio <= 2) {
+        return `${space}${first}–${second}`;
+      }
+      return first.length === 1 && second.length === 2
+        ? space + first + second
+        : spoken;
+    },
+  );
+}
+
 /** Writes quantities as crews do: "two hundred amp three phase" becomes "200 A three-phase". */
 export function formatQuantities(text: string): string {
-  const withUnits = applyRules(convertNumberWords(text, QUANTITY_PATTERN), [
+  const withDigits = convertNumberWords(text, QUANTITY_PATTERN);
+  const withUnits = applyRules(joinTwoPartLengths(withDigits), [
     ...NUMBER_RULES,
     ...NOTATION_RULES,
     ...UNIT_RULES,

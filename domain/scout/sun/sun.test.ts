@@ -1,9 +1,9 @@
 import fc from 'fast-check';
-import {formatClockTime} from '../dates';
 import {formatCoordinates, parseCoordinates} from './parseCoordinates';
 import {calculateSunDay, formatBearing} from './sunDay';
 import {listSunEvents} from './sunEvents';
 import {layOutSunPath} from './sunPath';
+import {formatLocalTime} from './timeZones';
 
 const LONDON = {latitudeDeg: 51.5074, longitudeDeg: -0.1278};
 const SYDNEY = {latitudeDeg: -33.8688, longitudeDeg: 151.2093};
@@ -94,7 +94,7 @@ test('lists whole local hours in a zone with a half-hour offset', () => {
     longitudeDeg: 72.8777,
   });
 
-  expect(formatClockTime(day.hours[0].timeMs, day.timeZone)).toBe('07:00');
+  expect(formatLocalTime(day.hours[0].timeMs, day.timeZone)).toBe('07:00');
 });
 
 test('uses the local calendar day east of the date line', () => {
@@ -129,4 +129,36 @@ test('draws the London winter sun from south-east to south-west', () => {
     [true, true],
     [false, true],
   ]);
+});
+
+describe('on a system whose Intl lacks a time zone', () => {
+  const {DateTimeFormat} = Intl;
+
+  beforeEach(() => {
+    jest.spyOn(Intl, 'DateTimeFormat').mockImplementation((locale, options) => {
+      if (/^Etc|Kyiv/.test(options?.timeZone ?? '')) {
+        throw new RangeError('Incorrect timeZone information provided');
+      }
+      return new DateTimeFormat(locale, {
+        timeZone: 'Europe/Lisbon',
+        ...options,
+      });
+    });
+  });
+
+  afterEach(() => jest.restoreAllMocks());
+
+  test('uses the device zone for coordinates at sea', () => {
+    expect(
+      calculateSunDay('2027-06-21', {latitudeDeg: 34.05, longitudeDeg: -12})
+        .timeZone,
+    ).toBe('Europe/Lisbon');
+  });
+
+  test('uses the former name of a renamed zone', () => {
+    expect(
+      calculateSunDay('2027-06-21', {latitudeDeg: 50.45, longitudeDeg: 30.52})
+        .timeZone,
+    ).toBe('Europe/Kiev');
+  });
 });

@@ -1,7 +1,7 @@
-import lookUpTimeZone from '@photostructure/tz-lookup';
 import range from 'lodash-es/range';
 import {getPosition, getTimes} from 'suncalc';
 import type {Coordinates} from './Coordinates';
+import {convertToLocalTimeMs, findTimeZone} from './timeZones';
 
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
@@ -17,7 +17,7 @@ export interface SunPosition {
 
 /** An event is null on a day when it does not occur. */
 export interface SunDay {
-  /** The IANA zone at the coordinates. */
+  /** The IANA zone in which to show the times. */
   timeZone: string;
   dawn: SunPosition | null;
   sunrise: SunPosition | null;
@@ -31,28 +31,15 @@ export interface SunDay {
   hours: SunPosition[];
 }
 
-function getUtcOffsetMs(timeMs: number, timeZone: string): number {
-  const localText = new Intl.DateTimeFormat('en-GB', {
-    timeZone,
-    year: 'numeric',
-    month: 'numeric',
-    day: 'numeric',
-    hour: 'numeric',
-    minute: 'numeric',
-    hourCycle: 'h23',
-  }).format(timeMs);
-  const [day, month, year, hour, minute] = localText.split(/\D+/).map(Number);
-  return Date.UTC(year, month - 1, day, hour, minute) - timeMs;
-}
-
 /** date is the calendar day at the coordinates, as YYYY-MM-DD. */
 export function calculateSunDay(
   date: string,
   {latitudeDeg, longitudeDeg}: Coordinates,
 ): SunDay {
-  const timeZone = lookUpTimeZone(latitudeDeg, longitudeDeg);
+  const timeZone = findTimeZone({latitudeDeg, longitudeDeg});
   const utcNoonMs = Date.parse(`${date}T12:00:00Z`);
-  const localNoonMs = utcNoonMs - getUtcOffsetMs(utcNoonMs, timeZone);
+  const utcOffsetMs = convertToLocalTimeMs(utcNoonMs, timeZone) - utcNoonMs;
+  const localNoonMs = utcNoonMs - utcOffsetMs;
   const times = getTimes(new Date(localNoonMs), latitudeDeg, longitudeDeg);
 
   function locateSun(time: Date): SunPosition {

@@ -1,10 +1,10 @@
-import {formatClockTime} from '../dates';
 import {
   formatBearing,
   formatElevation,
   type SunDay,
   type SunPosition,
 } from './sunDay';
+import {formatLocalTime} from './timeZones';
 
 export const SUN_EVENT_LABELS = {
   dawn: 'First light',
@@ -31,7 +31,7 @@ export function listSunEvents(day: SunDay): SunEvent[] {
     day;
   const formatTimes = (...positions: SunPosition[]) =>
     positions
-      .map(({timeMs}) => formatClockTime(timeMs, day.timeZone))
+      .map(({timeMs}) => formatLocalTime(timeMs, day.timeZone))
       .join('–');
   const events: (SunEvent | null | false)[] = [
     dawn && {name: 'dawn', time: formatTimes(dawn)},
@@ -77,7 +77,7 @@ export function formatSunPosition(
   timeZone: string,
 ): string[] {
   return [
-    formatClockTime(timeMs, timeZone),
+    formatLocalTime(timeMs, timeZone),
     formatBearing(bearingDeg),
     formatElevation(elevationDeg),
   ];

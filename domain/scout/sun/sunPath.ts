@@ -5,8 +5,8 @@ import {
   movePoint,
   type Point,
 } from '../../plot/geometry/point';
-import {formatClockTime} from '../dates';
 import type {SunDay, SunPosition} from './sunDay';
+import {formatLocalTime} from './timeZones';
 
 const RING_ELEVATIONS_DEG = [0, 30, 60];
 const CARDINAL_POINTS = ['N', 'E', 'S', 'W'];
@@ -57,7 +57,7 @@ export function layOutSunPath(day: SunDay, size: number): SunPathDiagram {
     ) {
       hourLabels.push({
         ...label,
-        text: formatClockTime(position.timeMs, day.timeZone).slice(0, 2),
+        text: formatLocalTime(position.timeMs, day.timeZone).slice(0, 2),
       });
     }
   }

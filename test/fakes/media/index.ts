@@ -2,11 +2,12 @@ import type {CoreServices} from '../../../services/CoreServices';
 import type {MediaServices} from '../../../services/media';
 import {createFakeImageProcessor, createFakeMediaPicker} from './images';
 import {createFakeMemoPlayer, createFakeMemoRecorder} from './memos';
-import {FakeCameraView, FakeVideoView} from './views';
+import {FakeCameraView, FakeDatePickerView, FakeVideoView} from './views';
 
 export function createMediaFakes({fileStore}: CoreServices) {
   return {
     CameraView: FakeCameraView,
+    datePicker: {isDialog: false, View: FakeDatePickerView},
     imageProcessor: createFakeImageProcessor(fileStore),
     mediaPicker: createFakeMediaPicker(fileStore),
     memoPlayer: createFakeMemoPlayer(),

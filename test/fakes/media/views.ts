@@ -5,6 +5,7 @@ import type {
   CameraViewProps,
   VideoViewProps,
 } from '../../../services/media/Camera';
+import type {DatePickerProps} from '../../../services/media/DatePicker';
 import type {CapturedMedia} from '../../../services/media/MediaPicker';
 import {useServices} from '../../../services/useServices';
 import {writePhoto} from './images';
@@ -34,4 +35,8 @@ export function FakeCameraView({
 
 export function FakeVideoView({path}: VideoViewProps) {
   return createElement('VideoView', {testID: `video:${path}`});
+}
+
+export function FakeDatePickerView(props: DatePickerProps) {
+  return createElement('DatePicker', {...props, testID: 'date picker'});
 }

@@ -2,6 +2,7 @@ import EditOutlined from '@ant-design/icons-svg/es/asn/EditOutlined';
 import ExportOutlined from '@ant-design/icons-svg/es/asn/ExportOutlined';
 import HighlightOutlined from '@ant-design/icons-svg/es/asn/HighlightOutlined';
 import MenuOutlined from '@ant-design/icons-svg/es/asn/MenuOutlined';
+import PictureOutlined from '@ant-design/icons-svg/es/asn/PictureOutlined';
 import ReloadOutlined from '@ant-design/icons-svg/es/asn/ReloadOutlined';
 import {useIntl} from 'react-intl';
 import {ActionSheet, type Action} from '../../../components/sheets/ActionSheet';
@@ -15,7 +16,7 @@ import type {BlockHost} from './BlockHost';
 import {describeBlock} from './describeBlock';
 import {messages} from './messages';
 import {useBlockActions} from './useBlockActions';
-import {useShareBlockFile} from './useShareBlockFile';
+import {useBlockSharing} from './useBlockSharing';
 
 interface BlockActionSheetProps {
   scout: Scout;
@@ -34,7 +35,7 @@ export function BlockActionSheet({
   const {formatMessage} = useIntl();
   const {openScreen} = useNavigation();
   const guardAction = useEntitlementGuard();
-  const shareBlockFile = useShareBlockFile();
+  const sharing = useBlockSharing();
   const block = useAppSelector(state =>
     selectRecord(state, 'scoutBlocks', blockId),
   );
@@ -62,8 +63,14 @@ export function BlockActionSheet({
       'filePath' in target && {
         label: formatMessage(commonMessages.share),
         icon: ExportOutlined,
-        onPress: () => shareBlockFile(target),
+        onPress: () => sharing.shareBlock(target),
       },
+      target.kind === 'photo' &&
+        target.markup.length > 0 && {
+          label: formatMessage(messages.shareOriginal),
+          icon: PictureOutlined,
+          onPress: () => sharing.shareOriginal(target),
+        },
       {
         label: formatMessage(messages.arrange),
         icon: MenuOutlined,
@@ -87,6 +94,7 @@ export function BlockActionSheet({
         />
       )}
       {sheet}
+      {sharing.sheets}
     </>
   );
 }

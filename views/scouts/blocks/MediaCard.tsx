@@ -4,8 +4,7 @@ import {TextInput, View} from 'react-native';
 import {Icon} from '../../../components/icons/Icon';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
-import {formatDuration} from '../../../domain/scout/blocks';
-import {formatClockTime} from '../../../domain/scout/dates';
+import {formatCaptureTime, formatDuration} from '../../../domain/scout/blocks';
 import type {MediaBlock} from '../../../domain/scout/records';
 import {useNavigation} from '../../../helpers/navigation';
 import {createThemedStyles, useColors} from '../../../helpers/theme';
@@ -56,7 +55,9 @@ export function MediaCard(props: BlockProps<MediaBlock>) {
       onPress={() => host.startTyping(block.id)}
       style={styles.captionButton}>
       <Text variant="control" color="barText" numberOfLines={2}>
-        {`${block.body || captionLabel} · ${formatClockTime(block.createdAt)}`}
+        {[block.body || captionLabel, formatCaptureTime(block)]
+          .filter(Boolean)
+          .join(' · ')}
       </Text>
     </Touchable>
   );

@@ -1,7 +1,10 @@
-import type {PropsWithChildren, ReactNode} from 'react';
+import {useMemo, type PropsWithChildren, type ReactNode} from 'react';
 import {useIntl} from 'react-intl';
 import {Pressable, StyleSheet, useWindowDimensions, View} from 'react-native';
-import {createPictureSurface} from '../../../domain/scout/markup/surface';
+import {
+  createPictureSurface,
+  type MarkupSurface,
+} from '../../../domain/scout/markup/surface';
 import {createThemedStyles} from '../../../helpers/theme';
 import {CORNER_RADIUS, MIN_TOUCH_SIZE, spacing} from '../../../helpers/tokens';
 import {useLayoutSize} from '../../../helpers/useLayoutSize';
@@ -19,10 +22,12 @@ interface PictureCardProps extends BlockProps, PropsWithChildren {
   aspectRatio: number;
   /** Lies over the picture's lower edge, except during markup. */
   caption: ReactNode;
+  /** Returning null hides the markup and prevents drawing. */
+  createSurface?: (width: number) => MarkupSurface | null;
   onOpen?: () => void;
 }
 
-/** A picture, given as children, whose markup is anchored to its corners. */
+/** A picture, given as children, beneath its markup. */
 export function PictureCard({
   block,
   host,
@@ -31,6 +36,7 @@ export function PictureCard({
   name,
   aspectRatio,
   caption,
+  createSurface = createPictureSurface,
   onOpen,
   children,
 }: PictureCardProps) {
@@ -39,8 +45,7 @@ export function PictureCard({
   const maxWidth =
     useWindowDimensions().height * MAX_WINDOW_HEIGHT_FRACTION * aspectRatio;
   const {width, onLayout} = useLayoutSize();
-  const surface = createPictureSurface(width);
-  const {markup, drawHandlers} = useDrawing(block, surface, drawing);
+  const surface = useMemo(() => createSurface(width), [createSurface, width]);
 
   return (
     <View style={[styles.card, block.kind === 'plot' && styles.aboveCaption]}>
@@ -57,9 +62,8 @@ export function PictureCard({
           style={({pressed}) => [styles.content, pressed && styles.pressed]}>
           {children}
         </Pressable>
-        <StrokeLayer markup={markup} surface={surface} />
-        {drawHandlers && (
-          <DrawingArea blockId={block.id} handlers={drawHandlers} />
+        {surface && (
+          <PictureMarkup block={block} surface={surface} drawing={drawing} />
         )}
       </View>
       {!isMarkingUp && (
@@ -69,6 +73,22 @@ export function PictureCard({
         </View>
       )}
     </View>
+  );
+}
+
+function PictureMarkup({
+  block,
+  surface,
+  drawing,
+}: Pick<BlockProps, 'block' | 'drawing'> & {surface: MarkupSurface}) {
+  const {markup, drawHandlers} = useDrawing(block, surface, drawing);
+  return (
+    <>
+      <StrokeLayer markup={markup} surface={surface} />
+      {drawHandlers && (
+        <DrawingArea blockId={block.id} handlers={drawHandlers} />
+      )}
+    </>
   );
 }
 

@@ -21,6 +21,7 @@ export const messages = defineScopedMessages('scouts.blocks', {
   transcribeAgain: 'Transcribe again',
   missingPlot: 'This plot was deleted',
   markUp: 'Mark up full screen',
+  shareOriginal: 'Share without markup',
   arrange: 'Reorder',
   moveToTab: 'Move to tab',
   moved: 'Moved to “{tab}”',

@@ -25,6 +25,7 @@ export function useCapture(tab: TabReference) {
     recording: Promise<VideoRecording>;
     captured: Promise<void>;
   }>(null);
+  const pendingSaveRef = useRef(Promise.resolve());
   const [activity, setActivity] = useState<'idle' | 'photo' | 'video'>('idle');
   const [isVisible, setIsVisible] = useState(false);
   const [addedIds, setAddedIds] = useState<string[]>([]);
@@ -39,6 +40,13 @@ export function useCapture(tab: TabReference) {
     });
   }
 
+  /** Saving one at a time keeps the captures in order, and only one decoded photo in memory. */
+  function queueSave(media: CapturedMedia) {
+    pendingSaveRef.current = pendingSaveRef.current
+      .then(() => dispatch(addMedia(tab, media)))
+      .then(block => setAddedIds(ids => [...ids, block.id]), showFailure);
+  }
+
   /** Resolves once the camera is free again. Resizing continues after that. */
   async function finishCapture(
     kind: CapturedMedia['kind'],
@@ -47,10 +55,7 @@ export function useCapture(tab: TabReference) {
     haptics.play('tick');
     setActivity(kind);
     try {
-      dispatch(addMedia(tab, await capture)).then(
-        block => setAddedIds(ids => [...ids, block.id]),
-        showFailure,
-      );
+      queueSave(await capture);
     } catch (error) {
       showFailure(error);
     }

@@ -1,3 +1,4 @@
+import BulbOutlined from '@ant-design/icons-svg/es/asn/BulbOutlined';
 import MenuOutlined from '@ant-design/icons-svg/es/asn/MenuOutlined';
 import SunOutlined from '@ant-design/icons-svg/es/asn/SunOutlined';
 import TagsOutlined from '@ant-design/icons-svg/es/asn/TagsOutlined';
@@ -86,6 +87,12 @@ export function EditorTopBar({
       description: formatMessage(messages.sunDescription),
       icon: SunOutlined,
       onPress: () => openScreen('ScoutSun', {scoutId}),
+    },
+    {
+      label: formatMessage(messages.photometrics),
+      description: formatMessage(messages.photometricsDescription),
+      icon: BulbOutlined,
+      onPress: () => openScreen('Photometrics', {}),
     },
     {
       label: formatMessage(messages.arrange),

@@ -47,7 +47,7 @@ export function useAttachments(tab: TabReference) {
   async function addFromLibrary() {
     try {
       const additions = (await mediaPicker.pickMedia()).map(media =>
-        addMedia(tab, media),
+        addMedia(tab, {...media, isFromLibrary: true}),
       );
       await runner.run(task => addAll(additions, task));
     } catch (error) {

@@ -41,6 +41,7 @@ function SunPlanner({scout}: {scout: Scout}) {
   const {clock} = useServices();
   const dispatch = useAppDispatch();
   const isWide = useIsWideLayout();
+  const [initialCoordinates] = useState(scout.coordinates);
   const [coordinatesText, setCoordinatesText] = useState(
     scout.coordinates ? formatCoordinates(scout.coordinates) : '',
   );
@@ -53,12 +54,12 @@ function SunPlanner({scout}: {scout: Scout}) {
 
   function changeCoordinates(text: string) {
     setCoordinatesText(text);
-    const typedCoordinates = parseCoordinates(text);
-    if (typedCoordinates || text.trim() === '') {
-      dispatch(
-        updateRecord('scouts', scout.id, {coordinates: typedCoordinates}),
-      );
-    }
+    // A prefix of invalid text can be valid, and must not remain saved.
+    const savedCoordinates =
+      text.trim() === ''
+        ? null
+        : (parseCoordinates(text) ?? initialCoordinates);
+    dispatch(updateRecord('scouts', scout.id, {coordinates: savedCoordinates}));
   }
 
   const fields = (

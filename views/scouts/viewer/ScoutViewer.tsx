@@ -22,7 +22,7 @@ import {useAppSelector} from '../../../store/hooks';
 import {selectRecord} from '../../../store/records/selectors';
 import {selectTabBlocks} from '../../../store/scouts/selectors';
 import {describeBlock} from '../blocks/describeBlock';
-import {useShareBlockFile} from '../blocks/useShareBlockFile';
+import {useBlockSharing} from '../blocks/useBlockSharing';
 import {DarkBackdrop} from '../DarkBackdrop';
 import {MarkupBar} from '../markup/MarkupBar';
 import {useMarkupSession} from '../markup/useMarkupSession';
@@ -38,7 +38,7 @@ export function ScoutViewer({
   const {closeScreen} = useNavigation();
   const {VideoView} = useServices();
   const guardAction = useEntitlementGuard();
-  const shareBlockFile = useShareBlockFile();
+  const sharing = useBlockSharing();
   const session = useMarkupSession(startsInMarkup);
   const [blockId, setBlockId] = useState(initialBlockId);
   const [failedBlockId, setFailedBlockId] = useState<string>();
@@ -97,7 +97,7 @@ export function ScoutViewer({
     {
       label: formatMessage(commonMessages.share),
       icon: ExportOutlined,
-      onPress: () => shareBlockFile(block),
+      onPress: () => sharing.shareBlock(block),
     },
     {
       label: formatMessage(messages.next),
@@ -137,6 +137,7 @@ export function ScoutViewer({
       {isCaptionOpen && (
         <CaptionSheet block={block} onClose={() => setIsCaptionOpen(false)} />
       )}
+      {sharing.sheets}
     </DarkBackdrop>
   );
 }
