@@ -26,7 +26,7 @@ interface DipSwitchBlockProps {
   switchCount?: SwitchCount;
   /** As on a hung fixture: switch 1 at the right, and ON at the bottom. */
   isUpsideDown?: boolean;
-  /** Makes the block large and its switches pressable. Without it, the block is a compact picture. */
+  /** Makes the block large and its levers pressable. They are narrow on a phone, so the caller must also offer full-size controls. */
   onChange?: (value: number) => void;
 }
 
@@ -64,9 +64,9 @@ export function DipSwitchBlock({
     return onChange ? (
       <Touchable
         key={switchNumber}
-        role="switch"
-        aria-label={formatMessage(messages.switch, {switchNumber})}
-        aria-checked={isOn}
+        role="none"
+        accessible={false}
+        tabIndex={-1}
         onPress={() => onChange(toggleSwitch(value, switchNumber))}
         style={[styles.switch, columnStyle]}>
         {drawing}
@@ -78,17 +78,13 @@ export function DipSwitchBlock({
     );
   }
 
-  const pictureProps = {
-    accessible: true,
-    role: 'img',
-    'aria-label': formatMessage(messages.pattern, {
-      switchNumbers: listOnSwitches(value).join(', '),
-    }),
-  } as const;
-
   return (
     <View
-      {...(onChange ? {} : pictureProps)}
+      accessible
+      role="img"
+      aria-label={formatMessage(messages.pattern, {
+        switchNumbers: listOnSwitches(value).join(', '),
+      })}
       style={[styles.body, sizeStyles.body, columnStyle]}>
       <Text
         color="onFill"
@@ -136,7 +132,7 @@ const largeStyles = StyleSheet.create({
     borderRadius: 8,
     borderBottomWidth: 6,
   },
-  slot: {height: 88, padding: 2, borderRadius: 4},
+  slot: {height: 68, padding: 2, borderRadius: 4},
   lever: {borderRadius: 3, borderBottomWidth: 5},
   print: {fontSize: 15, fontWeight: '700'},
 });

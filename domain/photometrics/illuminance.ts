@@ -5,9 +5,11 @@ export const LUX_PER_FOOT_CANDLE = 10.76391;
 /** Inverse square is within 1% from this multiple of a uniform source's largest dimension. */
 const FAR_FIELD_SIZE_FACTOR = 5;
 /** The catalog's measured tables depart from inverse square only below this distance. */
-const UNKNOWN_SIZE_FAR_FIELD_METERS = 3;
+const DEFAULT_FAR_FIELD_METERS = 3;
+/** A narrower beam comes from a lens or reflector, which is not a uniform source. */
+const MIN_DIFFUSE_BEAM_ANGLE_DEG = 90;
 
-/** How a level at some distance was obtained. The last two are unreliable. */
+/** How a level at some distance was obtained. */
 export type Basis =
   'measured' | 'inverseSquare' | 'tooNear' | 'measuredTooNear';
 
@@ -67,10 +69,19 @@ export function getCandela(intensity: Intensity): number {
   return lux * distanceMeters ** 2;
 }
 
-export function getFarFieldMeters({sizeMeters}: LightOutput): number {
-  return sizeMeters
-    ? FAR_FIELD_SIZE_FACTOR * sizeMeters
-    : UNKNOWN_SIZE_FAR_FIELD_METERS;
+export function getFarFieldMeters({
+  sizeMeters,
+  beamAngleDeg,
+}: LightOutput): number {
+  if (!sizeMeters) {
+    return DEFAULT_FAR_FIELD_METERS;
+  }
+  const isFocused =
+    beamAngleDeg !== undefined && beamAngleDeg < MIN_DIFFUSE_BEAM_ANGLE_DEG;
+  return Math.max(
+    FAR_FIELD_SIZE_FACTOR * sizeMeters,
+    isFocused ? DEFAULT_FAR_FIELD_METERS : 0,
+  );
 }
 
 export function getBasis(output: LightOutput, distanceMeters: number): Basis {
@@ -88,6 +99,14 @@ export function getBasis(output: LightOutput, distanceMeters: number): Basis {
       : 'inverseSquare';
   }
   return distanceMeters < farFieldMeters ? 'tooNear' : 'inverseSquare';
+}
+
+export function isLevelReliable(
+  output: LightOutput,
+  distanceMeters: number,
+): boolean {
+  const basis = getBasis(output, distanceMeters);
+  return basis === 'measured' || basis === 'inverseSquare';
 }
 
 /** True when another reading has the same distance, or is nearer and no brighter. */

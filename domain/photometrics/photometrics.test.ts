@@ -88,6 +88,18 @@ describe('illuminance', () => {
     expect(getBasis(TABLE, distanceMeters)).toBe(expectedBasis);
   });
 
+  test.each([
+    [19, 'tooNear'],
+    [110, 'inverseSquare'],
+  ])(
+    'gives a 15 cm source with a %d degree beam the basis %s at 1 m',
+    (beamAngleDeg, expectedBasis) => {
+      expect(getBasis({candela: 1000, sizeMeters: 0.15, beamAngleDeg}, 1)).toBe(
+        expectedBasis,
+      );
+    },
+  );
+
   test('distrusts extrapolation from a reading at 1 m', () => {
     expect(getBasis({readings: [TABLE.readings[0]]}, 9)).toBe(
       'measuredTooNear',

@@ -6,6 +6,8 @@ import {getFrameIndex} from './timecode';
 import type {TimecodeClock} from './TimecodeClock';
 
 const LOCK_TIMEOUT_MS = 300;
+/** A channel that gives no frame for this long yields to the next one. */
+const CHANNEL_TIMEOUT_MS = 400;
 const LEVEL_INTERVAL_MS = 100;
 const MIN_LEVEL_DBFS = -70;
 
@@ -30,13 +32,16 @@ function getPeak(samples: Float32Array): number {
   return Math.sqrt(maxSquare);
 }
 
-/** Follows one input stream: its level, its timecode, and when each frame arrived. */
+/** Follows one input stream: its level, the timecode on any one of its channels, and when each frame arrived. */
 export class TimecodeReceiver {
   private readonly decoder: LtcDecoder;
   private readonly startEstimator = new StreamStartEstimator();
   private sampleCount = 0;
+  private channelSwitchCount = 0;
+  /** The duration of audio since the last frame or channel switch. */
+  private channelIdleMs = 0;
   private lastFrame: LtcFrame | null = null;
-  private lastFrameTimeMs = 0;
+  private lastFrameTimeMs = -Infinity;
   private userBits = 0;
   private pendingPeak = 0;
   private level = {peak: 0, timeMs: -Infinity};
@@ -46,19 +51,16 @@ export class TimecodeReceiver {
   }
 
   /** timeMs is when the buffer was delivered. */
-  receiveSamples(samples: Float32Array, timeMs: number): void {
+  receiveSamples(channels: Float32Array[], timeMs: number): void {
+    const samples = channels[this.channelSwitchCount % channels.length];
     this.sampleCount += samples.length;
     this.startEstimator.addObservation(
       timeMs,
       this.convertToMs(this.sampleCount),
     );
+    this.measureLevel(this.isLocked(timeMs) ? [samples] : channels, timeMs);
 
-    this.pendingPeak = Math.max(this.pendingPeak, getPeak(samples));
-    if (timeMs - this.level.timeMs >= LEVEL_INTERVAL_MS) {
-      this.level = {peak: this.pendingPeak, timeMs};
-      this.pendingPeak = 0;
-    }
-
+    this.channelIdleMs += this.convertToMs(samples.length);
     for (const frame of this.decoder.decodeSamples(samples)) {
       // The decoder confirms only labels, so user bits must arrive twice.
       if (frame.userBits === this.lastFrame?.userBits) {
@@ -66,6 +68,11 @@ export class TimecodeReceiver {
       }
       this.lastFrame = frame;
       this.lastFrameTimeMs = timeMs;
+      this.channelIdleMs = 0;
+    }
+    if (this.channelIdleMs >= CHANNEL_TIMEOUT_MS) {
+      this.channelSwitchCount += 1;
+      this.channelIdleMs = 0;
     }
   }
 
@@ -87,7 +94,7 @@ export class TimecodeReceiver {
     }
     const {frameRate, direction, isRateCertain, speed} = motion;
     const frameIndex = getFrameIndex(lastFrame.timecode, frameRate);
-    const isLocked = timeMs - this.lastFrameTimeMs <= LOCK_TIMEOUT_MS;
+    const isLocked = this.isLocked(timeMs);
     const isSteady =
       isLocked &&
       isRateCertain &&
@@ -109,6 +116,18 @@ export class TimecodeReceiver {
       userBits,
       sourceClock: isSteady ? sourceClock : null,
     };
+  }
+
+  private isLocked(timeMs: number): boolean {
+    return timeMs - this.lastFrameTimeMs <= LOCK_TIMEOUT_MS;
+  }
+
+  private measureLevel(channels: Float32Array[], timeMs: number): void {
+    this.pendingPeak = Math.max(this.pendingPeak, ...channels.map(getPeak));
+    if (timeMs - this.level.timeMs >= LEVEL_INTERVAL_MS) {
+      this.level = {peak: this.pendingPeak, timeMs};
+      this.pendingPeak = 0;
+    }
   }
 
   private convertToMs(sampleCount: number): number {

@@ -1,5 +1,6 @@
 import {createFakeAudioStreams} from '../../test/fakes/audio/FakeAudioStreams';
 import {
+  addNoise,
   createLtcSamples,
   decodeLtc,
   SAMPLE_RATE,
@@ -39,14 +40,20 @@ function createTestSession() {
     },
     /** getDelayMs makes the delivery of a buffer late. */
     deliverSamples(
-      samples: Float32Array,
+      channels: Float32Array[],
       getDelayMs = (_bufferIndex: number) => 0,
     ) {
-      for (let offset = 0; offset < samples.length; offset += BUFFER_LENGTH) {
+      for (
+        let offset = 0;
+        offset < channels[0].length;
+        offset += BUFFER_LENGTH
+      ) {
         const delayMs = getDelayMs(offset / BUFFER_LENGTH);
         time.nowMs += BUFFER_DURATION_MS + delayMs;
         audioStreams.input?.onSamples(
-          samples.subarray(offset, offset + BUFFER_LENGTH),
+          channels.map(samples =>
+            samples.subarray(offset, offset + BUFFER_LENGTH),
+          ),
           SAMPLE_RATE,
         );
         time.nowMs -= delayMs;
@@ -65,7 +72,7 @@ function createArmedSession() {
 /** The source has just reached 10:00:02:00 at 25 fps. */
 function createJammedSession() {
   const context = createArmedSession();
-  context.deliverSamples(TWO_SECONDS);
+  context.deliverSamples([TWO_SECONDS]);
   return context;
 }
 
@@ -109,13 +116,30 @@ describe('receiver', () => {
   test('reports the level of audio that holds no timecode', () => {
     const {deliverSamples, getSnapshot} = createArmedSession();
 
-    deliverSamples(new Float32Array(9600).fill(0.1));
+    deliverSamples([new Float32Array(9600).fill(0.1)]);
 
     expect(getSnapshot()).toMatchObject({
       reception: null,
       levelDbfs: expect.closeTo(-20),
     });
   });
+
+  test.each([0, 1])(
+    'locks to channel %i and meters it when the other has louder audio',
+    channelIndex => {
+      const {deliverSamples, getSnapshot} = createArmedSession();
+      const noise = addNoise(new Float32Array(TWO_SECONDS.length), 0.3);
+      const channels = [noise, noise];
+      channels[channelIndex] = TWO_SECONDS.map(sample => sample / 10);
+
+      deliverSamples(channels);
+
+      expect(getSnapshot()).toMatchObject({
+        reception: {isLocked: true},
+        levelDbfs: expect.closeTo(-20),
+      });
+    },
+  );
 
   test('holds the last frame read after the signal is lost', () => {
     const {time, getSnapshot} = createJammedSession();
@@ -131,7 +155,7 @@ describe('jam', () => {
   test('matches the source although frames are read late and buffers arrive unevenly', () => {
     const {deliverSamples, getSnapshot} = createArmedSession();
 
-    deliverSamples(TWO_SECONDS, bufferIndex => 70 - (bufferIndex % 8) * 10);
+    deliverSamples([TWO_SECONDS], bufferIndex => 70 - (bufferIndex % 8) * 10);
 
     const {localClock, timeMs} = getSnapshot();
     expect(getClockPosition(localClock!, timeMs)).toBeCloseTo(36002 * 25, 1);
@@ -149,9 +173,9 @@ describe('jam', () => {
   test('reports the difference from a source that has jumped', () => {
     const {deliverSamples, getSnapshot} = createJammedSession();
 
-    deliverSamples(
+    deliverSamples([
       createLtcSamples({start: '10:00:02:03', durationSeconds: 1}),
-    );
+    ]);
 
     expect(getDifferenceFrames(getSnapshot())).toBeCloseTo(-3, 1);
   });
@@ -159,7 +183,7 @@ describe('jam', () => {
   test('does not jam to reverse play', () => {
     const {deliverSamples, getSnapshot} = createArmedSession();
 
-    deliverSamples(TWO_SECONDS.slice().reverse());
+    deliverSamples([TWO_SECONDS.slice().reverse()]);
 
     expect(getSnapshot()).toMatchObject({
       localClock: null,
@@ -191,6 +215,19 @@ describe('jam', () => {
 
     expect(decodeLtc(audioStreams.renderOutput(0.2)).labels[0]).toBe(
       '10:00:02:02',
+    );
+  });
+
+  test('shows and sends the time of the source after the sample clock stalls', () => {
+    const {session, audioStreams, time, getSnapshot} = createJammedSession();
+    session.startOutput();
+
+    time.nowMs += 1020;
+    audioStreams.output?.onProgress(20);
+
+    expect(formatLocalTimecode(getSnapshot())).toBe('10:00:03:00');
+    expect(decodeLtc(audioStreams.renderOutput(0.2)).labels[0]).toBe(
+      '10:00:03:00',
     );
   });
 

@@ -14,6 +14,11 @@ import {getFrameIndex, getTimeOfDayPosition, type Timecode} from './timecode';
 import {getClockPosition, type TimecodeClock} from './TimecodeClock';
 import {TimecodeReceiver} from './TimecodeReceiver';
 
+/** Above the granularity of the sample clock, which advances one hardware buffer at a time. */
+const MIN_STALL_MS = 40;
+/** Far above the difference between any two crystals. */
+const MAX_DRIFT_RATIO = 0.001;
+
 export interface GeneratorSettings {
   frameRate: FrameRate;
   userBits: number;
@@ -55,8 +60,8 @@ export class TimecodeSession {
     this.input?.close();
     this.receiver = null;
     this.input = this.audioStreams.openInput({
-      onSamples: (samples, sampleRate) =>
-        this.receiveSamples(samples, sampleRate),
+      onSamples: (channels, sampleRate) =>
+        this.receiveSamples(channels, sampleRate),
       onStop: stop => {
         this.input = null;
         this.reportStop(stop);
@@ -146,12 +151,12 @@ export class TimecodeSession {
     return this.systemClock.getMonotonicTimeMs() - this.driftMs;
   }
 
-  private receiveSamples(samples: Float32Array, sampleRate: number): void {
+  private receiveSamples(channels: Float32Array[], sampleRate: number): void {
     if (this.receiver?.sampleRate !== sampleRate) {
       this.receiver = new TimecodeReceiver(sampleRate);
     }
     const timeMs = this.getTimeMs();
-    this.receiver.receiveSamples(samples, timeMs);
+    this.receiver.receiveSamples(channels, timeMs);
     const sourceClock =
       this.isJamArmed && this.receiver.getReception(timeMs)?.sourceClock;
     if (sourceClock) {
@@ -164,7 +169,9 @@ export class TimecodeSession {
     onStart?: (startTimeMs: number, delayMs: number) => void,
   ): void {
     const startEstimator = new StreamStartEstimator();
+    const isJammed = this.localClock !== null;
     let startTimeMs = 0;
+    let lastElapsedMs = 0;
     this.output?.close();
     this.output = this.audioStreams.openOutput({
       onStart: delayMs => {
@@ -190,7 +197,17 @@ export class TimecodeSession {
           this.systemClock.getMonotonicTimeMs(),
           elapsedMs,
         );
-        this.driftMs = startEstimator.getStartTimeMs() - startTimeMs;
+        const lagMs =
+          startEstimator.getStartTimeMs() - startTimeMs - this.driftMs;
+        const hasStalled =
+          lagMs > MIN_STALL_MS + (elapsedMs - lastElapsedMs) * MAX_DRIFT_RATIO;
+        lastElapsedMs = elapsedMs;
+        // A route change pauses the sample clock. A jam must skip that time to stay with its source.
+        if (isJammed && hasStalled) {
+          startTimeMs += lagMs;
+        } else {
+          this.driftMs += lagMs;
+        }
       },
       onStop: stop => {
         this.output = null;

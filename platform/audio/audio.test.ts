@@ -65,14 +65,14 @@ describe('input', () => {
     });
   });
 
-  test('delivers samples at the rate that the device chose', async () => {
+  test('delivers both channels at the rate that the device chose', async () => {
     const {listener, recorder} = await startInput();
     audioDevice.sampleRate = 44100;
 
-    recorder.emitSamples(Float32Array.of(0.5));
+    recorder.emitSamples(Float32Array.of(0.5), Float32Array.of(-1));
 
     expect(listener.onSamples).toHaveBeenCalledWith(
-      Float32Array.of(0.5),
+      [Float32Array.of(0.5), Float32Array.of(-1)],
       44100,
     );
   });

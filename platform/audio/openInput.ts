@@ -1,3 +1,4 @@
+import times from 'lodash-es/times';
 import {AudioManager, AudioRecorder} from 'react-native-audio-api';
 import type {
   AudioStream,
@@ -7,6 +8,8 @@ import {openStream} from './openStream';
 
 /** Shorter than a frame of timecode. */
 const BUFFER_LENGTH = 1024;
+/** A conversion to mono would drop the right channel, or mix program audio into the timecode. */
+const CHANNEL_COUNT = 2;
 
 /** The recorder reports a failure as a result, and does not throw. */
 function requireSuccess(
@@ -30,13 +33,15 @@ export function openInput({onSamples, onStop}: InputListener): AudioStream {
     const preferences = {
       sampleRate: AudioManager.getDevicePreferredSampleRate(),
       bufferLength: BUFFER_LENGTH,
-      channelCount: 1,
+      channelCount: CHANNEL_COUNT,
     };
     requireSuccess(
       recorder.onAudioReady(preferences, ({buffer, numFrames}) => {
         if (!scope.isClosed) {
           onSamples(
-            buffer.getChannelData(0).subarray(0, numFrames),
+            times(buffer.numberOfChannels, index =>
+              buffer.getChannelData(index).subarray(0, numFrames),
+            ),
             buffer.sampleRate,
           );
         }

@@ -12,8 +12,8 @@ export type StreamStop =
   {reason: 'disconnected' | 'interrupted'} | {reason: 'failed'; detail: string};
 
 export interface InputListener {
-  /** samples is valid only during the call. sampleRate may change with the route. */
-  onSamples(samples: Float32Array, sampleRate: number): void;
+  /** channels holds one or two buffers of equal length, valid only during the call. sampleRate may change with the route. */
+  onSamples(channels: Float32Array[], sampleRate: number): void;
   onStop(stop: StreamStop): void;
 }
 
@@ -41,7 +41,7 @@ export interface OutputStream extends AudioStream {
   setGain(gain: number): void;
 }
 
-/** Unprocessed mono audio. Streams start asynchronously, and report a failed start through onStop. */
+/** Unprocessed audio. Streams start asynchronously, and report a failed start through onStop. */
 export interface AudioStreams {
   getRoute(): Promise<AudioRoute>;
   onRouteChange(listener: () => void): Unsubscribe;

@@ -18,7 +18,7 @@ import {AddressStepper} from './AddressStepper';
 import {BlockOptions} from './BlockOptions';
 import {describeSpan, describeValue, readValueField} from './dipText';
 import {messages} from './messages';
-import {SwitchWeights} from './SwitchWeights';
+import {SwitchKeys} from './SwitchKeys';
 
 const FOOTPRINT_RULE = {min: 1, max: SLOT_COUNT, isInteger: true};
 
@@ -35,7 +35,7 @@ export function Dip(initial: ScreenProps['Dip']) {
   const {value, error} = readValueField(valueText, switchCount);
   const footprint = readNumberField(footprintText, FOOTPRINT_RULE);
   const address = value !== null && isDmxAddress(value) ? value : null;
-  const blockProps = {value: value ?? 0, switchCount, isUpsideDown};
+  const switchProps = {value: value ?? 0, switchCount, onChange: changeValue};
 
   function changeValue(nextValue: number) {
     haptics.play('tick');
@@ -54,8 +54,8 @@ export function Dip(initial: ScreenProps['Dip']) {
                 color={address === null ? 'warning' : 'text'}
                 caption={describeValue(value)}
               />
-              <DipSwitchBlock {...blockProps} onChange={changeValue} />
-              <SwitchWeights {...blockProps} />
+              <DipSwitchBlock {...switchProps} isUpsideDown={isUpsideDown} />
+              <SwitchKeys {...switchProps} />
             </Card>
           }
           second={

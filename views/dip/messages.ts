@@ -3,6 +3,7 @@ import {defineScopedMessages} from '../../helpers/intl';
 export const messages = defineScopedMessages('dip', {
   title: 'DIP Switches',
   address: 'Address',
+  switch: 'Switch {switchNumber}',
   footprint: 'Footprint',
   channelUnit: 'ch',
   allOff: 'All off: not a DMX address',

@@ -48,6 +48,12 @@ describe('Solver', () => {
     );
   });
 
+  test('marks a falloff row that is too near for inverse square', async () => {
+    await openPhotometrics();
+
+    expect(getVisibleScreen().getByText('2.5 m *')).toBeOnTheScreen();
+  });
+
   test('explains a throw of zero and shows no result', async () => {
     await openPhotometrics();
 
@@ -107,6 +113,7 @@ describe('Solver', () => {
     await press('Solver');
 
     expect(getReadout()).toHaveTextContent('50 lx');
+    expect(getVisibleScreen().getByText(/with modifiers$/)).toBeOnTheScreen();
   });
 });
 
@@ -148,6 +155,18 @@ describe('Profiles', () => {
         },
       },
     ]);
+  });
+
+  test('solves with newly entered meter readings', async () => {
+    await openPhotometrics();
+    await enterReadings([
+      ['2', '900'],
+      ['5', '160'],
+    ]);
+
+    await press('Solver');
+
+    expect(getReadout()).toHaveTextContent('160 lx');
   });
 
   test('refuses a farther reading that is brighter', async () => {

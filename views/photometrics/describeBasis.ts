@@ -1,6 +1,7 @@
 import {
   getBasis,
   getFarFieldMeters,
+  isLevelReliable,
 } from '../../domain/photometrics/illuminance';
 import type {LightOutput} from '../../domain/photometrics/LightOutput';
 import {intl} from '../../helpers/intl';
@@ -15,7 +16,7 @@ export function describeBasis(
 ) {
   const basis = getBasis(output, distanceMeters);
   return {
-    isReliable: basis === 'measured' || basis === 'inverseSquare',
+    isReliable: isLevelReliable(output, distanceMeters),
     text: intl.formatMessage(messages[`basis.${basis}`], {
       distance: units.formatDistance(getFarFieldMeters(output)),
     }),

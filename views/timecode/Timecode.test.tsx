@@ -29,7 +29,7 @@ const advanceTime = (durationMs: number) =>
 /** Ends at 10:00:02:00, at 25 fps. */
 function deliverTimecode({audioStreams}: FakeServices) {
   audioStreams.input?.onSamples(
-    createLtcSamples({durationSeconds: 2}),
+    [createLtcSamples({durationSeconds: 2})],
     SAMPLE_RATE,
   );
   advanceTime(20);
@@ -90,11 +90,21 @@ describe('Generate', () => {
     expect(audioStreams.output).toBeNull();
   });
 
+  test('keeps sending while it asks about leaving', async () => {
+    const {audioStreams} = await openTimecode();
+    await press('Start');
+
+    await pressBack();
+
+    expect(audioStreams.output).not.toBeNull();
+  });
+
   test('stops when the screen is left', async () => {
     const {audioStreams} = await openTimecode();
     await press('Start');
 
     await pressBack();
+    await press('Stop timecode');
 
     expect(audioStreams.output).toBeNull();
   });
@@ -162,6 +172,17 @@ describe('Receive', () => {
 });
 
 describe('Jam', () => {
+  test('explains why it waits for an off-speed source', async () => {
+    const {audioStreams} = await openTimecode();
+    await press('Jam');
+    await press('Jam to input');
+
+    audioStreams.input?.onSamples([createLtcSamples()], SAMPLE_RATE * 1.1);
+    advanceTime(20);
+
+    expect(getVisibleScreen().getByText(/at normal speed/)).toBeOnTheScreen();
+  });
+
   test('keeps counting after the source has gone', async () => {
     const services = await openTimecode();
     await press('Receive');

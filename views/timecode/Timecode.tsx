@@ -1,8 +1,9 @@
-import {useState} from 'react';
+import {useState, useSyncExternalStore} from 'react';
 import {useIntl} from 'react-intl';
 import {ModeBar} from '../../components/ModeBar';
 import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
 import {PermissionGuard} from '../../components/states/PermissionGuard';
+import {useNavigation} from '../../helpers/navigation';
 import {useKeepAwake} from '../../helpers/useKeepAwake';
 import {useTopBar} from '../../helpers/useTopBar';
 import {FullScreenReadout} from './FullScreenReadout';
@@ -16,17 +17,23 @@ import {MODES, type Mode} from './useReadout';
 
 export function Timecode() {
   const {formatMessage} = useIntl();
+  const {closeScreen} = useNavigation();
   const session = useNewSession();
   const route = useObservedRoute();
   const [mode, setMode] = useState<Mode>('generate');
-  const [unconfirmedMode, setUnconfirmedMode] = useState<Mode | null>(null);
+  const [pendingExit, setPendingExit] = useState<Mode | 'back' | null>(null);
+  const isRunning = useSyncExternalStore(session.snapshot.subscribe, () => {
+    const {isOutputOpen, localClock} = session.snapshot.getValue();
+    return isOutputOpen || (mode === 'jam' && localClock !== null);
+  });
+  const requestBack = isRunning ? () => setPendingExit('back') : undefined;
   const [isFullScreen, setIsFullScreen] = useState(false);
   const exitFullScreen = () => setIsFullScreen(false);
   useKeepAwake();
   useTopBar({
     title: formatMessage(messages.title),
     isHidden: isFullScreen,
-    onBack: isFullScreen ? exitFullScreen : undefined,
+    onBack: isFullScreen ? exitFullScreen : requestBack,
     rightButtons: [
       {
         icon: 'fullscreen',
@@ -46,9 +53,8 @@ export function Timecode() {
     if (nextMode === mode) {
       return;
     }
-    const {isOutputOpen, localClock} = session.snapshot.getValue();
-    if (isOutputOpen || (mode === 'jam' && localClock)) {
-      setUnconfirmedMode(nextMode);
+    if (isRunning) {
+      setPendingExit(nextMode);
     } else {
       changeMode(nextMode);
     }
@@ -76,14 +82,16 @@ export function Timecode() {
         {isFullScreen && (
           <FullScreenReadout mode={mode} onClose={exitFullScreen} />
         )}
-        {unconfirmedMode && (
+        {pendingExit && (
           <ConfirmSheet
             isDestructive
             title={formatMessage(messages.leaveTitle)}
             message={formatMessage(messages.leaveMessage)}
             confirmLabel={formatMessage(messages.leaveConfirm)}
-            onConfirm={() => changeMode(unconfirmedMode)}
-            onClose={() => setUnconfirmedMode(null)}
+            onConfirm={() =>
+              pendingExit === 'back' ? closeScreen() : changeMode(pendingExit)
+            }
+            onClose={() => setPendingExit(null)}
           />
         )}
       </RouteContext>

@@ -27,6 +27,7 @@ export const messages = defineScopedMessages('timecode', {
   connectSource: 'Plug timecode into the audio input',
   lastFrame: '{rate} · last frame read',
   jamHint: 'Copies the incoming time, then keeps it unplugged',
+  steadyHint: 'The source must run forward at normal speed',
   jamAge:
     '{rate} · jammed {hours, plural, =0 {{minutes, plural, =0 {just now} other {# min ago}}} other {# h {minutes} min ago}}',
 
@@ -92,7 +93,7 @@ export const messages = defineScopedMessages('timecode', {
     'Timecode is a loud, harsh buzz, and Bluetooth or AirPlay delays it by several frames. Take out any earbuds, or use a cable.',
   playAnyway: 'Play anyway',
   leaveTitle: 'Stop the running timecode?',
-  leaveMessage: 'Changing mode stops the output and ends any jam.',
+  leaveMessage: 'Leaving this mode stops the output and ends any jam.',
   leaveConfirm: 'Stop timecode',
 
   'disconnected.title': 'Cable unplugged',

@@ -95,6 +95,9 @@ export function useReadout(mode: Mode) {
     if (mode === 'generate') {
       return formatRate(inputs.frameRateName);
     }
+    if (status === 'waiting' && incomingRateName) {
+      return formatMessage(messages.steadyHint);
+    }
     if (localRateName) {
       return formatMessage(messages.jamAge, {
         rate: formatRate(localRateName),

@@ -51,9 +51,11 @@ export function openSimulatedInput(
     }
     sampleIndex = endIndex;
     listener.onSamples(
-      samples.map(
-        sample => SIGNAL_GAIN * sample + NOISE_GAIN * (Math.random() - 0.5),
-      ),
+      [
+        samples.map(
+          sample => SIGNAL_GAIN * sample + NOISE_GAIN * (Math.random() - 0.5),
+        ),
+      ],
       SAMPLE_RATE,
     );
   }, DELIVERY_INTERVAL_MS);

@@ -23,8 +23,10 @@ export const ANALYSIS_DURATION_SECONDS =
 /** Finds the bit rate from the spectrum of the edge energy, which has a line at each of its harmonics. */
 export class ClockEstimator {
   private readonly fft = new FFT(FFT_SIZE);
-  private readonly integrals = new Float64Array(FFT_SIZE + 2 * EDGE_WIDTH);
-  private readonly energies = new Float64Array(FFT_SIZE);
+  private readonly integrals = new Array<number>(
+    FFT_SIZE + 2 * EDGE_WIDTH,
+  ).fill(0);
+  private readonly energies = new Array<number>(FFT_SIZE).fill(0);
   private readonly spectrum: number[] = this.fft.createComplexArray();
   private nominalRateIndex = 0;
 
@@ -56,12 +58,12 @@ export class ClockEstimator {
 
   private measureEdgeEnergies(): void {
     const {history, integrals, energies} = this;
-    const integralCount = integrals.length;
     const step = this.sampleRate / ANALYSIS_RATE_HZ;
-    const startPosition = history.endPosition - integralCount * step;
-    for (let index = 0; index < integralCount; index++) {
-      integrals[index] = history.getIntegral(startPosition + index * step);
-    }
+    history.readIntegrals(
+      history.endPosition - integrals.length * step,
+      step,
+      integrals,
+    );
     for (let index = 0; index < FFT_SIZE; index++) {
       const edge =
         integrals[index] -

@@ -8,7 +8,10 @@ const MAX_TIMING_ERROR = 2;
 
 export type EdgeListener = (edge: number, position: number) => void;
 
-/** A phase-locked loop that measures the signal's edge at every half bit. */
+/**
+ * A phase-locked loop that measures the signal's edge at every half bit. An edge is the sum of the
+ * half bit after a position, less that of the one before it. This matched filter also rejects DC and hum.
+ */
 export class HalfBitClock {
   private meanPower = 0;
   private earlyEdge = 0;
@@ -35,20 +38,22 @@ export class HalfBitClock {
   /** Measures every half bit that needs no sample beyond limitPosition. */
   advanceTo(limitPosition: number, onEdge?: EdgeListener): void {
     const {history} = this;
+    // Half a period apart. Index 2 is at position.
+    const integrals = [0, 0, 0, 0, 0, 0];
     let {position, period, meanPower, earlyEdge} = this;
     while ((limitPosition - position) / period > 1.5) {
-      const edge = history.measureEdge(position, period);
-      const lateEdge = history.measureEdge(position + period / 2, period);
+      history.readIntegrals(position - period, period / 2, integrals);
+      const edge = integrals[0] - 2 * integrals[2] + integrals[4];
+      const lateEdge = integrals[1] - 2 * integrals[3] + integrals[5];
       onEdge?.(edge, position);
 
       // Early-late detector: the error is positive when the edge peaks after position.
       meanPower += (edge * edge - meanPower) * POWER_SMOOTHING;
-      const rawError =
+      let error =
         meanPower > 0 ? (edge * (lateEdge - earlyEdge)) / meanPower : 0;
-      const error = Math.max(
-        -MAX_TIMING_ERROR,
-        Math.min(MAX_TIMING_ERROR, rawError),
-      );
+      if (error > MAX_TIMING_ERROR || error < -MAX_TIMING_ERROR) {
+        error = Math.sign(error) * MAX_TIMING_ERROR;
+      }
       position += period * (1 + PHASE_GAIN * error);
       period *= 1 + FREQUENCY_GAIN * error;
       earlyEdge = lateEdge;

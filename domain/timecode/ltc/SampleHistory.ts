@@ -23,23 +23,23 @@ export class SampleHistory {
     this.endPosition += sampleCount;
   }
 
-  /** Returns the sum of all samples before a fractional position. */
-  getIntegral(position: number): number {
+  /** Fills integrals with the sum of all samples before each fractional position, startPosition + n * step. */
+  readIntegrals(
+    startPosition: number,
+    step: number,
+    integrals: number[],
+  ): void {
     const {sums, indexMask} = this;
-    const index = Math.floor(position);
-    const sum = sums[index & indexMask];
-    return sum + (position - index) * (sums[(index + 1) & indexMask] - sum);
-  }
-
-  /**
-   * Returns the sum of width samples after position, less the sum of those
-   * before it. This matched filter for a transition also rejects DC and hum.
-   */
-  measureEdge(position: number, width: number): number {
-    return (
-      this.getIntegral(position + width) -
-      2 * this.getIntegral(position) +
-      this.getIntegral(position - width)
-    );
+    const integralCount = integrals.length;
+    // A small positive position is truncated by `| 0`, which on Hermes is much faster than Math.floor.
+    let position = (startPosition % (indexMask + 1)) + 2 * (indexMask + 1);
+    for (let index = 0; index < integralCount; index++) {
+      const sampleIndex = position | 0;
+      const sum = sums[sampleIndex & indexMask];
+      integrals[index] =
+        sum +
+        (position - sampleIndex) * (sums[(sampleIndex + 1) & indexMask] - sum);
+      position += step;
+    }
   }
 }

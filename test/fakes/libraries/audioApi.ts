@@ -91,21 +91,34 @@ export class AudioBuffer {
   readonly length: number;
   readonly sampleRate: number;
   readonly duration: number;
-  private readonly samples: Float32Array;
+  readonly numberOfChannels: number;
+  private readonly channels: Float32Array[];
 
-  constructor({length, sampleRate}: {length: number; sampleRate: number}) {
+  constructor({
+    length,
+    sampleRate,
+    numberOfChannels = 1,
+  }: {
+    length: number;
+    sampleRate: number;
+    numberOfChannels?: number;
+  }) {
     this.length = length;
     this.sampleRate = sampleRate;
     this.duration = length / sampleRate;
-    this.samples = new Float32Array(length);
+    this.numberOfChannels = numberOfChannels;
+    this.channels = Array.from(
+      {length: numberOfChannels},
+      () => new Float32Array(length),
+    );
   }
 
-  getChannelData() {
-    return this.samples;
+  getChannelData(channelIndex = 0) {
+    return this.channels[channelIndex];
   }
 
-  copyToChannel(source: Float32Array) {
-    this.samples.set(source);
+  copyToChannel(source: Float32Array, channelIndex = 0) {
+    this.channels[channelIndex].set(source);
   }
 }
 
@@ -302,16 +315,17 @@ export class AudioRecorder {
   }
 
   /** Delivers samples at the device's rate, whatever rate was requested. */
-  emitSamples(samples: Float32Array) {
+  emitSamples(...channels: Float32Array[]) {
     const buffer = new AudioBuffer({
-      length: samples.length,
+      length: channels[0].length,
       sampleRate: audioDevice.sampleRate,
+      numberOfChannels: channels.length,
     });
-    buffer.copyToChannel(samples);
+    channels.forEach((samples, index) => buffer.copyToChannel(samples, index));
     if (this.isActive) {
       this.audioListener?.({
         buffer,
-        numFrames: samples.length,
+        numFrames: buffer.length,
         when: this.deliveredSeconds,
       });
       this.deliveredSeconds += buffer.duration;

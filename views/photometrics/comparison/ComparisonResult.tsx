@@ -12,7 +12,7 @@ import {FigureTable} from '../FigureTable';
 import {messages} from '../messages';
 import {useExposure} from '../useExposure';
 import {useUnits} from '../useUnits';
-import {listComparisonRows} from './comparisonRows';
+import {listComparisonRows, listProfileTitles} from './comparisonRows';
 
 const CURVE_STYLES = [
   {color: 'accent', line: 'solid'},
@@ -39,16 +39,22 @@ export function ComparisonResult({
   const [firstLux, secondLux] = profiles.map(({output}) =>
     getIlluminance(output, distanceMeters),
   );
+  const titles = listProfileTitles(profiles);
   const verdict = formatMessage(messages.verdict, {
     stops: round(Math.abs(Math.log2(firstLux / secondLux)), 1),
     isFirstBrighter: firstLux > secondLux,
   });
 
-  function renderWarning({name, output}: Profile, index: number) {
+  function renderWarning({output}: Profile, index: number) {
     const {isReliable, text} = describeBasis(output, distanceMeters, units);
     return (
       !isReliable && (
-        <Banner key={index} tone="warning" title={name} message={text} />
+        <Banner
+          key={index}
+          tone="warning"
+          title={titles[index]}
+          message={text}
+        />
       )
     );
   }
@@ -71,9 +77,9 @@ export function ComparisonResult({
       second={
         <Section title={formatMessage(messages.falloff)}>
           <FalloffChart
-            curves={profiles.map(({name, output}, index) => ({
+            curves={profiles.map(({output}, index) => ({
               ...CURVE_STYLES[index],
-              label: name,
+              label: titles[index],
               output,
             }))}
             distanceMeters={distanceMeters}

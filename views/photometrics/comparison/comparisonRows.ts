@@ -22,6 +22,12 @@ interface Conditions {
   exposure: Exposure | null;
 }
 
+/** Two set-ups of one fixture share a name, so they are titled by their details. */
+export function listProfileTitles(profiles: Profile[]): string[] {
+  const isOneFixture = profiles.every(({name}) => name === profiles[0].name);
+  return profiles.map(({name, detail}) => (isOneFixture && detail) || name);
+}
+
 /** Returns a heading row, then each figure that at least one profile has. */
 export function listComparisonRows(
   profiles: Profile[],
@@ -60,7 +66,7 @@ export function listComparisonRows(
   }
 
   return [
-    ['', ...profiles.map(({name}) => name)],
+    ['', ...listProfileTitles(profiles)],
     ...createRow('illuminance', ({output}) =>
       units.formatLevel(getIlluminance(output, distanceMeters)),
     ),

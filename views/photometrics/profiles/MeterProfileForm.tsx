@@ -8,6 +8,7 @@ import {createRecordFields} from '../../../domain/records/StoredRecord';
 import {commonMessages} from '../../../helpers/messages';
 import {useNavigation} from '../../../helpers/navigation';
 import type {ScreenProps} from '../../../services/screens';
+import {profileChosen} from '../../../store/calculators/slice';
 import {useAppDispatch, useAppSelector} from '../../../store/hooks';
 import {selectRecord} from '../../../store/records/selectors';
 import {saveRecords} from '../../../store/records/thunks';
@@ -39,6 +40,9 @@ export function MeterProfileForm({profileId}: ScreenProps['MeterProfileForm']) {
       output: parseMeterOutput(values, units),
     };
     dispatch(saveRecords({photometricProfiles: [profile]}));
+    if (!storedProfile) {
+      dispatch(profileChosen(profile.id));
+    }
     return closeScreen();
   }
 

@@ -1,3 +1,4 @@
+import sortBy from 'lodash-es/sortBy';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {Text} from '../../../components/Text';
@@ -38,9 +39,14 @@ export function BeamSizes({
   if (incidenceDeg > 0) {
     sizes.push({
       label: formatMessage(messages.poolLength),
-      text: units.formatDistance(
-        getPoolLength(widest.anglesDeg[0], distanceMeters, incidenceDeg),
-      ),
+      // An oval beam's pool depends on how the lamp is turned.
+      text: sortBy(widest.anglesDeg)
+        .map(angleDeg =>
+          units.formatDistance(
+            getPoolLength(angleDeg, distanceMeters, incidenceDeg),
+          ),
+        )
+        .join(' – '),
     });
   }
   return (

@@ -1,6 +1,10 @@
 import {useIntl} from 'react-intl';
 import {Section} from '../../../components/Section';
-import {getIlluminance} from '../../../domain/photometrics/illuminance';
+import {Text} from '../../../components/Text';
+import {
+  getIlluminance,
+  isLevelReliable,
+} from '../../../domain/photometrics/illuminance';
 import type {Solution} from '../../../domain/photometrics/solver';
 import type {ColorName} from '../../../helpers/tokens';
 import {FalloffChart} from '../FalloffChart';
@@ -33,10 +37,12 @@ export function Falloff({
     messages.illuminance,
     messages.stopHeading,
   ].map(heading => formatMessage(heading));
-  const rows = DISTANCE_FACTORS.map(factor => {
-    const lux = getIlluminance(output, distanceMeters * factor) * levelFactor;
+  const distances = DISTANCE_FACTORS.map(factor => distanceMeters * factor);
+  const isUnreliable = (meters: number) => !isLevelReliable(output, meters);
+  const rows = distances.map(meters => {
+    const lux = getIlluminance(output, meters) * levelFactor;
     return [
-      units.formatDistance(distanceMeters * factor),
+      units.formatDistance(meters) + (isUnreliable(meters) ? ' *' : ''),
       units.formatLevel(lux),
       formatStop(lux, exposure),
     ];
@@ -49,6 +55,11 @@ export function Falloff({
         levelFactor={levelFactor}
       />
       <FigureTable rows={[headings, ...rows]} getCellColor={getRowColor} />
+      {distances.some(isUnreliable) && (
+        <Text variant="caption" color="textMuted">
+          {formatMessage(messages.unreliableRows)}
+        </Text>
+      )}
     </Section>
   );
 }

@@ -1,13 +1,17 @@
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {Readout} from '../../../components/Readout';
-import {getCandela} from '../../../domain/photometrics/illuminance';
+import {
+  getCandela,
+  isLevelReliable,
+} from '../../../domain/photometrics/illuminance';
 import type {Solution} from '../../../domain/photometrics/solver';
 import {spacing} from '../../../helpers/tokens';
 import type {CalculatorsState} from '../../../store/calculators/slice';
 import {formatFigure, formatStop} from '../figureText';
 import {messages} from '../messages';
 import {useExposure} from '../useExposure';
+import {useModifiers} from '../useModifiers';
 import {useUnits, type Units} from '../useUnits';
 
 type Unknown = CalculatorsState['solver']['unknown'];
@@ -40,6 +44,11 @@ export function SolverReadout({
   const {formatMessage} = useIntl();
   const units = useUnits();
   const {exposure} = useExposure();
+  // The stack is stored, so it may be left over from an earlier job.
+  const modifierNote =
+    useModifiers().transmission === 1
+      ? ''
+      : ` · ${formatMessage(messages.withModifiers)}`;
   const label = formatMessage(messages[unknown]);
   const formatLevel =
     unknown === 'illuminance' ? units.formatOtherLevel : units.formatLevel;
@@ -49,7 +58,12 @@ export function SolverReadout({
         <Readout
           {...formatResult(unknown, solution, units)}
           label={label}
-          caption={`${formatLevel(solution.lux)} · ${formatStop(solution.lux, exposure)}`}
+          caption={`${formatLevel(solution.lux)} · ${formatStop(solution.lux, exposure)}${modifierNote}`}
+          color={
+            isLevelReliable(solution.output, solution.distanceMeters)
+              ? 'text'
+              : 'warning'
+          }
         />
       ) : (
         <Readout
