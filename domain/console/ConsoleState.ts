@@ -19,6 +19,14 @@ export interface Playback {
   lookId: string | null;
 }
 
+/** An effect that the playback's fade brings in or takes out. */
+export interface EffectFade {
+  /** When the effect's first cycle began. */
+  startTimeMs: number;
+  /** The fraction of the effect's size at the start of the fade. */
+  fromScale: number;
+}
+
 /** A confirmed reset or lamp value: the only way into a protected range. */
 export interface FixtureCommand {
   name: string;
@@ -38,8 +46,10 @@ export interface ConsoleState {
   playback: Playback;
   /** The position in the cue list. A preset does not move it. */
   cueId: string | null;
-  /** Start times by effect id. */
+  /** The start times of the running effects, by effect id. */
   effectStartTimesMs: ReadonlyMap<string, number>;
+  /** By effect id. An effect that is not running fades out. */
+  effectFades: ReadonlyMap<string, EffectFade>;
   /** The fixture that the fixture check shows alone. */
   soloFixtureId: string | null;
   /** The slot that the channel check is on. value is null on a slot that it must not raise. */
@@ -62,6 +72,7 @@ export const INITIAL_CONSOLE_STATE: ConsoleState = {
   },
   cueId: null,
   effectStartTimesMs: new Map(),
+  effectFades: new Map(),
   soloFixtureId: null,
   checkedSlot: null,
   command: null,

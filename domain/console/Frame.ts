@@ -1,5 +1,5 @@
 import {SLOT_COUNT} from '../patch/address';
-import type {RigFixture} from './Rig';
+import type {FixturePlan} from './FixturePlan';
 
 export interface UniverseFrame {
   /** SLOT_COUNT values. A slot that is not controlled is 0. */
@@ -44,28 +44,27 @@ export function writeChannel(
   }
 }
 
-/** Claims the fixture's slots, and writes levels, which are by parameter index. */
+/** Claims the fixture's slots, and writes the level of each of its channels. */
 export function writeFixture(
   frame: Frame,
-  {spans, layout}: RigFixture,
-  levels: readonly number[],
+  {fixture: {spans}, channels}: FixturePlan,
 ): void {
-  const {outputParameters} = layout;
+  const channelCount = channels.length;
   for (let spanIndex = 0; spanIndex < spans.length; spanIndex++) {
     const {universe, address, dmxBreak, firstSlot, lastSlot} = spans[spanIndex];
     const universeFrame = ensureUniverse(frame, universe);
-    universeFrame.controlledFlags.fill(1, firstSlot - 1, lastSlot);
-    for (let position = 0; position < outputParameters.length; position++) {
-      const parameter = outputParameters[position];
+    const {values, controlledFlags} = universeFrame;
+    controlledFlags.fill(1, firstSlot - 1, lastSlot);
+    for (let index = 0; index < channelCount; index++) {
+      const {parameter, level} = channels[index];
       if (parameter.dmxBreak === dmxBreak) {
-        const {multiplierIndexes} = parameter;
-        let level = levels[parameter.index];
-        for (let depth = 0; depth < multiplierIndexes.length; depth++) {
-          level *= levels[multiplierIndexes[depth]];
-        }
         // The shift rounds without a call, and keeps all 32 bits.
         const value = (level * parameter.maxValue + 0.5) >>> 0;
-        writeChannel(universeFrame, address, parameter.offsets, value);
+        if (parameter.singleOffset === null) {
+          writeChannel(universeFrame, address, parameter.offsets, value);
+        } else {
+          values[address + parameter.singleOffset - 2] = value;
+        }
       }
     }
   }

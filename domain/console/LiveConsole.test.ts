@@ -174,6 +174,15 @@ describe('stopping', () => {
     expect(desk.renderFrame().size).toBe(0);
   });
 
+  test('release repeats the dark frame, in case a packet is lost', async () => {
+    const {release, transport} = await startConsole();
+
+    release();
+
+    const values = listSentLevels(transport).map(({slots}) => slots[0]);
+    expect(values.slice(-4)).toEqual([200, 0, 0, 0]);
+  });
+
   test('never leaves a reset value as the last frame', async () => {
     const {desk, output, rig, transport} = await startConsole();
     const target = {fixtures: rig.fixtures, name: 'Control1', cellName: null};
@@ -183,7 +192,7 @@ describe('stopping', () => {
     output.stop();
 
     const controlValues = listSentLevels(transport).map(({slots}) => slots[16]);
-    expect(controlValues.slice(-2)).toEqual([124, 0]);
+    expect(controlValues.slice(-4)).toEqual([124, 0, 0, 0]);
   });
 
   test('stays off after the network is lost and returns', async () => {

@@ -2,6 +2,7 @@ import type {ConsoleShow} from './ConsoleState';
 import {createDesk, type Desk} from './Desk';
 import {cancelCommand} from './fixtureActions';
 import {createOutput, type Output, type OutputServices} from './output/Output';
+import {clearStage} from './playbackActions';
 
 /** A desk wired to an output. Each live screen has its own. */
 export interface LiveConsole {
@@ -36,7 +37,7 @@ export function createLiveConsole(
     output,
     release() {
       // Many nodes hold the last frame, so that frame is dark.
-      desk.apply(state => ({...state, isBlackout: true}));
+      desk.apply(clearStage);
       output.stop();
       desk.reset();
     },

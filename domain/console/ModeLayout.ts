@@ -41,6 +41,8 @@ export interface Parameter {
   dmxBreak: number;
   /** Slots from 1, most significant byte first. Empty for a virtual channel. */
   offsets: number[];
+  /** The slot of an 8-bit channel, which a frame writes without a loop. Otherwise null. */
+  singleOffset: number | null;
   maxValue: number;
   isSnap: boolean;
   isEmitter: boolean;
@@ -55,6 +57,8 @@ export interface ModeLayout {
   parametersByName: Map<string, Parameter[]>;
   /** The parameters that have slots. */
   outputParameters: Parameter[];
+  /** The parameters that have slots and follow a virtual channel. */
+  multipliedParameters: Parameter[];
   /** Fractions in 0..1, by parameter index. */
   defaultLevels: number[];
   masterDimmerIndexes: number[];
@@ -85,6 +89,7 @@ function buildParameters(channels: DefinedChannel[]) {
       definition,
       dmxBreak,
       offsets,
+      singleOffset: offsets.length === 1 ? offsets[0] : null,
       maxValue: getMaxValue(definition.byteCount),
       isSnap:
         group !== 'intensity' &&
@@ -131,10 +136,16 @@ function buildModeLayout(type: FixtureType, mode: FixtureMode): ModeLayout {
       .map(({cellName}) => cellName)
       .filter(Boolean),
   );
+  const outputParameters = parameters.filter(
+    parameter => !isVirtual(parameter),
+  );
   return {
     parameters,
     parametersByName,
-    outputParameters: parameters.filter(parameter => !isVirtual(parameter)),
+    outputParameters,
+    multipliedParameters: outputParameters.filter(
+      ({multiplierIndexes}) => multiplierIndexes.length > 0,
+    ),
     defaultLevels: parameters.map(getDefaultLevel),
     masterDimmerIndexes: dimmers
       .filter(({name}) => name !== CELL_DIMMER)

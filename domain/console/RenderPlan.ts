@@ -1,19 +1,10 @@
 import type {ConsoleShow, ConsoleState, Playback} from './ConsoleState';
+import {getEffectRun, type EffectRun} from './effectRuns';
+import {createFixturePlan, type FixturePlan} from './FixturePlan';
 import {computeBaseLevels} from './levels';
 import {computeLocateLevels} from './locate';
-import type {ModeLayout} from './ModeLayout';
 import type {Effect, FixtureLevels} from './records';
 import type {RigFixture} from './Rig';
-
-/** The arrays hold fractions in 0..1, by parameter index. */
-export interface FixturePlan {
-  fixture: RigFixture;
-  layout: ModeLayout;
-  fadeStartLevels: readonly number[];
-  fadeEndLevels: readonly number[];
-  /** Working memory, which each frame overwrites completely. */
-  levels: number[];
-}
 
 /** The part of a frame that does not depend on time. With it, a frame looks up and allocates nothing per fixture. */
 export interface RenderPlan {
@@ -21,7 +12,7 @@ export interface RenderPlan {
   fixtures: FixturePlan[];
   effects: {
     effect: Effect;
-    startTimeMs: number;
+    run: EffectRun;
     /** In phase order. Undefined for a fixture that is not under control. */
     members: (FixturePlan | undefined)[];
   }[];
@@ -36,20 +27,6 @@ const renderPlanCache = new WeakMap<
   ConsoleShow,
   {state: ConsoleState; plan: RenderPlan}
 >();
-
-function createFixturePlan(
-  fixture: RigFixture,
-  fadeStartLevels: number[],
-  fadeEndLevels: number[],
-): FixturePlan {
-  return {
-    fixture,
-    layout: fixture.layout,
-    fadeStartLevels,
-    fadeEndLevels,
-    levels: fadeEndLevels.concat(),
-  };
-}
 
 function getFixturePlan(
   fixture: RigFixture,
@@ -94,14 +71,10 @@ function buildRenderPlan(
   return {
     fixtures,
     effects: effects.flatMap(effect => {
-      const startTimeMs = state.effectStartTimesMs.get(effect.id);
-      return startTimeMs === undefined
-        ? []
-        : {
-            effect,
-            startTimeMs,
-            members: effect.patchEntryIds.map(id => plansById[id]),
-          };
+      const run = getEffectRun(state, effect.id);
+      return run
+        ? {effect, run, members: effect.patchEntryIds.map(id => plansById[id])}
+        : [];
     }),
   };
 }

@@ -1,14 +1,16 @@
 import {canMixColor, PRIMARY_ATTRIBUTES} from './colorMix';
+import type {FixturePlan} from './FixturePlan';
 import type {ModeLayout} from './ModeLayout';
 import type {Effect, EffectTarget, Waveform} from './records';
 
 const MS_PER_MINUTE = 60_000;
+const RADIANS_PER_CYCLE = 2 * Math.PI;
 /** Tilt lags pan by this fraction of a cycle, so that a sine draws a circle. */
 const TILT_PHASE_LAG = 0.25;
 
 /** Each maps a phase in cycles to 0..1. */
 const WAVES: Record<Waveform, (phase: number) => number> = {
-  sine: phase => 0.5 + 0.5 * Math.sin(2 * Math.PI * phase),
+  sine: phase => 0.5 + 0.5 * Math.sin(RADIANS_PER_CYCLE * phase),
   ramp: phase => phase - Math.floor(phase),
   step: phase => (phase - Math.floor(phase) < 0.5 ? 1 : 0),
 };
@@ -85,7 +87,7 @@ export function supportsEffectTarget(
 export function applyEffect(
   effect: Effect,
   elapsedMs: number,
-  members: readonly ({layout: ModeLayout; levels: number[]} | undefined)[],
+  members: readonly (FixturePlan | undefined)[],
 ): void {
   const {target, size} = effect;
   const getWave = WAVES[effect.waveform];
@@ -97,13 +99,13 @@ export function applyEffect(
     if (!fixture) {
       return;
     }
-    const {layout, levels} = fixture;
     const phase = firstPhase - fixtureIndex * phaseStep;
-    const channels = getEffectChannels(layout)[target];
-    for (let position = 0; position < channels.length; position++) {
-      const {index, phaseLag, gain, offset} = channels[position];
+    const effectChannels = getEffectChannels(fixture.layout)[target];
+    for (let position = effectChannels.length - 1; position >= 0; position--) {
+      const {index, phaseLag, gain, offset} = effectChannels[position];
+      const channel = fixture.channels[index];
       const wave = offset + gain * getWave(phase - phaseLag);
-      levels[index] = modulate(levels[index], wave, size);
+      channel.level = modulate(channel.level, wave, size);
     }
   });
 }

@@ -91,6 +91,14 @@ export function getFadeProgress(
     : 1;
 }
 
+/** True when the fixture has dimmers and levels puts all of them at zero. */
+function isDark({masterDimmerIndexes}: ModeLayout, levels: readonly number[]) {
+  return (
+    masterDimmerIndexes.length > 0 &&
+    masterDimmerIndexes.every(index => levels[index] === 0)
+  );
+}
+
 /**
  * Returns a new array of a fixture's levels by parameter index: the playback
  * under the manual levels, before effects and masters.
@@ -105,11 +113,13 @@ export function computeBaseLevels(
   if (fadeProgress < 1) {
     const {parameters} = layout;
     const fromLevels = resolveLevels(layout, playback.fromLevels[id]).levels;
+    // A dark fixture fades up in its new color, and not through the one that it last had.
+    const snapsColor = isDark(layout, fromLevels);
     for (let index = 0; index < levels.length; index++) {
-      const fromLevel = fromLevels[index];
-      const toLevel = levels[index];
-      if (fromLevel !== toLevel && !parameters[index].isSnap) {
-        levels[index] = fromLevel + (toLevel - fromLevel) * fadeProgress;
+      const {isSnap, group} = parameters[index];
+      if (!isSnap && !(snapsColor && group === 'color')) {
+        const fromLevel = fromLevels[index];
+        levels[index] = fromLevel + (levels[index] - fromLevel) * fadeProgress;
       }
     }
   }

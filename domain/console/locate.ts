@@ -1,16 +1,11 @@
 import {PRIMARY_ATTRIBUTES} from './colorMix';
-import {
-  CELL_DIMMER,
-  DIMMER,
-  type ModeLayout,
-  type Parameter,
-} from './ModeLayout';
+import type {ModeLayout, Parameter} from './ModeLayout';
 
 const OPEN_SHUTTER_PATTERN = /^(shutter |led )?(open|on)\b/i;
 
 function getLocateLevel(parameter: Parameter, defaultLevel: number): number {
   const {name, definition, maxValue} = parameter;
-  if (name === DIMMER || name === CELL_DIMMER) {
+  if (parameter.group === 'intensity') {
     return 1;
   }
   if (parameter.group === 'control') {

@@ -8,6 +8,7 @@ import {buildFixtureType} from '../fixtures/buildFixtureType';
 import {GENERIC_FIXTURES} from '../fixtures/genericFixtures';
 import {setGrandMaster} from './fixtureActions';
 import {
+  clearStage,
   findAdjacentCues,
   matchPalette,
   runCue,
@@ -18,9 +19,13 @@ import {recordLook, recordPalette} from './recording';
 import type {Effect, LookLevels, PaletteKind} from './records';
 
 const {dimmer, rgb, rgbw} = GENERIC_FIXTURES;
+const hazer = buildFixtureType({
+  name: 'Hazer',
+  modes: [{name: 'Mode', channels: ['Haze1']}],
+});
 
-function fadeTo(levels: LookLevels) {
-  return runCue(createTestCue({levels, fadeSeconds: 10}));
+function fadeTo(levels: LookLevels, effectIds: string[] = []) {
+  return runCue(createTestCue({levels, effectIds, fadeSeconds: 10}));
 }
 
 describe('cues', () => {
@@ -55,16 +60,38 @@ describe('cues', () => {
   });
 
   test('stops an omitted hazer', () => {
-    const hazer = buildFixtureType({
-      name: 'Hazer',
-      modes: [{name: 'Mode', channels: ['Haze1']}],
-    });
     const engine = createTestEngine({a: [hazer, '1/1']});
     engine.setLevel('a', 'Haze1', 1);
 
     engine.apply(fadeTo({}));
 
     expect(engine.renderSlots(1, 10_000)).toEqual([0]);
+  });
+
+  test('clearing the stage stops a hazer', () => {
+    const engine = createTestEngine({a: [hazer, '1/1']});
+    engine.setLevel('a', 'Haze1', 1);
+
+    engine.apply(clearStage);
+
+    expect(engine.renderSlots(1)).toEqual([0]);
+  });
+
+  test('fades a dark fixture up in its new color', () => {
+    const engine = createTestEngine({a: [rgb, '1/1']});
+
+    engine.apply(fadeTo({a: {Dimmer: 1, ColorAdd_R: 0, ColorAdd_G: 0}}));
+
+    expect(engine.renderSlots(3, 4000)).toEqual([0, 0, 102]);
+  });
+
+  test('fades the color of a lit fixture', () => {
+    const engine = createTestEngine({a: [rgb, '1/1']});
+    engine.setLevel('a', 'Dimmer', 1);
+
+    engine.apply(fadeTo({a: {Dimmer: 1, ColorAdd_R: 0, ColorAdd_G: 0}}));
+
+    expect(engine.renderSlots(3, 4000)).toEqual([153, 153, 255]);
   });
 
   test('lets a fader override a running fade', () => {
@@ -235,6 +262,44 @@ describe('effects', () => {
     engine.apply(runCue(cue), 300);
 
     expect(engine.renderSlots(1, 400)).toEqual([102]);
+  });
+
+  // A step is at its low in the second half of each second, where the level is 1 - size.
+  test('fades out with a cue that omits it', () => {
+    const {engine} = startEffect(dimmer, {waveform: 'step'});
+
+    engine.apply(fadeTo({a: {Dimmer: 1}}), 750);
+
+    expect(
+      [750, 4750, 10_750].flatMap(timeMs => engine.renderSlots(1, timeMs)),
+    ).toEqual([0, 102, 255]);
+  });
+
+  test('fades in with a cue that starts it', () => {
+    const {engine, effect} = startEffect(dimmer, {waveform: 'step'});
+    engine.apply(setEffectRunning(effect, false));
+
+    engine.apply(fadeTo({a: {Dimmer: 1}}, [effect.id]));
+
+    expect(engine.renderSlots(1, 2600)).toEqual([189]);
+  });
+
+  test('starts a second fade from the size that the first had reached', () => {
+    const {engine} = startEffect(dimmer, {waveform: 'step'});
+    engine.apply(fadeTo({a: {Dimmer: 1}}), 750);
+
+    engine.apply(fadeTo({a: {Dimmer: 1}}), 4750);
+
+    expect(engine.renderSlots(1, 4750)).toEqual([102]);
+  });
+
+  test('stops at once by hand during a fade', () => {
+    const {engine, effect} = startEffect(dimmer, {waveform: 'step'});
+    engine.apply(fadeTo({a: {Dimmer: 1}}, [effect.id]));
+
+    engine.apply(setEffectRunning(effect, false), 500);
+
+    expect(engine.renderSlots(1, 750)).toEqual([255]);
   });
 
   test('stops on a cue that omits it', () => {

@@ -1,4 +1,5 @@
 import type {ConsoleAction} from './ConsoleState';
+import {crossfadeEffects} from './effectRuns';
 import {addControlledFixtures, setFixtureLevels} from './fixtureActions';
 import {
   computeBaseLevels,
@@ -16,7 +17,7 @@ import {findFixtures, type RigFixture} from './Rig';
  * no dimmer, such as a hazer, returns to its defaults.
  */
 export function recallLook(
-  look: Look & {id: string},
+  look: Look & {id: string | null},
   fadeSeconds = 0,
 ): ConsoleAction {
   return (previousState, {rig, timeMs}) => {
@@ -43,16 +44,20 @@ export function recallLook(
         durationMs: fadeSeconds * 1000,
         lookId: look.id,
       },
-      // An effect that is already running keeps its phase.
-      effectStartTimesMs: new Map(
-        look.effectIds.map(id => [
-          id,
-          state.effectStartTimesMs.get(id) ?? timeMs,
-        ]),
-      ),
+      ...crossfadeEffects(state, look.effectIds, timeMs),
     };
   };
 }
+
+/** A blackout that also stops fixtures with no dimmer, such as hazers. It claims no further slot. */
+export const clearStage: ConsoleAction = (state, context) => ({
+  ...recallLook({id: null, levels: {}, effectIds: []})(
+    {...state, rawValues: new Map()},
+    context,
+  ),
+  rawValues: state.rawValues,
+  isBlackout: true,
+});
 
 export function runCue(cue: Cue, fadeSeconds = cue.fadeSeconds): ConsoleAction {
   return (state, context) => ({
@@ -110,6 +115,7 @@ export function applyPaletteLevels(
     )(state, context);
 }
 
+/** Acts at once, also during a fade. */
 export function setEffectRunning(
   effect: Effect,
   isRunning: boolean,
@@ -121,6 +127,8 @@ export function setEffectRunning(
     } else {
       effectStartTimesMs.delete(effect.id);
     }
-    return {...state, effectStartTimesMs};
+    const effectFades = new Map(state.effectFades);
+    effectFades.delete(effect.id);
+    return {...state, effectStartTimesMs, effectFades};
   };
 }

@@ -1,6 +1,8 @@
 import {splitAbsoluteAddress} from '../patch/address';
 import type {ConsoleShow, ConsoleState, FixtureCommand} from './ConsoleState';
+import {getEffectScale} from './effectRuns';
 import {applyEffect} from './effects';
+import type {FixturePlan} from './FixturePlan';
 import {
   ensureUniverse,
   readChannel,
@@ -10,37 +12,50 @@ import {
 } from './Frame';
 import {getFadeProgress} from './levels';
 import {getSafeValue} from './protectedRanges';
-import {getRenderPlan, type FixturePlan} from './RenderPlan';
+import {getRenderPlan} from './RenderPlan';
 import type {Rig} from './Rig';
 
 // Loops that run per channel are indexed, because an iterator costs several times more on Hermes.
 
 function interpolateLevels(
-  {fadeStartLevels, fadeEndLevels, levels}: FixturePlan,
+  {channels}: FixturePlan,
   fadeProgress: number,
 ): void {
   const remainingFraction = 1 - fadeProgress;
-  for (let index = levels.length - 1; index >= 0; index--) {
-    const endLevel = fadeEndLevels[index];
-    levels[index] =
-      endLevel + (fadeStartLevels[index] - endLevel) * remainingFraction;
+  for (let index = channels.length - 1; index >= 0; index--) {
+    const channel = channels[index];
+    const {fadeStartLevel, fadeEndLevel} = channel;
+    channel.level =
+      fadeEndLevel + (fadeStartLevel - fadeEndLevel) * remainingFraction;
   }
 }
 
 /** Cell dimmers go to zero with their master, in case the fixture does not link them. */
-function scaleIntensity({layout, levels}: FixturePlan, factor: number): void {
+function scaleIntensity({layout, channels}: FixturePlan, factor: number): void {
   const {masterDimmerIndexes, cellDimmerIndexes, unnamedIndexes} = layout;
   let total = 0;
   for (let position = 0; position < masterDimmerIndexes.length; position++) {
-    const index = masterDimmerIndexes[position];
-    levels[index] *= factor;
-    total += levels[index];
+    const dimmer = channels[masterDimmerIndexes[position]];
+    dimmer.level *= factor;
+    total += dimmer.level;
   }
   for (let position = 0; position < unnamedIndexes.length; position++) {
-    levels[unnamedIndexes[position]] *= factor;
+    channels[unnamedIndexes[position]].level *= factor;
   }
   if (total === 0) {
-    cellDimmerIndexes.forEach(index => (levels[index] = 0));
+    for (let position = 0; position < cellDimmerIndexes.length; position++) {
+      channels[cellDimmerIndexes[position]].level = 0;
+    }
+  }
+}
+
+function applyVirtualChannels({layout, channels}: FixturePlan): void {
+  const {multipliedParameters} = layout;
+  for (let position = 0; position < multipliedParameters.length; position++) {
+    const {index, multiplierIndexes} = multipliedParameters[position];
+    for (let depth = 0; depth < multiplierIndexes.length; depth++) {
+      channels[index].level *= channels[multiplierIndexes[depth]].level;
+    }
   }
 }
 
@@ -118,13 +133,17 @@ export function renderFrame(
   const {fixtures, effects} = getRenderPlan(show, state);
   const fadeProgress = getFadeProgress(state.playback, timeMs);
   fixtures.forEach(plan => interpolateLevels(plan, fadeProgress));
-  for (const {effect, startTimeMs, members} of effects) {
-    applyEffect(effect, timeMs - startTimeMs, members);
+  for (const {effect, run, members} of effects) {
+    const size = effect.size * getEffectScale(run, fadeProgress);
+    if (size > 0) {
+      applyEffect({...effect, size}, timeMs - run.startTimeMs, members);
+    }
   }
   fixtures.forEach(plan => {
     const isMuted = soloFixtureId !== null && plan.fixture.id !== soloFixtureId;
     scaleIntensity(plan, isMuted ? 0 : masterLevel);
-    writeFixture(frame, plan.fixture, plan.levels);
+    applyVirtualChannels(plan);
+    writeFixture(frame, plan);
   });
   writeRawValues(frame, show.rig, state);
   excludeProtectedValues(frame, show.rig);

@@ -100,9 +100,14 @@ export function analyzeCurve({
   points,
   target,
 }: Pick<Curve, 'points' | 'target'>): CurveAnalysis {
+  const risingPoints = findMonotonicPoints(points, 1);
+  const fallingPoints = findMonotonicPoints(points, -1);
+  // The direction that keeps more readings wins, so that a mistyped end does not reverse the curve.
   const isFalling =
-    points.length > 1 && points[points.length - 1].reading < points[0].reading;
-  const usedPoints = findMonotonicPoints(points, isFalling ? -1 : 1);
+    fallingPoints.length === risingPoints.length
+      ? points[points.length - 1]?.reading < points[0]?.reading
+      : fallingPoints.length > risingPoints.length;
+  const usedPoints = isFalling ? fallingPoints : risingPoints;
   return {
     isFalling,
     usedPoints,

@@ -65,6 +65,19 @@ describe('correction', () => {
     expect(wrongWayPoints).toEqual([{dmx: 128, reading: 240}]);
   });
 
+  test.each([
+    [0, {0: 2000, 64: 250, 128: 500, 191: 750, 255: 1000}],
+    [255, {0: 40, 64: 250, 128: 500, 191: 750, 255: 10}],
+  ])(
+    'keeps its direction when the reading at %d is mistyped',
+    (dmx, readings) => {
+      expect(analyzeReadings(readings)).toMatchObject({
+        isFalling: false,
+        wrongWayPoints: [{dmx}],
+      });
+    },
+  );
+
   test.each<Record<number, number>>([{}, {0: 5}, {0: 5, 255: 5}])(
     'has no correction for %j',
     readings => {

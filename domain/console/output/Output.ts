@@ -11,6 +11,8 @@ import {OFF_STATUS, type OutputStatus, type StopCause} from './OutputStatus';
 
 /** 40 frames per second, below the DMX limit of 44. */
 export const FRAME_INTERVAL_MS = 25;
+/** Nothing follows the last frame to make up for a packet lost on Wi-Fi, so a change in it is repeated. */
+const FINAL_FRAME_SEND_COUNT = 3;
 /** Each joined group can draw a console's traffic onto the show's Wi-Fi. */
 const MAX_EXPECTED_UNIVERSE_COUNT = 8;
 
@@ -63,7 +65,10 @@ export function createOutput(
 
   function stop(cause?: StopCause) {
     if (run) {
-      run.sendLiveUniverses(renderFinalFrame(), clock.getMonotonicTimeMs());
+      const frame = renderFinalFrame();
+      for (let count = 0; count < FINAL_FRAME_SEND_COUNT; count++) {
+        run.sendLiveUniverses(frame, clock.getMonotonicTimeMs());
+      }
       endRun(cause ?? null);
     }
   }
