@@ -1,6 +1,5 @@
 import differenceBy from 'lodash-es/differenceBy';
 import {TEMPORARY_DIRECTORY} from '../domain/files/paths';
-import {settlePromise} from '../domain/tasks/settlePromise';
 import {defineScopedMessages, intl} from '../helpers/intl';
 import type {Toast} from '../helpers/toast';
 import {startFileCleanup} from '../store/files/startFileCleanup';
@@ -38,7 +37,9 @@ export async function startBackgroundWork(
   store.dispatch(watchEntitlement());
 
   // The inbox and sync write temporary files, so this comes first. What stays goes at the next launch.
-  await settlePromise(services.fileStore.deletePath(TEMPORARY_DIRECTORY));
+  await Promise.allSettled([
+    services.fileStore.deletePath(TEMPORARY_DIRECTORY),
+  ]);
   openIncomingFiles(services, showToast);
 
   await startFileCleanup(context);

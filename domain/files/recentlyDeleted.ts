@@ -49,6 +49,10 @@ export function countDaysLeft({deletedAt}: Deletion, timeMs: number): number {
   return Math.max(0, RETENTION_DAY_COUNT - elapsedDayCount);
 }
 
+export function clearDeletedAt({tableName, record}: TableRecord): TableRecord {
+  return {tableName, record: {...record, deletedAt: null}};
+}
+
 /** Returns the deleted ones among the stored versions of roots and the shows, scouts and folders around them. */
 export function collectDeletedRecords(
   tables: RecordTables,

@@ -1,5 +1,4 @@
 import type {SecretStore} from '../../services/device';
-import {settlePromise} from '../tasks/settlePromise';
 
 /** Also replaces an unreadable value: a transfer to a new Android device copies it without its encryption key. */
 export async function getOrCreateSecret(
@@ -7,7 +6,7 @@ export async function getOrCreateSecret(
   key: string,
   createValue: () => string,
 ): Promise<string> {
-  const stored = await settlePromise(secretStore.getSecret(key));
+  const [stored] = await Promise.allSettled([secretStore.getSecret(key)]);
   if (stored.status === 'fulfilled' && stored.value) {
     return stored.value;
   }

@@ -17,7 +17,7 @@ export interface Purchase {
  * Access follows the store's state, never a date. A lapsed purchase that is
  * still set to renew has a renewal that this device has not received yet.
  */
-function grantsAccess({state, willRenew}: Purchase): boolean {
+export function grantsAccess({state, willRenew}: Purchase): boolean {
   return state === 'purchased' || (state === 'lapsed' && willRenew);
 }
 
@@ -30,13 +30,22 @@ function estimateRenewalTime(purchase: Purchase, timeMs: number): number {
   return addMonths(purchase.purchasedAt, monthCount).getTime();
 }
 
+/** Throws when no purchase grants access, and a renewal or trialEndsAt is unknown. */
 export function decideEntitlement(
   purchases: readonly Purchase[],
-  trialEndsAt: number,
+  trialEndsAt: number | null,
   timeMs: number,
 ): Entitlement {
   const granting = purchases.filter(grantsAccess);
   if (granting.length === 0) {
+    if (purchases.some(({state}) => state === 'unknown')) {
+      throw new Error(
+        'The store reports no renewal status for an expired purchase',
+      );
+    }
+    if (trialEndsAt === null) {
+      throw new Error('trialEndsAt is required when no purchase grants access');
+    }
     return getTrialEntitlement(trialEndsAt, timeMs);
   }
   const renewing = granting.find(purchase => purchase.willRenew);

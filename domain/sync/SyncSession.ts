@@ -2,7 +2,6 @@ import chunk from 'lodash-es/chunk';
 import type {FileStore} from '../../services/FileStore';
 import type {SyncStore} from '../../services/sync/SyncStore';
 import {createTemporaryPath, STORED_DIRECTORY} from '../files/paths';
-import {settlePromise} from '../tasks/settlePromise';
 import type {Task} from '../tasks/Task';
 import type {Replica} from './Replica';
 
@@ -26,7 +25,7 @@ export async function runTransfers<Item>(
   for (const group of chunk(items, PARALLEL_TRANSFER_COUNT)) {
     await task.yieldIfDue();
     const transfers = group.map(transfer);
-    await Promise.all(transfers.map(settlePromise));
+    await Promise.allSettled(transfers);
     await Promise.all(transfers);
   }
 }

@@ -1,7 +1,6 @@
 import pickBy from 'lodash-es/pickBy';
 import {findRecord} from '../records/relations';
 import {getRecordKey, parseRecordKey} from '../records/tables';
-import {settlePromise} from '../tasks/settlePromise';
 import {applyVersions, completeChangeSets} from './applyVersions';
 import {parseChangeSet, SYNC_FORMAT_VERSION, type ChangeSet} from './ChangeSet';
 import type {RemoteVersion} from './RecordVersion';
@@ -53,9 +52,9 @@ function downloadChangeSet(
     if (!(await allowMissingFile(session.syncStore.downloadFile(name, path)))) {
       return undefined;
     }
-    const result = await settlePromise(
+    const [result] = await Promise.allSettled([
       session.fileStore.readText(path).then(parseChangeSet),
-    );
+    ]);
     return result.status === 'fulfilled' ? result.value : undefined;
   });
 }

@@ -1,8 +1,16 @@
+import NetInfo, {type NetInfoState} from '@react-native-community/netinfo';
 import type {NativePurchase} from '@trimheight/billing';
+import {Platform} from 'react-native';
 import {PRODUCT_IDS} from '../../domain/subscription/products';
 import {createCoreFakes} from '../../test/fakes/core';
 import {createFakeBillingModule} from '../../test/fakes/libraries/billing';
 import {createStoreBilling} from './storeBilling';
+
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+
+afterEach(() => jest.restoreAllMocks());
 
 const getTime = (month: number, day: number) =>
   new Date(2027, month - 1, day, 12).getTime();
@@ -28,7 +36,7 @@ async function setUp(purchases: NativePurchase[] = [], timeMs = getTime(3, 1)) {
   await launchBilling().getEntitlement();
   core.clock.getTimeMs = () => timeMs;
   fake.state.purchases = purchases;
-  return {...fake, billing: launchBilling()};
+  return {...fake, core, billing: launchBilling()};
 }
 
 test.each([
@@ -85,6 +93,40 @@ test('rejects instead of trusting an empty offline cache', async () => {
   state.isOnline = false;
 
   await expect(billing.getEntitlement()).rejects.toThrow('offline');
+});
+
+test('distrusts Google Play on a network without internet access', async () => {
+  const {billing} = await setUp();
+  jest.replaceProperty(Platform, 'OS', 'android');
+  jest
+    .mocked(NetInfo.fetch)
+    .mockResolvedValue({isInternetReachable: false} as NetInfoState);
+
+  await expect(billing.getEntitlement()).rejects.toThrow('no internet access');
+});
+
+test('rejects when the App Store has no renewal status', async () => {
+  const {billing} = await setUp([
+    createPurchase({state: 'unknown', willRenew: false}),
+  ]);
+
+  await expect(billing.getEntitlement()).rejects.toThrow('no renewal status');
+});
+
+test('counts a purchase that completes during the check', async () => {
+  const {billing, module} = await setUp([createPurchase()]);
+  jest.spyOn(module, 'queryPurchases').mockResolvedValueOnce([]);
+
+  expect(await billing.getEntitlement()).toMatchObject({status: 'active'});
+});
+
+test('grants access when the keychain fails', async () => {
+  const {billing, core} = await setUp([createPurchase()]);
+  const error = new Error('Keystore failure');
+  jest.spyOn(core.secretStore, 'getSecret').mockRejectedValue(error);
+  jest.spyOn(core.secretStore, 'setSecret').mockRejectedValue(error);
+
+  expect(await billing.getEntitlement()).toMatchObject({status: 'active'});
 });
 
 test('grants access when the acknowledgement fails', async () => {

@@ -1,14 +1,18 @@
+import NetInfo from '@react-native-community/netinfo';
 import type {Spec} from '@trimheight/billing';
 import sortBy from 'lodash-es/sortBy';
 import {Platform} from 'react-native';
 import {createEmitter} from '../../domain/events/Observable';
+import {getOrCreateSecret} from '../../domain/secrets/getOrCreateSecret';
 import {
   TRIAL_DURATION_MS,
   type Entitlement,
 } from '../../domain/subscription/Entitlement';
 import {PRODUCT_IDS} from '../../domain/subscription/products';
-import {decideEntitlement} from '../../domain/subscription/purchases';
-import {settlePromise} from '../../domain/tasks/settlePromise';
+import {
+  decideEntitlement,
+  grantsAccess,
+} from '../../domain/subscription/purchases';
 import type {Billing, PurchaseOutcome} from '../../services/billing/Billing';
 import type {CoreServices} from '../../services/CoreServices';
 
@@ -32,12 +36,12 @@ export function createStoreBilling(
   const changes = createEmitter<Entitlement>();
 
   async function getTrialEndsAt() {
-    let startedAt = Number(await secretStore.getSecret(TRIAL_START_KEY));
-    if (!startedAt) {
-      startedAt = clock.getTimeMs();
-      await secretStore.setSecret(TRIAL_START_KEY, String(startedAt));
-    }
-    return startedAt + TRIAL_DURATION_MS;
+    const startedAt = await getOrCreateSecret(
+      secretStore,
+      TRIAL_START_KEY,
+      () => String(clock.getTimeMs()),
+    );
+    return Number(startedAt) + TRIAL_DURATION_MS;
   }
 
   async function listProducts() {
@@ -50,26 +54,42 @@ export function createStoreBilling(
     return sortBy(products, ({id}) => ORDERED_PRODUCT_IDS.indexOf(id));
   }
 
-  async function getEntitlement() {
-    const trialEndsAt = await getTrialEndsAt();
+  async function queryPurchases() {
     const purchases = await getModule().queryPurchases(ORDERED_PRODUCT_IDS);
     // Access never waits for these. The next query repeats one that failed.
-    for (const {state, isAcknowledged, token} of purchases) {
-      if (state !== 'pending' && !isAcknowledged) {
-        settlePromise(getModule().acknowledgePurchase(token));
-      }
-    }
-    const entitlement = decideEntitlement(
-      purchases,
-      trialEndsAt,
-      clock.getTimeMs(),
+    Promise.allSettled(
+      purchases
+        .filter(
+          ({state, isAcknowledged}) => state !== 'pending' && !isAcknowledged,
+        )
+        .map(({token}) => getModule().acknowledgePurchase(token)),
     );
-    if (entitlement.status !== 'active') {
-      // Offline, both stores list purchases from a cache that can be stale or empty.
-      // This call rejects then, so that a subscriber keeps the cached entitlement.
-      await listProducts();
+    return purchases;
+  }
+
+  async function assertStoreReachable() {
+    // Google Play can list products from its cache. Android validates each network itself.
+    if (
+      Platform.OS === 'android' &&
+      !(await NetInfo.fetch()).isInternetReachable
+    ) {
+      throw new Error('The active network has no internet access');
     }
-    return entitlement;
+    await listProducts();
+  }
+
+  async function getEntitlement() {
+    // A subscription does not depend on the keychain.
+    const [trial] = await Promise.allSettled([getTrialEndsAt()]);
+    const trialEndsAt = trial.status === 'fulfilled' ? trial.value : null;
+    let purchases = await queryPurchases();
+    if (!purchases.some(grantsAccess)) {
+      // Offline, both stores list purchases from a cache that can be stale or empty.
+      await assertStoreReachable();
+      // A purchase can complete during that request.
+      purchases = await queryPurchases();
+    }
+    return decideEntitlement(purchases, trialEndsAt, clock.getTimeMs());
   }
 
   async function publishEntitlement() {
@@ -103,7 +123,7 @@ export function createStoreBilling(
       const unsubscribe = changes.subscribe(listener);
       const subscription = getModule().onPurchasesChanged(() => {
         // After a failure the cached entitlement stands until the next refresh.
-        settlePromise(getEntitlement().then(listener));
+        Promise.allSettled([getEntitlement().then(listener)]);
       });
       return () => {
         unsubscribe();

@@ -1,12 +1,11 @@
 import {TurboModuleRegistry, type TurboModule} from 'react-native';
-import ReactNativeBlobUtil from 'react-native-blob-util';
 import {LibraryError, type LibraryFailure} from '../../domain/fixtures/library';
 import type {
   GdtfShareApi,
   ShareDownload,
 } from '../../services/fixture-library/FixtureLibrary';
-import {getAbsolutePath} from '../files/absolutePaths';
-import {superviseRequest} from './superviseRequest';
+import {sendRequest} from '../http/sendRequest';
+import {superviseRequest} from '../http/superviseRequest';
 
 const STATUS_FAILURES: Record<number, LibraryFailure> = {
   401: 'unauthorized',
@@ -17,6 +16,10 @@ const COOKIE_PAIR_PATTERN = /(?:^|,)\s*([^\s=;,]+)=([^;,]*)/g;
 
 interface NetworkingModule extends TurboModule {
   clearCookies(callback: () => void): void;
+}
+
+function createConnectionError(message: string) {
+  return new LibraryError('unreachable', message);
 }
 
 function assertSuccess(url: string, status: number) {
@@ -42,26 +45,20 @@ async function downloadToFile(
   url: string,
   {cookie, targetPath, expectedBytes, task}: ShareDownload,
 ) {
-  let receivedBytes = 0;
-  const transfer = ReactNativeBlobUtil.config({
-    path: getAbsolutePath(targetPath),
-  }).fetch('GET', url, {Cookie: cookie});
-  transfer.progress((received, total) => {
-    receivedBytes = received;
-    // The total is -1 for a compressed or chunked response.
-    task.reportProgress(
-      received / Math.max(total > 0 ? total : expectedBytes, received, 1),
-    );
-  });
-  const response = await superviseRequest(
+  const {status} = await sendRequest(
     {
-      response: transfer,
-      abort: () => transfer.cancel(),
-      getReceivedBytes: () => receivedBytes,
+      method: 'GET',
+      url,
+      headers: {Cookie: cookie},
+      responsePath: targetPath,
+      onDownloadProgress: (received, total) =>
+        task.reportProgress(
+          received / Math.max(total > 0 ? total : expectedBytes, received, 1),
+        ),
     },
-    task,
+    {task, createConnectionError},
   );
-  assertSuccess(url, response.info().status);
+  assertSuccess(url, status);
 }
 
 /** baseUrl ends with a slash. */
@@ -80,7 +77,7 @@ export function createGdtfShareApi(baseUrl: string): GdtfShareApi {
       });
       const response = await superviseRequest(
         {response: pendingResponse, abort: () => controller.abort()},
-        task,
+        {task, createConnectionError},
       );
       assertSuccess(url, response.status);
       const cookie = createCookieHeader(

@@ -1,10 +1,23 @@
 import type {Spec} from '@trimheight/drive-auth';
 import {SyncError, type SyncErrorReason} from '../../domain/sync/SyncError';
+import type {Task} from '../../domain/tasks/Task';
 import {getErrorMessage} from '../../domain/text/getErrorMessage';
 import type {FileStore} from '../../services/FileStore';
-import {sendRequest, type HttpRequest, type HttpResponse} from './sendRequest';
+import {
+  sendRequest,
+  type HttpRequest,
+  type HttpResponse,
+} from '../http/sendRequest';
 
 const MAX_ERROR_TEXT_LENGTH = 300;
+
+interface DriveRequest extends HttpRequest {
+  task?: Task;
+}
+
+function createConnectionError(message: string) {
+  return new SyncError('unreachable', message);
+}
 
 // The body is searched as text, because a proxy's error page is not JSON.
 function getErrorReason({status, text}: HttpResponse): SyncErrorReason | null {
@@ -31,7 +44,7 @@ export function createDriveClient(
     token = await getAuthModule()
       .requestToken(isInteractive)
       .catch(error => {
-        throw new SyncError('unreachable', getErrorMessage(error));
+        throw createConnectionError(getErrorMessage(error));
       });
     if (!token) {
       throw new SyncError('signedOut', 'Drive access has not been granted');
@@ -39,14 +52,24 @@ export function createDriveClient(
     return token;
   }
 
-  function sendWithToken(request: HttpRequest, accessToken: string) {
-    return sendRequest(fileStore, {
-      ...request,
-      headers: {...request.headers, Authorization: `Bearer ${accessToken}`},
-    });
+  async function sendWithToken(
+    {task, ...request}: DriveRequest,
+    accessToken: string,
+  ) {
+    const headers = {
+      ...request.headers,
+      Authorization: `Bearer ${accessToken}`,
+    };
+    const response = await sendRequest(
+      {...request, headers},
+      {task, createConnectionError},
+    );
+    return request.responsePath && response.status >= 400
+      ? {...response, text: await fileStore.readText(request.responsePath)}
+      : response;
   }
 
-  async function sendAuthorized(request: HttpRequest): Promise<HttpResponse> {
+  async function sendAuthorized(request: DriveRequest): Promise<HttpResponse> {
     const firstToken = token ?? (await requestToken(false));
     let response = await sendWithToken(request, firstToken);
     if (response.status === 401) {

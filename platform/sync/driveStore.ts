@@ -1,6 +1,7 @@
 import type {Spec} from '@trimheight/drive-auth';
 import {createTemporaryPath} from '../../domain/files/paths';
 import {SyncError} from '../../domain/sync/SyncError';
+import type {Task} from '../../domain/tasks/Task';
 import type {FileStore} from '../../services/FileStore';
 import type {SyncStore} from '../../services/sync/SyncStore';
 import {createDriveClient} from './driveClient';
@@ -56,6 +57,7 @@ export function createDriveStore(
     url: string,
     sourcePath: string,
     offset: number,
+    task?: Task,
   ): Promise<number | null> {
     const sizeBytes = await fileStore.getSize(sourcePath);
     const length = Math.min(UPLOAD_CHUNK_BYTES, sizeBytes - offset);
@@ -71,6 +73,7 @@ export function createDriveStore(
           'Content-Range': `bytes ${range}/${sizeBytes}`,
         },
         bodyPath,
+        task,
       });
       if (status !== RESUME_INCOMPLETE_STATUS) {
         return null;
@@ -118,20 +121,22 @@ export function createDriveStore(
       return [...listed.keys()];
     },
 
-    async uploadFile(name, sourcePath) {
+    async uploadFile(name, sourcePath, task) {
       const url = await startUpload(name);
       let offset: number | null = 0;
       while (offset !== null) {
-        offset = await uploadChunk(url, sourcePath, offset);
+        await task?.yieldIfDue();
+        offset = await uploadChunk(url, sourcePath, offset, task);
       }
     },
 
-    async downloadFile(name, targetPath) {
+    async downloadFile(name, targetPath, task) {
       const [{id, size}] = getCopies(name);
       await sendAuthorized({
         method: 'GET',
         url: `${filesUrl}/${id}?alt=media`,
         responsePath: targetPath,
+        task,
       });
       const sizeBytes = await fileStore.getSize(targetPath);
       if (sizeBytes !== Number(size)) {

@@ -1,14 +1,15 @@
 import {randomBytes} from 'node:crypto';
 import {createMemorySyncStore} from '../../dev/stand-ins/sync/MemorySyncStore';
+import {CanceledError, createTask} from '../../domain/tasks/Task';
 import type {SyncStore} from '../../services/sync/SyncStore';
 import {files, resetFileSystem} from '../../test/fakes/libraries/blobUtil';
 import {createFakeICloudModule} from '../../test/fakes/libraries/icloud';
 import {createErrorReply, DriveServer} from '../../test/fakes/sync/DriveServer';
 import {getAbsolutePath} from '../files/absolutePaths';
 import {fileStore} from '../files/fileStore';
+import {STALL_TIMEOUT_MS} from '../http/superviseRequest';
 import {createDriveStore, UPLOAD_CHUNK_BYTES} from './driveStore';
 import {createICloudStore, ICLOUD_TIMEOUT_MS} from './iCloudStore';
-import {STALL_TIMEOUT_MS} from './sendRequest';
 
 jest.mock('react-native-blob-util', () =>
   require('../../test/fakes/libraries/blobUtilHttp'),
@@ -91,6 +92,14 @@ describe('Drive', () => {
     await drive.uploadFile('a', SOURCE_PATH);
 
     expect([...server.files.values()][0].content.equals(content)).toBe(true);
+  });
+
+  test('stops an upload when its task is canceled', async () => {
+    const task = createTask({signal: {aborted: true}});
+
+    await expect(
+      drive.uploadFile('a', SOURCE_PATH, task),
+    ).rejects.toBeInstanceOf(CanceledError);
   });
 
   test('renews an expired token', async () => {

@@ -1,5 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {
+  clearDeletedAt,
   collectDeletedRecords,
   collectPurgedRecords,
   countDaysLeft,
@@ -27,10 +28,7 @@ export function restoreDeletion({records}: Deletion): AppThunk<Undo> {
     const restored = collectDeletedRecords(
       getState().records.tables,
       records,
-    ).map(({tableName, record}) => ({
-      tableName,
-      record: {...record, deletedAt: null},
-    }));
+    ).map(clearDeletedAt);
     return dispatch(saveRecords(createBatch(restored)));
   };
 }

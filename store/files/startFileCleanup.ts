@@ -2,7 +2,6 @@ import intersection from 'lodash-es/intersection';
 import isEqual from 'lodash-es/isEqual';
 import {STORED_DIRECTORY} from '../../domain/files/paths';
 import {listReferencedPaths} from '../../domain/files/referencedPaths';
-import {settlePromise} from '../../domain/tasks/settlePromise';
 import {hasQuarantinedRows} from '../persistence/valueStore';
 import {watchState, type StoreContext} from '../StoreContext';
 import {purgeExpiredDeletions} from './recentlyDeleted';
@@ -67,7 +66,7 @@ export async function startFileCleanup(context: StoreContext): Promise<void> {
   watchState(
     store,
     state => state.files.releasedPaths,
-    paths => settlePromise(deleteUnreferenced(context, paths)),
+    paths => Promise.allSettled([deleteUnreferenced(context, paths)]),
   );
 
   // With sync on, the purge waits to learn whether another device has restored a record.
@@ -84,5 +83,5 @@ export async function startFileCleanup(context: StoreContext): Promise<void> {
     store.dispatch(purgeExpiredDeletions());
   }
 
-  await settlePromise(sweepStoredFiles(context));
+  await Promise.allSettled([sweepStoredFiles(context)]);
 }

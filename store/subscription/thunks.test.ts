@@ -44,3 +44,33 @@ test('locks when the store reports a refund', async () => {
 
   expect(selectIsLocked(store.getState())).toBe(true);
 });
+
+test('unlocks when the store answers after the timeout', async () => {
+  const {store, services} = await openTestStore();
+  services.billing.setStatus('expired');
+  services.billing.getEntitlement = () =>
+    new Promise(resolve =>
+      setTimeout(
+        () => resolve({status: 'active', trialEndsAt: null, renewsAt: null}),
+        2 * STORE_TIMEOUT_MS,
+      ),
+    );
+
+  store.dispatch(refreshEntitlement());
+  await jest.advanceTimersByTimeAsync(2 * STORE_TIMEOUT_MS);
+
+  expect(selectIsLocked(store.getState())).toBe(false);
+});
+
+test('resumes the trial offline when a fast clock is corrected', async () => {
+  const {store, services} = await openTestStore();
+  const timeMs = Date.now();
+  services.billing.connection = 'unreachable';
+  jest.setSystemTime(timeMs + TRIAL_DURATION_MS);
+  await store.dispatch(refreshEntitlement());
+
+  jest.setSystemTime(timeMs);
+  await store.dispatch(refreshEntitlement());
+
+  expect(selectIsLocked(store.getState())).toBe(false);
+});

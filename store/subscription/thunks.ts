@@ -1,7 +1,6 @@
 import {getTrialEntitlement} from '../../domain/subscription/Entitlement';
 import type {Product} from '../../domain/subscription/products';
 import {rejectAfterTimeout} from '../../domain/tasks/rejectAfterTimeout';
-import {settlePromise} from '../../domain/tasks/settlePromise';
 import type {AppThunk} from '../rootReducer';
 import {entitlementChanged, selectEntitlement} from './slice';
 
@@ -11,7 +10,7 @@ export const STORE_TIMEOUT_MS = 10_000;
 function refreshTrial(): AppThunk<Promise<void>> {
   return async (dispatch, getState, {billing, clock}) => {
     const trialEndsAt = await billing.getTrialEndsAt();
-    if (selectEntitlement(getState()).status === 'trial') {
+    if (selectEntitlement(getState()).status !== 'active') {
       dispatch(
         entitlementChanged(getTrialEntitlement(trialEndsAt, clock.getTimeMs())),
       );
@@ -19,18 +18,20 @@ function refreshTrial(): AppThunk<Promise<void>> {
   };
 }
 
-/** Resolves false, and keeps a cached subscription, when the store is slow or unreachable. */
+/** Resolves false, and keeps a cached subscription, when the store is slow or unreachable. A late answer still applies. */
 export function refreshEntitlement(): AppThunk<Promise<boolean>> {
   return async (dispatch, _getState, {billing}) => {
-    const result = await settlePromise(
-      rejectAfterTimeout(billing.getEntitlement(), STORE_TIMEOUT_MS),
-    );
+    const update = billing
+      .getEntitlement()
+      .then(entitlement => dispatch(entitlementChanged(entitlement)));
+    const [result] = await Promise.allSettled([
+      rejectAfterTimeout(update, STORE_TIMEOUT_MS),
+    ]);
     if (result.status === 'fulfilled') {
-      dispatch(entitlementChanged(result.value));
       return true;
     }
     // An unreadable keychain leaves the cached trial as it is.
-    await settlePromise(dispatch(refreshTrial()));
+    await Promise.allSettled([dispatch(refreshTrial())]);
     return false;
   };
 }

@@ -15,7 +15,6 @@ import {createDevice} from '../../domain/network/records';
 import {createPatchEntry, createShow} from '../../domain/patch/records';
 import type {RecordBatch} from '../../domain/records/tables';
 import {SYNC_FORMAT_VERSION, type ChangeSet} from '../../domain/sync/ChangeSet';
-import {settlePromise} from '../../domain/tasks/settlePromise';
 import {openSyncDevice} from '../../test/sync/openSyncDevice';
 import {
   purgeDeletions,
@@ -163,6 +162,18 @@ describe('conflicts', () => {
     await syncInOrder(tablet, phone);
 
     expect(phone.getTables().shows[show.id].name).toBe('Earlier');
+  });
+
+  test('restoring a version undeletes the show around it', async () => {
+    await shareRecords({shows: [show], patchEntries: [entry]});
+    phone.dispatch(updateRecord('patchEntries', entry.id, {label: 'Key'}));
+    tablet.dispatch(updateRecord('patchEntries', entry.id, {label: 'Fill'}));
+    await syncInOrder(tablet, phone);
+    phone.dispatch(deleteRecords({shows: [show]}));
+
+    phone.dispatch(restoreConflicts(phone.getConflicts()));
+
+    expect(phone.getTables().shows[show.id].deletedAt).toBeNull();
   });
 
   test('discarding on one device clears the other', async () => {
@@ -317,8 +328,8 @@ describe.each([
         patchEntries: [{...entry, fixtureTypeId: type.id}],
       }),
     );
-    await settlePromise(phone.runSession());
-    await settlePromise(tablet.runSession());
+    await Promise.allSettled([phone.runSession()]);
+    await Promise.allSettled([tablet.runSession()]);
   });
 
   test('delays no unrelated record', () => {

@@ -1,4 +1,8 @@
 import sortBy from 'lodash-es/sortBy';
+import {
+  clearDeletedAt,
+  collectDeletedRecords,
+} from '../../domain/files/recentlyDeleted';
 import {createBatch} from '../../domain/records/tables';
 import type {Conflict} from '../../domain/sync/RecordVersion';
 import {createShortId} from '../../domain/sync/remoteNames';
@@ -64,15 +68,18 @@ export function discardConflicts(
   };
 }
 
-/** Saves losing versions as new edits. Of several versions of one record, the latest stays. */
+/** Saves losing versions as new edits, and undeletes what is around them. Of several versions of one record, the latest stays. */
 export function restoreConflicts(
   restored: readonly Conflict[],
 ): AppThunk<Undo> {
-  return dispatch => {
+  return (dispatch, getState) => {
+    const undeleted = collectDeletedRecords(
+      getState().records.tables,
+      restored.filter(({record}) => record.deletedAt === null),
+    ).map(clearDeletedAt);
+    const versions = sortBy(restored, ({record}) => record.updatedAt);
     const undoSave = dispatch(
-      saveRecords(
-        createBatch(sortBy(restored, ({record}) => record.updatedAt)),
-      ),
+      saveRecords(createBatch([...undeleted, ...versions])),
     );
     const undoDiscard = dispatch(discardConflicts(restored));
     return () => {

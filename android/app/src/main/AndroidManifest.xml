@@ -23,6 +23,7 @@
   <application
     android:name=".MainApplication"
     android:allowBackup="false"
+    android:hasFragileUserData="true"
     android:icon="@mipmap/ic_launcher"
     android:label="@string/app_name"
     android:supportsRtl="false"

@@ -1,4 +1,3 @@
-import {LibraryError} from '../../domain/fixtures/library';
 import type {Task} from '../../domain/tasks/Task';
 import {getErrorMessage} from '../../domain/text/getErrorMessage';
 
@@ -9,17 +8,23 @@ export const STALL_TIMEOUT_MS = 60_000;
 interface PendingRequest<Response> {
   response: Promise<Response>;
   abort: () => void;
-  getReceivedBytes?: () => number;
+  getTransferredBytes?: () => number;
+}
+
+export interface SupervisionOptions {
+  task?: Task;
+  /** Creates the caller's error for a failed or stalled connection. */
+  createConnectionError: (message: string) => Error;
 }
 
 /** Waits for a response, and aborts the request when task is canceled or the transfer stalls. */
 export function superviseRequest<Response>(
   request: PendingRequest<Response>,
-  task: Task,
+  {task, createConnectionError}: SupervisionOptions,
 ): Promise<Response> {
   let timer: ReturnType<typeof setInterval>;
   return new Promise<Response>((resolve, reject) => {
-    let lastReceivedBytes = 0;
+    let previousBytes = 0;
     let stalledMs = 0;
 
     function abortRequest(reason: unknown) {
@@ -28,23 +33,22 @@ export function superviseRequest<Response>(
     }
 
     timer = setInterval(() => {
-      task.yieldIfDue().catch(abortRequest);
-      const receivedBytes = request.getReceivedBytes?.() ?? 0;
+      task?.yieldIfDue().catch(abortRequest);
+      const transferredBytes = request.getTransferredBytes?.() ?? 0;
       stalledMs =
-        receivedBytes === lastReceivedBytes ? stalledMs + POLL_INTERVAL_MS : 0;
-      lastReceivedBytes = receivedBytes;
+        transferredBytes === previousBytes ? stalledMs + POLL_INTERVAL_MS : 0;
+      previousBytes = transferredBytes;
       if (stalledMs >= STALL_TIMEOUT_MS) {
         abortRequest(
-          new LibraryError(
-            'unreachable',
-            `No data arrived for ${STALL_TIMEOUT_MS} ms`,
+          createConnectionError(
+            `No data was transferred for ${STALL_TIMEOUT_MS} ms`,
           ),
         );
       }
     }, POLL_INTERVAL_MS);
 
     request.response.then(resolve, error =>
-      reject(new LibraryError('unreachable', getErrorMessage(error))),
+      reject(createConnectionError(getErrorMessage(error))),
     );
   }).finally(() => clearInterval(timer));
 }
