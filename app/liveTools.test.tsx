@@ -18,6 +18,9 @@ import {
   SCAN_DURATION_MS,
 } from '../test/network/openTool';
 
+// The Toolbox stays covered, and rendering it is a third of each test's time.
+jest.mock('../views/toolbox/Toolbox', () => ({Toolbox: () => null}));
+
 /** Lets the one-off timers of navigation and storage finish. */
 const SETTLING_DURATION_MS = 8000;
 

@@ -105,6 +105,17 @@ test('Botex, DMXcat: keeps the type that the user gave a node that reports as a 
   ]);
 });
 
+test('keeps edits that equal what a scan without the ArtPollReply reports', async () => {
+  const {saveScan, addEditedDevice} = await openStore();
+  const edits = {name: 'FOH', type: 'console'} as const;
+  const report = {...NODE, cids: CONSOLE.cids};
+  addEditedDevice(report, edits);
+
+  saveScan({...report, ...edits, mac: null, style: null, usesDhcp: null});
+
+  expect(saveScan(report)).toMatchObject([edits]);
+});
+
 test("follows the device's own name until the user sets one", async () => {
   const {saveScan} = await openStore();
   saveScan(NODE);

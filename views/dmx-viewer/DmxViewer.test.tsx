@@ -1,6 +1,9 @@
 import {act} from '@testing-library/react-native';
 import {createSample} from '../../dev/samples/show.sample';
-import {WIFI_INTERFACE} from '../../dev/stand-ins/network/interfaces';
+import {
+  ETHERNET_INTERFACE,
+  WIFI_INTERFACE,
+} from '../../dev/stand-ins/network/interfaces';
 import {intl} from '../../helpers/intl';
 import {
   createArtDmxPacket,
@@ -20,6 +23,9 @@ import {
   limitRenderedRows,
   openTool,
 } from '../../test/network/openTool';
+
+// The Toolbox stays covered, and rendering it is a third of each test's time.
+jest.mock('../toolbox/Toolbox', () => ({Toolbox: () => null}));
 
 limitRenderedRows();
 
@@ -125,6 +131,18 @@ describe('DMX Viewer', () => {
     expectText(/Add 10\.101\.50\.12 as a destination/);
   });
 
+  test('offers Wi-Fi when nothing arrives on Ethernet', async () => {
+    await openTool('DmxViewer', {
+      prepare: ({showNetwork}) =>
+        showNetwork.setInterfaces([WIFI_INTERFACE, ETHERNET_INTERFACE]),
+    });
+    await advanceTime(2100);
+
+    await press(/^The other connection/);
+
+    expectText(/^Still listening on Wi-Fi/);
+  });
+
   test('shows a failed join', async () => {
     const {transport} = await openTool('DmxViewer');
 
@@ -173,6 +191,15 @@ describe('flicker finder', () => {
     await act(async () => showNetwork.setInterfaces([WIFI_INTERFACE]));
 
     expectText('1/24 · 102 Spot SL · Dimmer');
+  });
+
+  test('does not call a silent universe steady', async () => {
+    await openTool('DmxViewer');
+
+    await press('Find flicker');
+    await advanceTime(2100);
+
+    expectText('Nothing heard on sACN universe 1');
   });
 
   test('restarts from the present levels', async () => {

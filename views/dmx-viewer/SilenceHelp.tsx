@@ -57,6 +57,9 @@ export function SilenceHelp(props: SilenceHelpProps) {
   const {showNetwork, links} = useServices();
   const describeUniverse = useDescribeUniverse();
   const networkInterface = useObservable(showNetwork.activeInterface);
+  const otherInterface = useObservable(showNetwork.interfaces).find(
+    ({name}) => name !== networkInterface?.name,
+  );
   if (!networkInterface) {
     return null;
   }
@@ -80,6 +83,16 @@ export function SilenceHelp(props: SilenceHelpProps) {
       <Suggestions {...props} />
       <Section title={formatMessage(messages.likelyCauses)}>
         <RowGroup>
+          {otherInterface && (
+            <Row
+              title={formatMessage(messages['cause.interface'])}
+              subtitle={formatMessage(messages['cause.interface.hint'], {
+                networkInterface: describeInterface(otherInterface),
+              })}
+              hasChevron
+              onPress={() => showNetwork.selectInterface(otherInterface.name)}
+            />
+          )}
           <Row
             title={formatMessage(messages['cause.unicast'])}
             subtitle={formatMessage(

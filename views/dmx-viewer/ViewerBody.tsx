@@ -17,7 +17,7 @@ export function ViewerBody({
   const failure = useViewerState(viewer, 'failure');
   const selection = {viewer, selectedIndex, onSelectSlot};
 
-  if (mode === 'flicker' && flicker) {
+  if (mode === 'flicker' && flicker && !isSilent) {
     return <FlickerList {...selection} flicker={flicker} />;
   }
   // A failed socket already explains the silence.

@@ -84,6 +84,8 @@ export const messages = defineScopedMessages('dmxViewer', {
     'Still listening on {networkInterface}, UDP port {port}{group, select, none {} other {, multicast {group}}}.',
   heardInstead: 'Heard instead',
   likelyCauses: 'Likely causes',
+  'cause.interface': 'The other connection',
+  'cause.interface.hint': 'Tap to listen on {networkInterface}.',
   'cause.unicast': 'The console sends unicast',
   'cause.unicast.sacn':
     'Unicast goes only to the nodes. Add {address} as a destination on the console, or turn on multicast.',

@@ -19,6 +19,9 @@ import {
   SCAN_DURATION_MS,
 } from '../../test/network/openTool';
 
+// The Toolbox stays covered, and rendering it is a third of each test's time.
+jest.mock('../toolbox/Toolbox', () => ({Toolbox: () => null}));
+
 beforeEach(() => {
   jest.useFakeTimers().clearAllTimers();
 });

@@ -88,8 +88,7 @@ export const messages = defineScopedMessages('networkDevices', {
   notes: 'Notes',
   openWebPage: 'Web page',
   ports: 'Ports',
-  portsFooter:
-    'As the device reported them in the last scan. Tap one to see its levels.',
+  portsFooter: 'As the device last reported them. Tap one to see its levels.',
   'port.output': 'Port {portNumber}',
   'port.input': 'Port {portNumber} input',
   portActive: 'Data',

@@ -91,6 +91,7 @@ export const scenes: Scene[] = [
   createScene('rig-check', RIG_CHECK, {rig: 'loadIn'}),
   createScene('rig-check-healthy', RIG_CHECK),
   createScene('rig-check-off-by-one', RIG_CHECK, {rig: 'offByOne'}),
+  createScene('rig-check-partial', RIG_CHECK, {rig: 'idleNodes'}),
   createScene('detector', [DETECTOR, 8000]),
   createScene('detector-detail', [DETECTOR, 4000, /^Art-Net/]),
   createScene('detector-silent', [DETECTOR, 1200], {

@@ -1,3 +1,4 @@
+import pick from 'lodash-es/pick';
 import {createDevice, type Device, type DeviceReport} from '../records';
 
 /** Some software sends this CID from every machine. */
@@ -86,19 +87,37 @@ export function getReportedName({name, ip}: DeviceReport): string {
   return name || ip;
 }
 
+/** A scan can miss a device's reply or its sACN, which must not change what it is known as. */
+function fillMissingIdentity(
+  report: DeviceReport,
+  previous: DeviceReport | undefined,
+): DeviceReport {
+  if (!previous) {
+    return report;
+  }
+  const isReplyMissing = report.usesDhcp === null && previous.usesDhcp !== null;
+  return {
+    ...report,
+    ...(isReplyMissing &&
+      pick(previous, 'name', 'type', 'style', 'firmware', 'usesDhcp')),
+    cids: report.cids.length > 0 ? report.cids : previous.cids,
+  };
+}
+
 /** Returns the device as seen at timeMs. It keeps the notes, and a name or type that the user set. */
 export function applyReport(
   device: Device | undefined,
-  report: DeviceReport,
+  heardReport: DeviceReport,
   timeMs: number,
 ): Device {
+  const previous = device?.report;
+  const report = fillMissingIdentity(heardReport, previous);
   const {ip, mac, type, protocols} = report;
   const name = getReportedName(report);
   const sighting = {ip, protocols, report, lastSeen: timeMs};
   if (!device) {
     return createDevice({...sighting, name, type, mac});
   }
-  const previous = device.report;
   return {
     ...device,
     ...sighting,
@@ -107,12 +126,7 @@ export function applyReport(
         ? name
         : device.name,
     type: device.type === previous?.type ? type : device.type,
-    // A scan can hear a device on one protocol only, which must not erase its other identity.
     mac: mac ?? device.mac,
-    report: {
-      ...report,
-      cids: report.cids.length > 0 ? report.cids : (previous?.cids ?? []),
-    },
   };
 }
 
