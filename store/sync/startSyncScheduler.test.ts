@@ -5,6 +5,7 @@ import {
 } from '../../test/fakes/createFakeServices';
 import {openTestStore} from '../../test/openTestStore';
 import {saveRecords} from '../records/thunks';
+import {watchState} from '../StoreContext';
 import {selectPendingCount} from './selectors';
 import {EDIT_DELAY_MS, startSyncScheduler} from './startSyncScheduler';
 import {disableSync, enableSync} from './thunks';
@@ -61,6 +62,23 @@ test('uploads at once when the app leaves the foreground', async () => {
   addShow();
   services.lifecycle.isForeground.setValue(false);
   await jest.advanceTimersByTimeAsync(0);
+
+  expect(selectPendingCount(store.getState())).toBe(0);
+});
+
+test('finishes a background upload on a slow network without a timer', async () => {
+  const {store, addShow} = await launchScheduler();
+  services.syncStore.listNames = async () => {
+    jest.setSystemTime(Date.now() + 1000);
+    return [];
+  };
+  const sessionEnd = new Promise(resolve =>
+    watchState(store, state => state.sync.lastSyncedAt, resolve),
+  );
+
+  addShow();
+  services.lifecycle.isForeground.setValue(false);
+  await sessionEnd;
 
   expect(selectPendingCount(store.getState())).toBe(0);
 });

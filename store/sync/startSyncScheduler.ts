@@ -1,5 +1,5 @@
-import {createTask} from '../../domain/tasks/Task';
 import {watchState, type StoreContext} from '../StoreContext';
+import {createSessionTask} from './createSessionTask';
 import {runSyncSession, type SessionResult} from './runSyncSession';
 import {syncStateChanged, type SyncProblem} from './slice';
 import {createSyncProblem} from './thunks';
@@ -51,7 +51,10 @@ export function startSyncScheduler(context: StoreContext): void {
     store.dispatch(syncStateChanged({isRunning: true}));
     let outcome;
     try {
-      const result = await runSyncSession(context, createTask({signal}));
+      const result = await runSyncSession(
+        context,
+        createSessionTask(lifecycle, signal),
+      );
       outcome = {
         problem: getSessionProblem(result),
         lastSyncedAt: clock.getTimeMs(),
