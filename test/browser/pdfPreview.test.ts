@@ -1,3 +1,5 @@
+import {PDFDocument} from '@cantoo/pdf-lib';
+import {openNewPlot} from '../../dev/browser/plotCanvas';
 import {setUpBrowser} from './setUpBrowser';
 
 const openPreview = setUpBrowser();
@@ -22,4 +24,25 @@ test('pdf.js renders the last page of a patch sheet with no request', async () =
     'Page 4 of 4',
   );
   expect(requestedUrls).toEqual([]);
+});
+
+test('pdf.js turns the chosen page into a plot background', async () => {
+  const pdf = await PDFDocument.create();
+  pdf.addPage([200, 400]);
+  pdf.addPage([400, 100]);
+  const preview = await openPreview({query: {data: 'empty'}});
+  await openNewPlot(preview);
+  await preview.tap('Image');
+
+  await preview.pickFile('File or PDF', {
+    name: 'Ground plan.pdf',
+    bytes: await pdf.save(),
+  });
+  await preview.tap('Next page', 'Use this page');
+
+  const {width, height} = (await preview.screen
+    .locator('image')
+    .first()
+    .boundingBox())!;
+  expect(width / height).toBeCloseTo(4, 1);
 });

@@ -12,6 +12,8 @@ import {
   type FixtureType,
 } from '../../domain/fixtures/FixtureType';
 import type {PatchEntry} from '../../domain/patch/records';
+import {useNavigation} from '../../helpers/navigation';
+import {useEntitlementGuard} from '../../helpers/useEntitlementGuard';
 import {useAppSelector} from '../../store/hooks';
 import {selectTable} from '../../store/records/selectors';
 import {messages} from './messages';
@@ -31,6 +33,8 @@ export function TypeFields({
   onPick,
 }: TypeFieldsProps) {
   const {formatMessage} = useIntl();
+  const {openScreen} = useNavigation();
+  const guardAction = useEntitlementGuard();
   const {values, errors, submitCount} = useFormikContext<TypeValues>();
   const {fixtureTypeId, modeName} = values;
   const type = useAppSelector(state =>
@@ -68,7 +72,11 @@ export function TypeFields({
         />
       )}
       {isPickerOpen && (
-        <FixturePicker onPick={onPick} onClose={() => setIsPickerOpen(false)} />
+        <FixturePicker
+          onPick={onPick}
+          onCreateType={guardAction(() => openScreen('CustomFixture'))}
+          onClose={() => setIsPickerOpen(false)}
+        />
       )}
     </>
   );

@@ -43,6 +43,21 @@ test('moves the default start address back when a smaller mode fits', async () =
   expect(listAddresses()).toEqual(['1/481', '1/497']);
 });
 
+test('patches a type that is made from the picker', async () => {
+  const {listEntries} = await openShow([]);
+  await press('Patch fixtures');
+  await press('New fixture');
+  await fillField('Name', 'Birdie');
+  await press('Add channel');
+  await press('Add');
+  await press('Save');
+
+  await press(/^Birdie/);
+  await press('Save');
+
+  expect(listEntries()).toMatchObject([{modeName: 'Standard'}]);
+});
+
 test('previews the last fixture of a batch', async () => {
   await openShow([]);
   await startPatchingSpots();

@@ -28,6 +28,10 @@ export const scenes: Scene[] = [
     prepare: ({tap}) => tap('Fixtures', /^Profile 700/),
   },
   {
+    name: 'fixtures-picker-modes',
+    prepare: ({tap}) => tap(/^Current show/, 'Patch fixtures', /^Profile 700/),
+  },
+  {
     name: 'fixtures-custom',
     prepare: ({tap}) =>
       tap('Fixtures', /^Profile 700/, 'More', 'Make a custom copy'),
@@ -36,6 +40,10 @@ export const scenes: Scene[] = [
     name: 'fixtures-custom-channel',
     prepare: ({tap}) =>
       tap('Fixtures', 'New fixture', 'Add channel', 'Add range'),
+  },
+  {
+    name: 'fixtures-picker',
+    prepare: ({tap}) => tap(/^Current show/, 'Patch fixtures'),
   },
   {
     name: 'fixtures-share-signed-out',

@@ -76,6 +76,10 @@ export const scenes: Scene[] = [
   },
   {name: 'patch-edit', prepare: tapInShow(/^104/, 'Edit')},
   {name: 'patch-card', prepare: tapInShow(/^104/)},
+  {
+    name: 'patch-card-fault',
+    prepare: tapInShow(/^101/, 'Fault', 'No data', 'Save'),
+  },
   {name: 'paperwork-list', prepare: tapInShow('Export')},
   {name: 'paperwork-export', prepare: tapInShow('Export', /^Patch sheet/)},
   {
