@@ -1,14 +1,15 @@
 import {ImportError} from '../domain/imports/ImportError';
 import {MAX_NESTING_DEPTH} from '../domain/imports/limits';
 
-function checkDepth(value: unknown, depth: number): void {
-  if (typeof value !== 'object' || value === null) {
-    return;
-  }
+function checkDepth(container: object, depth: number): void {
   if (depth > MAX_NESTING_DEPTH) {
     throw new ImportError({kind: 'nestingTooDeep'});
   }
-  Object.values(value).forEach(child => checkDepth(child, depth + 1));
+  for (const child of Object.values(container)) {
+    if (typeof child === 'object' && child !== null) {
+      checkDepth(child, depth + 1);
+    }
+  }
 }
 
 /** Parses untrusted JSON within the nesting limit. entryName names it in an ImportError. */
@@ -25,6 +26,6 @@ export function parseJson(text: string, entryName: string): unknown {
       {cause},
     );
   }
-  checkDepth(value, 1);
+  checkDepth([value], 0);
   return value;
 }

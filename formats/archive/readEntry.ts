@@ -16,9 +16,9 @@ import {
   STORED_METHOD,
 } from './zipLayout';
 
-// Hermes inflates, or decodes and parses, one such chunk in about 10 ms.
-const COMPRESSED_CHUNK_BYTES = 8 * 1024;
-const CONTENT_CHUNK_BYTES = 16 * 1024;
+// Hermes inflates, or decodes and parses, one such chunk in about 10 ms. XML can inflate 50-fold.
+const COMPRESSED_CHUNK_BYTES = 2 * 1024;
+const CONTENT_CHUNK_BYTES = 8 * 1024;
 
 function createCorruptError(entry: ArchiveEntry, cause?: unknown): ImportError {
   return new ImportError(
@@ -90,7 +90,11 @@ async function streamEntry(
 ): Promise<void> {
   const dataOffset = await locateData(archive, entry);
   const decompress = createDecompressor(entry);
-  const {compressedSizeBytes} = entry;
+  const {compressedSizeBytes, compressionMethod} = entry;
+  const inputChunkBytes =
+    compressionMethod === STORED_METHOD
+      ? CONTENT_CHUNK_BYTES
+      : COMPRESSED_CHUNK_BYTES;
   let checksum = 0;
   let contentSizeBytes = 0;
 
@@ -113,7 +117,7 @@ async function streamEntry(
       dataOffset + readCount,
       Math.min(FILE_CHUNK_BYTES, compressedSizeBytes - readCount),
     );
-    for (const chunk of splitBytes(bytes, COMPRESSED_CHUNK_BYTES)) {
+    for (const chunk of splitBytes(bytes, inputChunkBytes)) {
       await emitContent(decompress(chunk));
       readCount += chunk.length;
       task.reportProgress(readCount / compressedSizeBytes);

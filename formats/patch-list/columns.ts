@@ -1,3 +1,4 @@
+import partition from 'lodash-es/partition';
 import {createSearchKey} from '../../domain/text/search';
 import {getCellText} from './cells';
 import type {Table} from './readTable';
@@ -121,35 +122,39 @@ export function matchHeadings(headings: readonly string[]): ColumnMapping {
   return mapping;
 }
 
-function holdsNumbers({rows}: Table, columnIndex: number): boolean {
-  const texts = rows
+function listSampleTexts({rows}: Table, columnIndex: number): string[] {
+  return rows
     .slice(0, SAMPLE_ROW_COUNT)
     .map(({cells}) => getCellText(cells, columnIndex))
     .filter(Boolean);
-  return texts.filter(text => /^[\d.]+$/.test(text)).length > texts.length / 2;
 }
 
-/** As matchHeadings, and also resolves the two headings that have a second meaning. */
+/** As matchHeadings, and also resolves the headings whose meaning depends on the rest of the table. */
 export function recognizeColumns(table: Table): ColumnMapping {
-  const keys = table.headings.map(createHeadingKey);
-  const mapping = matchHeadings(table.headings);
-  const {universe, address, fixtureNumber} = mapping;
+  const {universe, address} = matchHeadings(table.headings);
 
-  // In "Universe, Channel" with no address column, the channel is the DMX slot.
-  if (
-    address === undefined &&
-    universe !== undefined &&
-    /^(channel|chan|ch)$/.test(keys[universe + 1])
-  ) {
-    keys[universe + 1] = 'address';
-    return recognizeColumns({...table, headings: keys});
+  function resolveKey(key: string, index: number): string {
+    // In "Universe, Channel" with no address column, the channel is the DMX slot.
+    if (/^(channel|chan|ch)$/.test(key) && address === undefined) {
+      return universe === index - 1 ? 'address' : key;
+    }
+    // A dimmer number is an address only where it is written as one.
+    if (key === 'dimmer' && address === undefined) {
+      const isAddress = listSampleTexts(table, index).some(text =>
+        /^\d+\/\d+$/.test(text),
+      );
+      return isAddress ? 'address' : key;
+    }
+    if (key === 'fixture') {
+      const [numbers, names] = partition(listSampleTexts(table, index), text =>
+        /^[\d.]+$/.test(text),
+      );
+      return numbers.length > names.length ? 'id' : key;
+    }
+    return key;
   }
-  const fixtureIndex = keys.indexOf('fixture');
-  if (fixtureNumber === undefined && holdsNumbers(table, fixtureIndex)) {
-    keys[fixtureIndex] = 'fixturenumber';
-    return matchHeadings(keys);
-  }
-  return mapping;
+
+  return matchHeadings(table.headings.map(createHeadingKey).map(resolveKey));
 }
 
 /** The columns of one DMX break. */

@@ -43,6 +43,7 @@ test.each([
   ['blank rows', CLEAN_CSV.replaceAll('\n', '\n,,\n\n')],
   ['padded cells', CLEAN_CSV.replaceAll(',', ' , ')],
   ['a subheading and a total', `${CLEAN_CSV}FOH truss\nTotal,2\n`],
+  ['a total in the address column', `${CLEAN_CSV}Total,,2\n`],
   ['repeated headings', `${CLEAN_CSV}Channel,Instrument Type,Address\n`],
 ])('reads a list with %s', async (_name, text) => {
   expect((await importList(text)).patchEntries).toMatchObject([
@@ -136,8 +137,9 @@ test.each([
     'the word Universe in each cell',
     'Channel,Universe,Address\n1,Universe 2,1\n2,Universe 3,120',
   ],
-  ['a Channel column of DMX slots', 'ID,Universe,Channel\n1,2,1\n2,3,120'],
+  ['a Channel column of DMX slots', 'Fixture,Universe,Channel\n1,2,1\n2,3,120'],
   ['a Fixture column of numbers', 'Fixture,Address\n1,2/1\n2,3/120'],
+  ['a Dimmer column of addresses', 'Channel,Dimmer\n1,2/1\n2,3/120'],
   ['channels in parentheses', 'Channel,Address\n(1),2/1\n(2),3/120'],
 ])('reads the numbers and addresses of %s', async (_name, text) => {
   expect((await importList(text)).patchEntries).toMatchObject([

@@ -91,12 +91,14 @@ function isFixtureRow(
   {cells}: TableRow,
   headings: string[],
 ): boolean {
-  if (row.addresses.length > 0) {
+  const isPatched = row.addresses.length > 0;
+  // The count in a row of totals can lie in the address column, but such a row has no type.
+  if (isPatched && row.listedType.typeName) {
     return true;
   }
   const texts = cells.map(cleanCell).filter(Boolean);
   return (
-    (texts.length > 1 || /^\d+$/.test(row.fields.fixtureNumber)) &&
+    (isPatched || texts.length > 1 || /^\d+$/.test(row.fields.fixtureNumber)) &&
     !TOTAL_PATTERN.test(texts[0]) &&
     !isEqual(texts, headings.filter(Boolean))
   );

@@ -133,7 +133,7 @@ export const plotSchema: v.GenericSchema<
     ),
     v.nonEmpty(),
   ),
-  elements: v.array(v.unknown()),
+  elements: v.custom<unknown[]>(Array.isArray, 'must be an array'),
   labelFields: v.array(v.picklist(LABEL_FIELDS)),
   backgroundFilePath: v.nullable(v.string()),
   background: v.nullable(
