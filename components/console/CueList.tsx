@@ -23,8 +23,10 @@ import {useDeleteAction} from './useDeleteAction';
 
 interface CueListProps {
   cues: Cue[];
-  /** Highlighted, and scrolled into view. */
+  /** Highlighted. */
   currentCueId?: string | null;
+  /** Scrolled into view. */
+  visibleCueId?: string | null;
   /** By default a tap edits the cue. */
   onPress?: (cue: Cue) => void;
   /** Listed before the editing actions. */
@@ -35,6 +37,7 @@ interface CueListProps {
 export function CueList({
   cues,
   currentCueId,
+  visibleCueId,
   onPress,
   getActions,
   renderStatus,
@@ -47,16 +50,17 @@ export function CueList({
   const findIndex = (cueId?: string | null) =>
     cues.findIndex(({id}) => id === cueId);
   const currentIndex = findIndex(currentCueId);
+  const visibleIndex = findIndex(visibleCueId);
 
   useEffect(() => {
-    if (currentIndex >= 0) {
+    if (visibleIndex >= 0) {
       listRef.current?.scrollToIndex({
-        index: currentIndex,
+        index: visibleIndex,
         viewPosition: 0.25,
         animated: true,
       });
     }
-  }, [currentIndex]);
+  }, [visibleIndex]);
 
   function listActions(cue: Cue, index: number): Action[] {
     return compact([

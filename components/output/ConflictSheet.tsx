@@ -17,8 +17,8 @@ import {Badge} from '../Badge';
 import {Banner} from '../Banner';
 import {Card} from '../Card';
 import {Sheet} from '../sheets/Sheet';
-import {SheetButtons} from '../sheets/SheetButtons';
 import {Text} from '../Text';
+import {DelayedSheetButtons} from './DelayedSheetButtons';
 import {messages} from './messages';
 import {describeUniverses} from './outputText';
 
@@ -51,8 +51,7 @@ export function ConflictSheet({output, conflicts}: ConflictSheetProps) {
       title={formatMessage(messages.conflictTitle)}
       onClose={output.declineConflicts}
       footer={
-        <SheetButtons
-          variant="danger"
+        <DelayedSheetButtons
           label={formatMessage(messages.sendAnyway)}
           onPress={output.acceptConflicts}
           onCancel={output.declineConflicts}

@@ -1,6 +1,7 @@
 import {act, fireEvent} from '@testing-library/react-native';
 import {strFromU8} from 'fflate';
 import {Navigation} from 'react-native-navigation';
+import {CONFIRM_DELAY_MS} from '../../components/output/DelayedSheetButtons';
 import {GENERIC_FIXTURES} from '../../domain/fixtures/genericFixtures';
 import {createShow} from '../../domain/patch/records';
 import type {RecordBatch} from '../../domain/records/tables';
@@ -280,10 +281,21 @@ describe('fixtures', () => {
     });
 
     await pressEach('Control', 'Control: Idle', 'Reset');
+    await advanceTime(CONFIRM_DELAY_MS);
     expect((await readSlots(10))[9]).toBe(0);
     await press('Send');
 
     expect((await readSlots(10))[9]).toBe(124);
+  });
+
+  test('a double tap on Reset does not confirm it', async () => {
+    const {readSlots} = await openLiveConsole(SHOW_RECORDS, {
+      patchEntryId: 'spot',
+    });
+
+    await pressEach('Control', 'Control: Idle', 'Reset', 'Send');
+
+    expect((await readSlots(10))[9]).toBe(0);
   });
 
   test('controls a fixture at a typed address with no show', async () => {
@@ -473,6 +485,14 @@ describe('looks and cues', () => {
 
     expect(await readSlots(1)).toEqual([255]);
     expectText('Go 1');
+  });
+
+  test('a cue stays on standby after a visit to another pane', async () => {
+    await openConsole({...SHOW_RECORDS, cues: CUES}, {initialPane: 'cues'});
+
+    await pressEach('Scene 2', 'Looks', 'Cues');
+
+    expectText('Go 2');
   });
 
   test('records a cue into the middle of the list', async () => {

@@ -2,10 +2,8 @@ import ProfileOutlined from '@ant-design/icons-svg/es/asn/ProfileOutlined';
 import {useState} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View, type ViewStyle} from 'react-native';
-import {useIsOutputOn} from '../../components/output/outputGuards';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {StateView} from '../../components/states/StateView';
-import {useNavigation} from '../../helpers/navigation';
 import {useIsWideLayout} from '../../helpers/theme';
 import {spacing} from '../../helpers/tokens';
 import {ChannelsPane} from './channels/ChannelsPane';
@@ -13,6 +11,7 @@ import {FixturesPane} from './fixtures/FixturesPane';
 import {messages} from './messages';
 import {CuesPane} from './playback/CuesPane';
 import {LooksPane} from './playback/LooksPane';
+import {usePatchActions} from './usePatchActions';
 import type {WorkspaceProps} from './useWorkspace';
 
 type PaneName = 'fixtures' | 'channels' | 'looks' | 'cues';
@@ -92,17 +91,12 @@ function PaneColumn({
 
 function ShowRequiredState({workspace}: WorkspaceProps) {
   const {formatMessage} = useIntl();
-  const {openScreen} = useNavigation();
-  const openShows = {
-    label: formatMessage(messages.openShows),
-    onPress: () => openScreen('Shows'),
-  };
   return (
     <StateView
       icon={ProfileOutlined}
       title={formatMessage(messages.showRequiredTitle)}
       message={formatMessage(messages.showRequiredMessage)}
-      actions={useIsOutputOn(workspace.live.output) ? [] : [openShows]}
+      actions={usePatchActions(workspace)}
     />
   );
 }

@@ -16,6 +16,7 @@ export const messages = defineScopedMessages('console', {
   showRequiredMessage:
     'Create or choose a show and patch its fixtures, then come back to record.',
   openShows: 'Open Shows',
+  openPatch: 'Open the patch',
 
   level: 'Level',
   set: 'Set',
@@ -41,7 +42,6 @@ export const messages = defineScopedMessages('console', {
   selectCount: '{count, plural, =0 {Select} other {Select #}}',
   byType: 'Types',
   byPosition: 'Positions',
-  addToSelection: 'Include {name}',
   unavailableCount:
     '{count, plural, one {# fixture has} other {# fixtures have}} no address or no known mode, and can’t be controlled here.',
   overflowWarning: 'Ends past 512. The channels beyond it are not sent.',
@@ -126,13 +126,6 @@ export const messages = defineScopedMessages('console', {
   checkNeedsOutput: 'Turn output on to bring it up',
   unit: 'Unit {unit}',
   circuit: 'Circuit {circuit}',
-  faultTitle: 'Fault on {name}',
-  faultNote: 'What’s wrong?',
-  noLight: 'No light',
-  noData: 'No data',
-  wrongAddress: 'Wrong address',
-  wrongMode: 'Wrong mode',
-  flickers: 'Flickers',
 
   'presets.record': 'Record preset',
   'color.record': 'Record colour',

@@ -1,3 +1,4 @@
+import compact from 'lodash-es/compact';
 import {useEffect, useMemo, useState} from 'react';
 import {useLiveConsole} from '../../components/output/useLiveConsole';
 import {
@@ -16,6 +17,7 @@ import {selectConsoleRecords, selectRig} from '../../store/console/selectors';
 import {useAppSelector} from '../../store/hooks';
 import {selectRecord} from '../../store/records/selectors';
 import type {RootState} from '../../store/rootReducer';
+import {usePaneChoices} from './usePaneChoices';
 
 export type Workspace = ReturnType<typeof useWorkspace>;
 
@@ -43,9 +45,7 @@ export function useWorkspace(props: ScreenProps['Console']) {
     selectConsoleRecords(state, 'effects', show?.id),
   );
   const [typedFixture, setTypedFixture] = useState<PatchFixture | null>(null);
-  const [selectedIds, setSelectedIds] = useState([
-    props.patchEntryId ?? showRig.fixtures[0]?.id ?? '',
-  ]);
+  const [selectedIds, setSelectedIds] = useState(compact([props.patchEntryId]));
   const [rawAddress, setRawAddress] = useState<DmxAddress>({
     universe: showRig.universes[0] ?? 1,
     address: 1,
@@ -56,10 +56,11 @@ export function useWorkspace(props: ScreenProps['Console']) {
       typedFixture ? buildRig([typedFixture, ...showRig.fixtures]) : showRig,
     [showRig, typedFixture],
   );
-  const selection = useMemo(
-    () => findFixtures(rig, selectedIds),
-    [rig, selectedIds],
-  );
+  const selection = useMemo(() => {
+    const fixtures = findFixtures(rig, selectedIds);
+    return fixtures.length > 0 ? fixtures : rig.fixtures.slice(0, 1);
+  }, [rig, selectedIds]);
+  const paneChoices = usePaneChoices();
   const live = useLiveConsole(useMemo(() => ({rig, effects}), [effects, rig]));
 
   useEffect(() => {
@@ -80,12 +81,14 @@ export function useWorkspace(props: ScreenProps['Console']) {
   }
 
   return {
+    ...paneChoices,
     live,
     desk: live.desk,
     show,
     /** The show's fixtures, without the typed one. */
     showFixtures: showRig.fixtures,
     rig,
+    /** Empty only when the rig is. */
     selection,
     patchedSelection: selection.filter(fixture => !isTypedFixture(fixture)),
     setSelectedIds,

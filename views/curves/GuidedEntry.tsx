@@ -118,7 +118,7 @@ export function GuidedEntry({curve, live, source, onFinish}: GuidedEntryProps) {
       <ButtonRow>
         <Button
           label={formatMessage(messages.previous)}
-          isDisabled={index === 0}
+          isDisabled={index === 0 || Boolean(field.error)}
           onPress={() => setChosenDmx(levels[index - 1])}
         />
         <Button

@@ -15,19 +15,18 @@ import {
 import {spacing} from '../../../helpers/tokens';
 import {Stepper} from '../controls/Stepper';
 import {messages} from '../messages';
+import {CHANNEL_TOOLS} from '../usePaneChoices';
 import type {WorkspaceProps} from '../useWorkspace';
 import {ChannelCheck} from './ChannelCheck';
 import {ChannelFaders} from './ChannelFaders';
 import {Keypad} from './Keypad';
 
-const TOOLS = ['faders', 'keypad', 'channelCheck'] as const;
-
 /** Raw control of one universe. */
 export function ChannelsPane({workspace}: WorkspaceProps) {
   const {formatMessage} = useIntl();
-  const {rawAddress, setRawAddress} = workspace;
+  const {rawAddress, setRawAddress, choices, updateChoices} = workspace;
   const {universe} = rawAddress;
-  const [tool, setTool] = useState<(typeof TOOLS)[number]>('faders');
+  const tool = choices.channelTool;
   const [isTypingAddress, setIsTypingAddress] = useState(false);
   return (
     <View style={styles.pane}>
@@ -48,12 +47,12 @@ export function ChannelsPane({workspace}: WorkspaceProps) {
       </View>
       <ChipRow
         label={formatMessage(messages.channelTool)}
-        options={TOOLS.map(value => ({
+        options={CHANNEL_TOOLS.map(value => ({
           value,
           label: formatMessage(messages[value]),
         }))}
         value={tool}
-        onChange={setTool}
+        onChange={channelTool => updateChoices({channelTool})}
       />
       {tool === 'faders' && (
         <ChannelFaders key={formatAddress(rawAddress)} workspace={workspace} />

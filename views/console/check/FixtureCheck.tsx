@@ -6,6 +6,7 @@ import {StyleSheet, View} from 'react-native';
 import {Button} from '../../../components/Button';
 import {ButtonRow} from '../../../components/ButtonRow';
 import {useIsOutputOn} from '../../../components/output/outputGuards';
+import {FaultSheet} from '../../../components/patch/FaultSheet';
 import {ProgressBar} from '../../../components/ProgressBar';
 import {Text} from '../../../components/Text';
 import {setSoloFixture} from '../../../domain/console/fixtureActions';
@@ -19,7 +20,6 @@ import {updateRecord} from '../../../store/records/thunks';
 import {messages} from '../messages';
 import type {WorkspaceProps} from '../useWorkspace';
 import {CheckedFixtureCard} from './CheckedFixtureCard';
-import {FaultSheet} from './FaultSheet';
 
 interface FixtureCheckProps extends WorkspaceProps {
   fixtureIds: string[];

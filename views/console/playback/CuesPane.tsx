@@ -33,10 +33,10 @@ export function CuesPane({
   showId,
 }: WorkspaceProps & {showId: string}) {
   const {formatMessage} = useIntl();
-  const {desk} = workspace;
+  const {desk, choices, updateChoices} = workspace;
   const {haptics} = useServices();
   const dispatch = useAppDispatch();
-  const recordStage = useStageRecorder(workspace);
+  const {updateFromStage} = useStageRecorder(workspace);
   const cues = useAppSelector(state =>
     selectConsoleRecords(state, 'cues', showId),
   );
@@ -45,14 +45,14 @@ export function CuesPane({
   const currentCue = useAppSelector(
     state => selectTable(state, 'cues')[cueId ?? ''],
   );
-  // A tap on a row only stands it by, so that a stray touch never changes the stage.
-  const [standbyId, setStandbyId] = useState<string | null>(null);
+  const [recordedId, setRecordedId] = useState<string | null>(null);
   const {previous, next} = findAdjacentCues(cues, currentCue);
-  const standby = cues.find(({id}) => id === standbyId) ?? next;
+  const standby = cues.find(({id}) => id === choices.standbyCueId) ?? next;
 
   function playCue(cue: Cue, fadeSeconds?: number) {
     desk.apply(runCue(cue, fadeSeconds));
-    setStandbyId(null);
+    updateChoices({standbyCueId: null});
+    setRecordedId(null);
     haptics.play('tick');
   }
 
@@ -67,7 +67,7 @@ export function CuesPane({
         label: formatMessage(messages.update),
         icon: SyncOutlined,
         onPress: () =>
-          recordStage(cue.name, look =>
+          updateFromStage(cue.name, look =>
             dispatch(updateRecord('cues', cue.id, look)),
           ),
       },
@@ -86,7 +86,9 @@ export function CuesPane({
       <CueList
         cues={cues}
         currentCueId={cueId}
-        onPress={cue => setStandbyId(cue.id)}
+        visibleCueId={recordedId ?? cueId}
+        // A tap only stands the cue by, so that a stray touch never changes the stage.
+        onPress={cue => updateChoices({standbyCueId: cue.id})}
         getActions={listActions}
         renderStatus={renderStatus}
       />
@@ -118,7 +120,12 @@ export function CuesPane({
         />
       </View>
       <MasterRow desk={desk}>
-        <RecordCueButton workspace={workspace} showId={showId} cues={cues} />
+        <RecordCueButton
+          workspace={workspace}
+          showId={showId}
+          cues={cues}
+          onRecorded={setRecordedId}
+        />
       </MasterRow>
     </>
   );

@@ -5,11 +5,7 @@ import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {Chip} from '../../../components/Chip';
 import {LookGrid} from '../../../components/console/LookGrid';
-import {
-  isEffect,
-  type LookKind,
-  type LookRecord,
-} from '../../../components/console/useLooks';
+import {isEffect, type LookRecord} from '../../../components/console/useLooks';
 import {useDeskValue} from '../../../components/output/useDeskValue';
 import type {Effect} from '../../../domain/console/records';
 import {spacing} from '../../../helpers/tokens';
@@ -28,10 +24,10 @@ export function LooksPane({
   showId,
 }: WorkspaceProps & {showId: string}) {
   const {formatMessage} = useIntl();
-  const {desk, rig, selection} = workspace;
+  const {desk, rig, selection, choices, updateChoices} = workspace;
   const {haptics} = useServices();
   const {recallRecord, listActions} = useLookActions(workspace);
-  const [kind, setKind] = useState<LookKind>('presets');
+  const kind = choices.lookKind;
   const [editedEffect, setEditedEffect] = useState<Effect | null>(null);
   const [isSelecting, setIsSelecting] = useState(false);
   const lookId = useDeskValue(desk, ({state}) => state.playback.lookId);
@@ -58,7 +54,7 @@ export function LooksPane({
       <LookGrid
         showId={showId}
         kind={kind}
-        onChangeKind={setKind}
+        onChangeKind={lookKind => updateChoices({lookKind})}
         isActive={({id}) => id === lookId || runningEffects.has(id)}
         onPress={record => {
           recallRecord(record);

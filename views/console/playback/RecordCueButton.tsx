@@ -13,32 +13,30 @@ import {useStageRecorder} from './useStageRecorder';
 
 const DEFAULT_FADE_SECONDS = 3;
 
+interface RecordCueButtonProps extends WorkspaceProps {
+  showId: string;
+  cues: Cue[];
+  onRecorded: (cueId: string) => void;
+}
+
 export function RecordCueButton({
   workspace,
   showId,
   cues,
-}: WorkspaceProps & {showId: string; cues: Cue[]}) {
+  onRecorded,
+}: RecordCueButtonProps) {
   const {formatMessage} = useIntl();
   const dispatch = useAppDispatch();
-  const recordStage = useStageRecorder(workspace);
+  const {createFromStage} = useStageRecorder(workspace);
   const guardRecording = useRecordingGuard(workspace.live.output);
   const [isOpen, setIsOpen] = useState(false);
 
   function recordCue({index, ...fields}: CueFields) {
-    recordStage(fields.name, look =>
-      dispatch(
-        saveCue(
-          {
-            ...createRecordFields(),
-            ...fields,
-            ...look,
-            showId,
-            sortIndex: index,
-          },
-          index,
-        ),
-      ),
+    const cue = {...createRecordFields(), ...fields, showId, sortIndex: index};
+    createFromStage(cue.name, look =>
+      dispatch(saveCue({...cue, ...look}, index)),
     );
+    onRecorded(cue.id);
   }
 
   return (

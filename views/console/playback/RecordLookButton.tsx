@@ -37,7 +37,7 @@ export function RecordLookButton({
   const {live, desk, rig, patchedSelection} = workspace;
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
-  const recordStage = useStageRecorder(workspace);
+  const {createFromStage} = useStageRecorder(workspace);
   const guardRecording = useRecordingGuard(live.output);
   const records = useLooks(showId, kind);
   const [isOpen, setIsOpen] = useState(false);
@@ -73,7 +73,7 @@ export function RecordLookButton({
   function saveLook(name: string) {
     const fields = createFields(name);
     if (kind === 'presets') {
-      recordStage(name, look =>
+      createFromStage(name, look =>
         dispatch(saveRecords({presets: [{...fields, ...look}]})),
       );
     } else if (kind !== 'effects') {

@@ -30,7 +30,7 @@ export function useLookActions(workspace: Workspace) {
   const {desk, rig, selection, patchedSelection} = workspace;
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
-  const recordStage = useStageRecorder(workspace);
+  const {updateFromStage} = useStageRecorder(workspace);
   const getState = () => desk.snapshot.getValue().state;
   const findRecordedFixtures = ({levels}: Palette) =>
     findFixtures(rig, Object.keys(levels));
@@ -123,7 +123,7 @@ export function useLookActions(workspace: Workspace) {
           label: formatMessage(messages.update),
           icon: SyncOutlined,
           onPress: () =>
-            recordStage(record.name, look =>
+            updateFromStage(record.name, look =>
               dispatch(updateRecord('presets', record.id, look)),
             ),
         },

@@ -5,24 +5,35 @@ import {
 } from '../../../domain/console/recording';
 import type {Look} from '../../../domain/console/records';
 import {useShowToast} from '../../../helpers/toast';
+import {useServices} from '../../../services/useServices';
 import type {Undo} from '../../../store/records/thunks';
 import {messages} from '../messages';
 import type {Workspace} from '../useWorkspace';
 
-/** The returned function passes the stage to saveLook, and reports the result with an Undo. */
+type SaveLook = (look: Look) => Undo;
+
+/** Each returned function passes the stage to saveLook. */
 export function useStageRecorder({desk, rig}: Workspace) {
   const {formatMessage} = useIntl();
+  const {haptics} = useServices();
   const showToast = useShowToast();
-  return function recordStage(name: string, saveLook: (look: Look) => Undo) {
+
+  function recordStage(name: string, saveLook: SaveLook, isUpdate: boolean) {
     const {state} = desk.snapshot.getValue();
-    showToast({
-      message: formatMessage(
-        hasUnpatchedLevels(state, rig)
-          ? messages.recordedInPart
-          : messages.recorded,
-        {name},
-      ),
-      onUndo: saveLook(recordLook(state, rig)),
-    });
+    const onUndo = saveLook(recordLook(state, rig));
+    const isPartial = hasUnpatchedLevels(state, rig);
+    haptics.play('success');
+    // A toast covers the grand master, so a complete new record only appears in its list.
+    if (isPartial || isUpdate) {
+      const message = isPartial ? messages.recordedInPart : messages.recorded;
+      showToast({message: formatMessage(message, {name}), onUndo});
+    }
+  }
+
+  return {
+    createFromStage: (name: string, saveLook: SaveLook) =>
+      recordStage(name, saveLook, false),
+    updateFromStage: (name: string, saveLook: SaveLook) =>
+      recordStage(name, saveLook, true),
   };
 }
