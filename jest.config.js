@@ -63,6 +63,11 @@ module.exports = {
     },
     {
       ...baseProject,
+      displayName: 'hermes',
+      testMatch: ['<rootDir>/test/hermes/**/*.test.ts'],
+    },
+    {
+      ...baseProject,
       displayName: 'interop',
       testMatch: ['<rootDir>/test/interop/**/*.test.ts'],
     },

@@ -1,7 +1,3 @@
-// Hermes has no crypto.getRandomValues, Intl.Locale or Intl.PluralRules.
-// Each Intl polyfill needs the ones above it.
+// Hermes has no crypto.getRandomValues.
 import 'react-native-get-random-values';
-import '@formatjs/intl-getcanonicallocales/polyfill.js';
-import '@formatjs/intl-locale/polyfill.js';
-import '@formatjs/intl-pluralrules/polyfill.js';
-import '@formatjs/intl-pluralrules/locale-data/en.js';
+import './intlPolyfills';
