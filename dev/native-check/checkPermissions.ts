@@ -39,7 +39,7 @@ export function checkPermissions(): string[] {
     ['android', 'ios', 'modules'],
     /(AndroidManifest\.xml|Info\.plist|\.entitlements|Podfile)$/,
   );
-  const declaredNames = new Set(declarations.match(/[\w.]+/g));
+  const declaredNames = new Set(declarations.match(/[\w.-]+/g));
 
   const unlistedUses = (source.match(/PERMISSIONS\.\w+\.\w+/g) ?? []).filter(
     use => !(use in REQUIREMENTS),

@@ -105,12 +105,14 @@ export const formatOperations = {
       writeReportCsv((await openShow()).report),
       task,
     );
-    return readListRows(table, recognizeColumns(table.headings), task);
+    return readListRows(table, recognizeColumns(table), task);
   },
 
   async XLSX() {
+    const {fileStore, report} = await openShow();
+    await writeReportXlsx(fileStore, 'tmp/a', report, task);
     return readZipText(
-      writeReportXlsx((await openShow()).report),
+      await fileStore.readFile('tmp/a'),
       'xl/worksheets/sheet1.xml',
     );
   },
