@@ -2,7 +2,6 @@ import {useState} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {getGelTitle, type Gel} from '../../domain/gels/gels';
-import {filterByQuery} from '../../domain/text/search';
 import {spacing} from '../../helpers/tokens';
 import {List} from '../List';
 import {Row} from '../Row';
@@ -10,7 +9,7 @@ import {SearchField} from '../SearchField';
 import {Sheet} from '../sheets/Sheet';
 import {NoResultsState} from '../states/NoResultsState';
 import {GelSwatch} from './GelSwatch';
-import {describeGel, formatGelKind} from './gelText';
+import {describeGel, searchGels} from './gelText';
 import {messages} from './messages';
 
 interface GelPickerProps {
@@ -24,11 +23,7 @@ interface GelPickerProps {
 export function GelPicker({title, gels, onPick, onClose}: GelPickerProps) {
   const {formatMessage} = useIntl();
   const [query, setQuery] = useState('');
-  const matches = filterByQuery(
-    gels,
-    query,
-    gel => `${getGelTitle(gel)} ${formatGelKind(gel)}`,
-  );
+  const matches = searchGels(gels, query);
   return (
     <Sheet isFullHeight title={title} onClose={onClose}>
       <View style={styles.search}>

@@ -1,3 +1,4 @@
+import {fireEvent, within} from '@testing-library/react-native';
 import {fillField, getVisibleScreen, launchApp, press} from '../launchApp';
 
 const getReadout = () => getVisibleScreen().getByRole('status');
@@ -33,6 +34,15 @@ describe('DIP', () => {
     await fillField('Address', '37');
 
     expect(listOnSwitchLabels()).toEqual(['Switch 1', 'Switch 3', 'Switch 6']);
+  });
+
+  test('toggles a switch when its drawn lever is pressed', async () => {
+    await openTool('Dip');
+    const block = getVisibleScreen().getByRole('img', {name: /^DIP switches/});
+
+    fireEvent.press(within(block).getByText('4'));
+
+    expect(listOnSwitchLabels()).toEqual(['Switch 4']);
   });
 
   test('marks a value over 512 as not a DMX address', async () => {

@@ -13,7 +13,7 @@ export const messages = defineScopedMessages('photometrics', {
   intensity: 'Intensity',
   targetLevel: 'Level needed',
   targetStop: 'Level needed for a stop',
-  incidence: 'Angle of incidence',
+  incidence: 'Incidence',
   throwDistance: 'Throw',
   peakIntensity: 'Peak intensity',
   levelUnit: 'Light level unit',

@@ -94,7 +94,7 @@ export const scenes: Scene[] = [
     ...PROFILE_STEPS,
     'Use in solver',
     'Distance',
-    fillField('Angle of incidence', '45'),
+    fillField('Incidence', '45'),
   ]),
   createScene('photometrics-falloff', [
     /^Photometrics/,
