@@ -1,3 +1,4 @@
+import once from 'lodash-es/once';
 import {
   groupSpansByUniverse,
   resolvePatch,
@@ -19,7 +20,8 @@ export const MAX_FIXTURE_COUNT = 20_000;
 export interface Patch {
   /** In order of import or creation. */
   fixtures: PatchFixture[];
-  fixturesById: Map<string, PatchFixture>;
+  /** Built on first use. It is the costliest part on Hermes, and counting or finding warnings needs none. */
+  readonly fixturesById: Map<string, PatchFixture>;
   /** Those in which a fixture uses a slot, in ascending order. */
   universes: number[];
   /** Ordered by first slot. */
@@ -29,18 +31,25 @@ export interface Patch {
   warningsByEntryId: Map<string, PatchWarning[]>;
 }
 
+function indexFixtures(fixtures: readonly PatchFixture[]) {
+  const fixturesById = new Map<string, PatchFixture>();
+  fixtures.forEach(fixture => fixturesById.set(fixture.entry.id, fixture));
+  return fixturesById;
+}
+
 export function createPatch(
   entries: readonly PatchEntry[],
   fixtureTypes: FixtureTypesById,
 ): Patch {
   const fixtures = resolvePatch(entries, fixtureTypes);
-  const fixturesById = new Map<string, PatchFixture>();
-  fixtures.forEach(fixture => fixturesById.set(fixture.entry.id, fixture));
+  const getFixturesById = once(() => indexFixtures(fixtures));
   const spansByUniverse = groupSpansByUniverse(fixtures);
   const warnings = findPatchWarnings(spansByUniverse);
   return {
     fixtures,
-    fixturesById,
+    get fixturesById() {
+      return getFixturesById();
+    },
     universes: sortByInteger([...spansByUniverse.keys()], universe => universe),
     spansByUniverse,
     warnings,

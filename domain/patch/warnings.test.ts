@@ -67,6 +67,12 @@ test('keeps the warning count linear when every fixture has the same address', (
   );
 });
 
+test('keeps four warnings of a fixture that many others overlap', () => {
+  const {warningsByEntryId} = buildPatch(...times(10, () => '1/1'));
+
+  expect(warningsByEntryId.get('1')).toHaveLength(4);
+});
+
 test('marks exactly the fixtures that a pairwise comparison finds', () => {
   const fixtureArbitrary = fc.record({
     address: fc.integer({min: 1, max: 200}),

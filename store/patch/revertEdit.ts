@@ -1,5 +1,5 @@
-import pickBy from 'lodash-es/pickBy';
 import type {PatchEntry} from '../../domain/patch/records';
+import {revertFields} from '../../domain/records/revertFields';
 import {selectTable} from '../records/selectors';
 import {saveRecords} from '../records/thunks';
 import type {AppThunk} from '../rootReducer';
@@ -16,15 +16,11 @@ export function revertEdit(changes: readonly EntryChange[]): AppThunk {
     const table = selectTable(getState(), 'patchEntries');
     const patchEntries = changes
       .filter(({after}) => after.id in table)
-      .map(({before, after}) => ({
-        ...table[after.id],
-        ...(before
-          ? pickBy(
-              before,
-              (value, field) => value !== after[field as keyof PatchEntry],
-            )
-          : {deletedAt: clock.getTimeMs()}),
-      }));
+      .map(({before, after}) =>
+        before
+          ? revertFields(table[after.id], before, after)
+          : {...table[after.id], deletedAt: clock.getTimeMs()},
+      );
     dispatch(saveRecords({patchEntries}));
   };
 }
