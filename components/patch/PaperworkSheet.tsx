@@ -16,7 +16,8 @@ import {
 } from '../../domain/report/patch/fixtureReports';
 import type {Report} from '../../domain/report/Report';
 import {commonMessages} from '../../helpers/messages';
-import {useAppSelector} from '../../store/hooks';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {getPlottedPatch} from '../../store/plots/thunks';
 import {selectSettings} from '../../store/settings';
 import {RowGroup} from '../Card';
 import {ReportExportSheet} from '../export/ReportExportSheet';
@@ -58,10 +59,15 @@ export function PaperworkSheet({
   children,
 }: PaperworkSheetProps) {
   const {formatMessage} = useIntl();
+  const dispatch = useAppDispatch();
   const {lengthUnit} = useAppSelector(selectSettings);
   const [report, setReport] = useState<Report | null>(null);
 
   const weightUnit = lengthUnit === 'feet' ? 'lb' : 'kg';
+
+  /** The patch sheet keeps the patched types, so that it can be imported again. */
+  const getReportPatch = (name: (typeof REPORT_KINDS)[number]['name']) =>
+    name === 'patchSheet' ? patch : dispatch(getPlottedPatch(patch));
 
   if (report) {
     return (
@@ -84,7 +90,11 @@ export function PaperworkSheet({
               icon={icon}
               title={formatMessage(patchMessages[name])}
               subtitle={formatMessage(patchMessages[`${name}.description`])}
-              onPress={() => setReport(createReport({show, patch, weightUnit}))}
+              onPress={() =>
+                setReport(
+                  createReport({show, patch: getReportPatch(name), weightUnit}),
+                )
+              }
             />
           ))}
           {patch.fixtures.some(

@@ -26,14 +26,8 @@ export function getCanvas({page, screen}: Preview, name = 'Plot canvas') {
   };
 }
 
-export async function openNewPlot(
-  {tap}: Preview,
-  kind = 'Lighting',
-): Promise<void> {
-  await tap('Plots');
-  await tap('New plot');
-  await tap(kind);
-  await tap('Create');
+export async function openNewPlot({tap}: Preview): Promise<void> {
+  await tap('Plots', 'New plot', 'Create');
 }
 
 export async function openSamplePlot(

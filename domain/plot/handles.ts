@@ -139,7 +139,8 @@ function listCableHandles(scene: Scene, cable: CableElement): Handle[] {
       const otherEnd = cable.points[1 - index];
       const end = snapToPort(scene, touch, {
         signal,
-        excludedId: otherEnd.port?.elementId,
+        isStart: index === 0,
+        otherEnd,
       });
       return {
         ...previewCable({

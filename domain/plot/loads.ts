@@ -73,7 +73,10 @@ export function getRunLoad(
   };
 }
 
-function isOutlet(symbol: SymbolElement, {portId}: PortReference): boolean {
+export function isOutlet(
+  symbol: SymbolElement,
+  {portId}: PortReference,
+): boolean {
   return getSymbolDefinition(symbol.symbolId).ports.some(
     port => port.id === portId && port.isOutlet,
   );

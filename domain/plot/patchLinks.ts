@@ -1,8 +1,10 @@
+import type {Device} from '../network/records';
 import type {PatchEntry} from '../patch/records';
 import type {RecordBatch} from '../records/tables';
-import {replaceElements, updateElements} from './edits/replaceElements';
+import {replaceElements} from './edits/replaceElements';
 import {isSymbol, type SymbolElement} from './elements';
 import type {PlotContext} from './PlotContext';
+import {listElements} from './plotIndex';
 import type {Plot} from './records';
 import {getSymbolFacts, type FixtureTextField} from './symbolFacts';
 import {chooseSymbolId} from './symbols/chooseSymbolId';
@@ -60,26 +62,56 @@ export function setPlotShow(
   return {...replaceElements(plot, unlinkedSymbols), showId};
 }
 
-/** Returns the one record that holds a field of the symbol, with that field changed. */
+interface TextChange {
+  elementIds: readonly string[];
+  field: FixtureTextField;
+  text: string;
+}
+
+/** Sets a field of each symbol in the one record that holds it, and returns those records. */
 export function setSymbolText(
   plot: Plot,
-  {
-    symbol,
-    field,
-    text,
-  }: {symbol: SymbolElement; field: FixtureTextField; text: string},
+  {elementIds, field, text}: TextChange,
   context: PlotContext,
 ): RecordBatch {
-  const {entry, device} = getSymbolFacts(symbol, context);
-  if (entry) {
-    return {patchEntries: [{...entry, [field]: text}]};
+  const patchEntries: PatchEntry[] = [];
+  const devices: Device[] = [];
+  const symbols: SymbolElement[] = [];
+  for (const symbol of listElements(plot, elementIds).filter(isSymbol)) {
+    const {entry, device} = getSymbolFacts(symbol, context);
+    if (entry) {
+      patchEntries.push({...entry, [field]: text});
+    } else if (device && field === 'label') {
+      devices.push({...device, name: text || device.name});
+    } else if (field === 'label') {
+      symbols.push({...symbol, text});
+    } else {
+      symbols.push({...symbol, fixture: {...symbol.fixture, [field]: text}});
+    }
   }
-  if (device) {
-    return {devices: [{...device, name: text || device.name}]};
-  }
-  const changes =
-    field === 'label' ? {text} : {fixture: {...symbol.fixture, [field]: text}};
-  return {plots: [updateElements(plot, [symbol], changes)]};
+  const plots = symbols.length > 0 ? [replaceElements(plot, symbols)] : [];
+  return {patchEntries, devices, plots};
+}
+
+/** Redraws symbols as template. They keep their numbers, and a linked symbol keeps its fixture type. */
+export function applyTemplate(
+  plot: Plot,
+  elementIds: readonly string[],
+  {symbolId, widthMeters, lengthMeters, fixture}: SymbolTemplate,
+): Plot {
+  const symbols = listElements(plot, elementIds).filter(isSymbol);
+  return replaceElements(
+    plot,
+    symbols.map(symbol => ({
+      ...symbol,
+      symbolId,
+      widthMeters,
+      lengthMeters,
+      fixture: symbol.patchEntryId
+        ? undefined
+        : {...symbol.fixture, ...fixture},
+    })),
+  );
 }
 
 export function listUnplacedEntries(

@@ -8,7 +8,13 @@ import {dragElements} from './edits/dragElements';
 import {createRun, createSymbol} from './elements';
 import {ORIGIN} from './geometry/point';
 import {findElementAt} from './hitTest';
-import {constrainSegment, createTouch, snapToPort, snapToRun} from './snapping';
+import {
+  constrainSegment,
+  createTouch,
+  snapCableEnds,
+  snapToPort,
+  snapToRun,
+} from './snapping';
 
 const PIPE_RADIUS_UNITS = 2.415;
 const pipe = createRun({points: [ORIGIN, {x: 1000, y: 0}]});
@@ -99,3 +105,30 @@ test('a touch on a fixture picks it over the pipe that it hangs on', () => {
       ?.id,
   ).toBe(fixture.id);
 });
+
+test.each([
+  ['distribution', 'par', [/^outlet/, /^power$/]],
+  ['par', 'distribution', [/^power$/, /^outlet/]],
+  ['distribution', 'dimmerRack', [/^outlet/, /^power$/]],
+  ['distribution', 'generator', [/^power$/, /^outlet/]],
+])(
+  'a power cable from a %s to a %s joins an outlet to an inlet, wherever they are touched',
+  (startId, endId, expectedPortIds) => {
+    const scene = buildScene([
+      createSymbol({symbolId: startId, ...ORIGIN}),
+      createSymbol({symbolId: endId, x: 500, y: 0}),
+    ]);
+
+    for (const y of [-10, 10]) {
+      const ends = snapCableEnds(
+        scene,
+        [createTouch({x: 0, y}, 1), createTouch({x: 500, y}, 1)],
+        'power',
+      );
+
+      expect(ends.map(end => end.port?.portId)).toEqual(
+        expectedPortIds.map(pattern => expect.stringMatching(pattern)),
+      );
+    }
+  },
+);

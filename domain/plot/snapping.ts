@@ -18,6 +18,8 @@ import {
   type Point,
 } from './geometry/point';
 import {isOnSymbol, listNearbyFigures, type Touch} from './hitTest';
+import {isOutlet} from './loads';
+import {listElements} from './plotIndex';
 import {RUN_PROFILES} from './runProfiles';
 import type {Figure, Scene} from './Scene';
 import {getSymbolDefinition} from './symbols/catalog';
@@ -73,15 +75,37 @@ export function findRunEnd(
   return minBy(ends, end => getDistance(end, touch.point));
 }
 
-/** Returns the nearest port that is within tolerance or on the touched symbol, or else a loose end. */
+interface PortRequest {
+  signal: Signal;
+  /** True for the end that the cable was drawn from. */
+  isStart?: boolean;
+  otherEnd?: CableEnd;
+}
+
+function findEndSymbol({plot}: Scene, {port}: CableEnd) {
+  return port && listElements(plot, [port.elementId]).find(isSymbol);
+}
+
+function isInOutlet(scene: Scene, end: CableEnd): boolean {
+  const symbol = findEndSymbol(scene, end);
+  return symbol !== undefined && isOutlet(symbol, end.port!);
+}
+
+/**
+ * Returns a port of the touched symbol, or of the symbol with a port within
+ * tolerance, or else a loose end. A power cable carries a load only from an
+ * outlet to an inlet, so that pairing wins over the nearest port.
+ */
 export function snapToPort(
   scene: Scene,
   touch: Touch,
-  {signal, excludedId}: {signal: Signal; excludedId?: string},
+  {signal, isStart = false, otherEnd}: PortRequest,
 ): CableEnd {
+  const findNearest = (candidates: CableEnd[]) =>
+    minBy(candidates, end => getDistance(end, touch.point));
   const ends = listNearbyElements(scene.figures, touch)
     .filter(isSymbol)
-    .filter(symbol => symbol.id !== excludedId)
+    .filter(symbol => symbol.id !== otherEnd?.port?.elementId)
     .flatMap(symbol => {
       const isTouched = isOnSymbol(
         symbol,
@@ -92,7 +116,25 @@ export function snapToPort(
         end => isTouched || getDistance(end, touch.point) <= touch.tolerance,
       );
     });
-  return minBy(ends, end => getDistance(end, touch.point)) ?? touch.point;
+  const nearestEnd = findNearest(ends) ?? touch.point;
+  const target = findEndSymbol(scene, nearestEnd);
+  const needsOutlet = otherEnd?.port ? !isInOutlet(scene, otherEnd) : isStart;
+  const pairedEnds = (target ? listPortEnds(scene, target, signal) : []).filter(
+    end => isInOutlet(scene, end) === needsOutlet,
+  );
+  return findNearest(pairedEnds) ?? nearestEnd;
+}
+
+/** Where either symbol could be the supply, power runs in the direction of the drag. */
+export function snapCableEnds(
+  scene: Scene,
+  [startTouch, endTouch]: [Touch, Touch],
+  signal: Signal,
+): [CableEnd, CableEnd] {
+  const snapStart = (otherEnd?: CableEnd) =>
+    snapToPort(scene, startTouch, {signal, isStart: true, otherEnd});
+  const end = snapToPort(scene, endTouch, {signal, otherEnd: snapStart()});
+  return [snapStart(end), end];
 }
 
 export function listPortEnds(

@@ -1,4 +1,5 @@
 import type {FixtureType} from '../fixtures/FixtureType';
+import {GENERIC_FIXTURES} from '../fixtures/genericFixtures';
 import type {Device} from '../network/records';
 import type {PatchEntry} from '../patch/records';
 import type {SymbolElement} from './elements';
@@ -25,6 +26,11 @@ export interface SymbolFacts extends Pick<
   typeName: string;
   weightKg: number | null;
   powerWatts: number | null;
+}
+
+/** A patched dimmer does not say which kind of fixture it powers. */
+export function isConventional(entry: PatchEntry): boolean {
+  return entry.fixtureTypeId === GENERIC_FIXTURES.dimmer.id;
 }
 
 export function getSymbolName(symbolId: string, context: PlotContext): string {

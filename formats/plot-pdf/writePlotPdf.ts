@@ -7,8 +7,9 @@ import {createSubtask} from '../../domain/tasks/Task';
 import {createPdf, savePdf, type PdfFile} from '../pdf/Pdf';
 import {paintDrawList, type PdfTarget} from './paintDrawList';
 
-/** The share of the progress bar for painting. Saving takes the rest. */
-const PAINTING_FRACTION = 0.85;
+// Shares of the progress bar. Saving takes the rest.
+const LAYOUT_FRACTION = 0.35;
+const PAINTING_FRACTION = 0.5;
 
 export async function writePlotPdf(
   scene: Scene,
@@ -16,9 +17,13 @@ export async function writePlotPdf(
   {fileStore, task}: Pick<PdfTarget, 'fileStore' | 'task'>,
 ): Promise<PdfFile> {
   const {width, height} = options.pageSize;
-  const pdf = await createPdf(scene.plot.name);
+  const sheets = await drawSheets(
+    scene,
+    options,
+    createSubtask(task, 0, LAYOUT_FRACTION),
+  );
   await task.yieldIfDue();
-  const sheets = drawSheets(scene, options);
+  const pdf = await createPdf(scene.plot.name);
   const sheetFraction = PAINTING_FRACTION / sheets.length;
   for (const [index, sheet] of sheets.entries()) {
     await paintDrawList(sheet, {
@@ -28,8 +33,8 @@ export async function writePlotPdf(
       fileStore,
       task: createSubtask(
         task,
-        index * sheetFraction,
-        (index + 1) * sheetFraction,
+        LAYOUT_FRACTION + index * sheetFraction,
+        LAYOUT_FRACTION + (index + 1) * sheetFraction,
       ),
     });
   }

@@ -4,7 +4,7 @@ import type {CoreServices} from '../../services/CoreServices';
 import type {PlotServices} from '../../services/plot';
 import {requestPng} from '../../services/plot/requestPng';
 
-export function createPlotServices(_core: CoreServices): PlotServices {
+export function createPlotServices({wakeLock}: CoreServices): PlotServices {
   return {
     roomScanner: {
       isSupported: () => NativeRoomScan?.isSupported() ?? false,
@@ -12,7 +12,8 @@ export function createPlotServices(_core: CoreServices): PlotServices {
         if (!NativeRoomScan) {
           throw new Error('Room capture requires iOS');
         }
-        return NativeRoomScan.captureRoom();
+        const releaseWakeLock = wakeLock.acquire();
+        return NativeRoomScan.captureRoom().finally(releaseWakeLock);
       },
     },
     svgCapture: {

@@ -7,7 +7,11 @@ jest.mock('@trimheight/room-scan', () =>
   require('../../test/fakes/libraries/roomScan'),
 );
 
-const {roomScanner, svgCapture} = createPlotServices({} as CoreServices);
+const releaseWakeLock = jest.fn();
+const wakeLock = {acquire: (): (() => void) => releaseWakeLock};
+const {roomScanner, svgCapture} = createPlotServices({
+  wakeLock,
+} as CoreServices);
 const PIXEL_SIZE = {width: 3600, height: 2400};
 
 function createSvg(base64: string) {
@@ -52,4 +56,12 @@ test('returns the JSON of a captured room', async () => {
   nativeRoomScan.captureRoom.mockResolvedValueOnce('{"walls":[]}');
 
   expect(await roomScanner.captureRoom()).toBe('{"walls":[]}');
+});
+
+test('releases the wake lock after a failed capture', async () => {
+  releaseWakeLock.mockClear();
+  nativeRoomScan.captureRoom.mockRejectedValueOnce(new Error('Tracking lost'));
+
+  await expect(roomScanner.captureRoom()).rejects.toThrow('Tracking lost');
+  expect(releaseWakeLock).toHaveBeenCalledTimes(1);
 });

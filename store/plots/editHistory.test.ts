@@ -35,7 +35,7 @@ import {openTestStore} from '../../test/openTestStore';
 import {buildContext} from '../../test/plotBuilders';
 import {saveRecords, updateRecord} from '../records/thunks';
 import {createEditHistory} from './editHistory';
-import {editPlot} from './thunks';
+import {editPlot, patchPlotSymbols} from './thunks';
 
 interface RandomStep {
   editIndex: number;
@@ -180,4 +180,23 @@ test('undo never overwrites a change that was made elsewhere', async () => {
 
   expect(history.undo()).toBe(false);
   expect(getPlot()).toMatchObject({name: 'Synced', notes: 'Local'});
+});
+
+test('undoing a patch keeps the show that it created', async () => {
+  const {store, history, plot} = await openHistory();
+  const {entries} = store.dispatch(
+    patchPlotSymbols(history, plot, {
+      showId: null,
+      fixtureTypeId: null,
+      modeName: '',
+      symbols: plot.elements.filter(isSymbol).slice(0, 1),
+      start: null,
+    }),
+  );
+
+  history.undo();
+
+  expect(store.getState().records.tables.shows).toHaveProperty([
+    entries[0].showId,
+  ]);
 });

@@ -1,5 +1,7 @@
+import sortBy from 'lodash-es/sortBy';
 import type {Patch} from '../../domain/patch/Patch';
 import {createShow, type PatchEntry} from '../../domain/patch/records';
+import {applyPlotFacts} from '../../domain/plot/applyPlotFacts';
 import {listPlotDependencies} from '../../domain/plot/copyPlots';
 import {
   listRepositionedEntries,
@@ -11,7 +13,7 @@ import type {CustomSymbol, Plot} from '../../domain/plot/records';
 import type {RecordBatch} from '../../domain/records/tables';
 import {selectPatch} from '../patch/selectors';
 import {selectRecord, selectRecords} from '../records/selectors';
-import {deleteRecords, type Undo} from '../records/thunks';
+import {deleteRecords, saveRecords, type Undo} from '../records/thunks';
 import type {AppThunk} from '../rootReducer';
 import type {EditHistory} from './editHistory';
 import {selectPlotContext} from './selectors';
@@ -51,7 +53,7 @@ export function patchPlotSymbols(
   plot: Plot,
   request: Omit<SymbolPatchRequest, 'showId'> & {showId: string | null},
 ): AppThunk<{patch: Patch; entries: PatchEntry[]}> {
-  return (_dispatch, getState) => {
+  return (dispatch, getState) => {
     const shows =
       request.showId === null ? [createShow({name: plot.name})] : [];
     const showId = request.showId ?? shows[0].id;
@@ -63,7 +65,9 @@ export function patchPlotSymbols(
         context: selectPlotContext(getState()),
       },
     );
-    history.commit({shows, plots: [linkedPlot], patchEntries: entries});
+    // Undo keeps a new show, which may hold cues or other fixtures by then.
+    dispatch(saveRecords({shows}));
+    history.commit({plots: [linkedPlot], patchEntries: entries});
     return {patch: selectPatch(getState(), showId), entries};
   };
 }
@@ -78,4 +82,19 @@ export function deleteUnusedSymbol(
     ).customSymbolIds.has(symbol.id)
       ? undefined
       : dispatch(deleteRecords({customSymbols: [symbol]}));
+}
+
+/** Returns patch as its show's plots draw it. Where two plots show one fixture, the one changed last wins. */
+export function getPlottedPatch(patch: Patch): AppThunk<Patch> {
+  return (_dispatch, getState) => {
+    const showId = patch.fixtures[0]?.entry.showId;
+    const plots = selectRecords(getState(), 'plots').filter(
+      plot => plot.showId === showId,
+    );
+    return applyPlotFacts(
+      patch,
+      sortBy(plots, plot => plot.updatedAt),
+      selectPlotContext(getState()),
+    );
+  };
 }

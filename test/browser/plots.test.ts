@@ -46,18 +46,14 @@ test('a 200 unit truss reads 10 m after a 100 unit line is set to 5 m', async ()
 test('a fixture dragged near a pipe snaps to it and moves with it', async () => {
   const preview = await openEmptyPlot();
   const {canvas, screen, tap, fillField} = preview;
-  await tap('Truss');
-  await tap('Type');
-  await tap('Steel pipe');
+  await tap('Truss', 'Type', 'Steel pipe');
   await canvas.drag([
     [60, 200],
     [316, 200],
   ]);
-  await tap('Symbol');
-  await tap('Fresnel');
+  await tap('Symbol', 'Fresnel');
   await canvas.tap([200, 80]);
-  await tap('Select');
-  await tap('Show details');
+  await tap('Select', 'Show details');
   await fillField('Channel', '42');
   await tap('Hide details');
 
@@ -80,27 +76,39 @@ test('a fixture dragged near a pipe snaps to it and moves with it', async () => 
   });
 });
 
-test('a pinch zooms about the fingers, and the drawing changes only when they lift', async () => {
-  const preview = await openEmptyPlot();
-  const {canvas, screen, tap, fillField} = preview;
+/** Runs in the page before React loads. React reports each commit to the hook of its developer tools. */
+function installCommitCounter() {
+  const commitCounts = {duringTouch: 0, total: 0};
+  let isTouching = false;
+  addEventListener('pointerdown', () => (isTouching = true), true);
+  addEventListener('pointerup', () => (isTouching = false), true);
+  Object.assign(window, {
+    commitCounts,
+    __REACT_DEVTOOLS_GLOBAL_HOOK__: {
+      supportsFiber: true,
+      inject: () => 1,
+      onCommitFiberRoot() {
+        commitCounts.total += 1;
+        commitCounts.duringTouch += Number(isTouching);
+      },
+    },
+  });
+}
+
+test('a pinch and a pan move the drawing with the fingers, and React commits only after they lift', async () => {
+  const preview = await openPreview({query: {data: 'empty'}});
+  const {page, screen, tap, fillField} = preview;
+  await page.addInitScript(installCommitCounter);
+  await page.reload();
+  await openNewPlot(preview);
+  const canvas = getCanvas(preview);
   await tap('Label');
   await canvas.tap([150, 200]);
   await fillField('Text', 'Mark');
-  await tap('Add');
-  await tap('Select');
+  await tap('Add', 'Select');
   await canvas.tap([300, 60]);
-  const redraws = await canvas.element
-    .locator('svg')
-    .first()
-    .evaluateHandle(svg => {
-      const counter = {count: 0};
-      new MutationObserver(() => counter.count++).observe(svg, {
-        attributes: true,
-        childList: true,
-        subtree: true,
-      });
-      return counter;
-    });
+  await screen.getByText('Select several').waitFor();
+  await page.evaluate('commitCounts.duringTouch = commitCounts.total = 0');
 
   await canvas.drag(
     [
@@ -112,9 +120,16 @@ test('a pinch zooms about the fingers, and the drawing changes only when they li
       [290, 200],
     ],
   );
-
   await screen.getByText('2 m', {exact: true}).waitFor({state: 'detached'});
-  const {x, y} = await locateText(preview, 'Mark');
-  expect(Math.hypot(x - 150, y - 200)).toBeLessThan(12);
-  expect(await redraws.jsonValue()).toEqual({count: 1});
+  const zoomed = await locateText(preview, 'Mark');
+  await canvas.drag([
+    [300, 300],
+    [300, 400],
+  ]);
+  const panned = await locateText(preview, 'Mark');
+
+  expect(Math.hypot(zoomed.x - 150, zoomed.y - 200)).toBeLessThan(12);
+  expect(panned.y - zoomed.y).toBeGreaterThan(75);
+  expect(await page.evaluate('commitCounts.duringTouch')).toBe(0);
+  expect(await page.evaluate('commitCounts.total')).toBeGreaterThan(0);
 });

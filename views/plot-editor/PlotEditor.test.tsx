@@ -109,6 +109,18 @@ describe('editing', () => {
     expect(getPlot().elements).toEqual([matchPoint(0, 30), matchPoint(60, 30)]);
   });
 
+  test('moves a run to a typed distance upstage', async () => {
+    const {getPlot} = await openPlotEditor([pipe]);
+    await tapCanvas([0, -100]);
+    await press('Show details');
+
+    await commitField('Upstage', '2 m');
+
+    expect(getPlot().elements).toMatchObject([
+      {points: [matchPoint(-128, -64), matchPoint(128, -64)]},
+    ]);
+  });
+
   test('leaves a locked layer untouched by a drag', async () => {
     const {getPlot} = await openPlotEditor([fixture]);
     await press('Layers');
@@ -191,6 +203,24 @@ describe('the patch', () => {
     ]);
   });
 
+  test('sets the color of linked and unlinked fixtures together', async () => {
+    const {getPlot, getTables} = await openPlotEditor(
+      [
+        fixture,
+        createSymbol({symbolId: 'par', x: 60, y: 0, patchEntryId: entry.id}),
+      ],
+      showRecords,
+    );
+    await press('Select several');
+    await press('Select all');
+    await press('Show details');
+
+    await commitField('Colour', 'L201');
+
+    expect(getPlot().elements[0]).toMatchObject({fixture: {color: 'L201'}});
+    expect(getTables().patchEntries[entry.id].color).toBe('L201');
+  });
+
   test('gives a fixture from the tray the position of the pipe that it is placed on', async () => {
     const {getTables} = await openPlotEditor([pipe], showRecords);
     await press('1 to place');
@@ -205,6 +235,8 @@ describe('the patch', () => {
     const {getPlot, getTables} = await openPlotEditor([pipe], showRecords);
     await tapCanvas([0, -100]);
     await press('Add fixtures');
+    await press('Fixtures');
+    await press('New symbols');
     await fillField('How many', '2');
     await press('Place');
 

@@ -2,42 +2,34 @@ import type {Preview} from '../../browser/openPreview';
 import {getCanvas, openNewPlot, openSamplePlot} from '../../browser/plotCanvas';
 import type {Scene} from '../Scene';
 
-type Step = string | RegExp | ((preview: Preview) => Promise<unknown>);
-
 const EMPTY = {data: 'empty'};
+const STUDIO = 'Studio Theatre';
 
-/** A step that is a name taps that control. */
-function defineScene(
+function createPlotScene(
   name: string,
-  steps: Step[],
-  query?: Scene['query'],
+  plotName: string,
+  prepare?: Scene['prepare'],
 ): Scene {
   return {
     name,
-    query,
     async prepare(preview) {
-      for (const step of steps) {
-        await (typeof step === 'function' ? step(preview) : preview.tap(step));
-      }
+      await openSamplePlot(preview, plotName);
+      await prepare?.(preview);
     },
   };
 }
 
-const openPlot = (name: string) => (preview: Preview) =>
-  openSamplePlot(preview, name);
-const openStudio = openPlot('Studio Theatre');
-const drawLine = (preview: Preview) =>
-  getCanvas(preview).drag([
+function drawLine(preview: Preview) {
+  return getCanvas(preview).drag([
     [50, 140],
     [306, 140],
   ]);
+}
 
-function findElement(title: string): Step[] {
-  return [
-    'Find',
-    ({fillField}) => fillField('Channel, label, address or position', title),
-    new RegExp(`^${title}`),
-  ];
+async function findElement({tap, fillField}: Preview, title: string) {
+  await tap('Find');
+  await fillField('Channel, label, address or position', title);
+  await tap(new RegExp(`^${title}`));
 }
 
 /** A tablet always shows the fields. */
@@ -47,93 +39,104 @@ async function showDetails({page, tap}: Preview) {
   }
 }
 
-async function sketchSymbol(preview: Preview) {
-  const pad = getCanvas(preview, 'Drawing area');
-  await pad.drag([
-    [60, 40],
-    [180, 140],
-  ]);
-  await preview.tap('Circle');
-  await pad.drag([
-    [120, 180],
-    [160, 180],
-  ]);
+async function inspectElement(preview: Preview, title: string) {
+  await findElement(preview, title);
+  await showDetails(preview);
 }
 
 export const scenes: Scene[] = [
-  defineScene('plots', ['Plots']),
-  defineScene('plots-empty', ['Plots'], EMPTY),
-  defineScene('plots-no-results', [
-    'Plots',
-    ({fillField}) => fillField('Search plots', 'arena'),
-  ]),
-  defineScene('plots-new', ['Plots', 'New plot']),
-  defineScene('plot-empty', [preview => openNewPlot(preview)], EMPTY),
-  defineScene('plot-main-stage', [openPlot('Main Stage')]),
-  defineScene('plot-studio', [openStudio]),
-  defineScene('plot-overhead', [openPlot('Loft, scene')]),
-  defineScene('plot-network', [openPlot('Show network'), 'Cable']),
-  defineScene('plot-power', [
-    openPlot('Loft power'),
-    ...findElement('Interior'),
-    showDetails,
-  ]),
-  defineScene('plot-fixture', [
-    openPlot('Main Stage'),
-    ...findElement('104 Spot'),
-  ]),
-  defineScene('plot-fixture-fields', [
-    openPlot('Main Stage'),
-    ...findElement('104 Spot'),
-    showDetails,
-  ]),
-  defineScene('plot-run-fields', [
-    openStudio,
-    ...findElement('FOH'),
-    showDetails,
-  ]),
-  defineScene('plot-several', [
-    openStudio,
-    'Select several',
-    preview =>
-      getCanvas(preview).drag([
-        [10, 60],
-        [350, 240],
-      ]),
-    showDetails,
-  ]),
-  defineScene(
-    'plot-truss-tool',
-    [preview => openNewPlot(preview), 'Truss', drawLine],
-    EMPTY,
+  {name: 'plots', prepare: ({tap}) => tap('Plots')},
+  {name: 'plots-empty', query: EMPTY, prepare: ({tap}) => tap('Plots')},
+  {
+    name: 'plots-no-results',
+    async prepare({tap, fillField}) {
+      await tap('Plots');
+      await fillField('Search plots', 'arena');
+    },
+  },
+  {name: 'plots-new', prepare: ({tap}) => tap('Plots', 'New plot')},
+  {name: 'plot-empty', query: EMPTY, prepare: openNewPlot},
+  createPlotScene('plot-main-stage', 'Main Stage'),
+  createPlotScene('plot-studio', STUDIO),
+  createPlotScene('plot-overhead', 'Loft, scene'),
+  createPlotScene('plot-network', 'Show network', ({tap}) => tap('Cable')),
+  createPlotScene('plot-power', 'Loft power', preview =>
+    inspectElement(preview, 'Interior'),
   ),
-  defineScene('plot-scale-tool', [openStudio, 'Scale', drawLine]),
-  defineScene('plot-image-tool', [openStudio, 'Image']),
-  defineScene('plot-symbol-tool', [openStudio, 'Symbol', 'Profile 19°']),
-  defineScene('plot-palette', [openStudio, 'Symbol']),
-  defineScene('plot-tray', [preview => openNewPlot(preview), 'Symbol']),
-  defineScene('plot-custom-symbol', [
-    openStudio,
-    'Symbol',
-    'Draw symbol',
-    sketchSymbol,
-  ]),
-  defineScene('plot-add-fixtures', [
-    openStudio,
-    ...findElement('LX1'),
-    'Add fixtures',
-  ]),
-  defineScene('plot-patch', [
-    openStudio,
-    ...findElement('LX1'),
-    'Patch 6 fixtures',
-  ]),
-  defineScene('plot-label-fields', [openStudio, 'Label fields']),
-  defineScene('plot-layers', [openStudio, 'Layers']),
-  defineScene('plot-export', [openStudio, 'Export']),
-  defineScene('room-scan-routes', ['Plots', 'Room scan']),
-  defineScene('room-scan', ['Plots', 'Room scan', /^Scan this room/]),
-  defineScene('room-scan-failed', ['Plots', 'Room scan', /^Scan this room/], {
-    lidar: 'failing',
+  createPlotScene('plot-fixture', 'Main Stage', preview =>
+    findElement(preview, '104 Spot'),
+  ),
+  createPlotScene('plot-fixture-fields', 'Main Stage', preview =>
+    inspectElement(preview, '104 Spot'),
+  ),
+  createPlotScene('plot-run-fields', STUDIO, preview =>
+    inspectElement(preview, 'FOH'),
+  ),
+  createPlotScene('plot-several', STUDIO, async preview => {
+    await preview.tap('Select several');
+    await getCanvas(preview).drag([
+      [10, 60],
+      [350, 240],
+    ]);
+    await showDetails(preview);
   }),
+  {
+    name: 'plot-truss-tool',
+    query: EMPTY,
+    async prepare(preview) {
+      await openNewPlot(preview);
+      await preview.tap('Truss');
+      await drawLine(preview);
+    },
+  },
+  createPlotScene('plot-scale-tool', STUDIO, async preview => {
+    await preview.tap('Scale');
+    await drawLine(preview);
+  }),
+  createPlotScene('plot-image-tool', STUDIO, ({tap}) => tap('Image')),
+  createPlotScene('plot-symbol-tool', STUDIO, ({tap}) =>
+    tap('Symbol', 'Profile 19°'),
+  ),
+  createPlotScene('plot-palette', STUDIO, ({tap}) => tap('Symbol')),
+  {
+    name: 'plot-tray',
+    async prepare(preview) {
+      await openNewPlot(preview);
+      await preview.tap('Symbol');
+    },
+  },
+  createPlotScene('plot-custom-symbol', STUDIO, async preview => {
+    const pad = getCanvas(preview, 'Drawing area');
+    await preview.tap('Symbol', 'Draw symbol');
+    await pad.drag([
+      [60, 40],
+      [180, 140],
+    ]);
+    await preview.tap('Circle');
+    await pad.drag([
+      [120, 180],
+      [160, 180],
+    ]);
+  }),
+  createPlotScene('plot-add-fixtures', STUDIO, async preview => {
+    await findElement(preview, 'LX1');
+    await preview.tap('Add fixtures');
+  }),
+  createPlotScene('plot-patch', STUDIO, async preview => {
+    await findElement(preview, 'LX1');
+    await preview.tap('Patch 6 fixtures');
+  }),
+  createPlotScene('plot-label-fields', STUDIO, ({tap}) => tap('Label fields')),
+  createPlotScene('plot-layers', STUDIO, ({tap}) => tap('Layers')),
+  createPlotScene('plot-export', STUDIO, ({tap}) => tap('Export')),
+  {name: 'room-scan-routes', prepare: ({tap}) => tap('Plots', 'Room scan')},
+  {
+    name: 'room-scan',
+    prepare: ({tap}) => tap('Plots', 'Room scan', /^Scan this room/),
+  },
+  {
+    name: 'room-scan-failed',
+    query: {lidar: 'failing'},
+    prepare: ({tap}) => tap('Plots', 'Room scan', /^Scan this room/),
+  },
 ];

@@ -52,7 +52,7 @@ function isTooSmallForDetail(
     : zoom / metersPerUnit < MIN_LACING_SCALE;
 }
 
-function getShapes(figure: Figure, isCoarse: boolean): Shape[] {
+export function getShapes(figure: Figure, isCoarse: boolean): Shape[] {
   const cache = isCoarse ? coarseShapeCache : detailedShapeCache;
   let shapes = cache.get(figure);
   if (!shapes) {

@@ -1,3 +1,4 @@
+import compact from 'lodash-es/compact';
 import {createBounds, getSize} from '../geometry/bounds';
 import {toOutputBounds, type Viewport} from '../geometry/viewport';
 import type {Plot} from '../records';
@@ -7,7 +8,12 @@ import {drawFigures, type FigureStyle} from './drawFigures';
 import {drawLabels} from './drawLabels';
 import {mergeDrawLists, type DrawImage, type DrawList} from './DrawList';
 import type {Label} from './Label';
-import {layoutLabels, type PlacedLabel} from './layoutLabels';
+import {
+  createLabelPlacer,
+  sortLabels,
+  type LabelLayout,
+  type PlacedLabel,
+} from './layoutLabels';
 
 /** Labels may lie over a symbol that is larger than this both ways, such as an overhead frame. */
 const MAX_OBSTACLE_METERS = 1.2;
@@ -31,11 +37,7 @@ export function getBackgroundImage(
     : undefined;
 }
 
-export function placeLabels(
-  scene: Scene,
-  labels: readonly Label[],
-  style: SceneStyle,
-): PlacedLabel[] {
+export function getLabelLayout(scene: Scene, style: SceneStyle): LabelLayout {
   const obstacles = scene.figures
     .filter(({element, bounds}) => {
       const {width, height} = getSize(bounds);
@@ -47,7 +49,16 @@ export function placeLabels(
       );
     })
     .map(figure => toOutputBounds(style.viewport, figure.bounds));
-  return layoutLabels(labels, {...style, obstacles});
+  return {...style, obstacles};
+}
+
+export function placeLabels(
+  scene: Scene,
+  labels: readonly Label[],
+  style: SceneStyle,
+): PlacedLabel[] {
+  const placeLabel = createLabelPlacer(getLabelLayout(scene, style));
+  return compact(sortLabels(labels).map(placeLabel));
 }
 
 export function drawScene(

@@ -1,6 +1,8 @@
+import compact from 'lodash-es/compact';
 import minBy from 'lodash-es/minBy';
 import partition from 'lodash-es/partition';
 import {formatLength} from '../../units/length';
+import {isCrossStageRun} from '../edits/fillRun';
 import {getRunEnds} from '../edits/reshapeRun';
 import {getCenterline, getRunWidthUnits} from '../elementGeometry';
 import {
@@ -35,7 +37,7 @@ const DEFAULT_RUN_TEXTS: Partial<Record<RunProfileId, string>> = {
   plasterLine: 'PL',
 };
 
-function getRunText({plot, context}: Scene, run: RunElement): string {
+function listRunTexts({plot, context}: Scene, run: RunElement): string[] {
   const {mount} = RUN_PROFILES[run.profileId];
   const {lengthUnit} = context;
   const hasLength =
@@ -43,7 +45,7 @@ function getRunText({plot, context}: Scene, run: RunElement): string {
     (mount && plot.labelFields.includes('runLength'));
   const hasWeight =
     mount === 'rigging' && plot.labelFields.includes('runWeight');
-  return joinTexts([
+  return compact([
     run.text || DEFAULT_RUN_TEXTS[run.profileId],
     isToScale(plot) &&
       hasLength &&
@@ -57,14 +59,19 @@ function getRunText({plot, context}: Scene, run: RunElement): string {
 }
 
 function createRunLabel(scene: Scene, run: RunElement): Label {
+  const isRigging = RUN_PROFILES[run.profileId].mount === 'rigging';
+  const texts = listRunTexts(scene, run);
+  // Under a side position, one long line would reach past the edge of the plot.
+  const lineTexts =
+    isRigging && !isCrossStageRun(run) ? texts : [joinTexts(texts)];
   const label = {
     elementId: run.id,
-    lines: [{text: getRunText(scene, run), ink: 'structure' as const}],
+    lines: lineTexts.map(text => ({text, ink: 'structure' as const})),
   };
   const centerline = getCenterline(run);
   const middle = getPose(centerline, centerline.length / 2);
   const halfWidth = getRunWidthUnits(run, scene.metersPerUnit) / 2;
-  if (RUN_PROFILES[run.profileId].mount === 'rigging') {
+  if (isRigging) {
     const lowerLeftEnd = minBy(getRunEnds(run), ({x, y}) => x - y)!;
     // Under the end of a run that descends, the label would cover it.
     const isAbove = middle.y > lowerLeftEnd.y + halfWidth;
@@ -73,7 +80,7 @@ function createRunLabel(scene: Scene, run: RunElement): Label {
       anchor: movePoint(lowerLeftEnd, isAbove ? -90 : 90, halfWidth),
       direction: isAbove ? UP : DOWN,
       placement: 'distant',
-      isLeftAligned: true,
+      isLeftAligned: isCrossStageRun(run),
       sizeFactor: POSITION_SIZE_FACTOR,
     };
   }

@@ -143,31 +143,35 @@ function createLeader(
     : undefined;
 }
 
-/** Positions labels so that they avoid the obstacles and each other, staggering them where it is tight. */
-export function layoutLabels(
-  labels: readonly Label[],
-  layout: LabelLayout,
-): PlacedLabel[] {
+/** Orders labels for placement: those with the least freedom come first. */
+export function sortLabels(labels: readonly Label[]): Label[] {
+  return sortBy(labels, label => PLACEMENT_ORDER[label.placement]);
+}
+
+/**
+ * The returned function positions one label clear of the obstacles and of the
+ * labels before it. It returns undefined for a label that a screen leaves out.
+ */
+export function createLabelPlacer(layout: LabelLayout) {
   const isScreen = layout.medium === 'screen';
   const grid = createOccupancyGrid();
   layout.obstacles.forEach(grid.occupy);
 
-  return sortBy(labels, label => PLACEMENT_ORDER[label.placement])
-    .filter(
-      label => !isScreen || getFontSize(label, layout) >= MIN_SCREEN_FONT_SIZE,
-    )
-    .flatMap(label => {
-      const lines =
-        findFreeStack(label, layout, grid) ??
-        (isScreen ? [] : stackLines(label, layout, 0));
-      lines.forEach(line => grid.occupy(line.box));
-      return lines.length === 0
-        ? []
-        : {
-            elementId: label.elementId,
-            lines,
-            isInsideBody: label.bodyWidth !== undefined,
-            leader: createLeader(label, lines[0], layout.viewport),
-          };
-    });
+  return function placeLabel(label: Label): PlacedLabel | undefined {
+    if (isScreen && getFontSize(label, layout) < MIN_SCREEN_FONT_SIZE) {
+      return undefined;
+    }
+    const lines =
+      findFreeStack(label, layout, grid) ??
+      (isScreen ? undefined : stackLines(label, layout, 0));
+    lines?.forEach(line => grid.occupy(line.box));
+    return (
+      lines && {
+        elementId: label.elementId,
+        lines,
+        isInsideBody: label.bodyWidth !== undefined,
+        leader: createLeader(label, lines[0], layout.viewport),
+      }
+    );
+  };
 }

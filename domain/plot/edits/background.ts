@@ -1,6 +1,8 @@
+import {isRun} from '../elements';
 import {createBounds, type Bounds, type Size} from '../geometry/bounds';
 import {centerViewport} from '../geometry/viewport';
 import type {Background, Plot} from '../records';
+import {getMetersPerUnit, isToScale} from '../scale';
 
 const DEFAULT_OPACITY = 0.4;
 
@@ -18,8 +20,13 @@ export function setBackground(
     createBounds({x: 0, y: 0, ...image}),
     plot.background ? createBounds(plot.background) : frame,
   );
+  // Runs that were drawn to scale on the bare grid keep their lengths.
+  const keepsScale = isToScale(plot) && plot.elements.some(isRun);
   return {
     ...plot,
+    scaleMetersPerUnit: keepsScale
+      ? getMetersPerUnit(plot)
+      : plot.scaleMetersPerUnit,
     backgroundFilePath: image.filePath,
     background: {
       x: offsetX,

@@ -13,9 +13,11 @@ import {createRun, createSymbol, isRun} from '../elements';
 import {getSize} from '../geometry/bounds';
 import {ORIGIN} from '../geometry/point';
 import {getRunLengthMeters} from '../loads';
+import {isToScale} from '../scale';
 import {createTouch} from '../snapping';
 import {addElements} from './addElements';
 import {alignElements} from './alignElements';
+import {setBackground} from './background';
 import {copyElements, createPastedElements} from './clipboard';
 import {deleteElements} from './deleteElements';
 import {drawRun} from './drawRun';
@@ -169,7 +171,9 @@ test.each([
     null,
   ],
 ])('places fixtures along a run %s', (_name, spacing, expectedOffsets) => {
-  expect(listRunOffsets(plot, run, spacing)).toEqual(expectedOffsets);
+  expect(listRunOffsets(buildPlot([run]), run, spacing)).toEqual(
+    expectedOffsets,
+  );
 });
 
 test('spaces symbols evenly between the outer two', () => {
@@ -233,4 +237,27 @@ test('adding to a hidden layer shows it', () => {
   ]);
 
   expect(result.layers.filter(layer => layer.isHidden)).toEqual([]);
+});
+
+test('spaces new fixtures clear of one that is already on the run', () => {
+  const offsets = listRunOffsets(buildPlot([pipe, fixture]), pipe, {
+    count: 3,
+    spacingMeters: 2,
+    isReversed: true,
+  });
+
+  expect(offsets).toEqual([400, 600, 800]);
+});
+
+test.each([
+  ['keeps the scale of a plot with a run', [pipe], true],
+  ['leaves an empty plot without a scale', [], false],
+])('a background %s', (_title, elements, expectedIsToScale) => {
+  const nextPlot = setBackground(
+    buildPlot(elements, {scaleMetersPerUnit: null}),
+    {filePath: 'plan.jpg', width: 40, height: 30},
+    {left: 0, top: 0, right: 400, bottom: 300},
+  );
+
+  expect(isToScale(nextPlot)).toBe(expectedIsToScale);
 });

@@ -1,11 +1,12 @@
 import times from 'lodash-es/times';
 import {buildContext, buildPlot, buildScene} from '../../../test/plotBuilders';
 import {createPatchEntry, createShow} from '../../patch/records';
+import {CanceledError, createTask} from '../../tasks/Task';
 import {updateLayer} from '../edits/layers';
 import {createLabel, createSymbol} from '../elements';
 import {createScene, type Scene} from '../Scene';
 import {BUILT_IN_SYMBOLS} from '../symbols/catalog';
-import {drawSheets} from './drawSheets';
+import {drawSheets, drawSingleSheet} from './drawSheets';
 import {listLegendEntries} from './legend';
 
 const A3 = {
@@ -14,20 +15,19 @@ const A3 = {
   denominator: 50,
 };
 
-function listTexts(scene: Scene): string[] {
-  return drawSheets(scene, A3).flatMap(sheet =>
-    sheet.texts.map(({text}) => text),
-  );
+async function listTexts(scene: Scene): Promise<string[]> {
+  const sheets = await drawSheets(scene, A3, createTask());
+  return sheets.flatMap(sheet => sheet.texts.map(({text}) => text));
 }
 
-test('prints the show, the scale and a scale bar', () => {
+test('prints the show, the scale and a scale bar', async () => {
   const show = createShow({name: 'Tour', venue: 'Hall', revision: 'C'});
   const scene = createScene(
     buildPlot([], {showId: show.id}),
     buildContext({shows: [show]}),
   );
 
-  expect(listTexts(scene)).toEqual(
+  expect(await listTexts(scene)).toEqual(
     expect.arrayContaining([
       'Tour',
       'Hall',
@@ -40,7 +40,7 @@ test('prints the show, the scale and a scale bar', () => {
   );
 });
 
-test('labels a linked symbol with the number and address of its patch entry', () => {
+test('labels a linked symbol with the number and address of its patch entry', async () => {
   const entry = createPatchEntry({
     showId: 'show',
     fixtureNumber: '107',
@@ -52,7 +52,7 @@ test('labels a linked symbol with the number and address of its patch entry', ()
   );
 
   expect(
-    listTexts(createScene(plot, buildContext({patchEntries: [entry]}))),
+    await listTexts(createScene(plot, buildContext({patchEntries: [entry]}))),
   ).toEqual(expect.arrayContaining(['107', '2/5']));
 });
 
@@ -69,13 +69,13 @@ test('counts each type in the legend', () => {
   ]);
 });
 
-test('leaves a hidden layer out of the drawing and the legend', () => {
+test('leaves a hidden layer out of the drawing and the legend', async () => {
   const plot = buildPlot([
     createSymbol({symbolId: 'par', text: 'Cut', x: 0, y: 0}),
     createLabel({text: 'Kept', x: 0, y: 0}),
   ]);
 
-  const texts = listTexts(
+  const texts = await listTexts(
     createScene(
       updateLayer(plot, plot.elements[0].layerId, {isHidden: true}),
       buildContext(),
@@ -87,7 +87,7 @@ test('leaves a hidden layer out of the drawing and the legend', () => {
   ).toEqual(['Kept']);
 });
 
-test('staggers labels that would overlap', () => {
+test('staggers labels that would overlap', async () => {
   const scene = buildScene(
     times(2, index =>
       createSymbol({
@@ -99,25 +99,47 @@ test('staggers labels that would overlap', () => {
     ),
   );
 
-  const [first, second] = drawSheets(scene, A3)[0].texts.filter(
+  const [sheet] = await drawSheets(scene, A3, createTask());
+  const [first, second] = sheet.texts.filter(
     ({text}) => text === 'Downstage warm',
   );
 
   expect(second.y - first.y).toBeGreaterThan(first.fontSize);
 });
 
-test('continues a long legend on another sheet', () => {
+test('reports progress during layout, and stops there when canceled', async () => {
+  const scene = buildScene(
+    times(100, x => createSymbol({symbolId: 'par', x, y: 0})),
+  );
+  const controller = new AbortController();
+  const task = createTask({
+    signal: controller.signal,
+    onProgress: fraction => fraction > 0 && controller.abort(),
+  });
+
+  await expect(drawSheets(scene, A3, task)).rejects.toThrow(CanceledError);
+});
+
+describe('a legend longer than its column', () => {
   const definitions = BUILT_IN_SYMBOLS.filter(
     ({category}) => category !== 'set',
   );
-
-  const texts = listTexts(
-    buildScene(
-      definitions.map(({id}) => createSymbol({symbolId: id, x: 0, y: 0})),
-    ),
+  const names = definitions.map(({name}) => name);
+  const scene = buildScene(
+    definitions.map(({id}) => createSymbol({symbolId: id, x: 0, y: 0})),
   );
 
-  expect(texts).toEqual(
-    expect.arrayContaining([...definitions.map(({name}) => name), '2 of 2']),
-  );
+  test('continues on another sheet', async () => {
+    expect(await listTexts(scene)).toEqual(
+      expect.arrayContaining([...names, '2 of 2']),
+    );
+  });
+
+  test('lies wholly inside a single sheet', async () => {
+    const {drawList, pageSize} = await drawSingleSheet(scene, A3, createTask());
+
+    expect(
+      drawList.texts.filter(({x}) => x < pageSize.width).map(({text}) => text),
+    ).toEqual(expect.arrayContaining([...names, '1 of 1']));
+  });
 });

@@ -1,14 +1,13 @@
 import chunk from 'lodash-es/chunk';
+import type {Task} from '../../tasks/Task';
 import {
   createDrawList,
   createShape,
   mergeDrawLists,
   type DrawList,
 } from '../drawing/DrawList';
-import {drawScene, placeLabels} from '../drawing/drawScene';
-import {getSize, type Size} from '../geometry/bounds';
+import {getSize, type Bounds, type Size} from '../geometry/bounds';
 import {createRectangle} from '../geometry/path';
-import {isToScale} from '../scale';
 import type {Scene} from '../Scene';
 import {
   createRow,
@@ -18,18 +17,12 @@ import {
   type Block,
   type Column,
 } from './Block';
+import {drawPlan} from './drawPlan';
 import {createLabelKey} from './labelKey';
 import {createLegend} from './legend';
 import {formatPrintScale} from './printScale';
-import {drawScaleBar} from './scaleBar';
-import {
-  getPaperStyle,
-  getSheetViewport,
-  layOutSheet,
-  listSceneLabels,
-  type SheetLayout,
-} from './sheetLayout';
-import {createTitleBlock} from './titleBlock';
+import {layOutSheet, type SheetLayout} from './sheetLayout';
+import {createTitleBlock, type SheetFacts} from './titleBlock';
 
 const DESIGN_INTENT_NOTE =
   'This drawing shows design intent. Weights and loads are estimates. Qualified people must approve all rigging and power.';
@@ -76,87 +69,126 @@ function fillColumns(blocks: Block[], maxHeight: number): Block[] {
   return columns.map(stackBlocks);
 }
 
-function drawPlan(
-  scene: Scene,
-  layout: SheetLayout,
-  denominator: number | null,
-): DrawList[] {
-  const {border, column} = layout;
-  const style = getPaperStyle(
-    scene,
-    getSheetViewport(scene, layout, denominator),
-  );
-  const plan = drawScene(
-    scene,
-    placeLabels(scene, listSceneLabels(scene), style),
-    style,
-  );
-  const scaleBar = drawScaleBar({
-    bottomLeft: {
-      x: border.left + 2.5 * column.fontSize,
-      y: border.bottom - 1.8 * column.fontSize,
-    },
-    pointsPerMeter: style.viewport.zoom / scene.metersPerUnit,
-    fontSize: column.fontSize,
-    unit: scene.context.lengthUnit,
-  });
-  return isToScale(scene.plot) ? [plan, scaleBar] : [plan];
-}
-
-/** Returns the plan sheet, and further sheets for any legend and notes that its column cannot hold. */
-export function drawSheets(
+/** Lays out the plan, and fills as many columns as the legend, key and notes need. */
+async function prepareSheet(
   scene: Scene,
   {paperName, pageSize, denominator}: SheetOptions,
-): DrawList[] {
+  task: Task,
+) {
   const layout = layOutSheet(scene, pageSize);
+  const plan = await drawPlan(scene, {layout, denominator}, task);
+  await task.yieldIfDue();
+
   const {border, column} = layout;
-  const {width, height} = getSize(border);
-  const columnLeft = border.right - column.width;
-  const facts = {
+  const facts: SheetFacts = {
     paperName,
     scaleText: formatPrintScale(denominator),
     sheetNumber: 1,
     sheetCount: 1,
   };
-  const titleHeight = createTitleBlock(scene, column, facts).height;
-  const [firstColumn, ...otherColumns] = fillColumns(
+  const columns = fillColumns(
     [
       ...createLegend(scene, column),
       ...createLabelKey(scene, column),
       ...createNotes(scene, column),
     ],
-    height - titleHeight,
+    getSize(border).height - createTitleBlock(scene, column, facts).height,
   );
-  const drawDivider = (x: number) =>
-    drawRule({x, y: border.top}, {x, y: border.bottom});
+  return {layout, plan, facts, columns};
+}
 
+function drawDivider({top, bottom}: Bounds, x: number): DrawList {
+  return drawRule({x, y: top}, {x, y: bottom});
+}
+
+function drawColumns(
+  {border, column}: SheetLayout,
+  columns: Block[],
+  left: number,
+): DrawList[] {
+  return columns.flatMap((block, index) => {
+    const x = left + index * column.width;
+    return [
+      drawDivider(border, x),
+      block.draw({x, y: border.top}),
+      drawDivider(border, x + column.width),
+    ];
+  });
+}
+
+/** Draws the border, with the title block in its lower right corner. */
+function drawBorder(
+  scene: Scene,
+  {border, column}: SheetLayout,
+  facts: SheetFacts,
+): DrawList[] {
+  const titleBlock = createTitleBlock(scene, column, facts);
+  return [
+    titleBlock.draw({
+      x: border.right - column.width,
+      y: border.bottom - titleBlock.height,
+    }),
+    createDrawList([createShape('border', 'primary', createRectangle(border))]),
+  ];
+}
+
+/** Returns the plan sheet, and further sheets for any legend and notes that its column cannot hold. */
+export async function drawSheets(
+  scene: Scene,
+  options: SheetOptions,
+  task: Task,
+): Promise<DrawList[]> {
+  const {layout, plan, facts, columns} = await prepareSheet(
+    scene,
+    options,
+    task,
+  );
+  const {border, column} = layout;
+  const [firstColumn, ...otherColumns] = columns;
+  const columnsPerSheet = Math.floor(getSize(border).width / column.width) - 1;
   const contents = [
-    [
-      ...drawPlan(scene, layout, denominator),
-      firstColumn.draw({x: columnLeft, y: border.top}),
-    ],
-    ...chunk(otherColumns, Math.floor(width / column.width) - 1).map(columns =>
-      columns.flatMap((block, index) => {
-        const x = border.left + index * column.width;
-        return [block.draw({x, y: border.top}), drawDivider(x + column.width)];
-      }),
+    [plan, ...drawColumns(layout, [firstColumn], border.right - column.width)],
+    ...chunk(otherColumns, columnsPerSheet).map(sheetColumns =>
+      drawColumns(layout, sheetColumns, border.left),
     ),
   ];
   return contents.map((content, index) =>
     mergeDrawLists([
       ...content,
-      drawDivider(columnLeft),
-      createTitleBlock(scene, column, {
+      ...drawBorder(scene, layout, {
         ...facts,
         sheetNumber: index + 1,
         sheetCount: contents.length,
-      }).draw({
-        x: columnLeft,
-        y: border.bottom - titleHeight,
       }),
-      createDrawList([
-        createShape('border', 'primary', createRectangle(border)),
-      ]),
     ]),
   );
+}
+
+/** Returns everything on one sheet, for an image. The sheet is widened for a legend that needs more columns. */
+export async function drawSingleSheet(
+  scene: Scene,
+  options: SheetOptions,
+  task: Task,
+): Promise<{drawList: DrawList; pageSize: Size}> {
+  const {layout, plan, facts, columns} = await prepareSheet(
+    scene,
+    options,
+    task,
+  );
+  const {border, column} = layout;
+  const {width, height} = options.pageSize;
+  const extraWidth = (columns.length - 1) * column.width;
+  return {
+    pageSize: {width: width + extraWidth, height},
+    drawList: mergeDrawLists([
+      plan,
+      ...drawColumns(layout, columns, border.right - column.width),
+      ...drawBorder(
+        scene,
+        {...layout, border: {...border, right: border.right + extraWidth}},
+        // A widened sheet has no paper size, so only its scale bar is true.
+        extraWidth > 0 ? {...facts, paperName: '', scaleText: ''} : facts,
+      ),
+    ]),
+  };
 }

@@ -19,7 +19,7 @@ import {formatWatts, joinTexts} from '../loadText';
 import {RUN_PROFILES} from '../runProfiles';
 import {DEFAULT_METERS_PER_UNIT, isToScale} from '../scale';
 import type {Scene} from '../Scene';
-import {getSymbolFacts} from '../symbolFacts';
+import {getSymbolFacts, isConventional} from '../symbolFacts';
 import {getSymbolDefinition} from '../symbols/catalog';
 import {createRow, createSection, type Block, type Column} from './Block';
 
@@ -43,12 +43,15 @@ function listSymbolEntries(
     .filter(isSymbol)
     .filter(({symbolId}) => getSymbolDefinition(symbolId).category !== 'set')
     .map(symbol => {
-      const {typeName, modeName, powerWatts} = getSymbolFacts(symbol, context);
+      const {entry, typeName, modeName, powerWatts} = getSymbolFacts(
+        symbol,
+        context,
+      );
       return {
         symbolId: symbol.symbolId,
         name: typeName,
         details: joinTexts([
-          modeName,
+          !(entry && isConventional(entry)) && modeName,
           powerWatts !== null && formatWatts(powerWatts),
         ]),
       };

@@ -2,6 +2,7 @@ import clamp from 'lodash-es/clamp';
 import memoize from 'lodash-es/memoize';
 import type {SceneStyle} from '../drawing/drawScene';
 import {createElementLabels} from '../drawing/elementLabels';
+import {createItemCache} from '../drawing/itemCache';
 import {stackLines} from '../drawing/layoutLabels';
 import {
   createBounds,
@@ -98,8 +99,7 @@ function insetForLabels(scene: Scene, bounds: Bounds, area: Bounds): Bounds {
   };
 }
 
-/** pageSize is a landscape sheet, in points. */
-export function layOutSheet(scene: Scene, pageSize: Size): SheetLayout {
+function computeLayout(scene: Scene, pageSize: Size): SheetLayout {
   const factor = Math.sqrt(pageSize.width / A4_WIDTH);
   const column = {
     width: COLUMN_WIDTH * factor,
@@ -124,6 +124,15 @@ export function layOutSheet(scene: Scene, pageSize: Size): SheetLayout {
     0.05 / scene.metersPerUnit,
   );
   return {border, column, bounds, frame: insetForLabels(scene, bounds, area)};
+}
+
+const getCachedLayout = createItemCache<Size, SheetLayout>();
+
+/** pageSize is a landscape sheet, in points. An export reuses the layout from choosing its paper. */
+export function layOutSheet(scene: Scene, pageSize: Size): SheetLayout {
+  return getCachedLayout(pageSize, [scene], () =>
+    computeLayout(scene, pageSize),
+  );
 }
 
 /** Lists the standard scales at which the drawing fits, largest first. Empty for a plot with no scale. */

@@ -1,6 +1,7 @@
 import type {PropsWithChildren} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
+import {getFrameStyles} from './frameStyles';
 import type {Camera} from './useCamera';
 
 /**
@@ -9,7 +10,7 @@ import type {Camera} from './useCamera';
  * and the outer view applies the live one, so no frame mixes the two.
  */
 export function CameraFrame({
-  camera: {liveViewport, viewport},
+  camera: {liveViewport, viewport, size},
   children,
 }: PropsWithChildren<{camera: Camera}>) {
   const liveStyle = useAnimatedStyle(() => {
@@ -18,29 +19,14 @@ export function CameraFrame({
       transform: [{translateX: offsetX}, {translateY: offsetY}, {scale: zoom}],
     };
   });
-  const inverseTransform = [
-    {scale: 1 / viewport.zoom},
-    {translateX: -viewport.offsetX},
-    {translateY: -viewport.offsetY},
-  ];
+  const {outer, inner} = getFrameStyles(viewport, size);
   return (
-    <Animated.View style={[styles.pivot, liveStyle]}>
-      <View style={[StyleSheet.absoluteFill, {transform: inverseTransform}]}>
-        <View style={styles.origin}>{children}</View>
-      </View>
+    <Animated.View style={[styles.frame, outer, liveStyle]}>
+      <View style={[styles.frame, inner]}>{children}</View>
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  // A view scales about its center, so this one is centered on the canvas's origin.
-  pivot: {
-    position: 'absolute',
-    left: -1,
-    top: -1,
-    width: 2,
-    height: 2,
-    pointerEvents: 'none',
-  },
-  origin: {position: 'absolute', left: 1, top: 1},
+  frame: {position: 'absolute', left: 0, top: 0, pointerEvents: 'none'},
 });

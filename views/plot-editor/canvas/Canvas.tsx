@@ -34,7 +34,7 @@ export function Canvas({editor}: EditorProps) {
   });
 
   const revealSelection = useEffectEvent(() => {
-    if (selection.length === 1) {
+    if (selection.length > 0) {
       camera.revealPoint(getPivot(selection));
     }
   });

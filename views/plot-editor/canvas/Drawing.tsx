@@ -12,9 +12,7 @@ import type {Plot} from '../../../domain/plot/records';
 import type {Scene} from '../../../domain/plot/Scene';
 import {useObservable} from '../../../helpers/useObservable';
 import type {EditorProps} from '../Editor';
-
-/** In screen points. Android allocates a bitmap for the whole drawn area. */
-const OVERSCAN = 180;
+import {OVERSCAN} from './frameStyles';
 
 export interface DrawingProps extends EditorProps {
   dragPreview: Observable<Preview | null>;
@@ -74,13 +72,7 @@ export function Drawing({editor, dragPreview}: DrawingProps) {
 
   return (
     <>
-      <View style={styles.plot}>
-        <DrawListSvg
-          drawList={drawList}
-          palette={palette}
-          area={overscanArea}
-        />
-      </View>
+      <DrawListSvg drawList={drawList} palette={palette} area={overscanArea} />
       {(overlay.image || overlay.groups.length > 0) && (
         <View style={styles.overlay}>
           <DrawListSvg drawList={overlay} palette={palette} area={area} />
@@ -91,6 +83,5 @@ export function Drawing({editor, dragPreview}: DrawingProps) {
 }
 
 const styles = StyleSheet.create({
-  plot: {position: 'absolute', left: -OVERSCAN, top: -OVERSCAN},
-  overlay: {position: 'absolute', left: 0, top: 0},
+  overlay: {position: 'absolute', left: OVERSCAN, top: OVERSCAN},
 });

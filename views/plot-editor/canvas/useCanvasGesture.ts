@@ -9,6 +9,8 @@ import type {Camera} from './useCamera';
 const MIN_DRAG_DISTANCE = 8;
 const MIN_POINTS_PER_METER = 1;
 const MAX_POINTS_PER_METER = 600;
+/** Android drops a transform whose determinant is below 1e-5, and CameraFrame scales by zoom and 1 / zoom. */
+const ZOOM_LIMIT = 300;
 
 /** One finger drags with the tool, or pans where the tool has no use for it. Two fingers always pan and zoom. */
 export function useCanvasGesture(
@@ -23,8 +25,11 @@ export function useCanvasGesture(
   return useMemo(() => {
     const {beginTouch, moveDrag, finishDrag, cancelDrag, handleTap} =
       controller;
-    const minZoom = MIN_POINTS_PER_METER * metersPerUnit;
-    const maxZoom = MAX_POINTS_PER_METER * metersPerUnit;
+    const minZoom = Math.max(
+      MIN_POINTS_PER_METER * metersPerUnit,
+      1 / ZOOM_LIMIT,
+    );
+    const maxZoom = Math.min(MAX_POINTS_PER_METER * metersPerUnit, ZOOM_LIMIT);
 
     const routeTouch = (touch: ScreenTouch) => {
       if (!beginTouch(touch)) {

@@ -12,8 +12,9 @@ import {FieldRow} from '../../../components/forms/Field';
 import {SelectField} from '../../../components/forms/SelectField';
 import {Row} from '../../../components/Row';
 import {isToScale} from '../../../domain/plot/scale';
-import {drawSheets} from '../../../domain/plot/sheet/drawSheets';
+import {drawSingleSheet} from '../../../domain/plot/sheet/drawSheets';
 import {formatPrintScale} from '../../../domain/plot/sheet/printScale';
+import {createSubtask} from '../../../domain/tasks/Task';
 import {
   chooseDefaultPaper,
   choosePaper,
@@ -25,7 +26,7 @@ import type {EditorSheetProps} from '../Editor';
 import {Hint} from '../tools/Hint';
 import {exportMessages} from './messages';
 import {TitleBlockSheet} from './TitleBlockSheet';
-import {getPngSize, usePngExport} from './usePngExport';
+import {LONG_SIDE_PX, usePngExport} from './usePngExport';
 
 const PAPER_OPTIONS = Object.values(PAPER_SERIES).flatMap(names =>
   names.map(value => ({value, label: value})),
@@ -58,14 +59,17 @@ export function PlotExportSheet({editor, onClose}: EditorSheetProps) {
     {
       label: 'PNG',
       description: formatMessage(exportMessages.pngDescription, {
-        ...getPngSize(paper.pageSize),
+        width: LONG_SIDE_PX,
       }),
       fileName: `${plot.name}.png`,
       mimeType: MIME_TYPES.png,
       async write(path, task) {
-        const [sheet] = drawSheets(scene, paper);
-        task.reportProgress(0.3);
-        await fileStore.writeFile(path, await renderPng(sheet, paper.pageSize));
+        const {drawList, pageSize} = await drawSingleSheet(
+          scene,
+          paper,
+          createSubtask(task, 0, 0.5),
+        );
+        await fileStore.writeFile(path, await renderPng(drawList, pageSize));
       },
     },
   ];

@@ -6,8 +6,7 @@ export const exportMessages = defineScopedMessages('plotExport', {
   scale: 'Scale',
   fitToPage: 'Fit to page',
   pdfDescription: 'Vector sheet · {scale} on {paperName}',
-  pngDescription:
-    'Picture of the sheet · {width, number} × {height, number} pixels',
+  pngDescription: 'Picture of the sheet · {width, number} pixels wide',
   hiddenLayers:
     '{count, plural, one {# hidden layer is} other {# hidden layers are}} left out.',
   noScale:

@@ -11,7 +11,7 @@ import {CanceledError} from '../../../domain/tasks/Task';
 import {encodeBase64} from '../../../formats/base64';
 import {useServices} from '../../../services/useServices';
 
-const LONG_SIDE_PX = 3600;
+export const LONG_SIDE_PX = 3600;
 /** An Svg takes whole points, and an iOS screen has 2 or 3 pixels to the point. */
 const SIZE_STEP_PX = 6;
 const RENDER_TIMEOUT_MS = 30_000;
@@ -27,7 +27,7 @@ interface Request {
   onReady: () => void;
 }
 
-export function getPngSize({width, height}: Size): Size {
+function getPngSize({width, height}: Size): Size {
   return {
     width: LONG_SIDE_PX,
     height: roundToStep((LONG_SIDE_PX * height) / width, SIZE_STEP_PX),

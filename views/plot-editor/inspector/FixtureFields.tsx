@@ -5,41 +5,17 @@ import {describeWarnings} from '../../../components/patch/patchText';
 import {formatAddress, parseAddress} from '../../../domain/patch/address';
 import type {PatchEntry} from '../../../domain/patch/records';
 import type {SymbolElement} from '../../../domain/plot/elements';
-import {setSymbolText} from '../../../domain/plot/patchLinks';
 import {setFirstAddress} from '../../../domain/plot/patchSymbols';
-import {
-  getSymbolFacts,
-  type FixtureTextField,
-} from '../../../domain/plot/symbolFacts';
+import {getSymbolFacts} from '../../../domain/plot/symbolFacts';
 import {useAppSelector} from '../../../store/hooks';
 import {selectPatch} from '../../../store/patch/selectors';
 import type {EditorProps} from '../Editor';
 import {CommitField} from './fields';
 import {inspectorMessages} from './messages';
+import {SymbolTextField} from './sharedSymbolFields';
 
 export interface SymbolProps extends EditorProps {
   symbol: SymbolElement;
-}
-
-/** Edits the patch entry or device of a linked symbol, and otherwise the symbol itself. */
-export function SymbolTextField({
-  editor,
-  symbol,
-  field,
-}: SymbolProps & {field: FixtureTextField}) {
-  const {formatMessage} = useIntl();
-  return (
-    <CommitField
-      label={formatMessage(inspectorMessages[field])}
-      inputMode={field === 'fixtureNumber' ? 'numeric' : 'text'}
-      value={getSymbolFacts(symbol, editor.context)[field]}
-      onCommit={text =>
-        editor.commit((plot, context) =>
-          setSymbolText(plot, {symbol, field, text}, context),
-        )
-      }
-    />
-  );
 }
 
 function AddressField({editor, entry}: EditorProps & {entry: PatchEntry}) {
@@ -74,19 +50,20 @@ function PatchWarnings({entry}: {entry: PatchEntry}) {
   return warnings ? <Banner tone="warning" message={warnings} /> : null;
 }
 
-export function FixtureFields(props: SymbolProps) {
-  const {entry} = getSymbolFacts(props.symbol, props.editor.context);
+export function FixtureFields({editor, symbol}: SymbolProps) {
+  const {entry} = getSymbolFacts(symbol, editor.context);
+  const textProps = {editor, symbols: [symbol]};
   return (
     <>
       <FieldRow>
-        <SymbolTextField {...props} field="fixtureNumber" />
-        {entry && <AddressField editor={props.editor} entry={entry} />}
+        <SymbolTextField {...textProps} field="fixtureNumber" />
+        {entry && <AddressField editor={editor} entry={entry} />}
       </FieldRow>
       {entry && <PatchWarnings entry={entry} />}
       <FieldRow>
-        <SymbolTextField {...props} field="unitNumber" />
-        <SymbolTextField {...props} field="color" />
-        <SymbolTextField {...props} field="circuit" />
+        <SymbolTextField {...textProps} field="unitNumber" />
+        <SymbolTextField {...textProps} field="color" />
+        <SymbolTextField {...textProps} field="circuit" />
       </FieldRow>
     </>
   );

@@ -8,7 +8,7 @@ import VerticalAlignMiddleOutlined from '@ant-design/icons-svg/es/asn/VerticalAl
 import VerticalAlignTopOutlined from '@ant-design/icons-svg/es/asn/VerticalAlignTopOutlined';
 import {useIntl} from 'react-intl';
 import {ButtonRow} from '../../../components/ButtonRow';
-import {Field} from '../../../components/forms/Field';
+import {Field, FieldRow} from '../../../components/forms/Field';
 import {IconButton} from '../../../components/IconButton';
 import {alignElements} from '../../../domain/plot/edits/alignElements';
 import {isSymbol} from '../../../domain/plot/elements';
@@ -17,7 +17,14 @@ import {createThemedStyles} from '../../../helpers/theme';
 import {CORNER_RADIUS} from '../../../helpers/tokens';
 import type {EditorProps} from '../Editor';
 import {inspectorMessages} from './messages';
-import {LoadFields, RotationField} from './sharedSymbolFields';
+import {
+  LoadFields,
+  RotationField,
+  SymbolTextField,
+  TemplateField,
+} from './sharedSymbolFields';
+
+const FIXTURE_FIELDS = ['label', 'color', 'circuit'] as const;
 
 const ALIGN_BUTTONS = {
   x: [
@@ -43,6 +50,21 @@ export function MultipleFields({editor}: EditorProps) {
   );
   return (
     <>
+      {fixtures.length > 0 && (
+        <>
+          <FieldRow>
+            {FIXTURE_FIELDS.map(field => (
+              <SymbolTextField
+                key={field}
+                editor={editor}
+                symbols={fixtures}
+                field={field}
+              />
+            ))}
+          </FieldRow>
+          <TemplateField editor={editor} symbols={fixtures} />
+        </>
+      )}
       <Field label={formatMessage(inspectorMessages.align)}>
         {(['x', 'y'] as const).map(axis => (
           <ButtonRow key={axis}>

@@ -23,6 +23,7 @@ import type {EditorProps} from '../Editor';
 import {Hint} from '../tools/Hint';
 import {CommitField, LengthField, NumberField} from './fields';
 import {createOptions, inspectorMessages, PROFILE_OPTIONS} from './messages';
+import {PositionFields} from './PositionFields';
 
 const SELF_WEIGHT_UNITS = {
   meters: {unit: 'kg/m', unitValue: 1},
@@ -140,6 +141,7 @@ export function RunFields({editor, run}: RunProps) {
           onPress={() => editor.edit(plot => addRunCorner(plot, run))}
         />
       )}
+      <PositionFields editor={editor} element={run} />
       {RUN_PROFILES[run.profileId].mount === 'rigging' && (
         <RiggingFields editor={editor} run={run} />
       )}

@@ -1,12 +1,20 @@
+import {useState} from 'react';
 import {useIntl} from 'react-intl';
 import {FieldRow} from '../../../components/forms/Field';
+import {PickerField} from '../../../components/forms/SelectField';
 import {updateElements} from '../../../domain/plot/edits/replaceElements';
 import type {SymbolElement} from '../../../domain/plot/elements';
 import {normalizeAngle} from '../../../domain/plot/geometry/point';
-import {getSymbolFacts} from '../../../domain/plot/symbolFacts';
+import {applyTemplate, setSymbolText} from '../../../domain/plot/patchLinks';
+import {
+  getSymbolFacts,
+  getSymbolName,
+  type FixtureTextField,
+} from '../../../domain/plot/symbolFacts';
 import {WEIGHT_UNITS} from '../../../domain/units/weight';
 import type {EditorProps} from '../Editor';
-import {NumberField} from './fields';
+import {PaletteSheet} from '../palette/PaletteSheet';
+import {CommitField, NumberField} from './fields';
 import {inspectorMessages} from './messages';
 
 // These fields set one value on every given symbol.
@@ -18,6 +26,60 @@ interface SymbolsProps extends EditorProps {
 /** Undefined when the values differ. */
 export function getSharedValue<Value>(values: Value[]): Value | undefined {
   return values.every(value => value === values[0]) ? values[0] : undefined;
+}
+
+/** Edits the patch entry or device of a linked symbol, and otherwise the symbol itself. */
+export function SymbolTextField({
+  editor,
+  symbols,
+  field,
+}: SymbolsProps & {field: FixtureTextField}) {
+  const {formatMessage} = useIntl();
+  const value = getSharedValue(
+    symbols.map(symbol => getSymbolFacts(symbol, editor.context)[field]),
+  );
+  const elementIds = symbols.map(({id}) => id);
+  return (
+    <CommitField
+      label={formatMessage(inspectorMessages[field])}
+      placeholder={
+        value === undefined ? formatMessage(inspectorMessages.mixed) : undefined
+      }
+      inputMode={field === 'fixtureNumber' ? 'numeric' : 'text'}
+      value={value ?? ''}
+      onCommit={text =>
+        editor.commit((plot, context) =>
+          setSymbolText(plot, {elementIds, field, text}, context),
+        )
+      }
+    />
+  );
+}
+
+export function TemplateField({editor, symbols}: SymbolsProps) {
+  const {formatMessage} = useIntl();
+  const [isChoosing, setIsChoosing] = useState(false);
+  const symbolId = getSharedValue(symbols.map(symbol => symbol.symbolId));
+  const elementIds = symbols.map(({id}) => id);
+  return (
+    <>
+      <PickerField
+        label={formatMessage(inspectorMessages.drawnAs)}
+        placeholder={formatMessage(inspectorMessages.mixed)}
+        text={symbolId && getSymbolName(symbolId, editor.context)}
+        onPress={() => setIsChoosing(true)}
+      />
+      {isChoosing && (
+        <PaletteSheet
+          editor={editor}
+          onPick={template =>
+            editor.edit(plot => applyTemplate(plot, elementIds, template))
+          }
+          onClose={() => setIsChoosing(false)}
+        />
+      )}
+    </>
+  );
 }
 
 export function RotationField({editor, symbols}: SymbolsProps) {

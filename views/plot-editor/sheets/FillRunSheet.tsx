@@ -12,8 +12,9 @@ import {PickerField, SelectField} from '../../../components/forms/SelectField';
 import {LENGTH_INPUT_PROPS} from '../../../components/plot/lengthRule';
 import {getNextFixtureNumber} from '../../../domain/patch/numbering';
 import {isCrossStageRun} from '../../../domain/plot/edits/fillRun';
+import {hangFixtures} from '../../../domain/plot/edits/hangFixtures';
 import type {RunElement} from '../../../domain/plot/elements';
-import {getSymbolName} from '../../../domain/plot/symbolFacts';
+import {getSymbolName, isConventional} from '../../../domain/plot/symbolFacts';
 import {useAppSelector} from '../../../store/hooks';
 import {selectPatch} from '../../../store/patch/selectors';
 import type {EditorProps, EditorSheetProps} from '../Editor';
@@ -22,10 +23,12 @@ import {PaletteSheet} from '../palette/PaletteSheet';
 import {useUnplacedEntries} from '../palette/useUnplacedEntries';
 import {toolMessages} from '../tools/messages';
 import {
+  applyEntries,
   createFillSchema,
   createInitialValues,
-  createRunSymbols,
   groupEntries,
+  listOffsets,
+  type EntryGroup,
   type FillValues,
 } from './fillRunForm';
 import {sheetMessages} from './messages';
@@ -38,21 +41,16 @@ const FACINGS = [
 ];
 
 /** Chooses between new symbols and a group of patched fixtures from the tray. */
-function SourceFields({editor}: EditorProps) {
+function SourceFields({
+  editor,
+  run,
+  groups,
+}: EditorProps & {run: RunElement; groups: EntryGroup[]}) {
   const {formatMessage} = useIntl();
   const {values, setValues} = useFormikContext<FillValues>();
-  const groups = groupEntries(editor.scene, useUnplacedEntries(editor.plot));
   const [isChoosing, setIsChoosing] = useState(false);
   const {symbolId, fixture} = values.template;
-
-  function chooseGroup(index: number) {
-    const entries = groups[index]?.[1] ?? [];
-    setValues({
-      ...values,
-      entries,
-      count: String(entries.length || values.count),
-    });
-  }
+  const isNew = values.entries.length === 0;
 
   return (
     <>
@@ -69,10 +67,12 @@ function SourceFields({editor}: EditorProps) {
           value={groups.findIndex(
             ([, [first]]) => first.id === values.entries[0]?.id,
           )}
-          onChange={chooseGroup}
+          onChange={index =>
+            setValues(applyEntries(values, groups[index]?.[1] ?? [], run))
+          }
         />
       )}
-      {values.entries.length === 0 && (
+      {(isNew || values.entries.some(isConventional)) && (
         <FieldRow>
           <PickerField
             label={formatMessage(toolMessages.symbol)}
@@ -82,13 +82,15 @@ function SourceFields({editor}: EditorProps) {
             }
             onPress={() => setIsChoosing(true)}
           />
-          <FormTextField
-            name="firstChannel"
-            label={formatMessage(sheetMessages.firstChannel)}
-            placeholder={formatMessage(sheetMessages.noNumbers)}
-            inputMode="numeric"
-            selectTextOnFocus
-          />
+          {isNew && (
+            <FormTextField
+              name="firstChannel"
+              label={formatMessage(sheetMessages.firstChannel)}
+              placeholder={formatMessage(sheetMessages.noNumbers)}
+              inputMode="numeric"
+              selectTextOnFocus
+            />
+          )}
         </FieldRow>
       )}
       {isChoosing && (
@@ -112,26 +114,41 @@ export function FillRunSheet({
   const patch = useAppSelector(state =>
     selectPatch(state, plot.showId ?? undefined),
   );
+  const groups = groupEntries(scene, useUnplacedEntries(plot));
   const isCrossStage = isCrossStageRun(run);
   const directions = isCrossStage
     ? [sheetMessages.stageLeft, sheetMessages.stageRight]
     : [sheetMessages.downstage, sheetMessages.upstage];
 
+  function placeFixtures(values: FillValues) {
+    const result = hangFixtures(scene, {
+      ...values,
+      run,
+      positionName: values.positionName.trim(),
+      firstChannel: values.firstChannel.trim(),
+      offsets: listOffsets(scene, run, values)!,
+      layerId: editor.activeLayerId,
+    });
+    onClose();
+    editor.commit(() => ({
+      plots: [result.plot],
+      patchEntries: result.patchEntries,
+    }));
+    editor.select(result.addedIds);
+  }
+
   return (
     <FormSheet<FillValues>
       title={formatMessage(inspectorMessages.addFixtures)}
       submitLabel={formatMessage(sheetMessages.place)}
-      initialValues={createInitialValues(
-        scene,
-        getNextFixtureNumber(patch.fixtures),
-      )}
+      initialValues={createInitialValues(scene, run, {
+        groups,
+        nextPatchNumber: getNextFixtureNumber(patch.fixtures),
+      })}
       schema={createFillSchema(scene, run)}
-      onSubmit={values => {
-        onClose();
-        editor.add(createRunSymbols(scene, run, values));
-      }}
+      onSubmit={placeFixtures}
       onClose={onClose}>
-      <SourceFields editor={editor} />
+      <SourceFields editor={editor} run={run} groups={groups} />
       <FieldRow>
         <FormTextField
           name="count"
@@ -146,14 +163,21 @@ export function FillRunSheet({
           {...LENGTH_INPUT_PROPS}
         />
       </FieldRow>
-      <FormSelectField
-        name="rotationDeg"
-        label={formatMessage(sheetMessages.facing)}
-        options={FACINGS.map(({value, message}) => ({
-          value,
-          label: formatMessage(message),
-        }))}
-      />
+      <FieldRow>
+        <FormTextField
+          name="positionName"
+          label={formatMessage(sheetMessages.position)}
+          placeholder={formatMessage(sheetMessages.positionExample)}
+        />
+        <FormSelectField
+          name="rotationDeg"
+          label={formatMessage(sheetMessages.facing)}
+          options={FACINGS.map(({value, message}) => ({
+            value,
+            label: formatMessage(message),
+          }))}
+        />
+      </FieldRow>
       <FormSegmentedField
         name="isReversed"
         label={formatMessage(sheetMessages.numberFrom)}

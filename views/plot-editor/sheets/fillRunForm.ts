@@ -2,20 +2,12 @@ import groupBy from 'lodash-es/groupBy';
 import {object, string} from 'yup';
 import {createNumberSchema} from '../../../components/forms/schemas';
 import {createLengthSchema} from '../../../components/plot/lengthRule';
-import {incrementText} from '../../../domain/patch/numbering';
 import {getTypeName, resolveFixture} from '../../../domain/patch/PatchFixture';
 import type {PatchEntry} from '../../../domain/patch/records';
-import {attachSymbol} from '../../../domain/plot/edits/attachments';
 import {listRunOffsets} from '../../../domain/plot/edits/fillRun';
-import {
-  createSymbol,
-  isSymbol,
-  type RunElement,
-  type SymbolElement,
-} from '../../../domain/plot/elements';
-import {ORIGIN} from '../../../domain/plot/geometry/point';
+import {getNextNumber} from '../../../domain/plot/edits/hangFixtures';
+import {isSymbol, type RunElement} from '../../../domain/plot/elements';
 import {getRunLengthMeters} from '../../../domain/plot/loads';
-import {createEntryTemplate} from '../../../domain/plot/patchLinks';
 import {listAttachedSymbols} from '../../../domain/plot/plotIndex';
 import type {Scene} from '../../../domain/plot/Scene';
 import {getSymbolFacts} from '../../../domain/plot/symbolFacts';
@@ -32,7 +24,10 @@ import {sheetMessages} from './messages';
 const MAX_COUNT = 200;
 const DEFAULT_COUNT = 6;
 
+export type EntryGroup = [name: string, entries: PatchEntry[]];
+
 export interface FillValues {
+  positionName: string;
   /** Patched fixtures to place. Empty when the symbols are new. */
   entries: PatchEntry[];
   template: SymbolTemplate;
@@ -47,7 +42,7 @@ export interface FillValues {
 export function groupEntries(
   {context}: Scene,
   entries: PatchEntry[],
-): [name: string, entries: PatchEntry[]][] {
+): EntryGroup[] {
   return Object.entries(
     groupBy(
       sortNaturally(entries, entry => entry.unitNumber),
@@ -58,49 +53,65 @@ export function groupEntries(
   );
 }
 
-function getNextNumber(
-  {context}: Scene,
-  symbols: readonly SymbolElement[],
-  field: 'fixtureNumber' | 'unitNumber',
-): number {
-  return (
-    symbols.reduce(
-      (highest, symbol) =>
-        Math.max(
-          highest,
-          parseInt(getSymbolFacts(symbol, context)[field], 10) || 0,
-        ),
-      0,
-    ) + 1
-  );
-}
-
-export function createInitialValues(
-  scene: Scene,
-  nextPatchNumber: number,
+/** Returns the values that follow from choosing entries: a whole position is placed at once, under its name. */
+export function applyEntries(
+  values: FillValues,
+  entries: PatchEntry[],
+  run: RunElement,
 ): FillValues {
-  const fixtures = scene.plot.elements
-    .filter(isSymbol)
-    .filter(symbol => getSymbolDefinition(symbol.symbolId).isFixture);
-  const {symbolId = 'profile26', rotationDeg = 180} =
-    fixtures[fixtures.length - 1] ?? {};
+  const {positionName = ''} = entries[0] ?? {};
+  const {positionName: formerName = ''} = values.entries[0] ?? {};
+  const isNamedByUser = run.text !== '' || values.positionName !== formerName;
+  const takesAll =
+    positionName !== '' ||
+    (entries.length > 0 && entries.length < Number(values.count));
   return {
-    entries: [],
-    template: createTemplate(symbolId, scene.context),
-    count: String(DEFAULT_COUNT),
-    spacing: '',
-    firstChannel: String(
-      Math.max(
-        nextPatchNumber,
-        getNextNumber(scene, fixtures, 'fixtureNumber'),
-      ),
-    ),
-    isReversed: false,
-    rotationDeg: (Math.round(rotationDeg / 90) % 4) * 90,
+    ...values,
+    entries,
+    positionName: isNamedByUser ? values.positionName : positionName,
+    count: takesAll ? String(entries.length) : values.count,
   };
 }
 
-function listOffsets(
+/** Repeats the previous run, with the patched fixtures of this position or else those without one. */
+export function createInitialValues(
+  {plot, context}: Scene,
+  run: RunElement,
+  {groups, nextPatchNumber}: {groups: EntryGroup[]; nextPatchNumber: number},
+): FillValues {
+  const fixtures = plot.elements
+    .filter(isSymbol)
+    .filter(symbol => getSymbolDefinition(symbol.symbolId).isFixture);
+  const {
+    symbolId = 'profile26',
+    rotationDeg = 180,
+    attachedRunId = '',
+  } = fixtures[fixtures.length - 1] ?? {};
+  const nextPlotNumber = getNextNumber(
+    fixtures.map(symbol => getSymbolFacts(symbol, context).fixtureNumber),
+  );
+  const findEntries = (positionName: string) =>
+    groups.find(([, [entry]]) => entry.positionName === positionName)?.[1];
+  const values = {
+    positionName: run.text,
+    entries: [],
+    template: createTemplate(symbolId, context),
+    count: String(
+      listAttachedSymbols(plot, attachedRunId).length || DEFAULT_COUNT,
+    ),
+    spacing: '',
+    firstChannel: String(Math.max(nextPatchNumber, nextPlotNumber)),
+    isReversed: false,
+    rotationDeg: (Math.round(rotationDeg / 90) % 4) * 90,
+  };
+  return applyEntries(
+    values,
+    findEntries(run.text) ?? findEntries('') ?? [],
+    run,
+  );
+}
+
+export function listOffsets(
   {plot, context}: Scene,
   run: RunElement,
   {count, spacing = '', isReversed}: FillValues,
@@ -130,34 +141,5 @@ export function createFillSchema(scene: Scene, run: RunElement) {
         Number(parent.count) > MAX_COUNT ||
         listOffsets(scene, run, parent) !== null,
     ),
-  });
-}
-
-/** values must satisfy createFillSchema. */
-export function createRunSymbols(
-  scene: Scene,
-  run: RunElement,
-  values: FillValues,
-): SymbolElement[] {
-  const {entries, template, rotationDeg} = values;
-  const firstUnit = getNextNumber(
-    scene,
-    listAttachedSymbols(scene.plot, run.id),
-    'unitNumber',
-  );
-  return listOffsets(scene, run, values)!.map((offset, index) => {
-    const numbers = {
-      fixtureNumber: incrementText(values.firstChannel.trim(), index),
-      unitNumber: String(firstUnit + index),
-    };
-    const fields =
-      entries.length > 0
-        ? createEntryTemplate(entries[index], scene.context)
-        : {...template, fixture: {...template.fixture, ...numbers}};
-    return attachSymbol(
-      createSymbol({...fields, ...ORIGIN, rotationDeg}),
-      run,
-      offset,
-    );
   });
 }

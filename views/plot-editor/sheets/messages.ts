@@ -36,6 +36,8 @@ export const sheetMessages = defineScopedMessages('plotSheets', {
   downstage: 'Downstage',
   upstage: 'Upstage',
   stageLeftHint: 'Stage left is on the right of the page.',
+  position: 'Position',
+  positionExample: 'Such as LX1',
   facing: 'Facing',
   place: 'Place',
   fixtureType: 'Fixture',

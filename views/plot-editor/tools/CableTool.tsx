@@ -12,7 +12,7 @@ import {getDistance} from '../../../domain/plot/geometry/point';
 import {formatElementLength} from '../../../domain/plot/handles';
 import type {Touch} from '../../../domain/plot/hitTest';
 import type {PlotKind} from '../../../domain/plot/records';
-import {snapToPort} from '../../../domain/plot/snapping';
+import {snapCableEnds} from '../../../domain/plot/snapping';
 import {createId} from '../../../domain/records/StoredRecord';
 import type {Drag, Editor, EditorProps} from '../Editor';
 import {Hint} from './Hint';
@@ -32,14 +32,10 @@ function createCableDrag(
   startTouch: Touch,
 ): Drag {
   const {signal} = CABLE_DEFINITIONS[cableType];
-  const start = snapToPort(scene, startTouch, {signal});
   const id = createId();
   return {
     getPreview(touch) {
-      const end = snapToPort(scene, touch, {
-        signal,
-        excludedId: start.port?.elementId,
-      });
+      const [start, end] = snapCableEnds(scene, [startTouch, touch], signal);
       if (!end.port && getDistance(start, end) <= touch.tolerance) {
         return {};
       }

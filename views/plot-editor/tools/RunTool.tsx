@@ -9,8 +9,12 @@ import {
 } from '../../../components/plot/lengthRule';
 import {SegmentedControl} from '../../../components/SegmentedControl';
 import {createRunAt, drawRun} from '../../../domain/plot/edits/drawRun';
-import {RUN_SHAPES, type RunShape} from '../../../domain/plot/elements';
-import type {RunProfileId} from '../../../domain/plot/runProfiles';
+import {isRun, RUN_SHAPES, type RunShape} from '../../../domain/plot/elements';
+import type {Plot} from '../../../domain/plot/records';
+import {
+  RUN_PROFILES,
+  type RunProfileId,
+} from '../../../domain/plot/runProfiles';
 import {createId} from '../../../domain/records/StoredRecord';
 import {formatLength, parseLength} from '../../../domain/units/length';
 import {spacing} from '../../../helpers/tokens';
@@ -20,13 +24,23 @@ import {
   inspectorMessages,
   PROFILE_OPTIONS,
 } from '../inspector/messages';
+import {SelectionActions} from '../inspector/SelectionActions';
 import {Hint} from './Hint';
 import {toolMessages} from './messages';
+
+function getLastProfileId({elements}: Plot): RunProfileId {
+  const riggingRuns = elements
+    .filter(isRun)
+    .filter(run => RUN_PROFILES[run.profileId].mount === 'rigging');
+  return riggingRuns.pop()?.profileId ?? 'box30';
+}
 
 export function RunTool({editor}: EditorProps) {
   const {formatMessage} = useIntl();
   const unit = editor.context.lengthUnit;
-  const [profileId, setProfileId] = useState<RunProfileId>('box30');
+  const [profileId, setProfileId] = useState(() =>
+    getLastProfileId(editor.plot),
+  );
   const [runShape, setRunShape] = useState<RunShape>('straight');
   const [lengthText, setLengthText] = useState('');
   const lengthError = getLengthError(lengthText, {unit, isOptional: true});
@@ -63,6 +77,7 @@ export function RunTool({editor}: EditorProps) {
 
   return (
     <>
+      <SelectionActions editor={editor} />
       <Hint
         text={
           lengthMeters === null
