@@ -40,7 +40,8 @@ export function ZoomableImage({
     viewport,
     content,
     needsTwoFingers: drawHandlers !== undefined,
-    onPinchStart: drawHandlers?.onCancel,
+    // On iOS a one-finger gesture ignores a second finger, and would keep drawing.
+    onTwoFingerStart: drawHandlers?.onCancel,
     onSwipe,
   });
   const draw = createDrawGesture(

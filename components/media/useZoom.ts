@@ -16,7 +16,7 @@ interface ZoomOptions {
   content: Size;
   /** Leaves one-finger touches to another gesture. */
   needsTwoFingers: boolean;
-  onPinchStart?: () => void;
+  onTwoFingerStart?: () => void;
   onSwipe?: (step: 1 | -1) => void;
 }
 
@@ -25,7 +25,7 @@ export function useZoom({
   viewport,
   content,
   needsTwoFingers,
-  onPinchStart,
+  onTwoFingerStart,
   onSwipe,
 }: ZoomOptions) {
   const transform = useSharedValue(IDENTITY);
@@ -51,18 +51,22 @@ export function useZoom({
     );
   }
 
+  function reportTwoFingerStart() {
+    'worklet';
+    if (needsTwoFingers && onTwoFingerStart) {
+      scheduleOnRN(onTwoFingerStart);
+    }
+  }
+
   const pinch = Gesture.Pinch()
-    .onStart(() => {
-      if (onPinchStart) {
-        scheduleOnRN(onPinchStart);
-      }
-    })
+    .onStart(reportTwoFingerStart)
     .onChange(({focalX, focalY, scaleChange}) => {
       zoomAround({x: focalX, y: focalY}, transform.get().scale * scaleChange);
     });
   const pan = Gesture.Pan()
     .minPointers(needsTwoFingers ? 2 : 1)
     .averageTouches(true)
+    .onStart(reportTwoFingerStart)
     .onChange(({changeX, changeY}) => {
       const {x, y, scale} = transform.get();
       setTransform(x + changeX, y + changeY, scale);

@@ -26,7 +26,7 @@ const KITCHEN_NOTE =
 const KITCHEN_TRANSCRIPT =
   "Two M18s outside the window. Panel is in the basement, two hundred amp three phase. Um, we can't hang anything from the beams, and the ceiling is three point six metres. Sun leaves the windows around two thirty. Remember to book the scissor lift.";
 const POWER_NOTE =
-  '# Tie-in\n• 200 A three-phase, camlocks fitted\n• 45 m of feeder to the kitchen\n# Before the day\n[x] Meet the house electrician\n[ ] Order cable ramps for the yard';
+  '# Tie-in\n• 200 A three-phase, camlocks fitted\n• 45 m of feeder to the kitchen\n# Before the day\n✓ Meet the house electrician\n☐ Order cable ramps for the yard';
 
 function createRing(
   center: Point,

@@ -113,19 +113,19 @@ describe('text', () => {
 
     await fillField('Note text', 'Ramps');
     await press('Checklist');
-    await fillField('Note text', '[ ] Ramps\n');
+    await fillField('Note text', '☐ Ramps\n');
 
-    expect(listBlocks()).toMatchObject([{body: '[ ] Ramps\n[ ] '}]);
+    expect(listBlocks()).toMatchObject([{body: '☐ Ramps\n☐ '}]);
   });
 
   test('ticks an item without entering the editor', async () => {
     const {listBlocks} = await openEditor({
-      Kitchen: [buildText('[ ] Keys\n[ ] Ramps')],
+      Kitchen: [buildText('☐ Keys\n☐ Ramps')],
     });
 
     await press('Ramps');
 
-    expect(listBlocks()).toMatchObject([{body: '[ ] Keys\n[x] Ramps'}]);
+    expect(listBlocks()).toMatchObject([{body: '☐ Keys\n✓ Ramps'}]);
   });
 
   test('discards a note that was left blank', async () => {
@@ -388,7 +388,7 @@ describe('Make notes', () => {
     await press('Insert 2 notes');
 
     expect(listBlocks()[1].body).toBe(
-      '# Power\n• Panel is 200 A\n# To do\n[ ] Shut the dog in',
+      '# Power\n• Panel is 200 A\n# To do\n☐ Shut the dog in',
     );
   });
 });

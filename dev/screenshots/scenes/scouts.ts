@@ -55,6 +55,7 @@ export const scenes: Scene[] = [
     },
   },
   {name: 'scout-details', prepare: tapInScout('More', 'Edit details')},
+  {name: 'scout-menu', prepare: tapInScout('More')},
   {name: 'scout-editor', prepare: tapInScout()},
   {name: 'scout-checklist', prepare: tapInScout(/^Power/)},
   {name: 'scout-typing', prepare: tapInScout(/^Power/, 'Edit note')},

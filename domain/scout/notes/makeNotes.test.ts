@@ -157,6 +157,6 @@ test('formats notes under headings in group order, with tasks as a checklist', (
   ];
 
   expect(formatNotes(notes, group => group)).toBe(
-    '# power\n• 200 A three-phase\n# toDo\n[ ] Book the lift',
+    '# power\n• 200 A three-phase\n# toDo\n☐ Book the lift',
   );
 });

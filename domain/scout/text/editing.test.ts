@@ -1,4 +1,4 @@
-import {continueList, toggleStyleAt} from './editing';
+import {continueList, removeBrokenPrefix, toggleStyleAt} from './editing';
 import {getExcerpt} from './excerpt';
 import {parseLines} from './lines';
 
@@ -27,7 +27,7 @@ test.each([
     'follows a checked item with an unchecked one',
     '[x] a',
     '[x] a\n',
-    '[x] a\n[ ] ',
+    '[x] a\n☐ ',
   ],
   ['ends the list on an empty item', '• a\n• ', '• a\n• \n', '• a\n'],
   ['adds a blank line after a list', '• a\n', '• a\n\n', '• a\n\n'],
@@ -48,4 +48,12 @@ test('removes a style that the line already has', () => {
 
 test('starts an excerpt four words before the match', () => {
   expect(getExcerpt('a b c d e f Panel g', 'panel')).toBe('…c d e f Panel g');
+});
+
+test('removes the whole marker on Backspace at the start of an item', () => {
+  expect(removeBrokenPrefix('• one\n☐ two', '• one\n☐two')).toBe('• one\ntwo');
+});
+
+test('keeps the marker on Backspace inside an item', () => {
+  expect(removeBrokenPrefix('• a b', '• ab')).toBe('• ab');
 });

@@ -84,3 +84,12 @@ export function continueList(oldBody: string, newBody: string): string {
     ? setLineStyle(oldBody, line, 'paragraph')
     : `${oldBody.slice(0, breakIndex)}\n${LINE_PREFIXES[style]}${oldBody.slice(breakIndex)}`;
 }
+
+/** After Backspace deletes the space that ends a line's prefix, removes the rest of that prefix. */
+export function removeBrokenPrefix(oldBody: string, newBody: string): string {
+  const {start, end, insertedText} = findTextEdit(oldBody, newBody);
+  const line = findLineAt(oldBody, start);
+  return insertedText === '' && end === start + 1 && end === line.start
+    ? setLineStyle(oldBody, line, 'paragraph')
+    : newBody;
+}

@@ -8,15 +8,15 @@ export const LINE_PREFIXES: Record<LineStyle, string> = {
   paragraph: '',
   heading: '# ',
   bullet: '• ',
-  unchecked: '[ ] ',
-  checked: '[x] ',
+  unchecked: '☐ ',
+  checked: '✓ ',
 };
 
 /** These also accept pasted Markdown. */
 const PREFIX_PATTERNS: [LineStyle, RegExp][] = [
   ['heading', /^#{1,3} /],
-  ['unchecked', /^(?:[-*] )?\[ ?\] /],
-  ['checked', /^(?:[-*] )?\[x\] /i],
+  ['unchecked', /^(?:☐|(?:[-*] )?\[ ?\]) /],
+  ['checked', /^(?:✓|(?:[-*] )?\[x\]) /i],
   ['bullet', /^[-*•] /],
 ];
 

@@ -2,7 +2,11 @@ import type {ReactNode} from 'react';
 import {useIntl} from 'react-intl';
 import {Pressable, StyleSheet, View} from 'react-native';
 import {listStrokes} from '../../../domain/scout/markup/drawList';
-import {continueList, setLineStyle} from '../../../domain/scout/text/editing';
+import {
+  continueList,
+  removeBrokenPrefix,
+  setLineStyle,
+} from '../../../domain/scout/text/editing';
 import {getBlockLines, type Line} from '../../../domain/scout/text/lines';
 import {createThemedStyles} from '../../../helpers/theme';
 import {
@@ -55,6 +59,13 @@ export function TextCard({
   const isMemo = block.kind === 'memo';
   const textStyle = [styles.text, !header && styles.besideActions];
 
+  function changeBody(typedBody: string) {
+    const applyListRule =
+      typedBody.length < block.body.length ? removeBrokenPrefix : continueList;
+    const body = isMemo ? typedBody : applyListRule(block.body, typedBody);
+    dispatch(setBlockBody(block.id, body));
+  }
+
   function toggleItem(line: Line) {
     const style = line.style === 'checked' ? 'unchecked' : 'checked';
     dispatch(setBlockBody(block.id, setLineStyle(block.body, line, style)));
@@ -99,14 +110,7 @@ export function TextCard({
                 : messages.notePlaceholder,
             )}
             value={block.body}
-            onChangeText={body =>
-              dispatch(
-                setBlockBody(
-                  block.id,
-                  isMemo ? body : continueList(block.body, body),
-                ),
-              )
-            }
+            onChangeText={changeBody}
             onSelectionChange={({nativeEvent}) =>
               host.cursorIndex.setValue(nativeEvent.selection.start)
             }
