@@ -2,6 +2,7 @@ import differenceBy from 'lodash-es/differenceBy';
 import {TEMPORARY_DIRECTORY} from '../domain/files/paths';
 import {defineScopedMessages, intl} from '../helpers/intl';
 import type {Toast} from '../helpers/toast';
+import {bindCidToDevice} from '../store/console/bindCidToDevice';
 import {startFileCleanup} from '../store/files/startFileCleanup';
 import {watchState, type StoreContext} from '../store/StoreContext';
 import {watchEntitlement} from '../store/subscription/thunks';
@@ -35,6 +36,8 @@ export async function startBackgroundWork(
 ): Promise<void> {
   const {store, services, showToast} = context;
   store.dispatch(watchEntitlement());
+  // An unreadable keychain leaves the CID as it is.
+  Promise.allSettled([bindCidToDevice(context)]);
 
   // The inbox and sync write temporary files, so this comes first. What stays goes at the next launch.
   await Promise.allSettled([
