@@ -27,6 +27,8 @@ export interface Haptics {
 export interface WakeLock {
   /** Keeps the screen on until every returned release function has been called. */
   acquire(): () => void;
+  /** True while a live tool, such as the console or timecode, is on screen. */
+  isHeld: Observable<boolean>;
 }
 
 export interface Links {

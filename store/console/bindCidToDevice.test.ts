@@ -1,4 +1,7 @@
-import {createFakeServices, type FakeServices} from '../../test/fakes/createFakeServices';
+import {
+  createFakeServices,
+  type FakeServices,
+} from '../../test/fakes/createFakeServices';
 import {openTestStore} from '../../test/openTestStore';
 import {bindCidToDevice} from './bindCidToDevice';
 import {prepareOutputConfig} from './thunks';
@@ -21,7 +24,10 @@ test('keeps the CID after a restart', async () => {
 test('creates a new CID on a device restored from a backup', async () => {
   const services = createFakeServices();
   const firstCid = await launchAndGetCid(services);
-  const restored = {...createFakeServices(), stateStorage: services.stateStorage};
+  const restored = {
+    ...createFakeServices(),
+    stateStorage: services.stateStorage,
+  };
 
   expect(await launchAndGetCid(restored)).not.toEqual(firstCid);
 });

@@ -7,6 +7,7 @@ import {openTestStore} from '../../test/openTestStore';
 import {saveRecords} from '../records/thunks';
 import {watchState} from '../StoreContext';
 import {selectPendingCount} from './selectors';
+import {syncRequested} from './slice';
 import {EDIT_DELAY_MS, startSyncScheduler} from './startSyncScheduler';
 import {disableSync, enableSync} from './thunks';
 
@@ -118,4 +119,45 @@ test('stops when sync is turned off', async () => {
   await jest.advanceTimersByTimeAsync(600_000);
 
   expect(await services.syncStore.listNames()).toEqual([]);
+});
+
+describe('while a live tool is on screen', () => {
+  async function interruptSession() {
+    const {store, addShow} = await launchScheduler();
+    addShow();
+    store.dispatch(syncRequested());
+    const releaseLock = services.wakeLock.acquire();
+    await jest.advanceTimersByTimeAsync(0);
+    return {store, releaseLock};
+  }
+
+  test('starts no session', async () => {
+    const {addShow} = await launchScheduler();
+    const listNames = jest.spyOn(services.syncStore, 'listNames');
+
+    addShow();
+    services.wakeLock.acquire();
+    await jest.advanceTimersByTimeAsync(600_000);
+
+    expect(listNames).not.toHaveBeenCalled();
+  });
+
+  test('stops a running session without reporting a problem', async () => {
+    const {store} = await interruptSession();
+
+    expect(await services.syncStore.listNames()).toEqual([]);
+    expect(store.getState().sync).toMatchObject({
+      isRunning: false,
+      problem: null,
+    });
+  });
+
+  test('repeats a stopped session when the tool closes', async () => {
+    const {store, releaseLock} = await interruptSession();
+
+    releaseLock();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(selectPendingCount(store.getState())).toBe(0);
+  });
 });

@@ -19,10 +19,14 @@ function getSessionProblem({
   return isIncomplete ? {kind: 'incomplete'} : null;
 }
 
-/** While sync is on, runs one session at a time: after edits, on request, periodically, and with backoff after a failure. */
+/**
+ * While sync is on, runs one session at a time: after edits, on request, periodically,
+ * and with backoff after a failure. None runs while a live tool is on screen, where
+ * it would delay packets and could replace the patch that is being output.
+ */
 export function startSyncScheduler(context: StoreContext): void {
   const {store} = context;
-  const {clock, lifecycle} = context.services;
+  const {clock, lifecycle, wakeLock} = context.services;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let dueTimeMs = Infinity;
   let failureCount = 0;
@@ -33,7 +37,11 @@ export function startSyncScheduler(context: StoreContext): void {
     const timeMs = clock.getMonotonicTimeMs();
     dueTimeMs = Math.min(dueTimeMs, timeMs + delayMs);
     clearTimeout(timer);
-    if (controller || !store.getState().sync.isEnabled) {
+    if (
+      controller ||
+      wakeLock.isHeld.getValue() ||
+      !store.getState().sync.isEnabled
+    ) {
       return;
     }
     // Android stops timers in the background, so a due session starts without one.
@@ -62,7 +70,7 @@ export function startSyncScheduler(context: StoreContext): void {
       failureCount = 0;
     } catch (error) {
       outcome = {problem: createSyncProblem(error)};
-      failureCount += 1;
+      failureCount += signal.aborted ? 0 : 1;
     }
     store.dispatch(
       syncStateChanged({isRunning: false, ...(signal.aborted ? {} : outcome)}),
@@ -102,6 +110,14 @@ export function startSyncScheduler(context: StoreContext): void {
       }
     },
   );
+  wakeLock.isHeld.subscribe(isHeld => {
+    if (isHeld && controller) {
+      controller.abort();
+      scheduleSession(0);
+    } else {
+      scheduleSession(POLL_INTERVAL_MS);
+    }
+  });
   // Leaving the app sends the last edits, and returning fetches the other devices'.
   lifecycle.isForeground.subscribe(() => scheduleSession(0));
 

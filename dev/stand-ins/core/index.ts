@@ -1,4 +1,5 @@
 import noop from 'lodash-es/noop';
+import {createCountedLock} from '../../../domain/events/createCountedLock';
 import {createObservable} from '../../../domain/events/Observable';
 import {version} from '../../../package.json';
 import type {CoreServices} from '../../../services/CoreServices';
@@ -58,6 +59,6 @@ export async function createCoreStandIns(
     secretStore: browserSecretStore,
     sharing: createBrowserSharing(fileStore),
     stateStorage: browserStateStorage,
-    wakeLock: {acquire: () => noop},
+    wakeLock: createCountedLock(),
   };
 }

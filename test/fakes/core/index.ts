@@ -1,5 +1,6 @@
 import {createPreviewNavigator} from '../../../dev/preview/createPreviewNavigator';
 import {createMemoryFileStore} from '../../../dev/stand-ins/core/MemoryFileStore';
+import {createCountedLock} from '../../../domain/events/createCountedLock';
 import {createObservable} from '../../../domain/events/Observable';
 import {createTemporaryPath, getExtension} from '../../../domain/files/paths';
 import type {CoreServices} from '../../../services/CoreServices';
@@ -62,19 +63,6 @@ function createFakeSecretStore() {
   };
 }
 
-function createFakeWakeLock() {
-  const wakeLock = {
-    holderCount: 0,
-    acquire() {
-      wakeLock.holderCount += 1;
-      return () => {
-        wakeLock.holderCount -= 1;
-      };
-    },
-  };
-  return wakeLock;
-}
-
 export function createCoreFakes(
   navigator: Navigator = createPreviewNavigator(),
 ) {
@@ -99,6 +87,6 @@ export function createCoreFakes(
     secretStore: createFakeSecretStore(),
     sharing: createFakeSharing(fileStore),
     stateStorage: createFakeStateStorage(),
-    wakeLock: createFakeWakeLock(),
+    wakeLock: createCountedLock(),
   } satisfies CoreServices;
 }
