@@ -134,9 +134,9 @@ export const rigCheckMessages = defineScopedMessages('rigCheck', {
   idleOutputsHint:
     'The data is on the network, but this node reports no output. Check the port’s protocol, and the console’s unicast list.',
   idleNodes:
-    '{devices} {count, plural, one {reports} other {report}} no output',
+    '{count, plural, one {A node reports} other {# nodes report}} no output',
   idleNodesHint:
-    'The data is on the network. Some nodes never report their output, so this may be fine. If the fixtures are dark, check sACN or Art-Net on the node.',
+    'The data is on the network, and some nodes never report their output, so this may be fine. If fixtures are dark, check the protocol on {devices}.',
   'tie.sacn': '{sources} are tied at priority {priority}',
   'tie.sacnHint':
     'On sACN {universes} the higher level wins channel by channel, so neither has full control. Lower the priority of one.',

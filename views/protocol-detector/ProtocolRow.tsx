@@ -47,16 +47,16 @@ export function ProtocolRow({
       title={protocol.name}
       subtitle={`${senderText} · ${formatSilence(silenceMs)}`}
       trailing={
-        <>
-          <Sparkline values={rates} color="data" width={72} height={28} />
-          <View style={styles.figures}>
+        <View style={styles.figures}>
+          <View style={styles.rate}>
+            <Sparkline values={rates} color="data" width={56} height={20} />
             <Text variant="control">{formatRate(rates)}</Text>
-            <Badge
-              tone={match === 'signature' ? 'success' : undefined}
-              label={formatMessage(messages[match])}
-            />
           </View>
-        </>
+          <Badge
+            tone={match === 'signature' ? 'success' : undefined}
+            label={formatMessage(messages[match])}
+          />
+        </View>
       }
       onPress={onPress}
     />
@@ -64,5 +64,12 @@ export function ProtocolRow({
 }
 
 const styles = StyleSheet.create({
-  figures: {minWidth: 72, alignItems: 'flex-end', gap: spacing.xs},
+  figures: {alignItems: 'flex-end', gap: spacing.xs},
+  rate: {
+    minWidth: 104,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
 });
