@@ -111,6 +111,17 @@ test('infers no frame across a dropout', () => {
   ]);
 });
 
+test.each([2.21, 2.27, 2.33, 2.37, 2.39])(
+  'reads every frame of a signal that starts after %d s of silence',
+  delaySeconds => {
+    const offset = Math.round(delaySeconds * SAMPLE_RATE);
+    const samples = new Float32Array(offset + CLEAN_SAMPLES.length);
+    samples.set(CLEAN_SAMPLES, offset);
+
+    expect(decodeLtc(samples).labels).toEqual(EXPECTED_LABELS);
+  },
+);
+
 test('follows a jump without losing a frame', () => {
   const samples = createLtcSamples({start: '02:00:00:00'});
   samples.set(CLEAN_SAMPLES.subarray(0, 10 * FRAME_LENGTH));
