@@ -1,4 +1,5 @@
 import sortBy from 'lodash-es/sortBy';
+import sumBy from 'lodash-es/sumBy';
 import {
   clampToBounds,
   createCenteredBounds,
@@ -20,6 +21,8 @@ import {estimateTextWidth} from './text';
 // Distances in this file's constants are multiples of the font size.
 const ANCHOR_GAP = 0.3;
 const LINE_GAP = 0.1;
+/** Covers a line's container and gaps. No character is wider than 1. */
+const MAX_LINE_PADDING = 2;
 const SHIFT_STEP = 0.65;
 const MIN_LEADER_LENGTH = 1.4;
 const MAX_SHIFT_COUNTS = {
@@ -78,6 +81,18 @@ function getFontSize(
   }
   const textWidth = Math.max(1, estimateTextWidth(lines[0].text, 1));
   return Math.min(fontSize, (0.68 * bodyWidth * viewport.zoom) / textWidth);
+}
+
+/** Returns a quick upper bound, in output points, on how far the unshifted label extends from its anchor. */
+export function getMaxExtent(
+  {lines, sizeFactor = 1}: Label,
+  fontSize: number,
+): number {
+  return (
+    sumBy(lines, ({text}) => text.length + MAX_LINE_PADDING) *
+    fontSize *
+    sizeFactor
+  );
 }
 
 /** Stacks the lines of label, starting shiftCount steps from its anchor. */

@@ -3,8 +3,9 @@ import memoize from 'lodash-es/memoize';
 import type {SceneStyle} from '../drawing/drawScene';
 import {createElementLabels} from '../drawing/elementLabels';
 import {createItemCache} from '../drawing/itemCache';
-import {stackLines} from '../drawing/layoutLabels';
+import {getMaxExtent, stackLines} from '../drawing/layoutLabels';
 import {
+  containsPoint,
   createBounds,
   createCenteredBounds,
   expandBounds,
@@ -18,6 +19,7 @@ import {
   centerViewport,
   getFitZoom,
   toOutputBounds,
+  toOutputPoint,
   type Viewport,
 } from '../geometry/viewport';
 import {isToScale} from '../scale';
@@ -80,9 +82,17 @@ function insetForLabels(scene: Scene, bounds: Bounds, area: Bounds): Bounds {
     obstacles: [],
   };
   const inner = toOutputBounds(layout.viewport, bounds);
+  const edgeLabels = listSceneLabels(scene).filter(
+    label =>
+      !containsPoint(
+        inner,
+        toOutputPoint(layout.viewport, label.anchor),
+        -getMaxExtent(label, layout.fontSize),
+      ),
+  );
   const outer = mergeBounds([
     inner,
-    ...listSceneLabels(scene).flatMap(label =>
+    ...edgeLabels.flatMap(label =>
       stackLines(label, layout, 0).map(line => line.box),
     ),
   ]);
