@@ -4,18 +4,17 @@ import type {FixturePlan} from './FixturePlan';
 export interface UniverseFrame {
   /** SLOT_COUNT values. A slot that is not controlled is 0. */
   values: Uint8Array;
-  /** 1 for each slot that the operator controls. */
+  /** 1 for each slot that the operator controls. Frames of one state share the array. */
   controlledFlags: Uint8Array;
 }
 
 /** The universes that the operator has touched, by show universe. */
 export type Frame = Map<number, UniverseFrame>;
 
-export function createUniverseFrame(): UniverseFrame {
-  return {
-    values: new Uint8Array(SLOT_COUNT),
-    controlledFlags: new Uint8Array(SLOT_COUNT),
-  };
+export function createUniverseFrame(
+  controlledFlags: Uint8Array = new Uint8Array(SLOT_COUNT),
+): UniverseFrame {
+  return {values: new Uint8Array(SLOT_COUNT), controlledFlags};
 }
 
 export function ensureUniverse(frame: Frame, universe: number): UniverseFrame {
@@ -44,28 +43,25 @@ export function writeChannel(
   }
 }
 
-/** Claims the fixture's slots, and writes the level of each of its channels. */
 export function writeFixture(
   frame: Frame,
-  {fixture: {spans}, channels}: FixturePlan,
+  {layout, channels, breaks}: FixturePlan,
 ): void {
-  const channelCount = channels.length;
-  for (let spanIndex = 0; spanIndex < spans.length; spanIndex++) {
-    const {universe, address, dmxBreak, firstSlot, lastSlot} = spans[spanIndex];
+  for (let breakIndex = 0; breakIndex < breaks.length; breakIndex++) {
+    const {universe, address, byteChannels, wideIndexes} = breaks[breakIndex];
     const universeFrame = ensureUniverse(frame, universe);
-    const {values, controlledFlags} = universeFrame;
-    controlledFlags.fill(1, firstSlot - 1, lastSlot);
-    for (let index = 0; index < channelCount; index++) {
-      const {parameter, level} = channels[index];
-      if (parameter.dmxBreak === dmxBreak) {
-        // The shift rounds without a call, and keeps all 32 bits.
-        const value = (level * parameter.maxValue + 0.5) >>> 0;
-        if (parameter.singleOffset === null) {
-          writeChannel(universeFrame, address, parameter.offsets, value);
-        } else {
-          values[address + parameter.singleOffset - 2] = value;
-        }
-      }
+    const {values} = universeFrame;
+    const baseIndex = address - 2;
+    // A typed array and a shift both truncate, so adding 0.5 rounds without a call.
+    for (let position = byteChannels.length - 1; position >= 0; position--) {
+      const {offset, level} = byteChannels[position];
+      values[baseIndex + offset] = level * 0xff + 0.5;
+    }
+    for (let position = wideIndexes.length - 1; position >= 0; position--) {
+      const index = wideIndexes[position];
+      const {offsets, maxValue} = layout.parameters[index];
+      const value = (channels[index].level * maxValue + 0.5) >>> 0;
+      writeChannel(universeFrame, address, offsets, value);
     }
   }
 }

@@ -27,6 +27,11 @@ import {setRawValue} from './rawActions';
 
 const UNIVERSE_2_SLOT_1 = 513;
 const BROADCAST_ADDRESS = '10.101.255.255';
+const OUTPUT_CONFIG: OutputConfig = {
+  ...DEFAULT_OUTPUT_SETTINGS,
+  cid: new Uint8Array(16).fill(1),
+  firstArtNetUniverse: 0,
+};
 
 beforeEach(() => jest.useFakeTimers({now: 0}));
 afterEach(() => jest.useRealTimers());
@@ -47,12 +52,7 @@ function createConsole() {
     rig,
     getStatus: live.output.status.getValue,
     async startOutput(settings?: Partial<OutputConfig>) {
-      live.output.start({
-        ...DEFAULT_OUTPUT_SETTINGS,
-        cid: new Uint8Array(16).fill(1),
-        firstArtNetUniverse: 0,
-        ...settings,
-      });
+      live.output.start({...OUTPUT_CONFIG, ...settings});
       await jest.advanceTimersByTimeAsync(5000);
     },
   };
@@ -70,6 +70,16 @@ describe('sACN', () => {
 
     const timesMs = listSentLevels(transport).map(packet => packet.timeMs);
     expect(timesMs).toEqual([1500, 1525, 1550, 1575, 2425, 3275, 4125, 4975]);
+  });
+
+  test('does not count a stalled timer as listening', async () => {
+    const {output, transport} = createConsole();
+    output.start(OUTPUT_CONFIG);
+
+    jest.setSystemTime(2000);
+    await jest.advanceTimersByTimeAsync(FRAME_INTERVAL_MS);
+
+    expect(transport.sentPackets).toEqual([]);
   });
 
   test('sends a new level in the next frame', async () => {

@@ -41,8 +41,6 @@ export interface Parameter {
   dmxBreak: number;
   /** Slots from 1, most significant byte first. Empty for a virtual channel. */
   offsets: number[];
-  /** The slot of an 8-bit channel, which a frame writes without a loop. Otherwise null. */
-  singleOffset: number | null;
   maxValue: number;
   isSnap: boolean;
   isEmitter: boolean;
@@ -89,7 +87,6 @@ function buildParameters(channels: DefinedChannel[]) {
       definition,
       dmxBreak,
       offsets,
-      singleOffset: offsets.length === 1 ? offsets[0] : null,
       maxValue: getMaxValue(definition.byteCount),
       isSnap:
         group !== 'intensity' &&

@@ -1,3 +1,4 @@
+import {SLOT_COUNT, splitAbsoluteAddress} from '../patch/address';
 import type {ConsoleShow, ConsoleState, Playback} from './ConsoleState';
 import {getEffectRun, type EffectRun} from './effectRuns';
 import {createFixturePlan, type FixturePlan} from './FixturePlan';
@@ -16,6 +17,8 @@ export interface RenderPlan {
     /** In phase order. Undefined for a fixture that is not under control. */
     members: (FixturePlan | undefined)[];
   }[];
+  /** By universe, for each touched universe. */
+  controlledFlags: Map<number, Uint8Array>;
 }
 
 // Every input is immutable, so a plan stays valid while its inputs are the same objects.
@@ -47,6 +50,33 @@ function getFixturePlan(
   return plan;
 }
 
+function buildControlledFlags(
+  fixtures: FixturePlan[],
+  {rawValues}: ConsoleState,
+): Map<number, Uint8Array> {
+  const flagsByUniverse = new Map<number, Uint8Array>();
+  function ensureFlags(universe: number) {
+    let flags = flagsByUniverse.get(universe);
+    if (!flags) {
+      flags = new Uint8Array(SLOT_COUNT);
+      flagsByUniverse.set(universe, flags);
+    }
+    return flags;
+  }
+
+  fixtures.forEach(({fixture}) =>
+    fixture.spans.forEach(({universe, firstSlot, lastSlot}) =>
+      ensureFlags(universe).fill(1, firstSlot - 1, lastSlot),
+    ),
+  );
+  // The slot of a channel check always has a raw value or a controlled fixture.
+  rawValues.forEach((_value, absoluteAddress) => {
+    const {universe, address} = splitAbsoluteAddress(absoluteAddress);
+    ensureFlags(universe)[address - 1] = 1;
+  });
+  return flagsByUniverse;
+}
+
 function buildRenderPlan(
   {rig, effects}: ConsoleShow,
   state: ConsoleState,
@@ -70,6 +100,7 @@ function buildRenderPlan(
 
   return {
     fixtures,
+    controlledFlags: buildControlledFlags(fixtures, state),
     effects: effects.flatMap(effect => {
       const run = getEffectRun(state, effect.id);
       return run

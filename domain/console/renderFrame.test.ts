@@ -128,6 +128,14 @@ describe('fixtures', () => {
     expect(engine.renderSlots(6)[5]).toBe(15);
   });
 
+  test('locates a dimmer that is numbered', () => {
+    const engine = createTestEngine({a: [buildType(['Dimmer1']), '1/1']});
+
+    engine.apply(locateFixtures(engine.rig.fixtures));
+
+    expect(engine.renderSlots(1)).toEqual([255]);
+  });
+
   test('locates a fixture centered, open and at full', () => {
     const engine = createTestEngine({spot: [SPOT_TYPE, '1/1']});
     engine.setLevel('spot', 'Gobo1', 0.05);

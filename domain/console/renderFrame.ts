@@ -4,6 +4,7 @@ import {getEffectScale} from './effectRuns';
 import {applyEffect} from './effects';
 import type {FixturePlan} from './FixturePlan';
 import {
+  createUniverseFrame,
   ensureUniverse,
   readChannel,
   writeChannel,
@@ -24,9 +25,8 @@ function interpolateLevels(
   const remainingFraction = 1 - fadeProgress;
   for (let index = channels.length - 1; index >= 0; index--) {
     const channel = channels[index];
-    const {fadeStartLevel, fadeEndLevel} = channel;
     channel.level =
-      fadeEndLevel + (fadeStartLevel - fadeEndLevel) * remainingFraction;
+      channel.fadeEndLevel + channel.fadeDistance * remainingFraction;
   }
 }
 
@@ -80,9 +80,7 @@ function writeRawValues(frame: Frame, rig: Rig, state: ConsoleState): void {
     ) {
       value = Math.round(value * state.grandMaster);
     }
-    const {values, controlledFlags} = ensureUniverse(frame, universe);
-    values[address - 1] = value;
-    controlledFlags[address - 1] = 1;
+    ensureUniverse(frame, universe).values[address - 1] = value;
   }
 
   state.rawValues.forEach(writeSlot);
@@ -128,9 +126,12 @@ export function renderFrame(
   timeMs: number,
 ): Frame {
   const {soloFixtureId, command} = state;
-  const frame: Frame = new Map();
   const masterLevel = state.isBlackout ? 0 : state.grandMaster;
-  const {fixtures, effects} = getRenderPlan(show, state);
+  const {fixtures, effects, controlledFlags} = getRenderPlan(show, state);
+  const frame: Frame = new Map();
+  controlledFlags.forEach((flags, universe) =>
+    frame.set(universe, createUniverseFrame(flags)),
+  );
   const fadeProgress = getFadeProgress(state.playback, timeMs);
   fixtures.forEach(plan => interpolateLevels(plan, fadeProgress));
   for (const {effect, run, members} of effects) {

@@ -90,6 +90,14 @@ async function openLiveConsole(...parameters: Parameters<typeof openConsole>) {
   return app;
 }
 
+/** The output is live with no levels. Opening on the pane skips rendering the faders. */
+async function openLivePane(initialPane: 'looks' | 'cues') {
+  const records = {...SHOW_RECORDS, presets: [CUES[0]], cues: CUES};
+  const app = await openConsole(records, {initialPane});
+  await turnOutputOn();
+  return app;
+}
+
 type App = Awaited<ReturnType<typeof openConsole>>;
 
 function expectText(text: string | RegExp) {
@@ -145,7 +153,7 @@ describe('leaving', () => {
   });
 
   test('canceling Back keeps the output live', async () => {
-    await openLiveConsole();
+    await openLivePane('looks');
 
     await pressBack();
     await press('Cancel');
@@ -156,7 +164,7 @@ describe('leaving', () => {
   test('the back swipe is off and the screen stays awake while live', async () => {
     const mergeOptions = jest.spyOn(Navigation, 'mergeOptions');
 
-    const {services} = await openLiveConsole();
+    const {services} = await openLivePane('looks');
 
     expect(mergeOptions.mock.lastCall?.[1]).toMatchObject({popGesture: false});
     expect(services.wakeLock.holderCount).toBe(1);
@@ -164,7 +172,7 @@ describe('leaving', () => {
   });
 
   test('network loss stops the output and says so', async () => {
-    const {services, transport} = await openLiveConsole();
+    const {services, transport} = await openLivePane('looks');
 
     await act(async () => services.showNetwork.setInterfaces([]));
 
@@ -183,6 +191,18 @@ describe('output', () => {
 
     expectText('FOH Console');
     expectText(/^It outranks your priority 100/);
+    expect(transport.sentPackets).toEqual([]);
+  });
+
+  test('a tap as the conflict appears does not accept it', async () => {
+    const {transport} = await openConsole();
+    startOtherSource(transport, {priority: 150});
+    await press('Locate');
+    await turnOutputOn();
+
+    await press('Send anyway');
+    await advanceTime(CONFIRM_DELAY_MS);
+
     expect(transport.sentPackets).toEqual([]);
   });
 
@@ -226,10 +246,10 @@ describe('output', () => {
   });
 
   test('expiry does not cut a running output, even on a locked action', async () => {
-    const {services} = await openLiveConsole();
+    const {services} = await openLivePane('cues');
 
     await act(async () => services.billing.setStatus('expired'));
-    await pressEach('Cues', 'Record cue');
+    await press('Record cue');
 
     expectText('Output is live');
   });
@@ -423,12 +443,9 @@ describe('looks and cues', () => {
   });
 
   test('deleting a recalled preset leaves the stage as it is', async () => {
-    const {readSlots} = await openLiveConsole({
-      ...SHOW_RECORDS,
-      presets: [CUES[0]],
-    });
+    const {readSlots} = await openLivePane('looks');
 
-    await pressEach('Looks', 'Scene 1', 'Actions for Scene 1', 'Delete');
+    await pressEach('Scene 1', 'Actions for Scene 1', 'Delete');
 
     expectText('No presets yet');
     expect(await readSlots(1)).toEqual([51]);
@@ -471,17 +488,17 @@ describe('looks and cues', () => {
   });
 
   test('Go and Back step through the cues', async () => {
-    const {readSlots} = await openLiveConsole({...SHOW_RECORDS, cues: CUES});
+    const {readSlots} = await openLivePane('cues');
 
-    await pressEach('Cues', 'Go 1', 'Go 2', 'Back');
+    await pressEach('Go 1', 'Go 2', 'Back');
 
     expect(await readSlots(1)).toEqual([51]);
   });
 
   test('a tap on a cue stands it by without changing the stage', async () => {
-    const {readSlots} = await openLiveConsole({...SHOW_RECORDS, cues: CUES});
+    const {readSlots} = await openLivePane('cues');
 
-    await pressEach('Cues', 'Go 1', 'Go 2', 'Scene 1');
+    await pressEach('Go 1', 'Go 2', 'Scene 1');
 
     expect(await readSlots(1)).toEqual([255]);
     expectText('Go 1');

@@ -25,14 +25,12 @@ export function createOutputRun(link: OutputLink) {
   }
 
   /** Returns the conflicts that hold universes back. At the start, all universes go live together. */
-  function admitUniverses(universes: number[], timeMs: number) {
+  function admitUniverses(universes: number[]) {
     const pending = universes.filter(
       universe =>
         !liveUniverses.has(universe) && answers.get(universe) !== false,
     );
-    const heard = pending.filter(universe =>
-      link.hasListened(universe, timeMs),
-    );
+    const heard = pending.filter(link.hasListened);
     if (!hasStarted && heard.length < pending.length) {
       return [];
     }
@@ -75,7 +73,7 @@ export function createOutputRun(link: OutputLink) {
       link.listenTo(union(universes, expectedUniverses), timeMs);
       peers.removeExpired(timeMs);
       endVacatedUniverses(frame, timeMs);
-      const conflicts = admitUniverses(universes, timeMs);
+      const conflicts = admitUniverses(universes);
       sendLiveUniverses(frame, timeMs);
       sender.sendDiscovery(timeMs);
 

@@ -12,6 +12,8 @@ import type {OutputConfig} from './OutputSettings';
 
 /** An idle sACN source repeats within 1 s, and an idle Art-Net source within 4 s. */
 export const LISTEN_DURATIONS_MS = {sacn: 1500, artnet: 4200};
+/** Packets wait in the socket while JavaScript stalls, so a longer gap between frames counts only as this. */
+const MAX_LISTEN_STEP_MS = 250;
 /** By then a receiver has dropped the source anyway. */
 const SEND_FAILURE_TIMEOUT_MS = 2500;
 
@@ -23,7 +25,6 @@ export function openOutputLink(
   config: OutputConfig,
   subnet: Subnet,
 ) {
-  const openTimeMs = clock.getMonotonicTimeMs();
   const peers = createPeerTracker(config.firstArtNetUniverse);
   const sockets = {
     sacn: transport.openSocket(SACN_PORT, (bytes, address) =>
@@ -34,6 +35,9 @@ export function openOutputLink(
     ),
   };
   const socket = sockets[config.protocol];
+  let previousTimeMs = clock.getMonotonicTimeMs();
+  let listenedMs = 0;
+  /** The value of listenedMs when each universe was joined. */
   let joinTimesMs = new Map<number, number>();
   let sendFailure: {reason: string; startTimeMs: number} | null = null;
 
@@ -63,17 +67,19 @@ export function openOutputLink(
           }),
 
     listenTo(universes: readonly number[], timeMs: number) {
+      listenedMs += Math.min(timeMs - previousTimeMs, MAX_LISTEN_STEP_MS);
+      previousTimeMs = timeMs;
       // Time during which the socket could not hear does not count as listening.
       if (socket.failure.getValue()) {
         joinTimesMs.forEach((_timeMs, universe) =>
-          joinTimesMs.set(universe, timeMs),
+          joinTimesMs.set(universe, listenedMs),
         );
       }
       if (!isEqual(universes, [...joinTimesMs.keys()])) {
         joinTimesMs = new Map(
           universes.map(universe => [
             universe,
-            joinTimesMs.get(universe) ?? timeMs,
+            joinTimesMs.get(universe) ?? listenedMs,
           ]),
         );
         sockets.sacn.setGroups(universes.map(getMulticastGroup));
@@ -81,10 +87,10 @@ export function openOutputLink(
     },
 
     /** True once any other source on universe would have been heard. */
-    hasListened: (universe: number, timeMs: number) =>
+    hasListened: (universe: number) =>
       socket.failure.getValue() === null &&
-      timeMs - openTimeMs >= LISTEN_DURATIONS_MS[config.protocol] &&
-      timeMs - (joinTimesMs.get(universe) ?? timeMs) >=
+      listenedMs >= LISTEN_DURATIONS_MS[config.protocol] &&
+      listenedMs - (joinTimesMs.get(universe) ?? listenedMs) >=
         LISTEN_DURATIONS_MS.sacn,
 
     /** Returns the system's reason when the socket cannot listen. */

@@ -7,9 +7,14 @@ function createWordView({buffer, byteOffset, length}: Uint8Array): Int32Array {
   return new Int32Array(buffer, byteOffset, length / 4);
 }
 
-function areWordsEqual(first: Int32Array, second: Int32Array): boolean {
-  for (let index = first.length - 1; index >= 0; index--) {
-    if (first[index] !== second[index]) {
+function areSlotsEqual(first: Uint8Array, second: Uint8Array): boolean {
+  if (first === second) {
+    return true;
+  }
+  const firstWords = createWordView(first);
+  const secondWords = createWordView(second);
+  for (let index = firstWords.length - 1; index >= 0; index--) {
+    if (firstWords[index] !== secondWords[index]) {
       return false;
     }
   }
@@ -18,16 +23,15 @@ function areWordsEqual(first: Int32Array, second: Int32Array): boolean {
 
 /** Returns a function that takes each frame's 512 slots and says whether to send them. It keeps slots. */
 export function createSendSchedule() {
-  let previousWords: Int32Array | null = null;
+  let previousSlots: Uint8Array | null = null;
   let sendCount = 0;
   let lastSendTimeMs = 0;
 
   return function shouldSend(slots: Uint8Array, timeMs: number): boolean {
-    const words = createWordView(slots);
-    if (!previousWords || !areWordsEqual(words, previousWords)) {
-      previousWords = words;
+    if (!previousSlots || !areSlotsEqual(slots, previousSlots)) {
       sendCount = 0;
     }
+    previousSlots = slots;
     const isDue =
       sendCount < CHANGE_SEND_COUNT ||
       timeMs - lastSendTimeMs >= KEEP_ALIVE_INTERVAL_MS;

@@ -18,7 +18,8 @@ import {formatLevel, PERCENT_SCALE, type LevelScale} from './levelScale';
 import {LevelSheet} from './LevelSheet';
 import {useLevelControl} from './useLevelControl';
 
-const CAP_WIDTH = 4;
+/** The level is marked along the bottom edge, where it never crosses the text. */
+const BAR_HEIGHT = 4;
 
 interface SliderProps {
   label: string;
@@ -49,9 +50,7 @@ export function Slider({
     <>
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View collapsable={false} onLayout={onLayout} style={styles.track}>
-          <View
-            style={[styles.fill, {width: Math.max(CAP_WIDTH, level * width)}]}
-          />
+          <View style={[styles.fill, {width: level * width}]} />
           <View {...accessibilityProps} style={styles.label}>
             <Text variant="control" numberOfLines={2}>
               {label}
@@ -91,11 +90,16 @@ const useThemedStyles = createThemedStyles(colors => ({
     top: 0,
     bottom: 0,
     left: 0,
-    borderRightWidth: CAP_WIDTH,
+    borderBottomWidth: BAR_HEIGHT,
     borderColor: colors.accentFill,
     backgroundColor: applyOpacity(colors.accentFill, 0.25),
   },
-  label: {flex: 1, justifyContent: 'center', paddingLeft: spacing.md},
+  label: {
+    flex: 1,
+    justifyContent: 'center',
+    paddingLeft: spacing.md,
+    paddingVertical: BAR_HEIGHT,
+  },
   value: {
     minWidth: MIN_TOUCH_SIZE,
     justifyContent: 'center',
