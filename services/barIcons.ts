@@ -8,19 +8,14 @@ import DeleteOutlined from '@ant-design/icons-svg/es/asn/DeleteOutlined';
 import EditOutlined from '@ant-design/icons-svg/es/asn/EditOutlined';
 import ExportOutlined from '@ant-design/icons-svg/es/asn/ExportOutlined';
 import FilterOutlined from '@ant-design/icons-svg/es/asn/FilterOutlined';
-import FolderAddOutlined from '@ant-design/icons-svg/es/asn/FolderAddOutlined';
 import FolderOutlined from '@ant-design/icons-svg/es/asn/FolderOutlined';
 import FullscreenOutlined from '@ant-design/icons-svg/es/asn/FullscreenOutlined';
 import GatewayOutlined from '@ant-design/icons-svg/es/asn/GatewayOutlined';
 import HighlightOutlined from '@ant-design/icons-svg/es/asn/HighlightOutlined';
-import ImportOutlined from '@ant-design/icons-svg/es/asn/ImportOutlined';
-import InfoCircleOutlined from '@ant-design/icons-svg/es/asn/InfoCircleOutlined';
 import MoreOutlined from '@ant-design/icons-svg/es/asn/MoreOutlined';
 import NumberOutlined from '@ant-design/icons-svg/es/asn/NumberOutlined';
 import PercentageOutlined from '@ant-design/icons-svg/es/asn/PercentageOutlined';
-import PlusOutlined from '@ant-design/icons-svg/es/asn/PlusOutlined';
 import RedoOutlined from '@ant-design/icons-svg/es/asn/RedoOutlined';
-import ReloadOutlined from '@ant-design/icons-svg/es/asn/ReloadOutlined';
 import SearchOutlined from '@ant-design/icons-svg/es/asn/SearchOutlined';
 import SettingOutlined from '@ant-design/icons-svg/es/asn/SettingOutlined';
 import StarFilled from '@ant-design/icons-svg/es/asn/StarFilled';
@@ -31,7 +26,6 @@ import UnorderedListOutlined from '@ant-design/icons-svg/es/asn/UnorderedListOut
 
 /** Native bars take image files: run `npm run icons` after changing this list. */
 export const BAR_ICONS = {
-  add: PlusOutlined,
   back: ArrowLeftOutlined,
   close: CloseOutlined,
   edit: EditOutlined,
@@ -42,18 +36,14 @@ export const BAR_ICONS = {
   filter: FilterOutlined,
   fixtures: BulbOutlined,
   fullscreen: FullscreenOutlined,
-  importFile: ImportOutlined,
-  info: InfoCircleOutlined,
   layers: BlockOutlined,
   list: UnorderedListOutlined,
   markup: HighlightOutlined,
   more: MoreOutlined,
-  newFolder: FolderAddOutlined,
   number: NumberOutlined,
   percent: PercentageOutlined,
   plots: GatewayOutlined,
   redo: RedoOutlined,
-  refresh: ReloadOutlined,
   remove: DeleteOutlined,
   scouts: CompassOutlined,
   search: SearchOutlined,

@@ -1,7 +1,6 @@
 import type {BarIconName} from '../../services/barIcons';
 
 export const BAR_IMAGES: Record<BarIconName, number> = {
-  add: require('./icons/add.png'),
   back: require('./icons/back.png'),
   close: require('./icons/close.png'),
   edit: require('./icons/edit.png'),
@@ -12,18 +11,14 @@ export const BAR_IMAGES: Record<BarIconName, number> = {
   filter: require('./icons/filter.png'),
   fixtures: require('./icons/fixtures.png'),
   fullscreen: require('./icons/fullscreen.png'),
-  importFile: require('./icons/importFile.png'),
-  info: require('./icons/info.png'),
   layers: require('./icons/layers.png'),
   list: require('./icons/list.png'),
   markup: require('./icons/markup.png'),
   more: require('./icons/more.png'),
-  newFolder: require('./icons/newFolder.png'),
   number: require('./icons/number.png'),
   percent: require('./icons/percent.png'),
   plots: require('./icons/plots.png'),
   redo: require('./icons/redo.png'),
-  refresh: require('./icons/refresh.png'),
   remove: require('./icons/remove.png'),
   scouts: require('./icons/scouts.png'),
   search: require('./icons/search.png'),

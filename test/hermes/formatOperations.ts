@@ -1,5 +1,4 @@
 import {strFromU8, strToU8} from 'fflate';
-import {createStoreServices} from '../../bench/workloads/store';
 import {SAMPLE_ROOM_SCAN} from '../../dev/samples/roomScan';
 import {createMemoryFileStore} from '../../dev/stand-ins/core/MemoryFileStore';
 import {createCurve} from '../../domain/curves/records';
@@ -40,6 +39,7 @@ import {saveRecords} from '../../store/records/thunks';
 import {exportScoutPdf} from '../../store/scouts/exportScoutPdf';
 import {readZipText} from '../builders/archives';
 import {buildCompleteShow} from '../builders/show';
+import {createStoreServices} from '../fakes/createStoreServices';
 import {createTestPhoto} from '../fakes/media/testPhoto';
 import {
   buildPhoto,

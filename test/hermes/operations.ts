@@ -1,5 +1,4 @@
 import '../../platform/intlPolyfills';
-import {createStoreServices} from '../../bench/workloads/store';
 import {findGelMatches} from '../../domain/cct/gelMatches';
 import {createDesk} from '../../domain/console/Desk';
 import {setFaderLevel} from '../../domain/console/fixtureActions';
@@ -21,6 +20,7 @@ import {systemClock} from '../../services/systemClock';
 import {selectRecords} from '../../store/records/selectors';
 import {saveRecords} from '../../store/records/thunks';
 import {createTestRig} from '../console/testRig';
+import {createStoreServices} from '../fakes/createStoreServices';
 import {SimulatedDevice} from '../sync/SimulatedDevice';
 import {formatOperations} from './formatOperations';
 
