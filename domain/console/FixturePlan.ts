@@ -30,37 +30,31 @@ export interface FixturePlan {
   breaks: BreakPlan[];
 }
 
-/** Both arrays are by parameter index. */
+/** Both arrays are by parameter index. A fader move calls it for every selected fixture, so its loops are indexed. */
 export function createFixturePlan(
   fixture: RigFixture,
   fadeStartLevels: readonly number[],
   fadeEndLevels: readonly number[],
 ): FixturePlan {
   const {layout, spans} = fixture;
-  const channels = layout.parameters.map(({index, offsets}) => ({
-    fadeEndLevel: fadeEndLevels[index],
-    fadeDistance: fadeStartLevels[index] - fadeEndLevels[index],
-    offset: offsets[0],
-    level: 0,
-  }));
-  const breaks = spans.map(({universe, address, dmxBreak}) => {
-    const plan: BreakPlan = {
-      universe,
-      address,
-      byteChannels: [],
-      wideIndexes: [],
+  const {parameters} = layout;
+  const channels = new Array<ChannelPlan>(parameters.length);
+  for (let index = 0; index < parameters.length; index++) {
+    const fadeEndLevel = fadeEndLevels[index];
+    channels[index] = {
+      fadeEndLevel,
+      fadeDistance: fadeStartLevels[index] - fadeEndLevel,
+      offset: parameters[index].offsets[0],
+      level: fadeEndLevel,
     };
-    layout.outputParameters.forEach(parameter => {
-      if (parameter.dmxBreak !== dmxBreak) {
-        return;
-      }
-      if (parameter.offsets.length === 1) {
-        plan.byteChannels.push(channels[parameter.index]);
-      } else {
-        plan.wideIndexes.push(parameter.index);
-      }
-    });
-    return plan;
+  }
+  const breaks = spans.map(({universe, address, dmxBreak}) => {
+    const {byteIndexes, wideIndexes} = layout.getBreakIndexes(dmxBreak);
+    const byteChannels = new Array<ChannelPlan>(byteIndexes.length);
+    for (let position = 0; position < byteIndexes.length; position++) {
+      byteChannels[position] = channels[byteIndexes[position]];
+    }
+    return {universe, address, byteChannels, wideIndexes};
   });
   return {fixture, layout, channels, breaks};
 }

@@ -1,3 +1,5 @@
+import memoize from 'lodash-es/memoize';
+import partition from 'lodash-es/partition';
 import uniq from 'lodash-es/uniq';
 import {
   getMaxValue,
@@ -49,6 +51,12 @@ export interface Parameter {
   multiplierIndexes: number[];
 }
 
+/** The parameter indexes of one DMX break, split into channels of one slot and of several. */
+interface BreakIndexes {
+  byteIndexes: number[];
+  wideIndexes: number[];
+}
+
 export interface ModeLayout {
   parameters: Parameter[];
   /** Leaves out the virtual channels that drive nothing. */
@@ -65,6 +73,7 @@ export interface ModeLayout {
   unnamedIndexes: number[];
   /** The parts that repeat an attribute, and so can be controlled singly. */
   cellNames: string[];
+  getBreakIndexes(dmxBreak: number): BreakIndexes;
 }
 
 function buildParameters(channels: DefinedChannel[]) {
@@ -113,6 +122,17 @@ function getDefaultLevel({name, group, definition, maxValue}: Parameter) {
   return definition.defaultValue / maxValue;
 }
 
+function listBreakIndexes(
+  parameters: Parameter[],
+  dmxBreak: number,
+): BreakIndexes {
+  const [byteIndexes, wideIndexes] = partition(
+    parameters.filter(parameter => parameter.dmxBreak === dmxBreak),
+    ({offsets}) => offsets.length === 1,
+  ).map(members => members.map(({index}) => index));
+  return {byteIndexes, wideIndexes};
+}
+
 function buildModeLayout(type: FixtureType, mode: FixtureMode): ModeLayout {
   const {parameters, parametersByName} = buildParameters(
     addMissingDimmer(
@@ -154,6 +174,9 @@ function buildModeLayout(type: FixtureType, mode: FixtureMode): ModeLayout {
       .filter(({name}) => isUnnamed(name))
       .map(({index}) => index),
     cellNames: cellNames.length > 1 ? cellNames : [],
+    getBreakIndexes: memoize((dmxBreak: number) =>
+      listBreakIndexes(outputParameters, dmxBreak),
+    ),
   };
 }
 
