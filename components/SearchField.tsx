@@ -54,7 +54,17 @@ export function SearchField({
   );
 }
 
+/** A search field above a full-width list. */
+export function SearchBar(props: SearchFieldProps) {
+  return (
+    <View style={useThemedStyles().bar}>
+      <SearchField {...props} />
+    </View>
+  );
+}
+
 const useThemedStyles = createThemedStyles(colors => ({
+  bar: {paddingHorizontal: spacing.lg, paddingVertical: spacing.sm},
   field: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,11 +1,9 @@
 import {useState} from 'react';
 import {useIntl} from 'react-intl';
-import {StyleSheet, View} from 'react-native';
 import {getGelTitle, type Gel} from '../../domain/gels/gels';
-import {spacing} from '../../helpers/tokens';
 import {List} from '../List';
 import {Row} from '../Row';
-import {SearchField} from '../SearchField';
+import {SearchBar} from '../SearchField';
 import {Sheet} from '../sheets/Sheet';
 import {NoResultsState} from '../states/NoResultsState';
 import {GelSwatch} from './GelSwatch';
@@ -26,13 +24,11 @@ export function GelPicker({title, gels, onPick, onClose}: GelPickerProps) {
   const matches = searchGels(gels, query);
   return (
     <Sheet isFullHeight title={title} onClose={onClose}>
-      <View style={styles.search}>
-        <SearchField
-          label={formatMessage(messages.search)}
-          value={query}
-          onChangeText={setQuery}
-        />
-      </View>
+      <SearchBar
+        label={formatMessage(messages.search)}
+        value={query}
+        onChangeText={setQuery}
+      />
       {matches.length === 0 ? (
         <NoResultsState query={query} />
       ) : (
@@ -56,7 +52,3 @@ export function GelPicker({title, gels, onPick, onClose}: GelPickerProps) {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  search: {paddingHorizontal: spacing.lg, paddingBottom: spacing.sm},
-});

@@ -1,4 +1,6 @@
+import times from 'lodash-es/times';
 import {readdirSync} from 'node:fs';
+import {availableParallelism} from 'node:os';
 import path from 'node:path';
 import {parseArgs} from 'node:util';
 import type {Browser} from 'playwright-core';
@@ -51,6 +53,23 @@ async function captureScene(
   return preview.errors;
 }
 
+/** Several of these share one queue. */
+async function drainCaptures(
+  browser: Browser,
+  queue: {scene: Scene; variantName: string}[],
+) {
+  while (queue.length > 0) {
+    const {scene, variantName} = queue.shift()!;
+    const errors = await captureScene(browser, scene, variantName);
+    console.log(
+      [`screenshots/${variantName}/${scene.name}.png`, ...errors].join('\n  '),
+    );
+    if (errors.length > 0) {
+      process.exitCode = 1;
+    }
+  }
+}
+
 async function captureScenes() {
   const {values, positionals} = parseArgs({
     allowPositionals: true,
@@ -69,20 +88,13 @@ async function captureScenes() {
 
   buildPreview();
   const browser = await launchBrowser();
+  const captures = scenes.flatMap(scene =>
+    variantNames.map(variantName => ({scene, variantName})),
+  );
   try {
-    for (const scene of scenes) {
-      for (const variantName of variantNames) {
-        const errors = await captureScene(browser, scene, variantName);
-        console.log(
-          [`screenshots/${variantName}/${scene.name}.png`, ...errors].join(
-            '\n  ',
-          ),
-        );
-        if (errors.length > 0) {
-          process.exitCode = 1;
-        }
-      }
-    }
+    await Promise.all(
+      times(availableParallelism(), () => drainCaptures(browser, captures)),
+    );
   } finally {
     await browser.close();
   }

@@ -1,17 +1,15 @@
 import GatewayOutlined from '@ant-design/icons-svg/es/asn/GatewayOutlined';
 import {useState} from 'react';
 import {useIntl} from 'react-intl';
-import {StyleSheet, View} from 'react-native';
 import {ChipRow} from '../../components/Chip';
 import {plotMessages} from '../../components/plot/messages';
 import {PlotGrid} from '../../components/plot/PlotGrid';
 import {useKindOptions} from '../../components/plot/plotOptions';
-import {SearchField} from '../../components/SearchField';
+import {SearchBar} from '../../components/SearchField';
 import {NoResultsState} from '../../components/states/NoResultsState';
 import {StateView} from '../../components/states/StateView';
 import type {Plot, PlotKind} from '../../domain/plot/records';
 import {filterByQuery} from '../../domain/text/search';
-import {spacing} from '../../helpers/tokens';
 import {useAppSelector} from '../../store/hooks';
 import {selectTable} from '../../store/records/selectors';
 import {messages} from './messages';
@@ -41,13 +39,11 @@ export function PlotBrowser({plots}: {plots: Plot[]}) {
     );
   return (
     <>
-      <View style={styles.search}>
-        <SearchField
-          label={formatMessage(messages.search)}
-          value={query}
-          onChangeText={setQuery}
-        />
-      </View>
+      <SearchBar
+        label={formatMessage(messages.search)}
+        value={query}
+        onChangeText={setQuery}
+      />
       <ChipRow
         label={formatMessage(plotMessages.kind)}
         options={[
@@ -61,11 +57,3 @@ export function PlotBrowser({plots}: {plots: Plot[]}) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  search: {
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.md,
-    paddingBottom: spacing.xs,
-  },
-});

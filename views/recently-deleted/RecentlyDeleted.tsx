@@ -2,10 +2,9 @@ import DeleteOutlined from '@ant-design/icons-svg/es/asn/DeleteOutlined';
 import UndoOutlined from '@ant-design/icons-svg/es/asn/UndoOutlined';
 import {useMemo, useState} from 'react';
 import {useIntl} from 'react-intl';
-import {StyleSheet, View} from 'react-native';
 import {IconTile} from '../../components/IconTile';
 import {List} from '../../components/List';
-import {SearchField} from '../../components/SearchField';
+import {SearchBar} from '../../components/SearchField';
 import {ActionSheet, type Action} from '../../components/sheets/ActionSheet';
 import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
 import {NoResultsState} from '../../components/states/NoResultsState';
@@ -17,7 +16,6 @@ import {
 } from '../../domain/files/recentlyDeleted';
 import {filterByQuery} from '../../domain/text/search';
 import {useShowToast} from '../../helpers/toast';
-import {spacing} from '../../helpers/tokens';
 import {useTopBar} from '../../helpers/useTopBar';
 import {
   purgeDeletions,
@@ -102,13 +100,11 @@ export function RecentlyDeleted() {
   }
   return (
     <>
-      <View style={styles.search}>
-        <SearchField
-          label={formatMessage(messages.search)}
-          value={query}
-          onChangeText={setQuery}
-        />
-      </View>
+      <SearchBar
+        label={formatMessage(messages.search)}
+        value={query}
+        onChangeText={setQuery}
+      />
       {matchingRows.length === 0 ? (
         <NoResultsState query={query} />
       ) : (
@@ -150,7 +146,3 @@ export function RecentlyDeleted() {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  search: {paddingHorizontal: spacing.lg, paddingVertical: spacing.md},
-});

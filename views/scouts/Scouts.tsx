@@ -8,7 +8,7 @@ import {BottomBar} from '../../components/BottomBar';
 import {Button, type ButtonProps} from '../../components/Button';
 import {List} from '../../components/List';
 import {usePictureColumnCount} from '../../components/PictureTile';
-import {SearchField} from '../../components/SearchField';
+import {SearchBar} from '../../components/SearchField';
 import {NoResultsState} from '../../components/states/NoResultsState';
 import {StateView} from '../../components/states/StateView';
 import {createScout, createTab} from '../../domain/scout/scouts';
@@ -63,13 +63,11 @@ export function Scouts() {
     <>
       {hasScouts ? (
         <>
-          <View style={styles.search}>
-            <SearchField
-              label={formatMessage(messages.search)}
-              value={query}
-              onChangeText={setQuery}
-            />
-          </View>
+          <SearchBar
+            label={formatMessage(messages.search)}
+            value={query}
+            onChangeText={setQuery}
+          />
           {matches.length === 0 ? (
             <NoResultsState query={query} />
           ) : (
@@ -110,11 +108,6 @@ export function Scouts() {
 }
 
 const styles = StyleSheet.create({
-  search: {
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.md,
-    paddingBottom: spacing.xs,
-  },
   tiles: {paddingHorizontal: spacing.sm, paddingBottom: spacing.sm},
   tile: {padding: spacing.sm},
 });

@@ -2,7 +2,6 @@ import ProfileOutlined from '@ant-design/icons-svg/es/asn/ProfileOutlined';
 import orderBy from 'lodash-es/orderBy';
 import {useState} from 'react';
 import {useIntl} from 'react-intl';
-import {StyleSheet, View} from 'react-native';
 import {Badge} from '../../components/Badge';
 import {BottomBar} from '../../components/BottomBar';
 import {Button} from '../../components/Button';
@@ -11,7 +10,7 @@ import {patchMessages} from '../../components/patch/messages';
 import {describePatchSize} from '../../components/patch/patchText';
 import {useCreateShow} from '../../components/patch/useCreateShow';
 import {useShowActions} from '../../components/patch/useShowActions';
-import {SearchField} from '../../components/SearchField';
+import {SearchBar} from '../../components/SearchField';
 import type {Action} from '../../components/sheets/ActionSheet';
 import {NoResultsState} from '../../components/states/NoResultsState';
 import {StateView} from '../../components/states/StateView';
@@ -20,7 +19,6 @@ import type {Show} from '../../domain/patch/records';
 import {filterByQuery} from '../../domain/text/search';
 import {commonMessages} from '../../helpers/messages';
 import {useNavigation} from '../../helpers/navigation';
-import {spacing} from '../../helpers/tokens';
 import {useImportFile} from '../../helpers/usePickFiles';
 import {useTopBar} from '../../helpers/useTopBar';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
@@ -48,13 +46,11 @@ export function Shows() {
   return (
     <>
       {(shows.length >= MIN_SEARCHABLE_SHOW_COUNT || query !== '') && (
-        <View style={styles.search}>
-          <SearchField
-            label={formatMessage(messages.search)}
-            value={query}
-            onChangeText={setQuery}
-          />
-        </View>
+        <SearchBar
+          label={formatMessage(messages.search)}
+          value={query}
+          onChangeText={setQuery}
+        />
       )}
       {shows.length === 0 ? (
         <StateView
@@ -120,7 +116,3 @@ function ShowRow({show, actions}: {show: Show; actions: Action[]}) {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  search: {paddingHorizontal: spacing.lg, paddingVertical: spacing.sm},
-});

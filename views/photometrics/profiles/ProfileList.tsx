@@ -6,14 +6,13 @@ import {Badge} from '../../../components/Badge';
 import {Icon} from '../../../components/icons/Icon';
 import {List} from '../../../components/List';
 import {Row} from '../../../components/Row';
-import {SearchField} from '../../../components/SearchField';
+import {SearchBar} from '../../../components/SearchField';
 import {ListHeader} from '../../../components/Section';
 import {NoResultsState} from '../../../components/states/NoResultsState';
 import {getCandela} from '../../../domain/photometrics/illuminance';
 import type {Profile} from '../../../domain/photometrics/profiles';
 import {filterByQuery} from '../../../domain/text/search';
 import {intl} from '../../../helpers/intl';
-import {spacing} from '../../../helpers/tokens';
 import {selectProfiles} from '../../../store/calculators/selectors';
 import {useAppSelector} from '../../../store/hooks';
 import {formatCandela} from '../figureText';
@@ -87,13 +86,11 @@ export function ProfileList({selectedId, onPress}: ProfileListProps) {
 
   return (
     <View style={styles.fill}>
-      <View style={styles.search}>
-        <SearchField
-          label={formatMessage(messages.search)}
-          value={query}
-          onChangeText={setQuery}
-        />
-      </View>
+      <SearchBar
+        label={formatMessage(messages.search)}
+        value={query}
+        onChangeText={setQuery}
+      />
       {items.length === 0 ? (
         <NoResultsState query={query} />
       ) : (
@@ -111,9 +108,4 @@ export function ProfileList({selectedId, onPress}: ProfileListProps) {
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
-  search: {
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.xs,
-  },
 });

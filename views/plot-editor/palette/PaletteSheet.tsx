@@ -1,10 +1,10 @@
 import BulbOutlined from '@ant-design/icons-svg/es/asn/BulbOutlined';
 import {useMemo, useState} from 'react';
 import {useIntl} from 'react-intl';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {ChipRow} from '../../../components/Chip';
 import {List} from '../../../components/List';
-import {SearchField} from '../../../components/SearchField';
+import {SearchBar} from '../../../components/SearchField';
 import {Sheet} from '../../../components/sheets/Sheet';
 import {NoResultsState} from '../../../components/states/NoResultsState';
 import {StateView} from '../../../components/states/StateView';
@@ -104,13 +104,11 @@ export function PaletteSheet({
       title={formatMessage(paletteMessages.title)}
       onClose={onClose}
       footer={!isSearching && <CustomSymbolButtons onCreate={pickTemplate} />}>
-      <View style={styles.search}>
-        <SearchField
-          label={formatMessage(paletteMessages.search)}
-          value={query}
-          onChangeText={setQuery}
-        />
-      </View>
+      <SearchBar
+        label={formatMessage(paletteMessages.search)}
+        value={query}
+        onChangeText={setQuery}
+      />
       {!isSearching && (
         <ChipRow
           label={formatMessage(paletteMessages.category)}
@@ -147,6 +145,5 @@ export function PaletteSheet({
 }
 
 const styles = StyleSheet.create({
-  search: {paddingHorizontal: spacing.lg, paddingBottom: spacing.xs},
   grid: {paddingHorizontal: spacing.md},
 });

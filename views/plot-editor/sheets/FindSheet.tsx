@@ -1,15 +1,13 @@
 import {useMemo, useState} from 'react';
 import {useIntl} from 'react-intl';
-import {StyleSheet, View} from 'react-native';
 import {List} from '../../../components/List';
 import {Row} from '../../../components/Row';
-import {SearchField} from '../../../components/SearchField';
+import {SearchBar} from '../../../components/SearchField';
 import {Sheet} from '../../../components/sheets/Sheet';
 import {NoResultsState} from '../../../components/states/NoResultsState';
 import type {Figure} from '../../../domain/plot/Scene';
 import {sortNaturally} from '../../../domain/text/naturalOrder';
 import {filterByQuery} from '../../../domain/text/search';
-import {spacing} from '../../../helpers/tokens';
 import {describeElement} from '../describeElement';
 import type {EditorSheetProps} from '../Editor';
 import {toolMessages} from '../tools/messages';
@@ -48,13 +46,11 @@ export function FindSheet({editor, onClose}: EditorSheetProps) {
       isFullHeight
       title={formatMessage(toolMessages.find)}
       onClose={onClose}>
-      <View style={styles.search}>
-        <SearchField
-          label={formatMessage(sheetMessages.findLabel)}
-          value={query}
-          onChangeText={setQuery}
-        />
-      </View>
+      <SearchBar
+        label={formatMessage(sheetMessages.findLabel)}
+        value={query}
+        onChangeText={setQuery}
+      />
       {items.length === 0 ? (
         <NoResultsState query={query} />
       ) : (
@@ -74,7 +70,3 @@ export function FindSheet({editor, onClose}: EditorSheetProps) {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  search: {paddingHorizontal: spacing.lg, paddingBottom: spacing.sm},
-});
