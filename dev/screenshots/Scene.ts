@@ -7,3 +7,22 @@ export interface Scene {
   /** Reaches the state from the Toolbox, as a user would. */
   prepare?: (preview: Preview) => Promise<unknown>;
 }
+
+/** A name is tapped, and a function is run. */
+export type Step = string | RegExp | ((preview: Preview) => Promise<unknown>);
+
+export function createScene(
+  name: string,
+  steps: Step[],
+  query?: Scene['query'],
+): Scene {
+  return {
+    name,
+    query,
+    async prepare(preview) {
+      for (const step of steps) {
+        await (typeof step === 'function' ? step(preview) : preview.tap(step));
+      }
+    },
+  };
+}

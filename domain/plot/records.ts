@@ -51,6 +51,8 @@ export interface Plot extends StoredRecord {
   scaleMetersPerUnit: number | null;
   /** True when the plot came from a scan or an MVR file, which fixes its scale. */
   hasRealUnits: boolean;
+  /** True when the elements were traced over a background that was removed before a scale was set. */
+  isUnscaledTracing?: boolean;
   /** From back to front. Never empty. */
   layers: Layer[];
   elements: PlotElement[];

@@ -14,6 +14,8 @@ export function getMetersPerUnit(plot: Plot): number {
 export function isToScale(plot: Plot): boolean {
   return (
     plot.scaleMetersPerUnit !== null ||
-    (plot.kind !== 'network' && plot.background === null)
+    (plot.kind !== 'network' &&
+      plot.background === null &&
+      !plot.isUnscaledTracing)
   );
 }

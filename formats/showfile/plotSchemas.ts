@@ -135,6 +135,7 @@ export const plotSchema: v.GenericSchema<
   ),
   elements: v.custom<unknown[]>(Array.isArray, 'must be an array'),
   labelFields: v.array(v.picklist(LABEL_FIELDS)),
+  isUnscaledTracing: v.optional(v.boolean()),
   backgroundFilePath: v.nullable(v.string()),
   background: v.nullable(
     v.object({

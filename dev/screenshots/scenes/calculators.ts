@@ -1,25 +1,5 @@
-import type {Preview} from '../../browser/openPreview';
 import {SAMPLE_IES_TEXT} from '../../samples/sampleIes';
-import type {Scene} from '../Scene';
-
-/** A name is tapped; a function does anything else. */
-type Step = string | RegExp | ((preview: Preview) => Promise<unknown>);
-
-function createScene(
-  name: string,
-  steps: Step[],
-  query?: Scene['query'],
-): Scene {
-  return {
-    name,
-    query,
-    async prepare(preview) {
-      for (const step of steps) {
-        await (typeof step === 'function' ? step(preview) : preview.tap(step));
-      }
-    },
-  };
-}
+import {createScene, type Scene, type Step} from '../Scene';
 
 function fillField(label: string, text: string): Step {
   return preview => preview.fillField(label, text);

@@ -1,24 +1,4 @@
-import type {Preview} from '../../browser/openPreview';
-import type {Scene} from '../Scene';
-
-type Step = string | RegExp | ((preview: Preview) => Promise<unknown>);
-
-/** A name is tapped, and a function is run. */
-function createScene(
-  name: string,
-  steps: Step[],
-  query?: Scene['query'],
-): Scene {
-  return {
-    name,
-    query,
-    async prepare(preview) {
-      for (const step of steps) {
-        await (typeof step === 'function' ? step(preview) : preview.tap(step));
-      }
-    },
-  };
-}
+import {createScene, type Scene, type Step} from '../Scene';
 
 function typeLevel(name: string, percent: number): Step[] {
   return [

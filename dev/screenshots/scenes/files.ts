@@ -1,21 +1,9 @@
 import {readFileSync} from 'node:fs';
 import type {Preview} from '../../browser/openPreview';
-import type {Scene} from '../Scene';
+import {createScene, type Scene} from '../Scene';
 
 const BUNDLE_BYTES = readFileSync('test/inputs/version-1.stbundle');
 const ENABLE_SYNC = ['Settings', /^Sync/, 'Sync with iCloud'];
-
-function createScene(
-  name: string,
-  controlNames: (string | RegExp)[],
-  query?: Scene['query'],
-): Scene {
-  return {
-    name,
-    query,
-    prepare: ({tap}) => tap(...controlNames),
-  };
-}
 
 async function openFile(
   {tap, pickFile, screen}: Preview,

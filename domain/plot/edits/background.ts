@@ -50,5 +50,10 @@ export function updateBackground(
 }
 
 export function removeBackground(plot: Plot): Plot {
-  return {...plot, backgroundFilePath: null, background: null};
+  return {
+    ...plot,
+    backgroundFilePath: null,
+    background: null,
+    isUnscaledTracing: !isToScale(plot) && plot.elements.length > 0,
+  };
 }

@@ -17,7 +17,7 @@ import {isToScale} from '../scale';
 import {createTouch} from '../snapping';
 import {addElements} from './addElements';
 import {alignElements} from './alignElements';
-import {setBackground} from './background';
+import {removeBackground, setBackground} from './background';
 import {copyElements, createPastedElements} from './clipboard';
 import {deleteElements} from './deleteElements';
 import {drawRun} from './drawRun';
@@ -260,4 +260,15 @@ test.each([
   );
 
   expect(isToScale(nextPlot)).toBe(expectedIsToScale);
+});
+
+test('a tracing has no scale after its background is removed', () => {
+  const {background} = setBackground(
+    buildPlot([]),
+    {filePath: 'plan.jpg', width: 40, height: 30},
+    {left: 0, top: 0, right: 400, bottom: 300},
+  );
+  const tracing = buildPlot([pipe], {scaleMetersPerUnit: null, background});
+
+  expect(isToScale(removeBackground(tracing))).toBe(false);
 });

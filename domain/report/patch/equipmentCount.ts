@@ -85,7 +85,7 @@ export function createEquipmentCount(source: PatchReportSource): Report {
       ...createSections('By circuit', 'No circuit', ({entry}) => entry.circuit),
     ],
     notes: [
-      'Weight and power are the figures of each fixture type. They leave out clamps, cable, accessories and truss, and are not a rigging or electrical calculation.',
+      'Weight and power are the figures of each fixture type, or those typed on a plot. They leave out clamps, cable, accessories and truss, and are not a rigging or electrical calculation.',
     ],
   };
 }
