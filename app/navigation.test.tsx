@@ -1,9 +1,12 @@
-import {act, fireEvent} from '@testing-library/react-native';
+import {act, fireEvent, within} from '@testing-library/react-native';
 import type {ComponentType} from 'react';
+import {Keyboard, ScrollView} from 'react-native';
 import {object} from 'yup';
 import {Button} from '../components/Button';
 import {FormTextField} from '../components/forms/formFields';
 import {FormScreen} from '../components/forms/FormScreen';
+import {NameSheet} from '../components/forms/NameSheet';
+import {NativePickerField} from '../components/forms/NativePickerField';
 import {createNameSchema} from '../components/forms/schemas';
 import {NetworkGuard} from '../components/states/NetworkGuard';
 import {PermissionGuard} from '../components/states/PermissionGuard';
@@ -57,6 +60,15 @@ describe('navigation', () => {
     await pressBack();
 
     expect(services.navigator.visibleScreenId.getValue()).toMatch('Toolbox');
+  });
+
+  test('dismisses the keyboard when a screen opens', async () => {
+    const {openScreen} = await launchApp();
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+    await openScreen('Settings');
+
+    expect(dismissKeyboard).toHaveBeenCalled();
   });
 });
 
@@ -192,6 +204,50 @@ describe('form screen', () => {
     await pressBack();
 
     expect(getVisibleScreen().getByText('Discard changes?')).toBeOnTheScreen();
+  });
+});
+
+describe('sheet', () => {
+  function RateScreen() {
+    return (
+      <NativePickerField
+        label="Rate"
+        options={['24', '25'].map(value => ({value, label: value}))}
+        value="24"
+        onChange={jest.fn()}
+      />
+    );
+  }
+
+  test('dismisses the keyboard when it opens', async () => {
+    await openTestScreen(RateScreen);
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+    await press('Rate');
+
+    expect(dismissKeyboard).toHaveBeenCalled();
+  });
+
+  test('keeps the wheel on the chosen row before the new value arrives', async () => {
+    await openTestScreen(RateScreen);
+    await press('Rate');
+    const wheel = getVisibleScreen().UNSAFE_getByProps({selectedIndex: 0});
+
+    fireEvent(wheel, 'change', {nativeEvent: {newIndex: 1, newValue: '25'}});
+
+    expect(wheel.props.selectedIndex).toBe(1);
+  });
+
+  test('scrolls its buttons with the body when the height is compact', async () => {
+    await openTestScreen(() => (
+      <NameSheet title="Rename" onSubmit={jest.fn()} onClose={jest.fn()} />
+    ));
+    const panel = getVisibleScreen().getByLabelText('Rename');
+
+    fireEvent(panel, 'layout', {nativeEvent: {layout: {height: 140}}});
+
+    const scrollView = within(panel).UNSAFE_getByType(ScrollView);
+    expect(within(scrollView).getByText('Save')).toBeOnTheScreen();
   });
 });
 

@@ -2,9 +2,10 @@ import CloseCircleFilled from '@ant-design/icons-svg/es/asn/CloseCircleFilled';
 import SearchOutlined from '@ant-design/icons-svg/es/asn/SearchOutlined';
 import {useIntl} from 'react-intl';
 import {TextInput, View} from 'react-native';
-import {createThemedStyles, useColors} from '../helpers/theme';
+import {createThemedStyles} from '../helpers/theme';
 import {CORNER_RADIUS, MIN_TOUCH_SIZE, spacing} from '../helpers/tokens';
 import {useDraftText} from './forms/useDraftText';
+import {useInputColors} from './forms/useInputColors';
 import {IconButton} from './IconButton';
 import {Icon} from './icons/Icon';
 import {messages} from './messages';
@@ -24,18 +25,17 @@ export function SearchField({
   autoFocus,
 }: SearchFieldProps) {
   const {formatMessage} = useIntl();
-  const colors = useColors();
+  const colorProps = useInputColors();
   const styles = useThemedStyles();
   const draftProps = useDraftText(value, onChangeText);
   return (
     <View style={styles.field}>
       <Icon icon={SearchOutlined} size={18} color="textMuted" />
       <TextInput
+        {...colorProps}
         {...draftProps}
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={colors.textMuted}
-        selectionColor={colors.accent}
         autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}

@@ -11,22 +11,15 @@ import {Sheet} from '../sheets/Sheet';
 import {Field, useFieldStyles} from './Field';
 import {PickerField} from './SelectField';
 
-/** The platform's own picker: a wheel in a sheet on iOS, and a dropdown on Android. */
-export function NativePickerField<Value extends string>({
+function ThemedPicker<Value extends string>({
   label,
   options,
   value,
   onChange,
 }: ChoiceProps<Value>) {
-  const {formatMessage} = useIntl();
   const colors = useColors();
   const styles = useThemedStyles();
-  const fieldStyles = useFieldStyles();
-  const [isWheelOpen, setIsWheelOpen] = useState(false);
-  const isWheel = Platform.OS === 'ios';
-  const closeWheel = () => setIsWheelOpen(false);
-
-  const picker = (
+  return (
     <Picker
       accessibilityLabel={label}
       mode="dropdown"
@@ -34,7 +27,7 @@ export function NativePickerField<Value extends string>({
       onValueChange={nextValue => onChange(nextValue)}
       dropdownIconColor={colors.textMuted}
       itemStyle={styles.wheelItem}
-      style={!isWheel && styles.dropdown}>
+      style={Platform.OS !== 'ios' && styles.dropdown}>
       {options.map(option => (
         <Picker.Item
           key={option.value}
@@ -44,11 +37,43 @@ export function NativePickerField<Value extends string>({
       ))}
     </Picker>
   );
+}
 
-  if (!isWheel) {
+/**
+ * Holds the selection itself. Inside a sheet the new value arrives one commit
+ * later, and the iOS picker would return the wheel to the previous row.
+ */
+function WheelPicker<Value extends string>({
+  value,
+  onChange,
+  ...props
+}: ChoiceProps<Value>) {
+  const [selectedValue, setSelectedValue] = useState(value);
+  function selectValue(nextValue: Value) {
+    setSelectedValue(nextValue);
+    onChange(nextValue);
+  }
+  return (
+    <ThemedPicker {...props} value={selectedValue} onChange={selectValue} />
+  );
+}
+
+/** The platform's own picker: a wheel in a sheet on iOS, and a dropdown on Android. */
+export function NativePickerField<Value extends string>(
+  props: ChoiceProps<Value>,
+) {
+  const {label, options, value} = props;
+  const {formatMessage} = useIntl();
+  const fieldStyles = useFieldStyles();
+  const [isWheelOpen, setIsWheelOpen] = useState(false);
+  const closeWheel = () => setIsWheelOpen(false);
+
+  if (Platform.OS !== 'ios') {
     return (
       <Field label={label}>
-        <View style={fieldStyles.box}>{picker}</View>
+        <View style={fieldStyles.box}>
+          <ThemedPicker {...props} />
+        </View>
       </Field>
     );
   }
@@ -70,7 +95,7 @@ export function NativePickerField<Value extends string>({
               onPress={closeWheel}
             />
           }>
-          {picker}
+          <WheelPicker {...props} />
         </Sheet>
       )}
     </>

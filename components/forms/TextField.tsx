@@ -1,10 +1,11 @@
 import {useState} from 'react';
 import {TextInput, View, type TextInputProps} from 'react-native';
-import {createThemedStyles, useColors} from '../../helpers/theme';
+import {createThemedStyles} from '../../helpers/theme';
 import {CONTROL_HEIGHT, spacing} from '../../helpers/tokens';
 import {Text} from '../Text';
 import {Field, useFieldStyles, type FieldProps} from './Field';
 import {useDraftText} from './useDraftText';
+import {useInputColors} from './useInputColors';
 
 export interface TextFieldProps
   extends FieldProps, Omit<TextInputProps, 'style'> {
@@ -25,7 +26,7 @@ export function TextField({
   onBlur,
   ...inputProps
 }: TextFieldProps) {
-  const colors = useColors();
+  const colorProps = useInputColors();
   const fieldStyles = useFieldStyles();
   const styles = useThemedStyles();
   const draftProps = useDraftText(value, onChangeText);
@@ -40,11 +41,12 @@ export function TextField({
         ]}>
         <TextInput
           aria-label={label}
-          placeholderTextColor={colors.textMuted}
-          selectionColor={colors.accent}
           autoCorrect={Boolean(inputProps.multiline)}
           // On iOS this also puts a Done key above a numeric keypad.
           enterKeyHint={inputProps.multiline ? undefined : 'done'}
+          // A multiline field grows. iOS scrolls the form to its caret only if the field itself cannot scroll.
+          scrollEnabled={!inputProps.multiline}
+          {...colorProps}
           {...inputProps}
           {...draftProps}
           onFocus={event => {

@@ -2,12 +2,15 @@ import CloseOutlined from '@ant-design/icons-svg/es/asn/CloseOutlined';
 import {
   useEffect,
   useEffectEvent,
+  useLayoutEffect,
+  useState,
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
 import {useIntl} from 'react-intl';
 import {
   BackHandler,
+  Keyboard,
   Platform,
   Pressable,
   ScrollView,
@@ -31,6 +34,8 @@ import {Portal} from './Portal';
 const ENTER_DURATION_MS = 160;
 const ENTER_DISTANCE = 32;
 const SHEET_RADIUS = 20;
+/** Below this height, as in landscape with the keyboard open, the header and footer scroll with the body. */
+const COMPACT_HEIGHT = 240;
 
 interface SheetProps extends PropsWithChildren {
   title: string;
@@ -45,6 +50,8 @@ interface SheetProps extends PropsWithChildren {
 
 /** A panel over the screen: at the bottom on a phone, centered on a tablet. Mount it to open it. */
 export function Sheet(props: SheetProps) {
+  // A tap does not blur a native input. This runs before the panel mounts, so its autoFocus still applies.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
   return (
     <Portal>
       <SheetPanel {...props} />
@@ -80,6 +87,8 @@ function SheetPanel({
   const {formatMessage} = useIntl();
   const styles = useThemedStyles();
   const isWide = useIsWideLayout();
+  const [isCompact, setIsCompact] = useState(false);
+  const hasFixedBars = isFullHeight || !isCompact;
   useHardwareBack(onClose);
 
   const offsetY = useSharedValue(ENTER_DISTANCE);
@@ -91,8 +100,35 @@ function SheetPanel({
     transform: [{translateY: offsetY.get()}],
   }));
 
+  const headerBar = (
+    <View style={styles.header}>
+      <Text
+        role="heading"
+        variant="title"
+        numberOfLines={2}
+        style={styles.fill}>
+        {title}
+      </Text>
+      <IconButton
+        icon={CloseOutlined}
+        color="textMuted"
+        label={formatMessage(commonMessages.close)}
+        onPress={onClose}
+      />
+    </View>
+  );
+  const footerBar = footer ? <View style={styles.footer}>{footer}</View> : null;
+
   return (
-    <View style={[styles.overlay, isWide && styles.wideOverlay]}>
+    <View
+      onLayout={({nativeEvent}) =>
+        setIsCompact(nativeEvent.layout.height < COMPACT_HEIGHT)
+      }
+      style={[
+        styles.overlay,
+        isWide && styles.wideOverlay,
+        isCompact && styles.compactOverlay,
+      ]}>
       <Pressable
         aria-hidden
         disabled={isPersistent}
@@ -109,32 +145,19 @@ function SheetPanel({
           isFullHeight && styles.fullHeightPanel,
           enterStyle,
         ]}>
-        <View style={styles.header}>
-          <Text
-            role="heading"
-            variant="title"
-            numberOfLines={2}
-            style={styles.fill}>
-            {title}
-          </Text>
-          <IconButton
-            icon={CloseOutlined}
-            color="textMuted"
-            label={formatMessage(commonMessages.close)}
-            onPress={onClose}
-          />
-        </View>
+        {hasFixedBars && headerBar}
         {isFullHeight ? (
           <View style={styles.fill}>{children}</View>
         ) : (
           <ScrollView
             keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            contentContainerStyle={styles.body}>
-            {children}
+            alwaysBounceVertical={false}>
+            {!hasFixedBars && headerBar}
+            <View style={styles.body}>{children}</View>
+            {!hasFixedBars && footerBar}
           </ScrollView>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {hasFixedBars && footerBar}
         {!isWide && <SafeAreaView edges={['bottom']} />}
       </Animated.View>
     </View>
@@ -154,6 +177,7 @@ const useThemedStyles = createThemedStyles(colors => ({
     paddingVertical: spacing.xl,
     paddingTop: spacing.md,
   },
+  compactOverlay: {paddingTop: 0, paddingBottom: 0},
   panel: {
     flexShrink: 1,
     borderTopLeftRadius: SHEET_RADIUS,

@@ -1,5 +1,6 @@
 import uniqueId from 'lodash-es/uniqueId';
 import {memo} from 'react';
+import {Keyboard} from 'react-native';
 import {Navigation, type Layout, type Options} from 'react-native-navigation';
 import {createObservable} from '../../domain/events/Observable';
 import {
@@ -68,6 +69,8 @@ export function createPhoneNavigator(): PhoneNavigator {
       return;
     }
     transitioningScreenIds.add(screenId);
+    // On Android the library leaves the keyboard open over the next screen.
+    Keyboard.dismiss();
     try {
       await transition();
     } finally {
