@@ -25,6 +25,8 @@ const baseProject = {
 };
 
 module.exports = {
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: '100%',
   // With a cold cache, the first test of a file also transforms every module that it loads.
   testTimeout: 300000,
   projects: [

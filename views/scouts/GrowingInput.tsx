@@ -1,4 +1,5 @@
 import {StyleSheet, TextInput, type TextInputProps} from 'react-native';
+import {useInputColors} from '../../components/forms/useInputColors';
 import {useColors} from '../../helpers/theme';
 
 export const TEXT_LINE_HEIGHT = 23;
@@ -6,12 +7,12 @@ export const TEXT_LINE_HEIGHT = 23;
 /** A borderless input that is as tall as its text. */
 export function GrowingInput({style, ...props}: TextInputProps) {
   const colors = useColors();
+  const inputColors = useInputColors();
   return (
     <TextInput
       multiline
       scrollEnabled={false}
-      placeholderTextColor={colors.textMuted}
-      selectionColor={colors.accent}
+      {...inputColors}
       {...props}
       style={[styles.input, {color: colors.text}, style]}
     />

@@ -1,6 +1,7 @@
 import CaretRightFilled from '@ant-design/icons-svg/es/asn/CaretRightFilled';
 import {useIntl} from 'react-intl';
 import {TextInput, View} from 'react-native';
+import {useInputColors} from '../../../components/forms/useInputColors';
 import {Icon} from '../../../components/icons/Icon';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
@@ -30,6 +31,7 @@ export function MediaCard(props: BlockProps<MediaBlock>) {
   const {openScreen} = useNavigation();
   const dispatch = useAppDispatch();
   const colors = useColors();
+  const inputColors = useInputColors();
   const styles = useThemedStyles();
   const captionLabel = formatMessage(
     block.body ? messages.editCaption : messages.addCaption,
@@ -40,8 +42,8 @@ export function MediaCard(props: BlockProps<MediaBlock>) {
       autoFocus
       aria-label={formatMessage(messages.captionField)}
       placeholder={formatMessage(messages.captionField)}
+      {...inputColors}
       placeholderTextColor={colors.barTextMuted}
-      selectionColor={colors.accentFill}
       enterKeyHint="done"
       maxLength={MAX_CAPTION_LENGTH}
       value={block.body}
