@@ -1,24 +1,53 @@
-/**
- * A stable sort by an unsigned 32-bit key. It packs each key with its index into
- * a typed array, which Hermes sorts about ten times faster than with a comparator.
- */
+const DIGIT_BITS = 9;
+const DIGIT_MASK = 2 ** DIGIT_BITS - 1;
+
+/** One stable counting pass. Returns indexes, ordered by the digit of their key at shift. */
+function sortByDigit(
+  indexes: Uint32Array,
+  keys: Uint32Array,
+  shift: number,
+): Uint32Array {
+  const count = keys.length;
+  const offsets = new Uint32Array(DIGIT_MASK + 2);
+  for (let index = 0; index < count; index++) {
+    offsets[((keys[index] >>> shift) & DIGIT_MASK) + 1]++;
+  }
+  for (let digit = 1; digit <= DIGIT_MASK; digit++) {
+    offsets[digit] += offsets[digit - 1];
+  }
+  const sortedIndexes = new Uint32Array(count);
+  for (let position = 0; position < count; position++) {
+    const index = indexes[position];
+    sortedIndexes[offsets[(keys[index] >>> shift) & DIGIT_MASK]++] = index;
+  }
+  return sortedIndexes;
+}
+
+/** A stable radix sort by an unsigned 32-bit key, in linear time. A comparator is about ten times slower on Hermes. */
 export function sortByInteger<Item>(
   items: readonly Item[],
   getKey: (item: Item) => number,
 ): Item[] {
-  const itemCount = items.length;
-  const packedKeys = new Float64Array(itemCount);
+  const count = items.length;
+  const keys = new Uint32Array(count);
+  let indexes: Uint32Array = new Uint32Array(count);
   let isSorted = true;
-  let previousKey = 0;
-  for (let index = 0; index < itemCount; index++) {
+  let maxKey = 0;
+  for (let index = 0; index < count; index++) {
     const key = getKey(items[index]) >>> 0;
-    packedKeys[index] = key * itemCount + index;
-    isSorted &&= previousKey <= key;
-    previousKey = key;
+    keys[index] = key;
+    indexes[index] = index;
+    if (key < maxKey) {
+      isSorted = false;
+    } else {
+      maxKey = key;
+    }
   }
   if (isSorted) {
     return items.slice();
   }
-  packedKeys.sort();
-  return items.map((_, index) => items[packedKeys[index] % itemCount]);
+  for (let shift = 0; 2 ** shift <= maxKey; shift += DIGIT_BITS) {
+    indexes = sortByDigit(indexes, keys, shift);
+  }
+  return items.map((_, position) => items[indexes[position]]);
 }
