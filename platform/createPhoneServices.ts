@@ -41,7 +41,7 @@ export function createPhoneServices(navigator: Navigator): Services {
   };
   return {
     ...core,
-    ...createAudioServices(core),
+    ...createAudioServices(),
     ...createBillingServices(core),
     ...createFixtureLibraryServices(core),
     ...createInboxServices(core),

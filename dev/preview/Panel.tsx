@@ -1,3 +1,4 @@
+import sortBy from 'lodash-es/sortBy';
 import {useEffect} from 'react';
 import {useObservable} from '../../helpers/useObservable';
 import {clearBrowserData} from '../stand-ins/core/browserDatabase';
@@ -52,7 +53,7 @@ export function Panel() {
   return (
     <>
       <h1>Simulation</h1>
-      {controls.map(control => (
+      {sortBy(controls, 'label').map(control => (
         <ControlSelect key={control.name} control={control} />
       ))}
       <button onClick={resetData}>Reset data</button>

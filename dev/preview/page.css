@@ -40,6 +40,7 @@ body {
 }
 #panel select,
 #panel button {
+  flex: none;
   width: 150px;
   padding: 6px;
   border: 0;

@@ -20,9 +20,9 @@ export async function createStandIns(navigator: Navigator): Promise<Services> {
     ...createFixtureLibraryStandIns(core),
     ...createInboxStandIns(core),
     ...createMediaStandIns(core),
-    ...createNetworkStandIns(core),
-    ...createPlotStandIns(core),
+    ...createNetworkStandIns(),
+    ...createPlotStandIns(),
     ...createSyncStandIns(core),
-    ...createWebViewStandIns(core),
+    ...createWebViewStandIns(),
   };
 }

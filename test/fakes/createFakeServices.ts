@@ -17,14 +17,14 @@ export function createFakeServices(navigator?: Navigator) {
   const core = createCoreFakes(navigator);
   return {
     ...core,
-    ...createAudioFakes(core),
+    ...createAudioFakes(),
     ...createBillingFakes(core),
     ...createFixtureLibraryFakes(core),
     ...createInboxFakes(core),
     ...createMediaFakes(core),
-    ...createNetworkFakes(core),
-    ...createPlotFakes(core),
+    ...createNetworkFakes(),
+    ...createPlotFakes(),
     ...createSyncFakes(core),
-    ...createWebViewFakes(core),
+    ...createWebViewFakes(),
   } satisfies Services;
 }

@@ -1,7 +1,6 @@
 import {ARTNET_PORT} from '../../../domain/artnet/layout';
 import {createShowNetwork} from '../../../domain/network/createShowNetwork';
 import {SACN_PORT} from '../../../domain/sacn/layout';
-import type {CoreServices} from '../../../services/CoreServices';
 import type {NetworkServices} from '../../../services/network';
 import {defineControl} from '../../preview/controls';
 import {ETHERNET_INTERFACE, WIFI_INTERFACE} from './interfaces';
@@ -33,7 +32,7 @@ const socketsControl = defineControl({
   values: ['working', 'failing'],
 });
 
-export function createNetworkStandIns(_core: CoreServices): NetworkServices {
+export function createNetworkStandIns(): NetworkServices {
   const showNetwork = createShowNetwork();
   const updateInterfaces = () =>
     showNetwork.setInterfaces(INTERFACES[networkControl.getValue()]);

@@ -1,4 +1,3 @@
-import type {CoreServices} from '../../../services/CoreServices';
 import type {PlotServices} from '../../../services/plot';
 import {requestPng} from '../../../services/plot/requestPng';
 import {defineControl} from '../../preview/controls';
@@ -10,7 +9,7 @@ const lidarControl = defineControl({
   values: ['working', 'failing', 'none'],
 });
 
-export function createPlotStandIns(_core: CoreServices): PlotServices {
+export function createPlotStandIns(): PlotServices {
   return {
     roomScanner: {
       isSupported: () => lidarControl.getValue() !== 'none',

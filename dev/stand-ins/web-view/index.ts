@@ -1,7 +1,6 @@
-import type {CoreServices} from '../../../services/CoreServices';
 import type {WebViewServices} from '../../../services/web-view';
 import {FrameHtmlView} from './FrameHtmlView';
 
-export function createWebViewStandIns(_core: CoreServices): WebViewServices {
+export function createWebViewStandIns(): WebViewServices {
   return {webView: {HtmlView: FrameHtmlView, NativePdfView: null}};
 }

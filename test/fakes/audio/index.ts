@@ -1,7 +1,6 @@
 import type {AudioServices} from '../../../services/audio';
-import type {CoreServices} from '../../../services/CoreServices';
 import {createFakeAudioStreams} from './FakeAudioStreams';
 
-export function createAudioFakes(_core: CoreServices) {
+export function createAudioFakes() {
   return {audioStreams: createFakeAudioStreams()} satisfies AudioServices;
 }

@@ -1,10 +1,9 @@
 import {WIFI_INTERFACE} from '../../../dev/stand-ins/network/interfaces';
 import {createShowNetwork} from '../../../domain/network/createShowNetwork';
-import type {CoreServices} from '../../../services/CoreServices';
 import type {NetworkServices} from '../../../services/network';
 import {createFakeTransport} from './FakeTransport';
 
-export function createNetworkFakes(_core?: CoreServices) {
+export function createNetworkFakes() {
   const showNetwork = createShowNetwork();
   showNetwork.setInterfaces([WIFI_INTERFACE]);
   return {

@@ -1,11 +1,10 @@
 import {SAMPLE_ROOM_SCAN} from '../../../dev/samples/roomScan';
 import type {Size} from '../../../domain/plot/geometry/bounds';
-import type {CoreServices} from '../../../services/CoreServices';
 import type {PlotServices} from '../../../services/plot';
 
 const PNG_SIGNATURE = [0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a];
 
-export function createPlotFakes(_core: CoreServices) {
+export function createPlotFakes() {
   const roomScanner = {
     hasLidar: true,
     isSupported: (): boolean => roomScanner.hasLidar,
