@@ -68,7 +68,10 @@ async function startOutput(settings: Partial<OutputSettings>) {
     ...settings,
   });
   await waitUntil(() =>
-    expect(live.output.status.getValue().phase).toBe('live'),
+    expect(live.output.status.getValue()).toMatchObject({
+      phase: 'live',
+      stopCause: null,
+    }),
   );
 }
 

@@ -1,6 +1,7 @@
 import {createSocket, type Socket} from 'node:dgram';
 import {once} from 'node:events';
 import {networkInterfaces} from 'node:os';
+import {INTERFACE_NAME} from './namespaces';
 
 // The native half of react-native-udp, on node:dgram. It runs as a child
 // process inside the phone's namespace, and IPC takes the place of the bridge.
@@ -19,6 +20,8 @@ interface BindOptions {
   interfaceName: string;
   recvBufferSize: number;
 }
+
+const LINK_POLL_INTERVAL_MS = 20;
 
 const sockets = new Map<number, Socket>();
 const interfaceAddresses = new Map<number, string>();
@@ -75,4 +78,11 @@ process.on('message', async ({callId, method, parameters}: AgentRequest) => {
   }
 });
 process.on('disconnect', () => process.exit());
-postMessage({eventName: 'ready', body: null});
+
+// The kernel can take a second to mark a new link as running, and Node lists it only then.
+const readyTimer = setInterval(() => {
+  if (INTERFACE_NAME in networkInterfaces()) {
+    clearInterval(readyTimer);
+    postMessage({eventName: 'ready', body: null});
+  }
+}, LINK_POLL_INTERVAL_MS);
