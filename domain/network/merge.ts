@@ -50,7 +50,7 @@ export function mergeSources(
 }
 
 /** winning: alone at the top priority. tied: shares it. outranked: below it, or not driving. */
-export type Standing = 'winning' | 'tied' | 'outranked';
+export type MergeStatus = 'winning' | 'tied' | 'outranked';
 
 export interface Contribution<Item> extends Merge {
   source: Item;
@@ -60,34 +60,34 @@ export interface Contribution<Item> extends Merge {
   tiedIndexes: number[];
 }
 
-/** Explains a merge: what each source offers, and where that counts. */
+/** Explains a merge: each source's levels and priorities, and the slots on which they apply. */
 export function listContributions<Item extends MergeInput>(
   sources: readonly Item[],
 ): Contribution<Item>[] {
   const {priorities: topPriorities} = mergeSources(sources);
   const topCounts = new Uint8Array(SLOT_COUNT);
-  const offers = sources.map(source => {
-    const offer = mergeSources([source]);
+  const candidates = sources.map(source => {
+    const candidate = mergeSources([source]);
     const topIndexes: number[] = [];
-    offer.priorities.forEach((priority, index) => {
+    candidate.priorities.forEach((priority, index) => {
       if (priority !== NOT_DRIVEN && priority === topPriorities[index]) {
         topIndexes.push(index);
         topCounts[index] += 1;
       }
     });
-    return {...offer, source, topIndexes};
+    return {...candidate, source, topIndexes};
   });
-  return offers.map(offer => ({
-    ...offer,
-    tiedIndexes: offer.topIndexes.filter(index => topCounts[index] > 1),
+  return candidates.map(candidate => ({
+    ...candidate,
+    tiedIndexes: candidate.topIndexes.filter(index => topCounts[index] > 1),
   }));
 }
 
-/** Returns the standing on one slot, or over the universe when slotIndex is omitted. */
-export function getStanding(
+/** Returns the status on one slot, or over the universe when slotIndex is omitted. */
+export function getMergeStatus(
   {topIndexes, tiedIndexes}: Contribution<unknown>,
   slotIndex?: number,
-): Standing {
+): MergeStatus {
   const isIncluded = (indexes: number[]) =>
     slotIndex === undefined ? indexes.length > 0 : indexes.includes(slotIndex);
   if (isIncluded(tiedIndexes)) {

@@ -6,7 +6,7 @@ import {Touchable} from '../../components/Touchable';
 import {NOT_DRIVEN} from '../../domain/network/merge';
 import {createThemedStyles} from '../../helpers/theme';
 import {applyOpacity} from '../../helpers/tokens';
-import {formatLevel, MAX_LEVEL, type LevelDisplay} from './formatLevel';
+import {formatSlotLevel, MAX_LEVEL, type LevelDisplay} from './levelText';
 import {messages} from './messages';
 import {MAX_CELL_FONT_SCALE} from './useViewerLayout';
 
@@ -34,7 +34,7 @@ export const ChannelCell = memo(
   }: ChannelCellProps) => {
     const {formatMessage} = useIntl();
     const styles = useThemedStyles();
-    const levelText = formatLevel(level, levelDisplay);
+    const levelText = formatSlotLevel(level, levelDisplay);
     const getColor = (isStrong: boolean) =>
       (isChanged && 'onAccentFill') || (isStrong ? 'text' : 'textMuted');
     return (

@@ -8,7 +8,7 @@ import {spacing} from '../../helpers/tokens';
 import {useAppSelector} from '../../store/hooks';
 import {selectSettings} from '../../store/settings';
 import {ChannelCell} from './ChannelCell';
-import type {LevelDisplay} from './formatLevel';
+import type {LevelDisplay} from './levelText';
 import {useViewerLayout} from './useViewerLayout';
 import {useViewerState} from './useViewerState';
 import type {SlotSelection} from './ViewerControls';

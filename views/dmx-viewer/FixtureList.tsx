@@ -4,7 +4,7 @@ import {useMemo, useState} from 'react';
 import {useIntl} from 'react-intl';
 import {List} from '../../components/List';
 import {StateView} from '../../components/states/StateView';
-import {listPatchedChannels} from '../../domain/network/viewer/fixtureValues';
+import {listLabeledChannels} from '../../domain/network/viewer/fixtureValues';
 import {useNavigation} from '../../helpers/navigation';
 import {FixtureValues} from './FixtureValues';
 import {messages} from './messages';
@@ -25,7 +25,7 @@ export function FixtureList({viewer, ...selection}: SlotSelection) {
         ({spans}) => spans.find(span => span.universe === universe)?.address,
       ).map(fixture => ({
         fixture,
-        channels: listPatchedChannels(fixture, universe),
+        channels: listLabeledChannels(fixture, universe),
       })),
     [fixtures, universe],
   );

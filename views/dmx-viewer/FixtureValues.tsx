@@ -5,7 +5,7 @@ import {Card} from '../../components/Card';
 import {Text} from '../../components/Text';
 import {
   readChannelValue,
-  type PatchedChannel,
+  type LabeledChannel,
 } from '../../domain/network/viewer/fixtureValues';
 import {
   formatAddresses,
@@ -16,7 +16,7 @@ import {spacing} from '../../helpers/tokens';
 import {useAppSelector} from '../../store/hooks';
 import {selectSettings} from '../../store/settings';
 import {AttributeCell} from './AttributeCell';
-import {getPercent, NO_VALUE} from './formatLevel';
+import {getDisplayPercent, NO_VALUE} from './levelText';
 import {messages} from './messages';
 import {useViewerLayout} from './useViewerLayout';
 import type {SlotSelection} from './ViewerControls';
@@ -28,7 +28,7 @@ const CELLS_PER_ATTRIBUTE = 2.5;
 
 interface FixtureValuesProps extends Omit<SlotSelection, 'viewer'> {
   fixture: PatchFixture;
-  channels: PatchedChannel[];
+  channels: LabeledChannel[];
   levels: Int16Array;
   isExpanded: boolean;
   onExpand: (patchEntryId: string) => void;
@@ -52,11 +52,13 @@ export function FixtureValues({
     ? channels
     : channels.slice(0, COLLAPSED_CHANNEL_COUNT);
 
-  function renderChannel(channel: PatchedChannel, position: number) {
+  function renderChannel(channel: LabeledChannel, position: number) {
     const reading = readChannelValue(channel, levels);
     const number =
       reading &&
-      (isPercent ? `${getPercent(reading.fraction)}%` : String(reading.value));
+      (isPercent
+        ? `${getDisplayPercent(reading.fraction)}%`
+        : String(reading.value));
     return (
       <AttributeCell
         key={position}

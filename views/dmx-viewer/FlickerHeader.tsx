@@ -12,8 +12,8 @@ import {
   type FlickerSummary,
 } from '../../domain/network/viewer/FlickerFinder';
 import {DiscardLogSheet, type DiscardAction} from './DiscardLogSheet';
-import {formatClockTime} from './formatClockTime';
 import {messages} from './messages';
+import {formatTimeWithSeconds} from './timeText';
 import type {ViewerControls} from './ViewerControls';
 
 const MODES = ['flicker', 'channels', 'fixtures'] as const;
@@ -50,7 +50,7 @@ export function FlickerHeader({
           title={formatMessage(messages.flickerFinder)}
           subtitle={formatMessage(messages.watchingSince, {
             universe: describeUniverse(viewer.target),
-            time: formatClockTime(flicker.startedAtMs),
+            time: formatTimeWithSeconds(flicker.startedAtMs),
           })}
           accessory={BUTTONS.map(({action, icon}) => (
             <IconButton

@@ -11,8 +11,8 @@ import {
   type FlickerSummary,
   type SourceEvent,
 } from '../../domain/network/viewer/FlickerFinder';
-import {formatClockTime} from './formatClockTime';
 import {messages} from './messages';
+import {formatTimeWithSeconds} from './timeText';
 import {useUniversePatch} from './useUniversePatch';
 import type {SlotSelection} from './ViewerControls';
 
@@ -48,7 +48,7 @@ export function FlickerList({
           title={formatMessage(messages[`event.${item.kind}`], {
             source: item.sourceTitle,
           })}
-          value={formatClockTime(item.timeMs)}
+          value={formatTimeWithSeconds(item.timeMs)}
         />
       );
     }
@@ -60,7 +60,7 @@ export function FlickerList({
           .join(' · ')}
         subtitle={formatMessage(messages.flickerLevels, {
           ...item,
-          time: formatClockTime(item.lastChangeMs),
+          time: formatTimeWithSeconds(item.lastChangeMs),
         })}
         trailing={
           <Badge

@@ -6,7 +6,7 @@ import {Sheet} from '../../components/sheets/Sheet';
 import {Touchable} from '../../components/Touchable';
 import {createThemedStyles} from '../../helpers/theme';
 import {CORNER_RADIUS, spacing} from '../../helpers/tokens';
-import {MAX_LEVEL} from './formatLevel';
+import {MAX_LEVEL} from './levelText';
 import {messages} from './messages';
 import {SlotDetail, SlotSummary, type SlotProps} from './SlotDetail';
 import {useViewerState} from './useViewerState';

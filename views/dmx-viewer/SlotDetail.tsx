@@ -20,7 +20,7 @@ import {
 import {useNavigation} from '../../helpers/navigation';
 import {useAppSelector} from '../../store/hooks';
 import {selectSettings} from '../../store/settings';
-import {formatLevel, MAX_LEVEL} from './formatLevel';
+import {formatSlotLevel, MAX_LEVEL} from './levelText';
 import {messages} from './messages';
 import {SlotSources} from './SlotSources';
 import {useUniversePatch} from './useUniversePatch';
@@ -43,7 +43,7 @@ export function SlotSummary({viewer, slotIndex}: SlotProps) {
           {
             address: formatSlot(slotIndex),
             level,
-            percent: formatLevel(level, 'percent'),
+            percent: formatSlotLevel(level, 'percent'),
           },
         )}
       </Text>
@@ -85,7 +85,7 @@ function HistoryChart({viewer, slotIndex}: SlotProps) {
         min: 0,
         max: MAX_LEVEL,
         ticks: [0, 128, MAX_LEVEL],
-        formatTick: level => formatLevel(level, levelDisplay),
+        formatTick: level => formatSlotLevel(level, levelDisplay),
       }}
     />
   );

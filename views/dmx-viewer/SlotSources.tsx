@@ -5,7 +5,7 @@ import {RowGroup} from '../../components/Card';
 import {Row} from '../../components/Row';
 import {Text} from '../../components/Text';
 import {
-  getStanding,
+  getMergeStatus,
   listContributions,
   NOT_DRIVEN,
   type Contribution,
@@ -18,7 +18,7 @@ import {
 import {intl} from '../../helpers/intl';
 import {useAppSelector} from '../../store/hooks';
 import {selectSettings} from '../../store/settings';
-import {formatLevel} from './formatLevel';
+import {formatSlotLevel} from './levelText';
 import {messages} from './messages';
 import type {SlotProps} from './SlotDetail';
 import {useViewerState} from './useViewerState';
@@ -28,7 +28,7 @@ function describePriority(
   slotIndex: number,
 ): string {
   const priority = contribution.priorities[slotIndex];
-  const isTied = getStanding(contribution, slotIndex) === 'tied';
+  const isTied = getMergeStatus(contribution, slotIndex) === 'tied';
   if (priority === NOT_DRIVEN) {
     return intl.formatMessage(messages.notDriving);
   }
@@ -68,7 +68,7 @@ export function SlotSources({viewer, slotIndex}: SlotProps) {
                   />
                 )}
                 <Text variant="rowTitle">
-                  {formatLevel(level, levelDisplay)}
+                  {formatSlotLevel(level, levelDisplay)}
                 </Text>
               </>
             }

@@ -2,8 +2,8 @@ import memoize from 'lodash-es/memoize';
 import type {FlickerLog} from '../../domain/network/viewer/FlickerFinder';
 import type {Report, ReportCell, ReportRow} from '../../domain/report/Report';
 import {intl} from '../../helpers/intl';
-import {formatClockTime, formatTimestamp} from './formatClockTime';
 import {messages} from './messages';
+import {formatTimeWithSeconds, formatTimestamp} from './timeText';
 
 const COLUMN_NAMES = [
   'time',
@@ -63,7 +63,9 @@ export function createFlickerReport(
     title: formatMessage(messages.flickerLog),
     subject: universeTitle,
     details: [
-      formatMessage(messages.logStarted, {time: formatClockTime(startedAtMs)}),
+      formatMessage(messages.logStarted, {
+        time: formatTimeWithSeconds(startedAtMs),
+      }),
     ],
     columns: COLUMN_NAMES.map(name => ({
       heading: formatMessage(messages[`log.${name}`]),

@@ -1,6 +1,6 @@
 import sortBy from 'lodash-es/sortBy';
 import {
-  getStanding,
+  getMergeStatus,
   listContributions,
   type Contribution,
 } from '../../domain/network/merge';
@@ -23,9 +23,9 @@ export interface SourceStatus {
 
 function getLiveBadge(contribution: Contribution<SourceSummary>): StatusBadge {
   const {source, priorities, tiedIndexes} = contribution;
-  const standing = getStanding(contribution);
+  const mergeStatus = getMergeStatus(contribution);
   const isArtNet = source.protocol === 'artnet';
-  if (standing === 'tied') {
+  if (mergeStatus === 'tied') {
     const priority = priorities[tiedIndexes[0]];
     const message = isArtNet ? messages.merging : messages.tiedPriority;
     return {label: intl.formatMessage(message, {priority}), tone: 'warning'};
@@ -37,7 +37,7 @@ function getLiveBadge(contribution: Contribution<SourceSummary>): StatusBadge {
     label: intl.formatMessage(isArtNet ? messages.live : sacnMessage, {
       priority: source.priority,
     }),
-    tone: standing === 'winning' ? 'success' : undefined,
+    tone: mergeStatus === 'winning' ? 'success' : undefined,
   };
 }
 

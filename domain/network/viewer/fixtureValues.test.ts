@@ -1,7 +1,7 @@
 import {buildFixtureType} from '../../fixtures/buildFixtureType';
 import {resolveFixture} from '../../patch/PatchFixture';
 import {createPatchEntry} from '../../patch/records';
-import {listPatchedChannels, readChannelValue} from './fixtureValues';
+import {listLabeledChannels, readChannelValue} from './fixtureValues';
 
 const FIXTURE_TYPE = buildFixtureType({
   name: 'Bar',
@@ -20,7 +20,7 @@ function listChannelsAt(address: number) {
     modeName: 'Cells',
     addresses: [{dmxBreak: 1, universe: 1, address}],
   });
-  return listPatchedChannels(
+  return listLabeledChannels(
     resolveFixture(entry, {[FIXTURE_TYPE.id]: FIXTURE_TYPE}),
     1,
   );

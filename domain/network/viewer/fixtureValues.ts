@@ -2,11 +2,12 @@ import groupBy from 'lodash-es/groupBy';
 import sortBy from 'lodash-es/sortBy';
 import {getAttributeLabel} from '../../fixtures/attributes';
 import {getMaxValue, type ChannelDefinition} from '../../fixtures/FixtureType';
+import {locateChannels} from '../../patch/locateChannels';
 import type {PatchFixture} from '../../patch/PatchFixture';
 import {NOT_DRIVEN} from '../merge';
 
 /** One channel of a patched fixture, located in a universe. */
-export interface PatchedChannel {
+export interface LabeledChannel {
   label: string;
   definition: ChannelDefinition;
   /** Most significant byte first. An index exceeds 511 when the fixture overflows. */
@@ -23,25 +24,19 @@ export interface ChannelValue {
 }
 
 /** Returns the fixture's channels on a show universe, in slot order. Repeated labels are numbered. */
-export function listPatchedChannels(
+export function listLabeledChannels(
   {mode, fixtureType, spans}: PatchFixture,
   universe: number,
-): PatchedChannel[] {
+): LabeledChannel[] {
   if (!mode || !fixtureType) {
     return [];
   }
-  const channels = mode.channels.flatMap(
-    ({definitionIndex, dmxBreak, offsets}) => {
-      const span = spans.find(candidate => candidate.dmxBreak === dmxBreak);
-      if (span?.universe !== universe || offsets.length === 0) {
-        return [];
-      }
-      const definition = fixtureType.channelDefinitions[definitionIndex];
-      return {
-        label: getAttributeLabel(definition.attribute),
-        definition,
-        slotIndexes: offsets.map(offset => span.address - 1 + offset - 1),
-      };
+  const channels = locateChannels(mode.channels, spans, universe).map(
+    ({channel, slotIndexes}) => {
+      const definition =
+        fixtureType.channelDefinitions[channel.definitionIndex];
+      const label = getAttributeLabel(definition.attribute);
+      return {label, definition, slotIndexes};
     },
   );
   const numbered = Object.values(groupBy(channels, 'label')).flatMap(group =>
@@ -57,7 +52,7 @@ export function listPatchedChannels(
 
 /** Returns null unless a source drives every slot of the channel. */
 export function readChannelValue(
-  {definition, slotIndexes}: PatchedChannel,
+  {definition, slotIndexes}: LabeledChannel,
   levels: Int16Array,
 ): ChannelValue | null {
   const bytes = slotIndexes.map(index => levels[index] ?? NOT_DRIVEN);

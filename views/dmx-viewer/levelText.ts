@@ -8,16 +8,19 @@ export const NO_VALUE = '–';
 export type LevelDisplay = Settings['levelDisplay'];
 
 /** Only 0 reads 0 and only 1 reads 100, so a glow never passes for off. */
-export function getPercent(fraction: number): number {
+export function getDisplayPercent(fraction: number): number {
   const isAtLimit = fraction === 0 || fraction === 1;
   return isAtLimit ? fraction * 100 : clamp(Math.round(fraction * 100), 1, 99);
 }
 
-export function formatLevel(level: number, levelDisplay: LevelDisplay): string {
+export function formatSlotLevel(
+  level: number,
+  levelDisplay: LevelDisplay,
+): string {
   if (level === NOT_DRIVEN) {
     return NO_VALUE;
   }
   return String(
-    levelDisplay === 'percent' ? getPercent(level / MAX_LEVEL) : level,
+    levelDisplay === 'percent' ? getDisplayPercent(level / MAX_LEVEL) : level,
   );
 }

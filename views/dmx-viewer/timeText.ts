@@ -1,6 +1,6 @@
 import {lightFormat} from 'date-fns/lightFormat';
 
-export function formatClockTime(timeMs: number): string {
+export function formatTimeWithSeconds(timeMs: number): string {
   return lightFormat(timeMs, 'HH:mm:ss');
 }
 
