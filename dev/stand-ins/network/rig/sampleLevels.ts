@@ -3,8 +3,8 @@ import keyBy from 'lodash-es/keyBy';
 import memoize from 'lodash-es/memoize';
 import {getMaxValue} from '../../../../domain/fixtures/FixtureType';
 import {
-  listPatchedChannels,
-  type PatchedChannel,
+  listLabeledChannels,
+  type LabeledChannel,
 } from '../../../../domain/network/viewer/fixtureValues';
 import {SLOT_COUNT} from '../../../../domain/patch/address';
 import {resolvePatch} from '../../../../domain/patch/PatchFixture';
@@ -41,7 +41,7 @@ const FADING_ATTRIBUTES: Record<number, string> = {
   601: 'Dimmer',
 };
 
-interface SampleChannel extends PatchedChannel {
+interface SampleChannel extends LabeledChannel {
   fixtureNumber: number;
 }
 
@@ -70,7 +70,7 @@ const getLook = memoize((universe: number) => {
     keyBy(SAMPLE_FIXTURE_TYPES, 'id'),
   );
   const channels = fixtures.flatMap(fixture =>
-    listPatchedChannels(fixture, universe).map(channel => ({
+    listLabeledChannels(fixture, universe).map(channel => ({
       ...channel,
       fixtureNumber: Number(fixture.entry.fixtureNumber),
     })),
