@@ -1,3 +1,4 @@
+import {Platform} from 'react-native';
 import UdpSockets from 'react-native-udp';
 import type {PacketListener} from '../../services/network/Transport';
 
@@ -55,7 +56,11 @@ export async function openNativeSocket({
     throw error;
   }
   isOpen = true;
-  socket.setBroadcast(true);
+  // Android allows broadcast by default. There the call would block every socket,
+  // because it waits for a lock that DatagramSocket.receive holds until a packet arrives.
+  if (Platform.OS === 'ios') {
+    socket.setBroadcast(true);
+  }
 
   return {
     groups,

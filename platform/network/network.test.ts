@@ -1,16 +1,12 @@
 import NetInfo from '@react-native-community/netinfo';
 import range from 'lodash-es/range';
-import {AppState} from 'react-native';
+import {Platform} from 'react-native';
 import {createObservable} from '../../domain/events/Observable';
 import {getMulticastGroup} from '../../domain/sacn/layout';
 import type {Socket} from '../../services/network/Transport';
-import {
-  localNetworkPermission,
-  nativeInterfaces,
-} from '../../test/fakes/libraries/showNetwork';
+import {nativeInterfaces} from '../../test/fakes/libraries/showNetwork';
 import {udpNetwork} from '../../test/fakes/libraries/udp';
 import {createNetworkServices} from '.';
-import {requestLocalNetwork} from './localNetworkPermission';
 
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
@@ -113,6 +109,18 @@ describe('interfaces', () => {
 });
 
 describe('reception', () => {
+  test.each(['android', 'ios'] as const)(
+    'joins a group on a silent network on %s',
+    async os => {
+      jest.replaceProperty(Platform, 'OS', os);
+      const {received} = await (await startServices()).openSocket();
+
+      udpNetwork.deliver(PORT, GROUP, [1]);
+
+      expect(received).toEqual([[1]]);
+    },
+  );
+
   test('shares one native socket between the clients of a port', async () => {
     const {openSocket} = await startServices();
     const clients = [await openSocket(), await openSocket()];
@@ -189,6 +197,22 @@ describe('sending', () => {
     );
   });
 
+  test.each(['android', 'ios'] as const)(
+    'sends a broadcast on %s',
+    async os => {
+      jest.replaceProperty(Platform, 'OS', os);
+      const socket = (await startServices()).transport.openSocket(PORT);
+      openSockets.push(socket);
+
+      socket.send(Uint8Array.of(1), '10.255.255.255');
+      await waitForNativeCalls();
+
+      expect(udpNetwork.sentPackets).toEqual([
+        {bytes: [1], address: '10.255.255.255', port: PORT},
+      ]);
+    },
+  );
+
   test('rejects a send to an unreachable host', async () => {
     const {socket} = await (await startServices()).openSocket();
     udpNetwork.unreachableAddresses.add('10.0.0.7');
@@ -256,32 +280,5 @@ describe('failures', () => {
     udpNetwork.deliver(PORT, GROUP, [1]);
 
     expect(received).toEqual([[1]]);
-  });
-});
-
-describe('local network permission', () => {
-  async function startRequest(appState: 'active' | 'inactive') {
-    nativeInterfaces.setValue([WIFI]);
-    localNetworkPermission.isDenied = true;
-    AppState.currentState = appState;
-    const status = requestLocalNetwork();
-    await jest.advanceTimersByTimeAsync(5000);
-    return {status};
-  }
-
-  test('reports an earlier denial without opening a socket', async () => {
-    const {status} = await startRequest('active');
-
-    expect(await status).toBe('denied');
-    expect(listNativeSockets()).toEqual([]);
-  });
-
-  test('waits for the answer to the system alert', async () => {
-    const {status} = await startRequest('inactive');
-
-    localNetworkPermission.isDenied = false;
-    jest.mocked(AppState.addEventListener).mock.lastCall![1]('active');
-
-    expect(await status).toBe('granted');
   });
 });

@@ -1,6 +1,6 @@
-import {DeviceEventEmitter, NativeModules} from 'react-native';
+import {DeviceEventEmitter, NativeModules, Platform} from 'react-native';
 
-// react-native-udp's own JavaScript, on a native module that behaves like Android's.
+// react-native-udp's own JavaScript, on a native module with the limits of both platforms.
 
 const MAX_GROUP_COUNT = 20;
 const FIRST_UNPRIVILEGED_PORT = 1024;
@@ -12,6 +12,9 @@ interface FakeSocket {
   interfaceName?: string;
   groups: Set<string>;
 }
+
+const broadcastingSockets = new WeakSet<FakeSocket>();
+let isNativeThreadBlocked = false;
 
 export const udpNetwork = {
   sockets: new Map<number, FakeSocket>(),
@@ -45,6 +48,7 @@ export const udpNetwork = {
     udpNetwork.sockets.clear();
     udpNetwork.sentPackets = [];
     udpNetwork.unreachableAddresses.clear();
+    isNativeThreadBlocked = false;
   },
 };
 
@@ -57,7 +61,7 @@ function runOperation(
   setTimeout(() => {
     const socket = udpNetwork.sockets.get(id);
     // Closing a socket discards its queued work without calling back.
-    if (socket) {
+    if (socket && !isNativeThreadBlocked) {
       const message = operate(socket);
       callback(message ? {message} : null, {port: socket.port});
     }
@@ -79,7 +83,13 @@ NativeModules.UdpSockets = {
       }
       Object.assign(socket, {port, interfaceName});
     }),
-  setBroadcast: (_id: number, _flag: boolean, callback: Callback) => callback(),
+  setBroadcast(id: number, _flag: boolean, callback: Callback) {
+    // DatagramSocket.setBroadcast and a pending receive synchronize on the socket.
+    isNativeThreadBlocked = Platform.OS === 'android';
+    runOperation(id, callback, socket => {
+      broadcastingSockets.add(socket);
+    });
+  },
   addMembership: (id: number, group: string, callback: Callback) =>
     runOperation(id, callback, ({groups}) => {
       if (udpNetwork.unreachableAddresses.has(group)) {
@@ -101,9 +111,14 @@ NativeModules.UdpSockets = {
     address: string,
     callback: Callback,
   ) =>
-    runOperation(id, callback, () => {
+    runOperation(id, callback, socket => {
       if (udpNetwork.unreachableAddresses.has(address)) {
         return 'EHOSTUNREACH';
+      }
+      const canBroadcast =
+        Platform.OS === 'android' || broadcastingSockets.has(socket);
+      if (address.endsWith('.255') && !canBroadcast) {
+        return 'EACCES';
       }
       const bytes = [...Buffer.from(base64, 'base64')];
       udpNetwork.sentPackets.push({bytes, address, port});

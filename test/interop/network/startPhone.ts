@@ -13,10 +13,12 @@ import {
 } from './namespaces';
 import type {AgentMessage, AgentRequest} from './udpAgent';
 
-// react-native-udp's JavaScript needs only these two parts of React Native.
+// The Transport and react-native-udp's JavaScript need only these parts of React Native.
 jest.mock('react-native', () => {
   const emitter = new (require('node:events').EventEmitter)();
   return {
+    // node:dgram, like iOS, broadcasts only after setBroadcast.
+    Platform: {OS: 'ios'},
     NativeModules: {UdpSockets: {}},
     DeviceEventEmitter: {
       emit: (name: string, body: unknown) => emitter.emit(name, body),
