@@ -12,4 +12,6 @@ export const messages = defineScopedMessages('forms', {
   numberMalformed: 'Use a number, such as 12 or 3.5',
   numberNotInteger: 'Use a whole number, digits only',
   numberOutOfRange: 'Use {min} to {max}',
+  addressInvalid:
+    'Use universe/address, such as 2/5. Addresses run from 1 to 512, and universes from 1 to 63999.',
 });

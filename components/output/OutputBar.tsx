@@ -19,7 +19,7 @@ import {messages} from './messages';
 import {OutputNotes} from './OutputNotes';
 import {OutputSettingsSheet} from './OutputSettingsSheet';
 import {describeOutput, describePhase} from './outputText';
-import {useDeskValue} from './useDeskValue';
+import {useEngineValue} from './useEngineValue';
 import {useStartOutput} from './useStartOutput';
 
 const PHASE_TONES = {
@@ -30,7 +30,7 @@ const PHASE_TONES = {
 
 /** The only switch that starts output. It shows what is sent, and opens the settings. */
 export function OutputBar({live}: {live: LiveConsole}) {
-  const {desk, output} = live;
+  const {engine, output} = live;
   const {formatMessage} = useIntl();
   const {haptics} = useServices();
   const colors = useColors();
@@ -40,11 +40,13 @@ export function OutputBar({live}: {live: LiveConsole}) {
   const {phase, conflicts, liveUniverses} = useObservable(output.status);
   const settings = useAppSelector(selectOutputSettings);
   const {firstArtNetUniverse} = useAppSelector(selectSettings);
-  const title = useDeskValue(desk, ({state}) => describePhase(phase, state));
-  const description = useDeskValue(desk, () =>
+  const title = useEngineValue(engine, ({state}) =>
+    describePhase(phase, state),
+  );
+  const description = useEngineValue(engine, () =>
     describeOutput(
       settings,
-      liveUniverses.length > 0 ? liveUniverses : desk.listTouchedUniverses(),
+      liveUniverses.length > 0 ? liveUniverses : engine.listTouchedUniverses(),
       firstArtNetUniverse,
     ),
   );

@@ -7,13 +7,13 @@ import {BottomBar} from '../BottomBar';
 import {Button} from '../Button';
 import {ConfirmSheet} from '../sheets/ConfirmSheet';
 import {messages} from './messages';
-import {useDeskValue} from './useDeskValue';
+import {useEngineValue} from './useEngineValue';
 
 /** Blackout acts at once, because it toggles back. Release cannot be undone, so it asks. */
-export function OutputButtons({live: {desk, release}}: {live: LiveConsole}) {
+export function OutputButtons({live: {engine, release}}: {live: LiveConsole}) {
   const {formatMessage} = useIntl();
   const {haptics} = useServices();
-  const isBlackout = useDeskValue(desk, ({state}) => state.isBlackout);
+  const isBlackout = useEngineValue(engine, ({state}) => state.isBlackout);
   const [isConfirmingRelease, setIsConfirmingRelease] = useState(false);
   return (
     <>
@@ -28,7 +28,7 @@ export function OutputButtons({live: {desk, release}}: {live: LiveConsole}) {
             isBlackout ? messages.endBlackout : messages.blackout,
           )}
           onPress={() => {
-            desk.apply(toggleBlackout);
+            engine.apply(toggleBlackout);
             haptics.play('warning');
           }}
         />

@@ -9,12 +9,12 @@ import {Button, type ButtonProps} from '../Button';
 import {Text} from '../Text';
 import {messages} from './messages';
 import {describeUniverses, listStatusNotes} from './outputText';
-import {useDeskValue} from './useDeskValue';
+import {useEngineValue} from './useEngineValue';
 
-export function OutputNotes({live: {desk, output}}: {live: LiveConsole}) {
+export function OutputNotes({live: {engine, output}}: {live: LiveConsole}) {
   const {formatMessage} = useIntl();
   const status = useObservable(output.status);
-  const command = useDeskValue(desk, ({state}) => state.command);
+  const command = useEngineValue(engine, ({state}) => state.command);
   return (
     <>
       {listStatusNotes(status).map(note => (
@@ -36,7 +36,7 @@ export function OutputNotes({live: {desk, output}}: {live: LiveConsole}) {
           text={formatMessage(messages.commandNote, {name: command.name})}
           action={{
             label: formatMessage(commonMessages.cancel),
-            onPress: () => desk.apply(cancelCommand),
+            onPress: () => engine.apply(cancelCommand),
           }}
         />
       )}

@@ -69,8 +69,6 @@ export const messages = defineScopedMessages('output', {
     'Nodes sends each universe to the nodes that answer for it. Universe 1 is Art-Net {firstUniverse}.',
   address: 'IP address',
   addressInvalid: 'Use an IP address, such as 10.101.50.21',
-  dmxAddressInvalid:
-    'Use universe/address, such as 1/17, with an address up to 512',
   priorityLabel: 'Priority',
   priorityHint: '0 to 200. The highest wins, and most consoles use 100.',
   slotPriority: 'Per-address priority',

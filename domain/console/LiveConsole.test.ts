@@ -45,7 +45,7 @@ function createConsole() {
   const network = createNetworkFakes();
   const rig = createTestRig({spot: [SPOT_TYPE, '1/11']});
   const live = createLiveConsole({...network, clock}, {rig, effects: []});
-  live.desk.apply(setRawValue(1, 200));
+  live.engine.apply(setRawValue(1, 200));
   return {
     ...live,
     ...network,
@@ -83,9 +83,9 @@ describe('sACN', () => {
   });
 
   test('sends a new level in the next frame', async () => {
-    const {desk, transport} = await startConsole();
+    const {engine, transport} = await startConsole();
 
-    desk.apply(setRawValue(1, 7));
+    engine.apply(setRawValue(1, 7));
     await jest.advanceTimersByTimeAsync(FRAME_INTERVAL_MS);
 
     expect(getSentSlots(transport, 1)).toEqual([7]);
@@ -131,9 +131,9 @@ describe('sACN', () => {
   });
 
   test('keeps sending zeros in a blackout', async () => {
-    const {desk, transport} = await startConsole();
+    const {engine, transport} = await startConsole();
 
-    desk.apply(toggleBlackout);
+    engine.apply(toggleBlackout);
     await jest.advanceTimersByTimeAsync(5000);
 
     expect(getSentSlots(transport, 1)).toEqual([0]);
@@ -141,8 +141,8 @@ describe('sACN', () => {
   });
 
   test('a stalled timer does not stretch a fade', async () => {
-    const {desk, transport} = await startConsole();
-    desk.apply(
+    const {engine, transport} = await startConsole();
+    engine.apply(
       runCue(createTestCue({levels: {spot: {Dimmer: 1}}, fadeSeconds: 5})),
     );
 
@@ -176,12 +176,12 @@ describe('stopping', () => {
   });
 
   test('release leaves a dark frame and no levels', async () => {
-    const {release, desk, transport} = await startConsole();
+    const {release, engine, transport} = await startConsole();
 
     release();
 
     expect(getSentSlots(transport, 1)).toEqual([0]);
-    expect(desk.renderFrame().size).toBe(0);
+    expect(engine.renderFrame().size).toBe(0);
   });
 
   test('release repeats the dark frame, in case a packet is lost', async () => {
@@ -194,9 +194,9 @@ describe('stopping', () => {
   });
 
   test('never leaves a reset value as the last frame', async () => {
-    const {desk, output, rig, transport} = await startConsole();
+    const {engine, output, rig, transport} = await startConsole();
     const target = {fixtures: rig.fixtures, name: 'Control1', cellName: null};
-    desk.apply(startCommand(target, RESET_RANGE));
+    engine.apply(startCommand(target, RESET_RANGE));
     await jest.advanceTimersByTimeAsync(FRAME_INTERVAL_MS);
 
     output.stop();
@@ -292,9 +292,9 @@ describe('listening first', () => {
   });
 
   test('holds back an occupied universe that is touched while live', async () => {
-    const {desk, getStatus} = await startBeside({universe: 2});
+    const {engine, getStatus} = await startBeside({universe: 2});
 
-    desk.apply(setRawValue(UNIVERSE_2_SLOT_1, 255));
+    engine.apply(setRawValue(UNIVERSE_2_SLOT_1, 255));
     await jest.advanceTimersByTimeAsync(5000);
 
     expect(getStatus()).toMatchObject({
@@ -304,20 +304,20 @@ describe('listening first', () => {
   });
 
   test('sends an expected universe in the frame after it is touched', async () => {
-    const {desk, output, startOutput, getStatus} = createConsole();
+    const {engine, output, startOutput, getStatus} = createConsole();
     output.setExpectedUniverses([2]);
     await startOutput();
 
-    desk.apply(setRawValue(UNIVERSE_2_SLOT_1, 255));
+    engine.apply(setRawValue(UNIVERSE_2_SLOT_1, 255));
     await jest.advanceTimersByTimeAsync(FRAME_INTERVAL_MS);
 
     expect(getStatus().liveUniverses).toEqual([1, 2]);
   });
 
   test('listens again after a socket failure before it sends a new universe', async () => {
-    const {desk, transport, getStatus} = await startConsole();
+    const {engine, transport, getStatus} = await startConsole();
     transport.setFailure(5568, 'join');
-    desk.apply(setRawValue(UNIVERSE_2_SLOT_1, 255));
+    engine.apply(setRawValue(UNIVERSE_2_SLOT_1, 255));
     await jest.advanceTimersByTimeAsync(1600);
 
     transport.setFailure(5568, null);

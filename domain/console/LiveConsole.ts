@@ -1,12 +1,12 @@
+import {createConsoleEngine, type ConsoleEngine} from './ConsoleEngine';
 import type {ConsoleShow} from './ConsoleState';
-import {createDesk, type Desk} from './Desk';
 import {cancelCommand} from './fixtureActions';
 import {createOutput, type Output, type OutputServices} from './output/Output';
 import {clearStage} from './playbackActions';
 
-/** A desk wired to an output. Each live screen has its own. */
+/** An engine wired to an output. Each live screen has its own. */
 export interface LiveConsole {
-  desk: Desk;
+  engine: ConsoleEngine;
   output: Output;
   /** Clears every level and ends the stream. */
   release(): void;
@@ -16,30 +16,30 @@ export function createLiveConsole(
   services: OutputServices,
   show: ConsoleShow,
 ): LiveConsole {
-  const desk = createDesk(services.clock, show);
+  const engine = createConsoleEngine(services.clock, show);
   const output = createOutput(services, {
-    renderFrame: desk.renderFrame,
+    renderFrame: engine.renderFrame,
     // A node must not be left holding a reset or lamp value.
     renderFinalFrame() {
-      desk.apply(cancelCommand);
-      return desk.renderFrame();
+      engine.apply(cancelCommand);
+      return engine.renderFrame();
     },
   });
   // Nor may a command that a network loss interrupted resume with the output.
   output.status.subscribe(({phase}) => {
     if (phase === 'off') {
-      desk.apply(cancelCommand);
+      engine.apply(cancelCommand);
     }
   });
 
   return {
-    desk,
+    engine,
     output,
     release() {
       // Many nodes hold the last frame, so that frame is dark.
-      desk.apply(clearStage);
+      engine.apply(clearStage);
       output.stop();
-      desk.reset();
+      engine.reset();
     },
   };
 }

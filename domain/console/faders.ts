@@ -1,8 +1,8 @@
 import uniqBy from 'lodash-es/uniqBy';
 import type {ChannelRange} from '../fixtures/FixtureType';
 import {splitAbsoluteAddress} from '../patch/address';
+import type {EngineSnapshot} from './ConsoleEngine';
 import type {ConsoleState} from './ConsoleState';
-import type {DeskSnapshot} from './Desk';
 import type {FaderTarget} from './fixtureActions';
 import {computeBaseLevels} from './levels';
 import {DIMMER, findParameters, type Parameter} from './ModeLayout';
@@ -34,7 +34,7 @@ export function listFaders(
 }
 
 export function getFaderLevel(
-  {state, fadeProgress}: DeskSnapshot,
+  {state, fadeProgress}: EngineSnapshot,
   {fixture, parameter}: AttributeFader,
 ): number {
   return computeBaseLevels(fixture, state, fadeProgress)[parameter.index];
@@ -53,7 +53,7 @@ export function findRangeAt(
 
 /** Returns a slot's value before effects and masters, so that a raw fader picks up where the fixture is. */
 export function getSlotValue(
-  {state, fadeProgress}: DeskSnapshot,
+  {state, fadeProgress}: EngineSnapshot,
   rig: Rig,
   absoluteAddress: number,
 ): number {

@@ -9,7 +9,7 @@ import {
 } from '../../components/output/outputGuards';
 import {OutputNetworkGuard} from '../../components/output/OutputNetworkGuard';
 import {OutputSettingsSheet} from '../../components/output/OutputSettingsSheet';
-import {useDeskValue} from '../../components/output/useDeskValue';
+import {useEngineValue} from '../../components/output/useEngineValue';
 import {setSoloFixture} from '../../domain/console/fixtureActions';
 import {commonMessages} from '../../helpers/messages';
 import {spacing} from '../../helpers/tokens';
@@ -33,13 +33,13 @@ export function Console(props: ScreenProps['Console']) {
   const {onBack, leaveSheet} = useLeaveGuard(live.output);
   const [sheet, setSheet] = useState<SheetName | null>(null);
   const [checkedIds, setCheckedIds] = useState<string[]>([]);
-  const soloId = useDeskValue(live.desk, ({state}) => state.soloFixtureId);
+  const soloId = useEngineValue(live.engine, ({state}) => state.soloFixtureId);
   const closeSheet = () => setSheet(null);
   const editTypedFixture = () => setSheet('typedFixture');
   const showName = show?.name ?? formatMessage(messages.noShow);
 
   function showCheckSummary() {
-    live.desk.apply(setSoloFixture(null));
+    live.engine.apply(setSoloFixture(null));
     setSheet('check');
   }
 

@@ -37,7 +37,7 @@ function selectShow(
   );
 }
 
-/** What the panes share: the rig, the desk and its output, and the operator's selection. */
+/** What the panes share: the rig, the engine and its output, and the operator's selection. */
 export function useWorkspace(props: ScreenProps['Console']) {
   const show = useAppSelector(state => selectShow(state, props));
   const showRig = useAppSelector(state => selectRig(state, show?.id));
@@ -74,7 +74,7 @@ export function useWorkspace(props: ScreenProps['Console']) {
 
   function replaceTypedFixture(fixture: PatchFixture) {
     if (typedFixture) {
-      live.desk.apply(clearFixtureSlots(typedFixture));
+      live.engine.apply(clearFixtureSlots(typedFixture));
     }
     setTypedFixture(fixture);
     setSelectedIds([fixture.entry.id]);
@@ -83,7 +83,7 @@ export function useWorkspace(props: ScreenProps['Console']) {
   return {
     ...paneChoices,
     live,
-    desk: live.desk,
+    engine: live.engine,
     show,
     /** The show's fixtures, without the typed one. */
     showFixtures: showRig.fixtures,

@@ -5,6 +5,7 @@ import {object} from 'yup';
 import {Button} from '../../components/Button';
 import {FixturePicker} from '../../components/fixtures/FixturePicker';
 import {getModeLabel} from '../../components/fixtures/fixtureText';
+import {createAddressSchema} from '../../components/forms/addressSchema';
 import {
   FormSegmentedField,
   FormSelectField,
@@ -13,7 +14,6 @@ import {
 import {FormScreen} from '../../components/forms/FormScreen';
 import {createNameSchema} from '../../components/forms/schemas';
 import {PickerField} from '../../components/forms/SelectField';
-import {createAddressSchema} from '../../components/output/addressSchema';
 import {DIMMER, getModeLayout} from '../../domain/console/ModeLayout';
 import {
   createCurve,

@@ -84,11 +84,11 @@ export function GuidedEntry({curve, live, source, onFinish}: GuidedEntryProps) {
     count: levels.length,
   });
 
-  // Release clears the desk, so the level is set again whenever the output stops or starts.
+  // Release clears the engine, so the level is set again whenever the output stops or starts.
   const isOutputOn = useIsOutputOn(live.output);
   useEffect(() => {
     if (source) {
-      live.desk.apply(source.setLevel(dmx));
+      live.engine.apply(source.setLevel(dmx));
     }
   }, [dmx, isOutputOn, live, source]);
 

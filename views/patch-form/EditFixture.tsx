@@ -1,5 +1,6 @@
 import {useIntl} from 'react-intl';
 import {array, object} from 'yup';
+import {createAddressSchema} from '../../components/forms/addressSchema';
 import {FormScreen} from '../../components/forms/FormScreen';
 import {usePatchEdits} from '../../components/patch/usePatchEdits';
 import {MissingRecordState} from '../../components/states/MissingRecordState';
@@ -7,7 +8,6 @@ import {useNavigation} from '../../helpers/navigation';
 import type {ScreenProps} from '../../services/screens';
 import {useAppSelector} from '../../store/hooks';
 import {selectRecord, selectTable} from '../../store/records/selectors';
-import {createAddressSchema} from './addressing';
 import {EntryFields} from './EntryFields';
 import {applyEntryValues, createEntryValues} from './entryValues';
 import {messages} from './messages';
@@ -30,7 +30,9 @@ export function EditFixture({patchEntryId}: ScreenProps['EditFixture']) {
       isFullWidth
       title={formatMessage(messages.editTitle)}
       initialValues={createEntryValues(entry, fixtureTypes)}
-      schema={object({breaks: array(object({text: createAddressSchema()}))})}
+      schema={object({
+        breaks: array(object({text: createAddressSchema({isOptional: true})})),
+      })}
       onSubmit={values => {
         changeEntries([applyEntryValues(entry, values)]);
         return closeScreen();

@@ -1,5 +1,6 @@
 import {useIntl} from 'react-intl';
 import {object} from 'yup';
+import {createAddressSchema} from '../../components/forms/addressSchema';
 import {FormScreen} from '../../components/forms/FormScreen';
 import {usePatchEdits} from '../../components/patch/usePatchEdits';
 import {formatAddress, SLOT_COUNT} from '../../domain/patch/address';
@@ -11,7 +12,6 @@ import {useAppSelector} from '../../store/hooks';
 import {selectPatch} from '../../store/patch/selectors';
 import {
   createAddressedEntries,
-  createAddressSchema,
   createStepSchema,
   isStepRequired,
   type AddressingValues,
@@ -50,9 +50,9 @@ export function Readdress({showId, patchEntryIds}: ScreenProps['Readdress']) {
         wrapsUniverse: true,
       }}
       schema={object({
-        startAddress: createAddressSchema().required(
-          formatMessage(messages.addressRequired),
-        ),
+        startAddress: createAddressSchema({isOptional: true})
+          .trim()
+          .required(formatMessage(messages.addressRequired)),
         step: createStepSchema(() => isStepRequired(fixtures)),
       })}
       onSubmit={saveAddresses}>

@@ -16,17 +16,6 @@ export interface AddressingValues {
   wrapsUniverse: boolean;
 }
 
-/** Accepts an empty text. */
-export function createAddressSchema() {
-  return string()
-    .trim()
-    .test(
-      'address',
-      intl.formatMessage(messages.addressInvalid),
-      text => !text || parseAddress(text) !== null,
-    );
-}
-
 /** The footprint of every fixture but the last decides where the next one starts. */
 export function isStepRequired(fixtures: readonly PatchFixture[]): boolean {
   return fixtures.slice(0, -1).some(({footprint}) => footprint === null);

@@ -1,4 +1,5 @@
 import {object, string} from 'yup';
+import {createAddressSchema} from '../../components/forms/addressSchema';
 import {
   createNumberSchema,
   getNumberError,
@@ -19,11 +20,7 @@ import {
 } from '../../domain/patch/PatchFixture';
 import {createPatchEntry} from '../../domain/patch/records';
 import {intl} from '../../helpers/intl';
-import {
-  createAddressSchema,
-  createStepSchema,
-  type AddressingValues,
-} from './addressing';
+import {createStepSchema, type AddressingValues} from './addressing';
 import {messages} from './messages';
 import type {TypeValues} from './TypeFields';
 
@@ -86,7 +83,7 @@ export function createBatchSchema({storedPatch, fixtureTypes}: BatchContext) {
       isInteger: true,
       isOptional: true,
     }),
-    startAddress: createAddressSchema(),
+    startAddress: createAddressSchema({isOptional: true}),
     step: createStepSchema<BatchValues>(
       ({fixtureTypeId, quantity, startAddress}) =>
         Boolean(startAddress) &&

@@ -22,8 +22,6 @@ export const messages = defineScopedMessages('patchForm', {
   breakAddress: 'Break {dmxBreak} address',
   addressHint: 'As 2/5, 2.5 or 517',
   addressRequired: 'Enter an address',
-  addressInvalid:
-    'Use universe/address, such as 2/5. Addresses run from 1 to 512, and universes from 1 to 63999.',
   step: 'Step',
   stepPlaceholder: 'Footprint',
   stepHint: 'Between start addresses',

@@ -47,9 +47,9 @@ beforeEach(async () => {
   const rig = createTestRig({spot: [SPOT_TYPE, '1/1']});
   live = createLiveConsole(phone, {rig, effects: []});
   EXPECTED_VALUES.forEach((_value, index) =>
-    live.desk.apply(setRawValue(index + 1, (index * 7) % 256)),
+    live.engine.apply(setRawValue(index + 1, (index * 7) % 256)),
   );
-  live.desk.apply(locateFixtures(rig.fixtures));
+  live.engine.apply(locateFixtures(rig.fixtures));
 });
 
 afterEach(async () => {

@@ -5,7 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {Button} from '../../../components/Button';
 import {ButtonRow} from '../../../components/ButtonRow';
 import {Card} from '../../../components/Card';
-import {useDeskValue} from '../../../components/output/useDeskValue';
+import {useEngineValue} from '../../../components/output/useEngineValue';
 import {Text} from '../../../components/Text';
 import {MAX_SLOT_VALUE} from '../../../domain/console/ConsoleState';
 import {checkSlot, endSlotCheck} from '../../../domain/console/rawActions';
@@ -28,10 +28,10 @@ import {describeSlot} from './channelText';
 /** Raises one slot at a time. Nothing changes on stage before Start. */
 export function ChannelCheck({workspace}: WorkspaceProps) {
   const {formatMessage} = useIntl();
-  const {desk, rig, rawAddress, setRawAddress} = workspace;
+  const {engine, rig, rawAddress, setRawAddress} = workspace;
   const [level, setLevel] = useState(1);
-  const isChecking = useDeskValue(
-    desk,
+  const isChecking = useEngineValue(
+    engine,
     ({state}) => state.checkedSlot !== null,
   );
   const absoluteAddress = getAbsoluteAddress(rawAddress);
@@ -40,10 +40,10 @@ export function ChannelCheck({workspace}: WorkspaceProps) {
 
   useEffect(() => {
     if (isChecking) {
-      desk.apply(checkSlot(absoluteAddress, value));
+      engine.apply(checkSlot(absoluteAddress, value));
     }
-  }, [absoluteAddress, desk, isChecking, value]);
-  useEffect(() => () => desk.apply(endSlotCheck), [desk]);
+  }, [absoluteAddress, engine, isChecking, value]);
+  useEffect(() => () => engine.apply(endSlotCheck), [engine]);
 
   function stepAddress(step: number) {
     setRawAddress({
@@ -81,7 +81,7 @@ export function ChannelCheck({workspace}: WorkspaceProps) {
         <ButtonRow>
           <Button
             label={formatMessage(messages.stopCheck)}
-            onPress={() => desk.apply(endSlotCheck)}
+            onPress={() => engine.apply(endSlotCheck)}
           />
           <Button
             label={formatMessage(messages.previous)}
@@ -97,7 +97,7 @@ export function ChannelCheck({workspace}: WorkspaceProps) {
         <Button
           variant="primary"
           label={formatMessage(messages.startCheck)}
-          onPress={() => desk.apply(checkSlot(absoluteAddress, value))}
+          onPress={() => engine.apply(checkSlot(absoluteAddress, value))}
         />
       )}
     </View>

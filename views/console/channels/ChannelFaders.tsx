@@ -2,9 +2,9 @@ import range from 'lodash-es/range';
 import {memo} from 'react';
 import {useIntl} from 'react-intl';
 import {FlatList, StyleSheet, View} from 'react-native';
-import {useDeskValue} from '../../../components/output/useDeskValue';
+import {useEngineValue} from '../../../components/output/useEngineValue';
+import type {ConsoleEngine} from '../../../domain/console/ConsoleEngine';
 import {MAX_SLOT_VALUE} from '../../../domain/console/ConsoleState';
-import type {Desk} from '../../../domain/console/Desk';
 import {getSlotValue} from '../../../domain/console/faders';
 import {setRawValue} from '../../../domain/console/rawActions';
 import {findPatchedChannel, type Rig} from '../../../domain/console/Rig';
@@ -27,7 +27,7 @@ const ITEM_WIDTH = MIN_FADER_WIDTH + spacing.sm;
 
 // FlatList does not recycle rows, so a drag can never pass to another channel.
 export function ChannelFaders({
-  workspace: {desk, rig, rawAddress},
+  workspace: {engine, rig, rawAddress},
 }: WorkspaceProps) {
   return (
     <FlatList
@@ -43,7 +43,7 @@ export function ChannelFaders({
       contentContainerStyle={styles.content}
       renderItem={({item}) => (
         <ChannelFader
-          desk={desk}
+          engine={engine}
           rig={rig}
           universe={rawAddress.universe}
           address={item}
@@ -54,11 +54,16 @@ export function ChannelFaders({
 }
 
 const ChannelFader = memo(
-  ({desk, rig, universe, address}: DmxAddress & {desk: Desk; rig: Rig}) => {
+  ({
+    engine,
+    rig,
+    universe,
+    address,
+  }: DmxAddress & {engine: ConsoleEngine; rig: Rig}) => {
     const {formatMessage} = useIntl();
     const absoluteAddress = getAbsoluteAddress({universe, address});
     const channel = findPatchedChannel(rig, absoluteAddress);
-    const value = useDeskValue(desk, snapshot =>
+    const value = useEngineValue(engine, snapshot =>
       getSlotValue(snapshot, rig, absoluteAddress),
     );
     const parameter = channel?.parameter;
@@ -78,7 +83,7 @@ const ChannelFader = memo(
             parameter?.offsets.length === 1 ? parameter.protectedSpans : []
           }
           onChange={level =>
-            desk.apply(
+            engine.apply(
               setRawValue(absoluteAddress, Math.round(level * MAX_SLOT_VALUE)),
             )
           }

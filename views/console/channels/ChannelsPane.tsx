@@ -4,9 +4,9 @@ import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {object} from 'yup';
 import {ChipRow} from '../../../components/Chip';
+import {createAddressSchema} from '../../../components/forms/addressSchema';
 import {FormTextField} from '../../../components/forms/formFields';
 import {FormSheet} from '../../../components/forms/FormSheet';
-import {createAddressSchema} from '../../../components/output/addressSchema';
 import {
   formatAddress,
   MAX_UNIVERSE,

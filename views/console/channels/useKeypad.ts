@@ -28,7 +28,7 @@ interface KeypadState {
   feedback?: {text: string; isError: boolean};
 }
 
-export function useKeypad({desk, rig, rawAddress: {universe}}: Workspace) {
+export function useKeypad({engine, rig, rawAddress: {universe}}: Workspace) {
   const {formatMessage} = useIntl();
   const unit = useAppSelector(selectLevelUnit);
   const max = getMaxTypedLevel(unit);
@@ -48,7 +48,7 @@ export function useKeypad({desk, rig, rawAddress: {universe}}: Workspace) {
     const addresses = result.addresses.map(address =>
       getAbsoluteAddress({universe, address}),
     );
-    desk.apply(setRawValues(addresses, result.value));
+    engine.apply(setRawValues(addresses, result.value));
     const count = listSettableAddresses(rig, addresses, result.value).length;
     const text = formatMessage(messages.keypadResult, {
       count,

@@ -68,7 +68,7 @@ export function CheckSummarySheet({
   const unavailableCount = fixtures.length - showFixtures.length;
 
   function startCheck(checkedFixtures: RigFixture[], index: number) {
-    live.desk.apply(setSoloFixture(checkedFixtures[index].id));
+    live.engine.apply(setSoloFixture(checkedFixtures[index].id));
     onStart(checkedFixtures.map(({id}) => id));
     onClose();
   }

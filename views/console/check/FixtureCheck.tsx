@@ -28,7 +28,7 @@ interface FixtureCheckProps extends WorkspaceProps {
 }
 
 export function FixtureCheck({
-  workspace: {live, desk, rig},
+  workspace: {live, engine, rig},
   fixtureIds,
   currentId,
   onFinish,
@@ -49,7 +49,7 @@ export function FixtureCheck({
 
   function showFixture(nextIndex: number) {
     if (nextIndex < fixtures.length) {
-      desk.apply(setSoloFixture(fixtures[nextIndex].id));
+      engine.apply(setSoloFixture(fixtures[nextIndex].id));
     } else {
       onFinish();
     }

@@ -6,9 +6,9 @@ import {StyleSheet, View} from 'react-native';
 import {Badge} from '../../../components/Badge';
 import {Button} from '../../../components/Button';
 import {CueList} from '../../../components/console/CueList';
-import {useDeskValue} from '../../../components/output/useDeskValue';
+import {useEngineValue} from '../../../components/output/useEngineValue';
 import {ProgressBar} from '../../../components/ProgressBar';
-import type {Desk} from '../../../domain/console/Desk';
+import type {ConsoleEngine} from '../../../domain/console/ConsoleEngine';
 import {
   findAdjacentCues,
   runCue,
@@ -33,15 +33,15 @@ export function CuesPane({
   showId,
 }: WorkspaceProps & {showId: string}) {
   const {formatMessage} = useIntl();
-  const {desk, choices, updateChoices} = workspace;
+  const {engine, choices, updateChoices} = workspace;
   const {haptics} = useServices();
   const dispatch = useAppDispatch();
   const {updateFromStage} = useStageRecorder(workspace);
   const cues = useAppSelector(state =>
     selectConsoleRecords(state, 'cues', showId),
   );
-  const cueId = useDeskValue(desk, ({state}) => state.cueId);
-  const lookId = useDeskValue(desk, ({state}) => state.playback.lookId);
+  const cueId = useEngineValue(engine, ({state}) => state.cueId);
+  const lookId = useEngineValue(engine, ({state}) => state.playback.lookId);
   const currentCue = useAppSelector(
     state => selectTable(state, 'cues')[cueId ?? ''],
   );
@@ -50,7 +50,7 @@ export function CuesPane({
   const standby = cues.find(({id}) => id === choices.standbyCueId) ?? next;
 
   function playCue(cue: Cue, fadeSeconds?: number) {
-    desk.apply(runCue(cue, fadeSeconds));
+    engine.apply(runCue(cue, fadeSeconds));
     updateChoices({standbyCueId: null});
     setRecordedId(null);
     haptics.play('tick');
@@ -78,7 +78,7 @@ export function CuesPane({
     if (cue === standby) {
       return <Badge label={formatMessage(messages.next)} tone="data" />;
     }
-    return cue.id === lookId && <FadeStatus desk={desk} />;
+    return cue.id === lookId && <FadeStatus engine={engine} />;
   }
 
   return (
@@ -119,7 +119,7 @@ export function CuesPane({
           style={[playbackStyles.wideCell, styles.transport]}
         />
       </View>
-      <MasterRow desk={desk}>
+      <MasterRow engine={engine}>
         <RecordCueButton
           workspace={workspace}
           showId={showId}
@@ -131,9 +131,9 @@ export function CuesPane({
   );
 }
 
-function FadeStatus({desk}: {desk: Desk}) {
+function FadeStatus({engine}: {engine: ConsoleEngine}) {
   const {formatMessage} = useIntl();
-  const progress = useDeskValue(desk, ({fadeProgress}) => fadeProgress);
+  const progress = useEngineValue(engine, ({fadeProgress}) => fadeProgress);
   return progress < 1 ? (
     <View style={styles.progress}>
       <ProgressBar

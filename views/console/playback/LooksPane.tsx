@@ -6,7 +6,7 @@ import {StyleSheet, View} from 'react-native';
 import {Chip} from '../../../components/Chip';
 import {LookGrid} from '../../../components/console/LookGrid';
 import {isEffect, type LookRecord} from '../../../components/console/useLooks';
-import {useDeskValue} from '../../../components/output/useDeskValue';
+import {useEngineValue} from '../../../components/output/useEngineValue';
 import type {Effect} from '../../../domain/console/records';
 import {spacing} from '../../../helpers/tokens';
 import {useServices} from '../../../services/useServices';
@@ -24,15 +24,15 @@ export function LooksPane({
   showId,
 }: WorkspaceProps & {showId: string}) {
   const {formatMessage} = useIntl();
-  const {desk, rig, selection, choices, updateChoices} = workspace;
+  const {engine, rig, selection, choices, updateChoices} = workspace;
   const {haptics} = useServices();
   const {recallRecord, listActions} = useLookActions(workspace);
   const kind = choices.lookKind;
   const [editedEffect, setEditedEffect] = useState<Effect | null>(null);
   const [isSelecting, setIsSelecting] = useState(false);
-  const lookId = useDeskValue(desk, ({state}) => state.playback.lookId);
-  const runningEffects = useDeskValue(
-    desk,
+  const lookId = useEngineValue(engine, ({state}) => state.playback.lookId);
+  const runningEffects = useEngineValue(
+    engine,
     ({state}) => state.effectStartTimesMs,
   );
 
@@ -73,7 +73,7 @@ export function LooksPane({
           />
         </View>
       )}
-      <MasterRow desk={desk}>
+      <MasterRow engine={engine}>
         <RecordLookButton workspace={workspace} showId={showId} kind={kind} />
       </MasterRow>
       {editedEffect && (

@@ -1,15 +1,18 @@
 import type {PropsWithChildren} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
-import {useDeskValue} from '../../../components/output/useDeskValue';
-import type {Desk} from '../../../domain/console/Desk';
+import {useEngineValue} from '../../../components/output/useEngineValue';
+import type {ConsoleEngine} from '../../../domain/console/ConsoleEngine';
 import {setGrandMaster} from '../../../domain/console/fixtureActions';
 import {spacing} from '../../../helpers/tokens';
 import {Slider} from '../controls/Slider';
 import {messages} from '../messages';
 
 /** The grand master, after the pane's record button. */
-export function MasterRow({desk, children}: PropsWithChildren<{desk: Desk}>) {
+export function MasterRow({
+  engine,
+  children,
+}: PropsWithChildren<{engine: ConsoleEngine}>) {
   const {formatMessage} = useIntl();
   return (
     <View style={playbackStyles.row}>
@@ -17,8 +20,8 @@ export function MasterRow({desk, children}: PropsWithChildren<{desk: Desk}>) {
       <View style={playbackStyles.wideCell}>
         <Slider
           label={formatMessage(messages.grandMaster)}
-          level={useDeskValue(desk, ({state}) => state.grandMaster)}
-          onChange={level => desk.apply(setGrandMaster(level))}
+          level={useEngineValue(engine, ({state}) => state.grandMaster)}
+          onChange={level => engine.apply(setGrandMaster(level))}
         />
       </View>
     </View>

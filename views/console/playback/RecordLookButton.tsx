@@ -34,7 +34,7 @@ export function RecordLookButton({
   kind,
 }: WorkspaceProps & {showId: string; kind: LookKind}) {
   const {formatMessage} = useIntl();
-  const {live, desk, rig, patchedSelection} = workspace;
+  const {live, engine, rig, patchedSelection} = workspace;
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
   const {createFromStage} = useStageRecorder(workspace);
@@ -54,7 +54,7 @@ export function RecordLookButton({
   });
   const getPaletteLevels = (paletteKind: PaletteKind) =>
     recordPalette(
-      desk.snapshot.getValue().state,
+      engine.snapshot.getValue().state,
       patchedSelection,
       paletteKind,
     );

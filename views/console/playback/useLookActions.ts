@@ -27,11 +27,11 @@ import {useStageRecorder} from './useStageRecorder';
 /** What a tap on a preset, palette or effect does, and what its menu offers. */
 export function useLookActions(workspace: Workspace) {
   const {formatMessage} = useIntl();
-  const {desk, rig, selection, patchedSelection} = workspace;
+  const {engine, rig, selection, patchedSelection} = workspace;
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
   const {updateFromStage} = useStageRecorder(workspace);
-  const getState = () => desk.snapshot.getValue().state;
+  const getState = () => engine.snapshot.getValue().state;
   const findRecordedFixtures = ({levels}: Palette) =>
     findFixtures(rig, Object.keys(levels));
 
@@ -45,7 +45,7 @@ export function useLookActions(workspace: Workspace) {
       findRecordedFixtures(palette),
       fixtures,
     );
-    desk.apply(applyPaletteLevels(levelsById));
+    engine.apply(applyPaletteLevels(levelsById));
     if (levelsById.size === 0) {
       showToast({
         message: formatMessage(messages.paletteMismatch, {name: palette.name}),
@@ -66,7 +66,7 @@ export function useLookActions(workspace: Workspace) {
 
   function toggleEffect(effect: Effect) {
     const shouldRun = !getState().effectStartTimesMs.has(effect.id);
-    desk.apply(setEffectRunning(effect, shouldRun));
+    engine.apply(setEffectRunning(effect, shouldRun));
     const fixtures = findFixtures(rig, effect.patchEntryIds);
     if (shouldRun && !fixtures.some(fixture => isLit(getState(), fixture))) {
       showToast({
@@ -90,7 +90,7 @@ export function useLookActions(workspace: Workspace) {
       } else if (isPalette(record)) {
         applyPalette(record, selection);
       } else {
-        desk.apply(recallLook(record));
+        engine.apply(recallLook(record));
       }
     },
 

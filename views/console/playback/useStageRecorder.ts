@@ -13,13 +13,13 @@ import type {Workspace} from '../useWorkspace';
 type SaveLook = (look: Look) => Undo;
 
 /** Each returned function passes the stage to saveLook. */
-export function useStageRecorder({desk, rig}: Workspace) {
+export function useStageRecorder({engine, rig}: Workspace) {
   const {formatMessage} = useIntl();
   const {haptics} = useServices();
   const showToast = useShowToast();
 
   function recordStage(name: string, saveLook: SaveLook, isUpdate: boolean) {
-    const {state} = desk.snapshot.getValue();
+    const {state} = engine.snapshot.getValue();
     const onUndo = saveLook(recordLook(state, rig));
     const isPartial = hasUnpatchedLevels(state, rig);
     haptics.play('success');

@@ -7,7 +7,7 @@ import {messages} from './messages';
 export function createAddressSchema({isOptional = false} = {}) {
   return string().test(
     'address',
-    intl.formatMessage(messages.dmxAddressInvalid),
+    intl.formatMessage(messages.addressInvalid),
     (text = '') =>
       (isOptional && text.trim() === '') || parseAddress(text) !== null,
   );

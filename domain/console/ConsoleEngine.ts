@@ -13,15 +13,15 @@ import {renderFrame} from './renderFrame';
 import {findFixtures} from './Rig';
 
 /** What a screen draws. */
-export interface DeskSnapshot {
+export interface EngineSnapshot {
   state: ConsoleState;
   /** 0..1, as of the last action or refresh. */
   fadeProgress: number;
 }
 
-/** Holds the console's state outside Redux, and binds the pure engine to a clock. */
-export interface Desk {
-  snapshot: Observable<DeskSnapshot>;
+/** Holds the console's state outside Redux, and binds the pure actions and renderer to a clock. */
+export interface ConsoleEngine {
+  snapshot: Observable<EngineSnapshot>;
   apply(action: ConsoleAction): void;
   setShow(show: ConsoleShow): void;
   /** Brings the snapshot up to date with a running fade or command. */
@@ -32,9 +32,12 @@ export interface Desk {
   reset(): void;
 }
 
-export function createDesk(clock: Clock, initialShow: ConsoleShow): Desk {
+export function createConsoleEngine(
+  clock: Clock,
+  initialShow: ConsoleShow,
+): ConsoleEngine {
   let show = initialShow;
-  const snapshot = createObservable<DeskSnapshot>({
+  const snapshot = createObservable<EngineSnapshot>({
     state: INITIAL_CONSOLE_STATE,
     fadeProgress: 1,
   });
