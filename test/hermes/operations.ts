@@ -1,6 +1,6 @@
 import '../../platform/intlPolyfills';
 import {findGelMatches} from '../../domain/cct/gelMatches';
-import {createDesk} from '../../domain/console/Desk';
+import {createConsoleEngine} from '../../domain/console/ConsoleEngine';
 import {setFaderLevel} from '../../domain/console/fixtureActions';
 import {GENERIC_FIXTURES} from '../../domain/fixtures/genericFixtures';
 import {mergeSources} from '../../domain/network/merge';
@@ -45,14 +45,14 @@ const engineOperations = {
 
   console() {
     const rig = createTestRig({spot: [GENERIC_FIXTURES.movingHead, '1/1']});
-    const desk = createDesk(systemClock, {rig, effects: []});
-    desk.apply(
+    const engine = createConsoleEngine(systemClock, {rig, effects: []});
+    engine.apply(
       setFaderLevel(
         {fixtures: rig.fixtures, name: 'Dimmer', cellName: null},
         1,
       ),
     );
-    return [...desk.renderFrame().get(1)!.values];
+    return [...engine.renderFrame().get(1)!.values];
   },
 
   'timecode and WAV'() {
