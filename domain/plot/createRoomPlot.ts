@@ -17,10 +17,10 @@ import {
 } from './geometry/bounds';
 import {projectPoint} from './geometry/centerline';
 import {
+  addPoints,
   getDirectionDeg,
   getDistance,
   getMidpoint,
-  movePoint,
   normalizeAngle,
   ORIGIN,
   rotatePoint,
@@ -43,9 +43,14 @@ export interface RoomItem {
   widthMeters: number;
 }
 
+export interface RoomWall extends RoomItem {
+  /** The circle that a curved wall follows. Its center is in meters from the wall's, with x along the wall's width. */
+  curve?: {center: Point; radiusMeters: number};
+}
+
 export interface Room {
   /** Never empty. */
-  walls: RoomItem[];
+  walls: RoomWall[];
   openings: (RoomItem & {
     symbolId: 'door' | 'window' | 'opening';
     wallId?: string;
@@ -67,6 +72,24 @@ export function createRectangularRoom(sizeMeters: Size): Room {
   return {walls, openings: [], furniture: []};
 }
 
+/**
+ * Returns the ends of wall, and the middle of a curved one, in the coordinates of its curve.
+ * A curved wall spans its width on the near side of the circle.
+ */
+function listWallPoints({widthMeters, curve}: RoomWall): Point[] {
+  const halfWidth = widthMeters / 2;
+  if (!curve || curve.center.y === 0) {
+    return [-halfWidth, halfWidth].map(x => ({x, y: 0}));
+  }
+  const {center, radiusMeters} = curve;
+  return [-halfWidth, 0, halfWidth].map(x => {
+    const depth = Math.sqrt(
+      Math.max(radiusMeters ** 2 - (x - center.x) ** 2, 0),
+    );
+    return {x, y: center.y - Math.sign(center.y) * depth};
+  });
+}
+
 /** Draws a room in real units, turned so that its longest wall lies across the page. */
 export function createRoomPlot(
   room: Room,
@@ -80,17 +103,23 @@ export function createRoomPlot(
   const roomCenter = getCenter(getPointsBounds(room.walls.map(getPose)));
 
   /** A wall that runs clockwise around the room has its length label outside. */
-  function createWall(wall: RoomItem): RunElement {
+  function createWall(wall: RoomWall): RunElement {
     const pose = getPose(wall);
-    const halfLength = wall.widthMeters / DEFAULT_METERS_PER_UNIT / 2;
-    const points = [-halfLength, halfLength].map(distance =>
-      movePoint(pose, pose.rotationDeg, distance),
+    const points = listWallPoints(wall).map(point =>
+      addPoints(
+        pose,
+        scalePoint(
+          rotatePoint(point, pose.rotationDeg),
+          1 / DEFAULT_METERS_PER_UNIT,
+        ),
+      ),
     );
     const isClockwise =
       normalizeAngle(getDirectionDeg(pose, roomCenter) - pose.rotationDeg) <
       180;
     return createRun({
       profileId: 'wall',
+      runShape: points.length > 2 ? 'curved' : 'straight',
       points: isClockwise ? points : points.reverse(),
     });
   }

@@ -12,14 +12,15 @@ import {
   type PDFName,
   type PDFPage,
 } from '@cantoo/pdf-lib';
+import {
+  breakLines,
+  truncateLine,
+  type LineBox,
+} from '../../domain/text/lineBreaking';
 import {inks} from './inks';
 import type {Typeface} from './Typeface';
 
-const LINE_BREAK_PATTERN = /\r\n?|\n/;
-const ELLIPSIS = '…';
 const ALIGNMENT_FRACTIONS = {left: 0, center: 0.5, right: 1};
-/** Absorbs rounding, so that text fits a box of its own measured width. */
-const WIDTH_TOLERANCE = 0.01;
 
 export interface TextStyle {
   typeface: Typeface;
@@ -122,72 +123,22 @@ export function drawTextRow(
   page.pushOperators(...operators, endText());
 }
 
-/** Joins pieces into lines of at most maxWidth. A wider piece gets its own line. */
-function packLines(
-  pieces: string[],
-  style: TextStyle,
-  maxWidth: number,
-): string[] {
-  const lines: string[] = [];
-  let line = '';
-  let lineWidth = 0;
-  for (const piece of pieces) {
-    const width = measureText(piece, style);
-    // A space may hang past the end of a line.
-    if (
-      line !== '' &&
-      piece !== ' ' &&
-      lineWidth + width > maxWidth + WIDTH_TOLERANCE
-    ) {
-      lines.push(line.trimEnd());
-      line = '';
-      lineWidth = 0;
-    }
-    line += piece;
-    lineWidth += width;
-  }
-  return [...lines, line.trimEnd()];
+function createLineBox({typeface, size}: TextStyle, maxWidth: number): LineBox {
+  return {maxWidth, measureWidth: text => typeface.measureText(text, size)};
 }
 
-function fitsWidth(text: string, style: TextStyle, maxWidth: number): boolean {
-  return measureText(text, style) <= maxWidth + WIDTH_TOLERANCE;
-}
-
-/** Breaks text at line breaks and spaces, and inside a word wider than maxWidth. */
 export function wrapText(
   text: string,
   style: TextStyle,
   maxWidth: number,
 ): string[] {
-  if (!LINE_BREAK_PATTERN.test(text) && fitsWidth(text, style, maxWidth)) {
-    return [text];
-  }
-  return text.split(LINE_BREAK_PATTERN).flatMap(paragraph => {
-    const pieces = paragraph
-      .split(/( )/)
-      .filter(Boolean)
-      .flatMap(word =>
-        fitsWidth(word, style, maxWidth)
-          ? word
-          : packLines(Array.from(word), style, maxWidth),
-      );
-    return packLines(pieces, style, maxWidth);
-  });
+  return breakLines(text, createLineBox(style, maxWidth));
 }
 
-/** Shortens text to one line of maxWidth that ends in an ellipsis. */
 export function truncateText(
   text: string,
   style: TextStyle,
   maxWidth: number,
 ): string {
-  if (fitsWidth(text, style, maxWidth)) {
-    return text;
-  }
-  const [line] = packLines(
-    Array.from(text),
-    style,
-    maxWidth - measureText(ELLIPSIS, style),
-  );
-  return line + ELLIPSIS;
+  return truncateLine(text, createLineBox(style, maxWidth));
 }

@@ -1,56 +1,75 @@
-import {isToScale} from '../../domain/plot/scale';
-import type {Scene} from '../../domain/plot/Scene';
+import minBy from 'lodash-es/minBy';
 import type {SheetOptions} from '../../domain/plot/sheet/drawSheets';
+import type {Plan} from '../../domain/plot/sheet/Plan';
 import {
   layOutSheet,
   listFittingDenominators,
 } from '../../domain/plot/sheet/sheetLayout';
 import type {LengthUnit} from '../../domain/units/length';
-import {getPageSize, type PaperName} from '../pdf/paperSizes';
+import {getPageSize, type Orientation, type PaperName} from '../pdf/paperSizes';
 
 /** From smallest to largest. */
 export const PAPER_SERIES: Record<LengthUnit, PaperName[]> = {
   meters: ['A4', 'A3', 'A2', 'A1', 'A0'],
   feet: ['Letter', 'Tabloid', 'Arch C', 'Arch D', 'Arch E'],
 };
+
+/** In order of preference. */
+export const ORIENTATIONS: Orientation[] = ['landscape', 'portrait'];
+
 /** At a smaller scale, a unit number no longer fits its symbol at a readable size. */
 const MAX_READABLE_DENOMINATOR = 50;
 
-export interface PaperChoice extends SheetOptions {
+export interface SheetChoice extends SheetOptions {
   paperName: PaperName;
-  /** The standard scales that fit this paper, largest first. */
+  orientation: Orientation;
+  /** The standard scales that fit this sheet, largest first. */
   denominators: number[];
 }
 
-/** Uses the largest standard scale that fits the paper. */
-export function choosePaper(scene: Scene, paperName: PaperName): PaperChoice {
-  const [width, height] = getPageSize(paperName, 'landscape');
+export type SheetRequest = Partial<
+  Pick<SheetChoice, 'paperName' | 'orientation' | 'denominator'>
+>;
+
+/** Uses the largest standard scale that fits. */
+function fitSheet(
+  plan: Plan,
+  paperName: PaperName,
+  orientation: Orientation,
+): SheetChoice {
+  const [width, height] = getPageSize(paperName, orientation);
   const pageSize = {width, height};
   const denominators = listFittingDenominators(
-    scene,
-    layOutSheet(scene, pageSize),
+    plan.scene,
+    layOutSheet(plan, pageSize),
   );
   return {
     paperName,
+    orientation,
     pageSize,
     denominators,
     denominator: denominators[0] ?? null,
   };
 }
 
-/** Picks the smallest sheet, from crew size upwards, that holds the plot at a readable scale. */
-export function chooseDefaultPaper(scene: Scene): PaperChoice {
-  const [, crewPaper, ...largerPapers] = PAPER_SERIES[scene.context.lengthUnit];
-  let choice = choosePaper(scene, crewPaper);
-  for (const paperName of isToScale(scene.plot) ? largerPapers : []) {
-    const denominator = choice.denominator ?? Infinity;
-    if (denominator <= MAX_READABLE_DENOMINATOR) {
-      break;
-    }
-    const largerChoice = choosePaper(scene, paperName);
-    if ((largerChoice.denominator ?? Infinity) < denominator) {
-      choice = largerChoice;
-    }
-  }
-  return choice;
+/**
+ * Completes request with the smallest sheet, from A3 or Tabloid upwards, that
+ * holds the plan at a readable scale, or else at the largest scale.
+ */
+export function chooseSheet(
+  plan: Plan,
+  {paperName, orientation, denominator}: SheetRequest = {},
+): SheetChoice {
+  const paperNames = paperName
+    ? [paperName]
+    : PAPER_SERIES[plan.scene.context.lengthUnit].slice(1);
+  const orientations = orientation ? [orientation] : ORIENTATIONS;
+  const sheet = minBy(
+    paperNames.flatMap(name =>
+      orientations.map(other => fitSheet(plan, name, other)),
+    ),
+    candidate =>
+      Math.max(candidate.denominator ?? Infinity, MAX_READABLE_DENOMINATOR),
+  )!;
+  return denominator === undefined ? sheet : {...sheet, denominator};
 }

@@ -1,11 +1,10 @@
 import type {Scene} from '../../domain/plot/Scene';
-import {
-  drawSheets,
-  type SheetOptions,
-} from '../../domain/plot/sheet/drawSheets';
+import {drawSheets} from '../../domain/plot/sheet/drawSheets';
+import {measurePlan} from '../../domain/plot/sheet/Plan';
 import {createSubtask} from '../../domain/tasks/Task';
 import {createPdf, savePdf, type PdfFile} from '../pdf/Pdf';
 import {paintDrawList, type PdfTarget} from './paintDrawList';
+import {chooseSheet, type SheetRequest} from './sheetOptions';
 
 // Shares of the progress bar. Saving takes the rest.
 const LAYOUT_FRACTION = 0.35;
@@ -13,9 +12,10 @@ const PAINTING_FRACTION = 0.5;
 
 export async function writePlotPdf(
   scene: Scene,
-  options: SheetOptions,
+  request: SheetRequest,
   {fileStore, task}: Pick<PdfTarget, 'fileStore' | 'task'>,
 ): Promise<PdfFile> {
+  const options = chooseSheet(await measurePlan(scene, task), request);
   const {width, height} = options.pageSize;
   const sheets = await drawSheets(
     scene,

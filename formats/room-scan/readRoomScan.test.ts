@@ -38,6 +38,38 @@ test.each([
   expect(readRoomScan(text)).toEqual(readRoomScan(TEXT));
 });
 
+describe('a wall 6 m wide with a radius of 5 m', () => {
+  function readWall(center?: number[]) {
+    const wall = {
+      dimensions: [6, 2.4, 0],
+      transform: [1, 0, 0, 0, 0, 1, 0, 0, 0, 0, 1, 0, 0, 0, 0, 1],
+      curve: {radius: 5, center},
+    };
+    const plot = createRoomPlot(readRoomScan(JSON.stringify({walls: [wall]})), {
+      name: 'Room',
+    });
+    const {runShape, points} = plot.elements.find(isRun)!;
+    return {
+      runShape,
+      points: points.map(point => scalePoint(point, plot.scaleMetersPerUnit!)),
+    };
+  }
+
+  test.each([
+    [4, -1],
+    [-4, 1],
+  ])('about a center at z = %d passes through z = %d', (centerZ, middleZ) => {
+    expect(readWall([0, centerZ])).toEqual({
+      runShape: 'curved',
+      points: [matchPoint(-3, 0), matchPoint(0, middleZ), matchPoint(3, 0)],
+    });
+  });
+
+  test('is straight when the scan records no center', () => {
+    expect(readWall().runShape).toBe('straight');
+  });
+});
+
 test('reports a scan without walls', () => {
   expect(() => readRoomScan('{"walls": []}')).toThrow(
     new RoomScanError('noWalls'),

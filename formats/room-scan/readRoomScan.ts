@@ -1,5 +1,5 @@
 import {array, mixed, number, object, string, type InferType} from 'yup';
-import type {Room, RoomItem} from '../../domain/plot/createRoomPlot';
+import type {Room, RoomItem, RoomWall} from '../../domain/plot/createRoomPlot';
 import {getDirectionDeg, ORIGIN} from '../../domain/plot/geometry/point';
 
 const MAX_METERS = 10_000;
@@ -20,6 +20,13 @@ const itemSchema = object({
   transform: numbersSchema
     .transform(value => (Array.isArray(value) ? value.flat() : value))
     .length(16),
+  /** center is the local x and z. iOS 16 does not record it. */
+  curve: object({
+    radius: number().min(0).max(MAX_METERS),
+    center: numbersSchema.length(2).optional(),
+  })
+    .nullable()
+    .default(null),
 });
 const itemsSchema = array(itemSchema.required()).default([]);
 const scanSchema = object({
@@ -60,6 +67,17 @@ function toRoomItem({identifier, dimensions, transform}: ScanItem): RoomItem {
   };
 }
 
+function toWall(item: ScanItem): RoomWall {
+  const {center, radius} = item.curve ?? {};
+  return {
+    ...toRoomItem(item),
+    curve:
+      center && radius
+        ? {center: {x: center[0], y: center[1]}, radiusMeters: radius}
+        : undefined,
+  };
+}
+
 function toOpenings(
   items: ScanItem[],
   symbolId: Room['openings'][number]['symbolId'],
@@ -78,7 +96,7 @@ export function readRoomScan(text: string): Room {
     throw new RoomScanError('noWalls');
   }
   return {
-    walls: walls.map(toRoomItem),
+    walls: walls.map(toWall),
     openings: [
       ...toOpenings(doors, 'door'),
       ...toOpenings(windows, 'window'),

@@ -26,7 +26,6 @@ import {recognizeColumns} from '../../formats/patch-list/columns';
 import {readListRows} from '../../formats/patch-list/readListRows';
 import {parseTable} from '../../formats/patch-list/readTable';
 import {writeReportPdf} from '../../formats/pdf/writeReportPdf';
-import {choosePaper} from '../../formats/plot-pdf/sheetOptions';
 import {writePlotPdf} from '../../formats/plot-pdf/writePlotPdf';
 import {readRoomScan} from '../../formats/room-scan/readRoomScan';
 import {readShowfile} from '../../formats/showfile/readShowfile';
@@ -136,10 +135,14 @@ export const formatOperations = {
       contents.plots[0],
       selectPlotContext(store.getState()),
     );
-    const {bytes} = await writePlotPdf(scene, choosePaper(scene, 'A3'), {
-      fileStore,
-      task,
-    });
+    const {bytes} = await writePlotPdf(
+      scene,
+      {paperName: 'A3'},
+      {
+        fileStore,
+        task,
+      },
+    );
     return readPdfEnds(bytes);
   },
 

@@ -1,6 +1,7 @@
 import compact from 'lodash-es/compact';
 import minBy from 'lodash-es/minBy';
 import partition from 'lodash-es/partition';
+import {breakLines} from '../../text/lineBreaking';
 import {formatLength} from '../../units/length';
 import {isCrossStageRun} from '../edits/fillRun';
 import {getRunEnds} from '../edits/reshapeRun';
@@ -23,7 +24,7 @@ import type {Figure, Scene} from '../Scene';
 import {DOWN, getAxisDirection, UP, type Label} from './Label';
 import {getCableInk} from './lineShapes';
 import {createSymbolLabels} from './symbolLabels';
-import {wrapText} from './text';
+import {estimateTextWidth} from './text';
 
 const SIZE_FACTORS: Record<LabelSize, number> = {
   small: 1,
@@ -120,9 +121,13 @@ function createCableLabel({plot, context}: Scene, cable: CableElement): Label {
 }
 
 function createFreeLabel(label: LabelElement): Label {
+  const texts = breakLines(label.text, {
+    maxWidth: MAX_LINE_WIDTH_EMS,
+    measureWidth: text => estimateTextWidth(text, 1),
+  });
   return {
     elementId: label.id,
-    lines: wrapText(label.text, 1, MAX_LINE_WIDTH_EMS).map(text => ({
+    lines: texts.map(text => ({
       text,
       ink: 'primary',
       isBold: label.size === 'large',

@@ -1,18 +1,23 @@
 import sortBy from 'lodash-es/sortBy';
-import sumBy from 'lodash-es/sumBy';
 import {
   clampToBounds,
   createCenteredBounds,
+  mergeBounds,
   type Bounds,
   type Size,
 } from '../geometry/bounds';
 import {
   addPoints,
   getDistance,
+  ORIGIN,
   scalePoint,
   type Point,
 } from '../geometry/point';
-import {toOutputPoint, type Viewport} from '../geometry/viewport';
+import {
+  IDENTITY_VIEWPORT,
+  toOutputPoint,
+  type Viewport,
+} from '../geometry/viewport';
 import {createItemCache} from './itemCache';
 import type {Label, LabelLine} from './Label';
 import {createOccupancyGrid, type OccupancyGrid} from './occupancyGrid';
@@ -21,8 +26,6 @@ import {estimateTextWidth} from './text';
 // Distances in this file's constants are multiples of the font size.
 const ANCHOR_GAP = 0.3;
 const LINE_GAP = 0.1;
-/** Covers a line's container and gaps. No character is wider than 1. */
-const MAX_LINE_PADDING = 2;
 const SHIFT_STEP = 0.65;
 const MIN_LEADER_LENGTH = 1.4;
 const MAX_SHIFT_COUNTS = {
@@ -46,9 +49,12 @@ export interface PlacedLabel {
   leader?: [Point, Point];
 }
 
-export interface LabelLayout {
+interface TextScale {
   viewport: Viewport;
   fontSize: number;
+}
+
+export interface LabelLayout extends TextScale {
   /** A screen leaves out what has no room. Paper prints everything. */
   medium: 'screen' | 'paper';
   /** Areas for labels to avoid, in output points. */
@@ -74,7 +80,7 @@ export function measureLine(
 
 function getFontSize(
   {lines, bodyWidth, sizeFactor = 1}: Label,
-  {fontSize, viewport}: LabelLayout,
+  {fontSize, viewport}: TextScale,
 ): number {
   if (bodyWidth === undefined) {
     return fontSize * sizeFactor;
@@ -83,22 +89,10 @@ function getFontSize(
   return Math.min(fontSize, (0.68 * bodyWidth * viewport.zoom) / textWidth);
 }
 
-/** Returns a quick upper bound, in output points, on how far the unshifted label extends from its anchor. */
-export function getMaxExtent(
-  {lines, sizeFactor = 1}: Label,
-  fontSize: number,
-): number {
-  return (
-    sumBy(lines, ({text}) => text.length + MAX_LINE_PADDING) *
-    fontSize *
-    sizeFactor
-  );
-}
-
 /** Stacks the lines of label, starting shiftCount steps from its anchor. */
-export function stackLines(
+function stackLines(
   label: Label,
-  layout: LabelLayout,
+  layout: TextScale,
   shiftCount: number,
 ): PlacedLine[] {
   const fontSize = getFontSize(label, layout);
@@ -120,6 +114,16 @@ export function stackLines(
     distance += getExtent(size) + LINE_GAP * fontSize;
     return {...line, fontSize, box: createCenteredBounds(center, size)};
   });
+}
+
+/** Returns the box of an unshifted label, measured from its anchor in font sizes. */
+export function measureLabel(label: Label): Bounds {
+  const lines = stackLines(
+    {...label, anchor: ORIGIN},
+    {viewport: IDENTITY_VIEWPORT, fontSize: 1},
+    0,
+  );
+  return mergeBounds(lines.map(line => line.box));
 }
 
 const getCachedStack = createItemCache<Label, PlacedLine[]>();

@@ -26,27 +26,3 @@ export function estimateTextWidth(text: string, fontSize: number): number {
   }
   return width * fontSize;
 }
-
-/** Breaks text at spaces, and inside a word that is wider than a line. */
-export function wrapText(
-  text: string,
-  fontSize: number,
-  maxWidth: number,
-): string[] {
-  const isTooWide = (line: string) =>
-    estimateTextWidth(line.trimEnd(), fontSize) > maxWidth;
-  return text.split('\n').flatMap(paragraph => {
-    const words = paragraph.match(/\S+\s*/g) ?? [];
-    const lines = [''];
-    for (const part of words.flatMap(word =>
-      isTooWide(word) ? [...word] : word,
-    )) {
-      if (isTooWide(lines[lines.length - 1] + part)) {
-        lines.push(part);
-      } else {
-        lines[lines.length - 1] += part;
-      }
-    }
-    return lines.map(line => line.trimEnd());
-  });
-}

@@ -1,3 +1,4 @@
+import {breakLines, truncateLine} from '../../text/lineBreaking';
 import {
   createDrawList,
   createShape,
@@ -5,7 +6,7 @@ import {
   type DrawList,
   type DrawText,
 } from '../drawing/DrawList';
-import {BASELINE_OFFSET, estimateTextWidth, wrapText} from '../drawing/text';
+import {BASELINE_OFFSET, estimateTextWidth} from '../drawing/text';
 import {expandBounds, type Bounds} from '../geometry/bounds';
 import {createPolyline} from '../geometry/path';
 import type {Point} from '../geometry/point';
@@ -67,13 +68,17 @@ export function stackBlocks(blocks: readonly Block[]): Block {
 function wrapParagraph(
   {text, maxLineCount = 4}: Paragraph,
   fontSize: number,
-  width: number,
+  maxWidth: number,
 ): string[] {
-  const lines = text === '' ? [] : wrapText(text, fontSize, width);
+  const box = {
+    maxWidth,
+    measureWidth: (line: string) => estimateTextWidth(line, fontSize),
+  };
+  const lines = text === '' ? [] : breakLines(text, box);
   return lines.length > maxLineCount
     ? [
         ...lines.slice(0, maxLineCount - 1),
-        `${lines[maxLineCount - 1].slice(0, -1)}…`,
+        truncateLine(lines.slice(maxLineCount - 1).join(' '), box),
       ]
     : lines;
 }

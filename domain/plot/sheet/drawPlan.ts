@@ -6,18 +6,13 @@ import {mergeDrawLists, type DrawList} from '../drawing/DrawList';
 import {drawScene, getLabelLayout} from '../drawing/drawScene';
 import {createLabelPlacer, sortLabels} from '../drawing/layoutLabels';
 import {isToScale} from '../scale';
-import type {Scene} from '../Scene';
+import type {Plan} from './Plan';
 import {drawScaleBar} from './scaleBar';
-import {
-  getPaperStyle,
-  getSheetViewport,
-  listSceneLabels,
-  type SheetLayout,
-} from './sheetLayout';
+import {getPaperStyle, getSheetViewport, type SheetLayout} from './sheetLayout';
 
 /** Draws the plot, its labels and its scale bar at their position on a sheet. */
 export async function drawPlan(
-  scene: Scene,
+  {scene, labels: unsortedLabels}: Plan,
   {layout, denominator}: {layout: SheetLayout; denominator: number | null},
   task: Task,
 ): Promise<DrawList> {
@@ -27,7 +22,7 @@ export async function drawPlan(
     getSheetViewport(scene, layout, denominator),
   );
   const {figures} = scene;
-  const labels = sortLabels(listSceneLabels(scene));
+  const labels = sortLabels(unsortedLabels);
   const itemCount = figures.length + labels.length;
 
   // This fills the shape cache that drawScene reads.
@@ -41,7 +36,7 @@ export async function drawPlan(
     return placeLabel(label);
   });
 
-  const plan = drawScene(scene, compact(placedLabels), style);
+  const drawing = drawScene(scene, compact(placedLabels), style);
   const scaleBar = drawScaleBar({
     bottomLeft: {
       x: border.left + 2.5 * column.fontSize,
@@ -51,5 +46,5 @@ export async function drawPlan(
     fontSize: column.fontSize,
     unit: scene.context.lengthUnit,
   });
-  return isToScale(scene.plot) ? mergeDrawLists([plan, scaleBar]) : plan;
+  return isToScale(scene.plot) ? mergeDrawLists([drawing, scaleBar]) : drawing;
 }

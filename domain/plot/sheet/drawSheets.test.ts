@@ -56,6 +56,21 @@ test('labels a linked symbol with the number and address of its patch entry', as
   ).toEqual(expect.arrayContaining(['107', '2/5']));
 });
 
+test('dates the sheet by a linked patch entry that changed after the plot', async () => {
+  const entry = createPatchEntry({
+    showId: 'show',
+    updatedAt: new Date(2026, 2, 9).getTime(),
+  });
+  const plot = buildPlot(
+    [createSymbol({symbolId: 'par', x: 0, y: 0, patchEntryId: entry.id})],
+    {updatedAt: new Date(2026, 2, 1).getTime()},
+  );
+
+  expect(
+    await listTexts(createScene(plot, buildContext({patchEntries: [entry]}))),
+  ).toContain('9 Mar 2026');
+});
+
 test('counts each type in the legend', () => {
   const scene = buildScene(
     ['par', 'fresnel', 'par'].map(symbolId =>

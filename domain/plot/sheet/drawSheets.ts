@@ -20,6 +20,7 @@ import {
 import {drawPlan} from './drawPlan';
 import {createLabelKey} from './labelKey';
 import {createLegend} from './legend';
+import {measurePlan} from './Plan';
 import {formatPrintScale} from './printScale';
 import {layOutSheet, type SheetLayout} from './sheetLayout';
 import {createTitleBlock, type SheetFacts} from './titleBlock';
@@ -30,7 +31,7 @@ const MAX_NOTE_LINE_COUNT = 30;
 
 export interface SheetOptions {
   paperName: string;
-  /** A landscape sheet, in points. */
+  /** In points. */
   pageSize: Size;
   /** The 50 of 1:50. Null fits the drawing to the page. */
   denominator: number | null;
@@ -75,8 +76,9 @@ async function prepareSheet(
   {paperName, pageSize, denominator}: SheetOptions,
   task: Task,
 ) {
-  const layout = layOutSheet(scene, pageSize);
-  const plan = await drawPlan(scene, {layout, denominator}, task);
+  const plan = await measurePlan(scene, task);
+  const layout = layOutSheet(plan, pageSize);
+  const drawing = await drawPlan(plan, {layout, denominator}, task);
   await task.yieldIfDue();
 
   const {border, column} = layout;
@@ -94,7 +96,7 @@ async function prepareSheet(
     ],
     getSize(border).height - createTitleBlock(scene, column, facts).height,
   );
-  return {layout, plan, facts, columns};
+  return {layout, drawing, facts, columns};
 }
 
 function drawDivider({top, bottom}: Bounds, x: number): DrawList {
@@ -138,7 +140,7 @@ export async function drawSheets(
   options: SheetOptions,
   task: Task,
 ): Promise<DrawList[]> {
-  const {layout, plan, facts, columns} = await prepareSheet(
+  const {layout, drawing, facts, columns} = await prepareSheet(
     scene,
     options,
     task,
@@ -147,7 +149,10 @@ export async function drawSheets(
   const [firstColumn, ...otherColumns] = columns;
   const columnsPerSheet = Math.floor(getSize(border).width / column.width) - 1;
   const contents = [
-    [plan, ...drawColumns(layout, [firstColumn], border.right - column.width)],
+    [
+      drawing,
+      ...drawColumns(layout, [firstColumn], border.right - column.width),
+    ],
     ...chunk(otherColumns, columnsPerSheet).map(sheetColumns =>
       drawColumns(layout, sheetColumns, border.left),
     ),
@@ -170,7 +175,7 @@ export async function drawSingleSheet(
   options: SheetOptions,
   task: Task,
 ): Promise<{drawList: DrawList; pageSize: Size}> {
-  const {layout, plan, facts, columns} = await prepareSheet(
+  const {layout, drawing, facts, columns} = await prepareSheet(
     scene,
     options,
     task,
@@ -181,7 +186,7 @@ export async function drawSingleSheet(
   return {
     pageSize: {width: width + extraWidth, height},
     drawList: mergeDrawLists([
-      plan,
+      drawing,
       ...drawColumns(layout, columns, border.right - column.width),
       ...drawBorder(
         scene,

@@ -1,13 +1,7 @@
 import clamp from 'lodash-es/clamp';
-import memoize from 'lodash-es/memoize';
 import type {SceneStyle} from '../drawing/drawScene';
-import {createElementLabels} from '../drawing/elementLabels';
-import {createItemCache} from '../drawing/itemCache';
-import {getMaxExtent, stackLines} from '../drawing/layoutLabels';
 import {
-  containsPoint,
   createBounds,
-  createCenteredBounds,
   expandBounds,
   getSize,
   mergeBounds,
@@ -19,16 +13,16 @@ import {
   centerViewport,
   getFitZoom,
   toOutputBounds,
-  toOutputPoint,
   type Viewport,
 } from '../geometry/viewport';
 import {isToScale} from '../scale';
-import {getSceneBounds, type Scene} from '../Scene';
+import type {Scene} from '../Scene';
 import type {Column} from './Block';
+import type {Plan} from './Plan';
 import {getPrintZoom, listStandardDenominators} from './printScale';
 
 // In points, on A4. The column grows more slowly than the paper.
-const A4_WIDTH = 842;
+const A4_LONG_SIDE = 842;
 const BORDER_MARGIN = 24;
 const COLUMN_WIDTH = 156;
 const COLUMN_FONT_SIZE = 6.5;
@@ -54,11 +48,6 @@ export interface SheetLayout {
   frame: Bounds;
 }
 
-export const listSceneLabels = memoize((scene: Scene) =>
-  scene.figures.flatMap(figure => createElementLabels(scene, figure)),
-);
-listSceneLabels.cache = new WeakMap();
-
 export function getPaperStyle(
   {plot, metersPerUnit}: Scene,
   viewport: Viewport,
@@ -76,25 +65,26 @@ export function getPaperStyle(
   };
 }
 
-function insetForLabels(scene: Scene, bounds: Bounds, area: Bounds): Bounds {
-  const layout = {
-    ...getPaperStyle(scene, centerViewport(bounds, area)),
-    obstacles: [],
-  };
-  const inner = toOutputBounds(layout.viewport, bounds);
-  const edgeLabels = listSceneLabels(scene).filter(
-    label =>
-      !containsPoint(
-        inner,
-        toOutputPoint(layout.viewport, label.anchor),
-        -getMaxExtent(label, layout.fontSize),
-      ),
+function insetForLabels(
+  {scene, bounds, labelGroups}: Plan,
+  area: Bounds,
+): Bounds {
+  const {viewport, fontSize} = getPaperStyle(
+    scene,
+    centerViewport(bounds, area),
   );
+  const inner = toOutputBounds(viewport, bounds);
   const outer = mergeBounds([
     inner,
-    ...edgeLabels.flatMap(label =>
-      stackLines(label, layout, 0).map(line => line.box),
-    ),
+    ...labelGroups.map(({box, anchorBounds}) => {
+      const anchors = toOutputBounds(viewport, anchorBounds);
+      return {
+        left: anchors.left + box.left * fontSize,
+        top: anchors.top + box.top * fontSize,
+        right: anchors.right + box.right * fontSize,
+        bottom: anchors.bottom + box.bottom * fontSize,
+      };
+    }),
   ]);
   const getInset = (side: keyof Bounds) =>
     Math.min(
@@ -109,8 +99,11 @@ function insetForLabels(scene: Scene, bounds: Bounds, area: Bounds): Bounds {
   };
 }
 
-function computeLayout(scene: Scene, pageSize: Size): SheetLayout {
-  const factor = Math.sqrt(pageSize.width / A4_WIDTH);
+/** pageSize is in points. */
+export function layOutSheet(plan: Plan, pageSize: Size): SheetLayout {
+  const factor = Math.sqrt(
+    Math.max(pageSize.width, pageSize.height) / A4_LONG_SIDE,
+  );
   const column = {
     width: COLUMN_WIDTH * factor,
     fontSize: COLUMN_FONT_SIZE * factor,
@@ -127,22 +120,12 @@ function computeLayout(scene: Scene, pageSize: Size): SheetLayout {
     },
     -DRAWING_MARGIN,
   );
-  // The margin gives a lone label or a straight line some area.
-  const bounds = expandBounds(
-    getSceneBounds(scene) ??
-      createCenteredBounds(ORIGIN, {width: 0, height: 0}),
-    0.05 / scene.metersPerUnit,
-  );
-  return {border, column, bounds, frame: insetForLabels(scene, bounds, area)};
-}
-
-const getCachedLayout = createItemCache<Size, SheetLayout>();
-
-/** pageSize is a landscape sheet, in points. An export reuses the layout from choosing its paper. */
-export function layOutSheet(scene: Scene, pageSize: Size): SheetLayout {
-  return getCachedLayout(pageSize, [scene], () =>
-    computeLayout(scene, pageSize),
-  );
+  return {
+    border,
+    column,
+    bounds: plan.bounds,
+    frame: insetForLabels(plan, area),
+  };
 }
 
 /** Lists the standard scales at which the drawing fits, largest first. Empty for a plot with no scale. */

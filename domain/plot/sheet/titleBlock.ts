@@ -1,5 +1,6 @@
 import {format} from 'date-fns/format';
 import {createDrawList, createShape, mergeDrawLists} from '../drawing/DrawList';
+import {isSymbol} from '../elements';
 import {createBounds} from '../geometry/bounds';
 import {createRectangle} from '../geometry/path';
 import type {PlotKind} from '../records';
@@ -61,11 +62,30 @@ function createCellRow(column: Column, allCells: Cell[]): Block[] {
   return cells.length > 0 ? [createRule(column), row] : [];
 }
 
+/** A sheet also prints its show and its linked records, so a change to one of them revises it. */
+function getRevisionTimeMs({plot, context}: Scene): number {
+  return plot.elements
+    .filter(isSymbol)
+    .reduce(
+      (timeMs, {patchEntryId = '', deviceId = ''}) =>
+        Math.max(
+          timeMs,
+          (context.patchEntries[patchEntryId] ?? context.devices[deviceId])
+            ?.updatedAt ?? 0,
+        ),
+      Math.max(
+        plot.updatedAt,
+        context.shows[plot.showId ?? '']?.updatedAt ?? 0,
+      ),
+    );
+}
+
 export function createTitleBlock(
-  {plot, context}: Scene,
+  scene: Scene,
   column: Column,
   facts: SheetFacts,
 ): Block {
+  const {plot, context} = scene;
   const {
     name = '',
     venue = '',
@@ -93,7 +113,7 @@ export function createTitleBlock(
       {caption: 'Paper', text: facts.paperName},
     ],
     [
-      {caption: 'Date', text: format(plot.updatedAt, 'd MMM yyyy')},
+      {caption: 'Date', text: format(getRevisionTimeMs(scene), 'd MMM yyyy')},
       {caption: 'Revision', text: revision},
     ],
     [{caption: 'Sheet', text: `${facts.sheetNumber} of ${facts.sheetCount}`}],

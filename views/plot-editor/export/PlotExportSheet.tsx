@@ -1,5 +1,5 @@
 import ProfileOutlined from '@ant-design/icons-svg/es/asn/ProfileOutlined';
-import {useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {useIntl} from 'react-intl';
 import {Banner} from '../../../components/Banner';
 import {RowGroup} from '../../../components/Card';
@@ -8,50 +8,55 @@ import {
   type ExportFormat,
 } from '../../../components/export/ExportFormat';
 import {ExportSheet} from '../../../components/export/ExportSheet';
-import {FieldRow} from '../../../components/forms/Field';
-import {SelectField} from '../../../components/forms/SelectField';
 import {Row} from '../../../components/Row';
 import {isToScale} from '../../../domain/plot/scale';
 import {drawSingleSheet} from '../../../domain/plot/sheet/drawSheets';
+import {measurePlan} from '../../../domain/plot/sheet/Plan';
 import {formatPrintScale} from '../../../domain/plot/sheet/printScale';
-import {createSubtask} from '../../../domain/tasks/Task';
+import {createSubtask, type Task} from '../../../domain/tasks/Task';
 import {
-  chooseDefaultPaper,
-  choosePaper,
-  PAPER_SERIES,
+  chooseSheet,
+  type SheetRequest,
 } from '../../../formats/plot-pdf/sheetOptions';
 import {writePlotPdf} from '../../../formats/plot-pdf/writePlotPdf';
+import {useLoadedValue} from '../../../helpers/useLoadedValue';
 import {useServices} from '../../../services/useServices';
 import type {EditorSheetProps} from '../Editor';
 import {Hint} from '../tools/Hint';
 import {exportMessages} from './messages';
+import {SheetFields} from './SheetFields';
 import {TitleBlockSheet} from './TitleBlockSheet';
 import {LONG_SIDE_PX, usePngExport} from './usePngExport';
-
-const PAPER_OPTIONS = Object.values(PAPER_SERIES).flatMap(names =>
-  names.map(value => ({value, label: value})),
-);
 
 export function PlotExportSheet({editor, onClose}: EditorSheetProps) {
   const {formatMessage} = useIntl();
   const {fileStore} = useServices();
   const {plot, scene} = editor;
   const {renderPng, exportView} = usePngExport();
-  const [paper, setPaper] = useState(() => chooseDefaultPaper(scene));
+  const {value: plan} = useLoadedValue(
+    useCallback((task: Task) => measurePlan(scene, task), [scene]),
+  );
+  const [request, setRequest] = useState<SheetRequest>({});
+  const sheet = useMemo(
+    () => plan && chooseSheet(plan, request),
+    [plan, request],
+  );
   const [isEditingTitleBlock, setIsEditingTitleBlock] = useState(false);
   const hiddenLayerCount = plot.layers.filter(layer => layer.isHidden).length;
 
   const formats: ExportFormat[] = [
     {
       label: 'PDF',
-      description: formatMessage(exportMessages.pdfDescription, {
-        scale: formatPrintScale(paper.denominator),
-        paperName: paper.paperName,
-      }),
+      description: sheet
+        ? formatMessage(exportMessages.pdfDescription, {
+            scale: formatPrintScale(sheet.denominator),
+            paperName: sheet.paperName,
+          })
+        : formatMessage(exportMessages.measuring),
       fileName: `${plot.name}.pdf`,
       mimeType: MIME_TYPES.pdf,
       async write(path, task) {
-        const file = await writePlotPdf(scene, paper, {fileStore, task});
+        const file = await writePlotPdf(scene, request, {fileStore, task});
         await fileStore.writeFile(path, file.bytes);
         return file;
       },
@@ -59,14 +64,14 @@ export function PlotExportSheet({editor, onClose}: EditorSheetProps) {
     {
       label: 'PNG',
       description: formatMessage(exportMessages.pngDescription, {
-        width: LONG_SIDE_PX,
+        length: LONG_SIDE_PX,
       }),
       fileName: `${plot.name}.png`,
       mimeType: MIME_TYPES.png,
       async write(path, task) {
         const {drawList, pageSize} = await drawSingleSheet(
           scene,
-          paper,
+          chooseSheet(await measurePlan(scene, task), request),
           createSubtask(task, 0, 0.5),
         );
         await fileStore.writeFile(path, await renderPng(drawList, pageSize));
@@ -88,26 +93,7 @@ export function PlotExportSheet({editor, onClose}: EditorSheetProps) {
             message={formatMessage(exportMessages.noScale)}
           />
         )}
-        <FieldRow>
-          <SelectField
-            label={formatMessage(exportMessages.paper)}
-            options={PAPER_OPTIONS}
-            value={paper.paperName}
-            onChange={paperName => setPaper(choosePaper(scene, paperName))}
-          />
-          <SelectField
-            label={formatMessage(exportMessages.scale)}
-            options={[
-              ...paper.denominators.map(value => ({
-                value,
-                label: formatPrintScale(value),
-              })),
-              {value: null, label: formatMessage(exportMessages.fitToPage)},
-            ]}
-            value={paper.denominator}
-            onChange={denominator => setPaper({...paper, denominator})}
-          />
-        </FieldRow>
+        <SheetFields sheet={sheet} request={request} onChange={setRequest} />
         {hiddenLayerCount > 0 && (
           <Hint
             text={formatMessage(exportMessages.hiddenLayers, {

@@ -4,9 +4,14 @@ export const exportMessages = defineScopedMessages('plotExport', {
   title: 'Export plot',
   paper: 'Paper',
   scale: 'Scale',
+  orientation: 'Orientation',
+  landscape: 'Landscape',
+  portrait: 'Portrait',
+  automatic: 'Automatic',
+  measuring: 'Vector sheet',
   fitToPage: 'Fit to page',
   pdfDescription: 'Vector sheet · {scale} on {paperName}',
-  pngDescription: 'Picture of the sheet · {width, number} pixels wide',
+  pngDescription: 'Picture of the sheet · {length, number} pixels',
   hiddenLayers:
     '{count, plural, one {# hidden layer is} other {# hidden layers are}} left out.',
   noScale:

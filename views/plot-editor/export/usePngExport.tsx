@@ -28,9 +28,10 @@ interface Request {
 }
 
 function getPngSize({width, height}: Size): Size {
+  const pixelsPerPoint = LONG_SIDE_PX / Math.max(width, height);
   return {
-    width: LONG_SIDE_PX,
-    height: roundToStep((LONG_SIDE_PX * height) / width, SIZE_STEP_PX),
+    width: roundToStep(width * pixelsPerPoint, SIZE_STEP_PX),
+    height: roundToStep(height * pixelsPerPoint, SIZE_STEP_PX),
   };
 }
 
