@@ -12,7 +12,7 @@ interface NetworkBannersProps {
   isLimitReached?: boolean;
 }
 
-/** Says why a live tool's picture is incomplete. It renders nothing when all is well. */
+/** Reports a socket failure and a reached limit. It renders nothing without either. */
 export function NetworkBanners({failure, isLimitReached}: NetworkBannersProps) {
   const {formatMessage} = useIntl();
   return (

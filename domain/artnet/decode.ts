@@ -19,8 +19,7 @@ import {
   PORT_STATUS_BITS,
   REPLY_OFFSETS,
   SHORT_NAME_FIELD,
-  STATUS1_RDM_BIT,
-  STATUS2_BITS,
+  STATUS2_DHCP_BIT,
   STYLES,
 } from './layout';
 import {joinPortAddress, MAX_PORT_ADDRESS} from './portAddress';
@@ -65,8 +64,6 @@ export interface ArtPollReplyPacket {
   mac: string | null;
   /** From 1. A device sends one reply per index. */
   bindIndex: number;
-  hasRdm: boolean;
-  hasWebPage: boolean;
   usesDhcp: boolean;
   ports: ArtNetPort[];
 }
@@ -144,9 +141,7 @@ function decodePollReply(bytes: Uint8Array): ArtPollReplyPacket | null {
     mac: mac.some(byte => byte !== 0) ? formatHex(mac, ':') : null,
     // An absent index, 0 and 1 all mean the root device.
     bindIndex: bytes[offsets.bindIndex] || 1,
-    hasRdm: (bytes[offsets.status1] & STATUS1_RDM_BIT) !== 0,
-    hasWebPage: (status2 & STATUS2_BITS.webPage) !== 0,
-    usesDhcp: (status2 & STATUS2_BITS.dhcp) !== 0,
+    usesDhcp: (status2 & STATUS2_DHCP_BIT) !== 0,
     ports: decodePorts(bytes),
   };
 }

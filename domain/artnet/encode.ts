@@ -18,8 +18,7 @@ import {
   REPLY_OFFSETS,
   REPLY_SIZE,
   SHORT_NAME_FIELD,
-  STATUS1_RDM_BIT,
-  STATUS2_BITS,
+  STATUS2_DHCP_BIT,
   STYLES,
 } from './layout';
 import {MAX_PORT_ADDRESS, splitPortAddress} from './portAddress';
@@ -110,7 +109,6 @@ export function encodeArtPollReply(fields: ArtPollReplyFields): Uint8Array {
   bytes.set(splitOctets(fields.address), REPLY_OFFSETS.address);
   view.setUint16(REPLY_OFFSETS.udpPort, ARTNET_PORT, true);
   view.setUint16(REPLY_OFFSETS.firmware, fields.firmware ?? 0);
-  bytes[REPLY_OFFSETS.status1] = fields.hasRdm ? STATUS1_RDM_BIT : 0;
   writeText(bytes, SHORT_NAME_FIELD, fields.shortName ?? '');
   writeText(bytes, LONG_NAME_FIELD, fields.longName ?? '');
   writeText(bytes, NODE_REPORT_FIELD, fields.nodeReport ?? '');
@@ -118,8 +116,6 @@ export function encodeArtPollReply(fields: ArtPollReplyFields): Uint8Array {
   bytes[REPLY_OFFSETS.style] = STYLES.indexOf(fields.style ?? 'node');
   bytes.set(mac ?? [], REPLY_OFFSETS.mac);
   bytes[REPLY_OFFSETS.bindIndex] = fields.bindIndex ?? 1;
-  bytes[REPLY_OFFSETS.status2] =
-    (fields.hasWebPage ? STATUS2_BITS.webPage : 0) |
-    (fields.usesDhcp ? STATUS2_BITS.dhcp : 0);
+  bytes[REPLY_OFFSETS.status2] = fields.usesDhcp ? STATUS2_DHCP_BIT : 0;
   return bytes;
 }

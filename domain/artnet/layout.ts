@@ -27,7 +27,6 @@ export const REPLY_OFFSETS = {
   firmware: 16,
   net: 18,
   subnet: 19,
-  status1: 23,
   portCount: 172,
   portTypes: 174,
   style: 200,
@@ -44,8 +43,7 @@ export const PORT_LAYOUTS = {
   input: {typeBit: 0x40, statusOffset: 178, switchOffset: 186},
 };
 export const PORT_STATUS_BITS = {active: 0x80, merging: 0x08, sacn: 0x01};
-export const STATUS1_RDM_BIT = 0x02;
-export const STATUS2_BITS = {webPage: 0x01, dhcp: 0x02};
+export const STATUS2_DHCP_BIT = 0x02;
 
 /** Indexed by the Style byte. */
 export const STYLES = [

@@ -19,6 +19,8 @@ export type Receiver = ReturnType<typeof createReceiver>;
 /** Tracks the sources of every universe that it is given. Times are monotonic. */
 export function createReceiver() {
   const table = createSourceTable();
+  /** ArtDmx packets by address. Only an address with a source has an entry. */
+  const hostPacketCounts = new Map<string, number>();
   const statusEmitter = createEmitter<Source>();
   const updateEmitter = createEmitter<Source>();
 
@@ -87,7 +89,7 @@ export function createReceiver() {
       return;
     }
     if (packet.startCode === LEVELS_START_CODE) {
-      source.lastHeardMs = timeMs;
+      source.lastReceivedMs = timeMs;
     }
     if (!acceptSacnSequence(source, packet.sequence, timeMs)) {
       return;
@@ -97,7 +99,7 @@ export function createReceiver() {
       endSource(source, 'terminated');
     } else if (packet.startCode === PRIORITIES_START_CODE) {
       source.slotPriorities = packet.slots;
-      source.slotPrioritiesHeardMs = timeMs;
+      source.slotPrioritiesReceivedMs = timeMs;
     } else if (packet.startCode === LEVELS_START_CODE) {
       source.priority = packet.priority;
       source.isPreview = packet.isPreview;
@@ -107,6 +109,14 @@ export function createReceiver() {
       setLevels(source, packet.slots);
     }
     updateEmitter.emit(source);
+  }
+
+  /** Counts a packet of a universe that is not tracked, which may share its sequence counter. */
+  function skipArtDmx(address: string) {
+    const packetCount = hostPacketCounts.get(address);
+    if (packetCount !== undefined) {
+      hostPacketCounts.set(address, packetCount + 1);
+    }
   }
 
   function receiveArtDmx(
@@ -122,8 +132,14 @@ export function createReceiver() {
     const source =
       table.getSources(universe).find(candidate => candidate.id === id) ??
       addSource(createSource({...universe, id, address}, timeMs));
-    if (source && acceptArtNetSequence(source, packet.sequence, timeMs)) {
-      source.lastHeardMs = timeMs;
+    if (!source) {
+      skipArtDmx(address);
+      return;
+    }
+    const packetCount = (hostPacketCounts.get(address) ?? 0) + 1;
+    hostPacketCounts.set(address, packetCount);
+    if (acceptArtNetSequence(source, packet.sequence, packetCount, timeMs)) {
+      source.lastReceivedMs = timeMs;
       updatePacketRate(source, timeMs);
       setLevels(source, packet.slots);
       updateEmitter.emit(source);
@@ -137,8 +153,8 @@ export function createReceiver() {
       source =>
         source.slotPriorities &&
         // Measured to the latest levels, so that an outage does not change the merge first.
-        (source.status === 'live' ? source.lastHeardMs : timeMs) -
-          source.slotPrioritiesHeardMs >=
+        (source.status === 'live' ? source.lastReceivedMs : timeMs) -
+          source.slotPrioritiesReceivedMs >=
           SOURCE_TIMEOUTS_MS.sacn,
     );
     revertedSources.forEach(source => (source.slotPriorities = null));
@@ -151,6 +167,7 @@ export function createReceiver() {
     table,
     receiveSacn,
     receiveArtDmx,
+    skipArtDmx,
     /** Applies the timeouts to the universes being listened to. Call it several times a second. */
     expireSources(
       timeMs: number,
@@ -167,8 +184,8 @@ export function createReceiver() {
       for (const source of table.getSources(universe)) {
         source.sequence = null;
         source.rateWindowStartMs = null;
-        source.lastHeardMs = timeMs;
-        source.slotPrioritiesHeardMs = timeMs;
+        source.lastReceivedMs = timeMs;
+        source.slotPrioritiesReceivedMs = timeMs;
       }
     },
     /** A source has arrived, returned, been lost or terminated. */

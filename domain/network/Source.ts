@@ -29,10 +29,12 @@ export interface Source extends SourceSummary {
   /** Null until a packet sets it. */
   sequence: number | null;
   sequenceStep: number;
+  /** Art-Net only: the count of packets from its address, on all universes, at its latest packet. */
+  hostPacketCount: number;
   /** Monotonic time of the latest level packet. */
-  lastHeardMs: number;
+  lastReceivedMs: number;
   lastAcceptedMs: number;
-  slotPrioritiesHeardMs: number;
+  slotPrioritiesReceivedMs: number;
   rateWindowStartMs: number | null;
   rateWindowCount: number;
 }
@@ -56,12 +58,13 @@ export function createSource(
     packetCount: 0,
     lostPacketCount: 0,
     outOfOrderCount: 0,
-    lastHeardMs: timeMs,
+    lastReceivedMs: timeMs,
     cid: NO_BYTES,
     sequence: null,
     sequenceStep: 0,
+    hostPacketCount: 0,
     lastAcceptedMs: timeMs,
-    slotPrioritiesHeardMs: timeMs,
+    slotPrioritiesReceivedMs: timeMs,
     rateWindowStartMs: null,
     rateWindowCount: 0,
     ...fields,

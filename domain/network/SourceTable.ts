@@ -8,7 +8,7 @@ export const MAX_SOURCES_PER_UNIVERSE = 32;
 
 const NO_SOURCES: readonly Source[] = [];
 
-/** Sources by universe, in order of arrival. Ended sources stay until their universe needs the room. */
+/** Sources by universe, in order of arrival. An ended source stays until a limit evicts it. */
 export function createSourceTable() {
   const sourcesByUniverse = new Map<number, readonly Source[]>();
   let sourceCount = 0;

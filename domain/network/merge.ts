@@ -11,7 +11,7 @@ export interface Merge {
   priorities: Int16Array;
 }
 
-export function createMerge(): Merge {
+function createMerge(): Merge {
   return {
     levels: new Int16Array(SLOT_COUNT).fill(NOT_DRIVEN),
     priorities: new Int16Array(SLOT_COUNT).fill(NOT_DRIVEN),

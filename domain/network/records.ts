@@ -4,6 +4,9 @@ import type {NetworkUniverse} from './universes';
 
 export const DEVICE_TYPES = ['console', 'node', 'switch', 'other'] as const;
 
+/** A scan rewrites lastSeen only when it is at least this old. */
+export const LAST_SEEN_RESOLUTION_MS = 30_000;
+
 export type DeviceType = (typeof DEVICE_TYPES)[number];
 
 export interface DevicePort
@@ -14,7 +17,7 @@ export interface DevicePort
   portNumber: number;
 }
 
-/** What a device said about itself during one scan. */
+/** The properties that a device reported during one scan. */
 export interface DeviceReport {
   ip: string;
   mac: string | null;

@@ -50,6 +50,7 @@ export function acceptSacnSequence(
 export function acceptArtNetSequence(
   source: Source,
   sequence: number,
+  hostPacketCount: number,
   timeMs: number,
 ): boolean {
   const isOrdered = sequence !== 0 && source.sequence !== 0;
@@ -58,10 +59,13 @@ export function acceptArtNetSequence(
     source.outOfOrderCount += 1;
     return false;
   }
-  // Some senders share one counter between universes, so a gap is a loss only after a step of 1.
-  if (step > 1 && source.sequenceStep === 1) {
+  // Some senders share one counter between universes. Their gaps equal the count of
+  // their other packets, or repeat on every packet when those are not received.
+  const isSharedCounter = step === hostPacketCount - source.hostPacketCount;
+  if (step > 1 && source.sequenceStep === 1 && !isSharedCounter) {
     source.lostPacketCount += step - 1;
   }
   source.sequenceStep = step;
+  source.hostPacketCount = hostPacketCount;
   return recordAccepted(source, sequence, timeMs);
 }

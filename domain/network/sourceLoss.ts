@@ -12,12 +12,12 @@ export function findLostSources(
   sources: readonly Source[],
   timeMs: number,
 ): Source[] {
-  const getSilence = ({protocol, lastHeardMs}: Source) =>
-    (timeMs - lastHeardMs) / SOURCE_TIMEOUTS_MS[protocol];
+  const getTimeoutFraction = ({protocol, lastReceivedMs}: Source) =>
+    (timeMs - lastReceivedMs) / SOURCE_TIMEOUTS_MS[protocol];
   const overdueSources = sources.filter(
-    source => source.status === 'live' && getSilence(source) > 0.5,
+    source => source.status === 'live' && getTimeoutFraction(source) > 0.5,
   );
-  return overdueSources.every(source => getSilence(source) >= 1)
+  return overdueSources.every(source => getTimeoutFraction(source) >= 1)
     ? overdueSources
     : [];
 }

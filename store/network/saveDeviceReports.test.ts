@@ -3,6 +3,7 @@ import {
   type Device,
   type DeviceReport,
 } from '../../domain/network/records';
+import {createDeviceReport} from '../../test/network/createDeviceReport';
 import {openTestStore} from '../../test/openTestStore';
 import {selectRecords} from '../records/selectors';
 import {saveRecords, updateRecord} from '../records/thunks';
@@ -13,20 +14,7 @@ const EDITS = {
   type: 'other',
   notes: 'Behind the video wall',
 } as const;
-const NODE: DeviceReport = {
-  ip: '10.0.0.1',
-  mac: '02:00:00:00:00:01',
-  name: 'Node',
-  type: 'node',
-  protocols: ['Art-Net'],
-  cids: [],
-  style: 'node',
-  firmware: '',
-  nodeReport: '',
-  usesDhcp: true,
-  ports: [],
-  sentUniverses: [],
-};
+const NODE = createDeviceReport();
 const CONSOLE = {...NODE, mac: null, name: 'Desk', cids: ['a1'.repeat(16)]};
 const ZERO_CID_CONSOLE = {...CONSOLE, cids: ['00'.repeat(16)]};
 const ZERO_MAC_NODE = {...NODE, mac: null};
@@ -136,7 +124,7 @@ test.each([
   ['node', 1],
   ['switch', 2],
 ] as const)(
-  'lists a %s added by hand and a reply from its address as %d devices',
+  'lists a manually added %s and a reply from its address as %d devices',
   async (type, expectedCount) => {
     const {store, saveScan} = await openStore();
     store.dispatch(

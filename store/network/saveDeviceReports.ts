@@ -1,5 +1,9 @@
 import isEqual from 'lodash-es/isEqual';
-import type {Device, DeviceReport} from '../../domain/network/records';
+import {
+  LAST_SEEN_RESOLUTION_MS,
+  type Device,
+  type DeviceReport,
+} from '../../domain/network/records';
 import {
   applyReport,
   matchDevices,
@@ -7,8 +11,6 @@ import {
 import {selectRecords} from '../records/selectors';
 import {recordsWritten} from '../records/slice';
 import type {AppThunk} from '../rootReducer';
-
-const LAST_SEEN_RESOLUTION_MS = 30_000;
 
 function isUnchanged(stored: Device, seen: Device, timeMs: number): boolean {
   return (
@@ -18,7 +20,7 @@ function isUnchanged(stored: Device, seen: Device, timeMs: number): boolean {
 }
 
 /**
- * Stores what a scan found. A sighting is not an edit: it keeps updatedAt, so
+ * Stores what a scan found. A scan result is not an edit: it keeps updatedAt, so
  * that it never wins a sync conflict against a rename on another phone.
  */
 export function saveDeviceReports(reports: readonly DeviceReport[]): AppThunk {

@@ -163,7 +163,7 @@ describe('DMX Viewer', () => {
 });
 
 describe('flicker finder', () => {
-  async function catchFlicker() {
+  async function recordFlicker() {
     const tool = await openTool('DmxViewer', {records: createSample()});
     await tool.sendLevels({24: 204});
     await press('Find flicker');
@@ -172,7 +172,7 @@ describe('flicker finder', () => {
   }
 
   test('exports a flicker of one packet and the loss of its source', async () => {
-    const {shareCsv} = await catchFlicker();
+    const {shareCsv} = await recordFlicker();
     await advanceTime(3000);
 
     await press('Export log');
@@ -185,7 +185,7 @@ describe('flicker finder', () => {
   });
 
   test('keeps its log through a Wi-Fi dropout', async () => {
-    const {showNetwork} = (await catchFlicker()).services;
+    const {showNetwork} = (await recordFlicker()).services;
 
     await act(async () => showNetwork.setInterfaces([]));
     await act(async () => showNetwork.setInterfaces([WIFI_INTERFACE]));
@@ -193,7 +193,7 @@ describe('flicker finder', () => {
     expectText('1/24 · 102 Spot SL · Dimmer');
   });
 
-  test('does not call a silent universe steady', async () => {
+  test('shows the likely causes when the universe has no source', async () => {
     await openTool('DmxViewer');
 
     await press('Find flicker');
@@ -203,7 +203,7 @@ describe('flicker finder', () => {
   });
 
   test('restarts from the present levels', async () => {
-    const {sendLevels} = await catchFlicker();
+    const {sendLevels} = await recordFlicker();
     await sendLevels({24: 50});
 
     await press('Restart from these levels');
@@ -214,7 +214,7 @@ describe('flicker finder', () => {
   });
 
   test('asks before Back discards its log', async () => {
-    await catchFlicker();
+    await recordFlicker();
 
     await pressBack();
 

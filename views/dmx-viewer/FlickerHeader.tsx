@@ -7,13 +7,11 @@ import {IconButton} from '../../components/IconButton';
 import {useDescribeUniverse} from '../../components/network/networkText';
 import {Row} from '../../components/Row';
 import {SegmentedControl} from '../../components/SegmentedControl';
-import {
-  hasFindings,
-  type FlickerSummary,
-} from '../../domain/network/viewer/FlickerFinder';
+import type {FlickerSummary} from '../../domain/network/viewer/FlickerFinder';
 import {DiscardLogSheet, type DiscardAction} from './DiscardLogSheet';
 import {messages} from './messages';
 import {formatTimeWithSeconds} from './timeText';
+import {useViewerState} from './useViewerState';
 import type {ViewerControls} from './ViewerControls';
 
 const MODES = ['flicker', 'channels', 'fixtures'] as const;
@@ -31,6 +29,7 @@ export function FlickerHeader({
 }: ViewerControls & {flicker: FlickerSummary}) {
   const {formatMessage} = useIntl();
   const describeUniverse = useDescribeUniverse();
+  const hasFlickerLog = useViewerState(viewer, 'hasFlickerLog');
   const [pendingAction, setPendingAction] = useState<DiscardAction | null>(
     null,
   );
@@ -58,9 +57,7 @@ export function FlickerHeader({
               icon={icon}
               label={formatMessage(messages[`${action}Finder`])}
               onPress={
-                hasFindings(flicker)
-                  ? () => setPendingAction(action)
-                  : actions[action]
+                hasFlickerLog ? () => setPendingAction(action) : actions[action]
               }
             />
           ))}

@@ -20,7 +20,7 @@ export function LiveViewer(controls: ViewerControls) {
   const {hasInspector} = useViewerLayout();
   const failure = useViewerState(viewer, 'failure');
   const isLimitReached = useViewerState(viewer, 'isLimitReached');
-  const isSilent = useViewerState(viewer, 'isSilent');
+  const hasNoSource = useViewerState(viewer, 'hasNoSource');
   const flicker = useViewerState(viewer, 'flicker');
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const toggleSlot = useCallback(
@@ -43,7 +43,7 @@ export function LiveViewer(controls: ViewerControls) {
         />
       )}
       <NetworkBanners failure={failure} isLimitReached={isLimitReached} />
-      {!isSilent && (
+      {!hasNoSource && (
         <SourceCard viewer={viewer} onPress={() => onOpenSheet('sources')} />
       )}
     </>
@@ -67,7 +67,7 @@ export function LiveViewer(controls: ViewerControls) {
             style={styles.inspector}
             contentContainerStyle={styles.inspectorContent}>
             {header}
-            {!isSilent && (
+            {!hasNoSource && (
               <SlotInspector viewer={viewer} slotIndex={selectedIndex} />
             )}
           </ScrollView>
@@ -76,7 +76,7 @@ export function LiveViewer(controls: ViewerControls) {
         <>
           <View style={styles.header}>{header}</View>
           {body}
-          {selectedIndex !== null && !isSilent && (
+          {selectedIndex !== null && !hasNoSource && (
             <SlotCard viewer={viewer} slotIndex={selectedIndex} />
           )}
         </>

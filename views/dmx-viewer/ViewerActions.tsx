@@ -15,9 +15,9 @@ export function ViewerActions({
   onOpenSheet,
 }: ViewerControls) {
   const {formatMessage} = useIntl();
-  const isFinding = useViewerState(viewer, 'flicker') !== null;
+  const isFinderRunning = useViewerState(viewer, 'flicker') !== null;
   const isPaused = useViewerState(viewer, 'isPaused');
-  const isSilent = useViewerState(viewer, 'isSilent');
+  const hasNoSource = useViewerState(viewer, 'hasNoSource');
 
   function startFinder() {
     viewer.startFlickerFinder();
@@ -26,7 +26,7 @@ export function ViewerActions({
 
   return (
     <BottomBar>
-      {isFinding ? (
+      {isFinderRunning ? (
         <Button
           icon={ExportOutlined}
           label={formatMessage(messages.exportLog)}
@@ -36,7 +36,7 @@ export function ViewerActions({
         <Button
           icon={ThunderboltOutlined}
           label={formatMessage(messages.findFlicker)}
-          isDisabled={isSilent}
+          isDisabled={hasNoSource}
           onPress={startFinder}
         />
       )}
@@ -44,7 +44,7 @@ export function ViewerActions({
         variant={isPaused ? 'primary' : 'secondary'}
         icon={isPaused ? CaretRightOutlined : PauseOutlined}
         label={formatMessage(isPaused ? messages.resume : messages.pause)}
-        isDisabled={isSilent && !isPaused}
+        isDisabled={hasNoSource && !isPaused}
         onPress={() => viewer.setPaused(!isPaused)}
       />
     </BottomBar>

@@ -1,7 +1,7 @@
 import {ChannelGrid} from './ChannelGrid';
 import {FixtureList} from './FixtureList';
 import {FlickerList} from './FlickerList';
-import {SilenceHelp} from './SilenceHelp';
+import {NoSourceHelp} from './NoSourceHelp';
 import {useViewerState} from './useViewerState';
 import type {SlotSelection, ViewerControls} from './ViewerControls';
 
@@ -13,16 +13,16 @@ export function ViewerBody({
   onSelectSlot,
 }: ViewerControls & SlotSelection) {
   const flicker = useViewerState(viewer, 'flicker');
-  const isSilent = useViewerState(viewer, 'isSilent');
+  const hasNoSource = useViewerState(viewer, 'hasNoSource');
   const failure = useViewerState(viewer, 'failure');
   const selection = {viewer, selectedIndex, onSelectSlot};
 
-  if (mode === 'flicker' && flicker && !isSilent) {
+  if (mode === 'flicker' && flicker && !hasNoSource) {
     return <FlickerList {...selection} flicker={flicker} />;
   }
-  // A failed socket already explains the silence.
-  if (isSilent && !failure) {
-    return <SilenceHelp viewer={viewer} onChangeUniverse={onChangeUniverse} />;
+  // The socket failure's banner already gives the cause.
+  if (hasNoSource && !failure) {
+    return <NoSourceHelp viewer={viewer} onChangeUniverse={onChangeUniverse} />;
   }
   return mode === 'fixtures' ? (
     <FixtureList {...selection} />

@@ -23,7 +23,7 @@ function MenuSheet({
   onClose,
 }: ViewerSheetProps) {
   const {formatMessage} = useIntl();
-  const isFinding = useViewerState(viewer, 'flicker') !== null;
+  const isFinderRunning = useViewerState(viewer, 'flicker') !== null;
   const otherView = mode === 'fixtures' ? 'channelView' : 'fixtureView';
   const actions: Action[] = [
     {
@@ -41,7 +41,7 @@ function MenuSheet({
     },
   ];
   // Another universe would discard the flicker log.
-  if (!isFinding) {
+  if (!isFinderRunning) {
     actions.push({
       icon: UnorderedListOutlined,
       label: formatMessage(messages.activeUniverses),

@@ -45,10 +45,10 @@ export function createFlickerReport(
   const timeline = entries.map(entry =>
     createRow({
       time: formatTimestamp(entry.timeMs),
-      ...(entry.kind === 'departure'
+      ...(entry.kind === 'deviation'
         ? {
             ...getSlotFields(entry.slotIndex),
-            event: formatMessage(messages.logDeparture),
+            event: formatMessage(messages.logDeviation),
             start: entry.startLevel,
             level: entry.level,
           }

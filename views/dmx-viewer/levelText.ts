@@ -7,7 +7,7 @@ export const NO_VALUE = '–';
 
 export type LevelDisplay = Settings['levelDisplay'];
 
-/** Only 0 reads 0 and only 1 reads 100, so a glow never passes for off. */
+/** Only 0 reads 0 and only 1 reads 100, so a low level is distinct from off. */
 export function getDisplayPercent(fraction: number): number {
   const isAtLimit = fraction === 0 || fraction === 1;
   return isAtLimit ? fraction * 100 : clamp(Math.round(fraction * 100), 1, 99);

@@ -136,7 +136,7 @@ export const messages = defineScopedMessages('dmxViewer', {
   'log.maximum': 'Max',
   'log.count': 'Count',
   logTotal: 'Channel total',
-  logDeparture: 'Left its level',
+  logDeviation: 'Left its level',
   logTimeline: 'Timeline',
   logStarted: 'Started {time}',
   logOmitted:

@@ -13,13 +13,7 @@ import {useAppSelector} from '../../store/hooks';
 import {selectSettings} from '../../store/settings';
 import {messages} from './messages';
 
-export type UniversePatch = ReturnType<typeof useUniversePatch>;
-
-export function describeAttribute({
-  definition,
-  byteIndex,
-  offset,
-}: SlotOwner): string {
+function describeAttribute({definition, byteIndex, offset}: SlotOwner): string {
   if (!definition) {
     return intl.formatMessage(messages.slotOffset, {offset});
   }

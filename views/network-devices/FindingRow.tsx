@@ -45,10 +45,7 @@ export function FindingRow({finding, scan}: {finding: Finding; scan: Scan}) {
       case 'duplicateCid':
         return openDevice({ip: finding.ips[1]});
       case 'unchecked':
-        return openScreen('DmxViewer', {
-          protocol: 'sacn',
-          universe: finding.showUniverses[0],
-        });
+        return openScreen('DmxViewer', finding.firstUniverse);
       case 'tie':
         return openScreen('DmxViewer', {
           protocol: finding.protocol,

@@ -23,16 +23,17 @@ import {useAppSelector} from '../../store/hooks';
 import {selectRecord} from '../../store/records/selectors';
 import {describeAge, getTypeLabel} from './deviceText';
 import {DeviceUniverses} from './DeviceUniverses';
+import {DuplicateBanner} from './DuplicateBanner';
 import {messages} from './messages';
 
 /** Omits what is unknown. */
-function listFacts(
+function listProperties(
   {name, ip, mac, type, protocols, lastSeen, report}: Device,
   nowMs: number,
 ) {
   const {formatMessage} = intl;
   const usesDhcp = report?.usesDhcp ?? null;
-  const facts = [
+  const properties = [
     [messages.type, getTypeLabel(type)],
     [messages.ip, ip],
     [
@@ -58,7 +59,7 @@ function listFacts(
         : upperFirst(describeAge(lastSeen, nowMs)),
     ],
   ] as const;
-  return facts.flatMap(([message, value]) =>
+  return properties.flatMap(([message, value]) =>
     value ? {label: formatMessage(message), value} : [],
   );
 }
@@ -85,11 +86,11 @@ export function NetworkDevice({deviceId}: ScreenProps['NetworkDevice']) {
       </Card>
     </Section>
   );
-  const facts = (
+  const properties = (
     <Section title={formatMessage(messages.device)}>
       <RowGroup>
-        {listFacts(device, clock.getTimeMs()).map(fact => (
-          <ValueRow key={fact.label} {...fact} />
+        {listProperties(device, clock.getTimeMs()).map(property => (
+          <ValueRow key={property.label} {...property} />
         ))}
       </RowGroup>
     </Section>
@@ -100,16 +101,17 @@ export function NetworkDevice({deviceId}: ScreenProps['NetworkDevice']) {
   return (
     <>
       <ScrollContent isFullWidth={hasUniverses}>
+        <DuplicateBanner device={device} />
         {notes}
         {hasUniverses ? (
           <Columns
             first={
               <DeviceUniverses ports={ports} sentUniverses={sentUniverses} />
             }
-            second={facts}
+            second={properties}
           />
         ) : (
-          facts
+          properties
         )}
       </ScrollContent>
       <BottomBar>

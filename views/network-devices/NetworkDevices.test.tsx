@@ -1,3 +1,4 @@
+import {act} from '@testing-library/react-native';
 import {SAMPLE_DEVICES} from '../../dev/samples/devices.sample';
 import {createSample} from '../../dev/samples/show.sample';
 import {
@@ -5,13 +6,17 @@ import {
   WIFI_INTERFACE,
 } from '../../dev/stand-ins/network/interfaces';
 import {SCENARIOS} from '../../dev/stand-ins/network/rig/scenarios';
+import {applyReport} from '../../domain/network/survey/matchDevices';
 import {selectRecords} from '../../store/records/selectors';
+import {saveRecords} from '../../store/records/thunks';
+import {settingsChanged} from '../../store/settings';
 import {
   fillField,
   getVisibleScreen,
   press,
   pressBack,
 } from '../../test/launchApp';
+import {createDeviceReport} from '../../test/network/createDeviceReport';
 import {
   advanceTime,
   expectText,
@@ -41,7 +46,7 @@ describe('Network Devices', () => {
     expect(transport.sentPackets).toEqual([]);
   });
 
-  test('keeps silent devices as not answering', async () => {
+  test('lists offline devices as not answering', async () => {
     const {scanRig} = await openTool('NetworkDevices', {records});
 
     await scanRig(SCENARIOS.healthyUnicast);
@@ -63,7 +68,41 @@ describe('Network Devices', () => {
     expectText('0:0:4 · Universe 5');
   });
 
-  test('gives no all-clear when it could not listen to sACN', async () => {
+  test('checks again when a universe is patched after the scan', async () => {
+    const {scanRig, store} = await openTool('NetworkDevices');
+    await scanRig(SCENARIOS.healthyUnicast);
+    const sample = createSample();
+
+    act(() => {
+      store.dispatch(saveRecords(sample));
+      store.dispatch(settingsChanged({currentShowId: sample.shows![0].id}));
+    });
+    await press(/^Rig Check/);
+
+    expectText(/^Checking the rig/);
+  });
+
+  test('combines the two rows of a node that has no MAC and a new address', async () => {
+    const [older, newer] = [1, 2].map(host =>
+      applyReport(
+        undefined,
+        createDeviceReport({mac: null, ip: `10.0.0.${host}`}),
+        host * 60_000,
+      ),
+    );
+    const {store} = await openTool('NetworkDevices', {
+      records: {devices: [{...older, name: 'Truss 1'}, newer]},
+    });
+
+    await press('Truss 1');
+    await press('Combine');
+
+    expect(selectRecords(store.getState(), 'devices')).toMatchObject([
+      {name: 'Truss 1', ip: '10.0.0.2'},
+    ]);
+  });
+
+  test('reports a partial check when the sACN port cannot be bound', async () => {
     const {scanRig} = await openTool('NetworkDevices', {
       prepare: ({transport}) => transport.setFailure(5568, 'bind'),
     });
@@ -73,7 +112,7 @@ describe('Network Devices', () => {
     expectText('Only partly checked');
   });
 
-  test('adds a switch by hand and exports it in the schedule', async () => {
+  test('adds a switch manually and exports it in the schedule', async () => {
     const {shareCsv} = await openTool('NetworkDevices');
 
     await press('More');
@@ -99,7 +138,7 @@ describe('Network Devices', () => {
     expectText('LX1 node');
   });
 
-  test('forgets a device', async () => {
+  test('deletes a device', async () => {
     await openTool('NetworkDevices', {records: pickDevice('Spare Node')});
 
     await press('Actions for Spare Node');

@@ -14,7 +14,7 @@ import {useKeepAwake} from '../../helpers/useKeepAwake';
 import {useTopBar} from '../../helpers/useTopBar';
 import {FindingRow} from './FindingRow';
 import {rigCheckMessages as messages} from './messages';
-import {RigCheckVerdict} from './RigCheckVerdict';
+import {RigCheckSummary} from './RigCheckSummary';
 import {ScanBanners} from './ScanBanners';
 import {useScan} from './useScan';
 
@@ -43,7 +43,7 @@ function RigCheckResult() {
           renderItem={({item}) => <FindingRow finding={item} scan={scan} />}
           ListHeaderComponent={
             <View style={styles.header}>
-              <RigCheckVerdict scan={scan} findings={findings} />
+              <RigCheckSummary scan={scan} findings={findings} />
               <ScanBanners scan={scan} />
               {patch.universes.length === 0 && (
                 <Banner

@@ -7,11 +7,11 @@ import {Text} from '../../components/Text';
 import {useNavigation} from '../../helpers/navigation';
 import {useCurrentPatch} from '../../helpers/useCurrentPatch';
 import {describeCoverage, describeFinding} from './describeFinding';
-import {getVerdict} from './getVerdict';
+import {getCheckStatus} from './getCheckStatus';
 import {messages, rigCheckMessages} from './messages';
 import type {ScanControl} from './useScan';
 
-/** The head of the device list: the scan's progress, and then what Rig Check made of it. */
+/** The header of the device list: the scan's progress, and then the Rig Check result. */
 export function RigCheckCard({
   scan,
   findings,
@@ -36,7 +36,7 @@ export function RigCheckCard({
         ),
       };
     }
-    const {title, icon, color} = getVerdict(scan, findings);
+    const {title, icon, color} = getCheckStatus(scan, findings);
     const subtitle =
       findings.length > 0
         ? describeFinding(findings[0], scan).title

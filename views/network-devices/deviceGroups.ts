@@ -10,7 +10,7 @@ import {matchDevices} from '../../domain/network/survey/matchDevices';
 import type {Scan} from '../../domain/network/survey/startScan';
 import {filterByQuery} from '../../domain/text/search';
 
-const GROUP_NAMES = ['online', 'silent', 'unscanned', 'manual'] as const;
+const GROUP_NAMES = ['online', 'offline', 'unscanned', 'manual'] as const;
 
 export type GroupName = (typeof GROUP_NAMES)[number];
 
@@ -41,7 +41,7 @@ export function filterDevices(
   );
 }
 
-/** Only a complete scan shows that a device is silent. Empty groups are omitted. */
+/** Only a complete scan shows that a device is offline. Empty groups are omitted. */
 export function groupDevices(
   shownDevices: Device[],
   allDevices: Device[],
@@ -58,7 +58,7 @@ export function groupDevices(
     if (device.lastSeen === null) {
       return 'manual';
     }
-    return scan?.isComplete ? 'silent' : 'unscanned';
+    return scan?.isComplete ? 'offline' : 'unscanned';
   }
 
   const groups = groupBy(shownDevices, getGroupName);

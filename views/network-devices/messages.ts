@@ -28,7 +28,7 @@ export const messages = defineScopedMessages('networkDevices', {
   all: 'All',
 
   'group.online': 'Online · {count, number}',
-  'group.silent': 'Not answering · {count, number}',
+  'group.offline': 'Not answering · {count, number}',
   'group.unscanned': 'Seen before · {count, number}',
   'group.manual': 'Added by hand · {count, number}',
   scannedAt: 'Scanned {time, time, short}',
@@ -97,6 +97,11 @@ export const messages = defineScopedMessages('networkDevices', {
   sends: 'Sends',
   outputs: 'Outputs',
   showMore: 'Show more',
+  duplicateTitle: 'Listed twice?',
+  duplicateMessage:
+    '“{name}” at {ip}, last seen {age}, may be this same device. Combining keeps your edits and the latest address.',
+  combine: 'Combine',
+  combined: 'Combined as “{name}”',
 });
 
 export const rigCheckMessages = defineScopedMessages('rigCheck', {

@@ -10,7 +10,7 @@ import {useAppDispatch} from '../../store/hooks';
 import {deleteRecords} from '../../store/records/thunks';
 import {messages} from './messages';
 
-/** An online device cannot be forgotten, because the scan would bring it straight back. */
+/** An online device cannot be deleted, because the scan would create it again. */
 export function useDeviceActions(device: Device, isOnline: boolean): Action[] {
   const {formatMessage} = useIntl();
   const {openScreen} = useNavigation();
@@ -22,7 +22,7 @@ export function useDeviceActions(device: Device, isOnline: boolean): Action[] {
     label: formatMessage(commonMessages.edit),
     onPress: () => openScreen('DeviceForm', {deviceId: device.id}),
   };
-  const forgetAction: Action = {
+  const deleteAction: Action = {
     icon: DeleteOutlined,
     label: formatMessage(messages.forget),
     isDestructive: true,
@@ -32,5 +32,5 @@ export function useDeviceActions(device: Device, isOnline: boolean): Action[] {
         onUndo: dispatch(deleteRecords({devices: [device]})),
       }),
   };
-  return isOnline ? [editAction] : [editAction, forgetAction];
+  return isOnline ? [editAction] : [editAction, deleteAction];
 }

@@ -1,4 +1,5 @@
 import {weakMapMemoize} from '@reduxjs/toolkit';
+import difference from 'lodash-es/difference';
 import {useCallback, useMemo, useState} from 'react';
 import {createObservable} from '../../domain/events/Observable';
 import {checkRig} from '../../domain/network/rig-check/checkRig';
@@ -45,16 +46,22 @@ export function useScan({startsIfMissing = false} = {}) {
     openedAtMs - latest.timeMs < MAX_SCAN_AGE_MS
       ? latest
       : null;
+  // A scan proves nothing about a universe that was patched after it.
+  const coversPatch =
+    scan?.isComplete === true &&
+    difference(patchedUniverses, scan.patchedUniverses).length === 0;
   const [isRequested, setIsRequested] = useState(false);
+  const [progress, setProgress] = useState(0);
   const isScanning =
     networkInterface !== null &&
-    (isRequested || (startsIfMissing && !scan?.isComplete));
+    (isRequested || (startsIfMissing && !coversPatch));
 
   useActiveEffect(
     useCallback(() => {
       if (!isScanning) {
         return undefined;
       }
+      setProgress(0);
       return startScan(
         services,
         {networkInterface, patchedUniverses},
@@ -64,6 +71,7 @@ export function useScan({startsIfMissing = false} = {}) {
             ...update,
             timeMs: services.clock.getTimeMs(),
           });
+          setProgress(update.progress);
           if (update.isComplete) {
             setIsRequested(false);
           }
@@ -74,7 +82,7 @@ export function useScan({startsIfMissing = false} = {}) {
 
   const findings = useMemo(
     () =>
-      scan?.isComplete
+      scan && coversPatch
         ? checkRig({
             ...scan,
             devices: applyUserEdits(storedDevices, scan.devices),
@@ -82,17 +90,17 @@ export function useScan({startsIfMissing = false} = {}) {
             firstArtNetUniverse,
           })
         : null,
-    [firstArtNetUniverse, patchedUniverses, scan, storedDevices],
+    [coversPatch, firstArtNetUniverse, patchedUniverses, scan, storedDevices],
   );
 
   return {
     networkInterface,
     /** The running or latest scan of the active interface. */
     scan,
-    /** Null until a scan is complete. */
+    /** Null until a scan of the current patch is complete. */
     findings: isScanning ? null : findings,
     isScanning,
-    progress: scan && !scan.isComplete ? scan.progress : 0,
+    progress,
     setScanning: setIsRequested,
   };
 }

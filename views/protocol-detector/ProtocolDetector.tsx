@@ -32,7 +32,7 @@ function LiveDetector() {
   useActiveEffect(detector.startListening);
   useKeepAwake();
 
-  const [heard, notHeard] = partition(activities, ({match}) => match);
+  const [detected, undetected] = partition(activities, ({match}) => match);
   const selected = activities.find(({protocol}) => protocol.id === selectedId);
   const renderRows = (group: ProtocolActivity[]) => (
     <RowGroup>
@@ -52,21 +52,23 @@ function LiveDetector() {
         first={
           <>
             <TrafficCard activities={activities} />
-            {heard.length > 0 && (
+            {detected.length > 0 && (
               <Section
-                title={formatMessage(messages.heard, {count: heard.length})}>
-                {renderRows(heard)}
+                title={formatMessage(messages.heard, {count: detected.length})}>
+                {renderRows(detected)}
               </Section>
             )}
           </>
         }
         second={
           <Section
-            title={formatMessage(messages.notHeard, {count: notHeard.length})}>
+            title={formatMessage(messages.notHeard, {
+              count: undetected.length,
+            })}>
             <Text variant="caption" color="textMuted">
               {formatMessage(messages.notHeardNote)}
             </Text>
-            {renderRows(notHeard)}
+            {renderRows(undetected)}
           </Section>
         }
       />

@@ -6,7 +6,7 @@ import {Row} from '../../components/Row';
 import {Text} from '../../components/Text';
 import type {ProtocolActivity} from '../../domain/network/detector/Detector';
 import {spacing} from '../../helpers/tokens';
-import {formatRate, formatSilence} from './activityText';
+import {formatRate, formatIdleTime} from './activityText';
 import {messages} from './messages';
 
 export function ProtocolRow({
@@ -17,7 +17,7 @@ export function ProtocolRow({
   onPress: () => void;
 }) {
   const {formatMessage} = useIntl();
-  const {protocol, match, rates, senders, silenceMs, failure} = activity;
+  const {protocol, match, rates, senders, idleMs, failure} = activity;
 
   if (!match) {
     const use = formatMessage(messages[`use.${protocol.id}`]);
@@ -45,7 +45,7 @@ export function ProtocolRow({
   return (
     <Row
       title={protocol.name}
-      subtitle={`${senderText} · ${formatSilence(silenceMs)}`}
+      subtitle={`${senderText} · ${formatIdleTime(idleMs)}`}
       trailing={
         <View style={styles.figures}>
           <View style={styles.rate}>

@@ -7,7 +7,7 @@ import {ValueRow} from '../../components/Row';
 import {Section} from '../../components/Section';
 import {Sheet} from '../../components/sheets/Sheet';
 import type {ProtocolActivity} from '../../domain/network/detector/Detector';
-import {formatSilence} from './activityText';
+import {formatIdleTime} from './activityText';
 import {messages} from './messages';
 import {RateChart} from './RateChart';
 
@@ -21,7 +21,7 @@ export function ProtocolSheet({
   onClose: () => void;
 }) {
   const {formatMessage, formatNumber} = useIntl();
-  const {protocol, match, rates, packetCount, senders, silenceMs, failure} =
+  const {protocol, match, rates, packetCount, senders, idleMs, failure} =
     activity;
   const groups = Object.values(protocol.groupsByPort ?? {}).flat();
   const listedSenders = sortBy(senders, sender => -sender.packetCount).slice(
@@ -70,7 +70,7 @@ export function ProtocolSheet({
         />
         <ValueRow
           label={formatMessage(messages.lastHeard)}
-          value={formatSilence(silenceMs)}
+          value={formatIdleTime(idleMs)}
         />
         <ValueRow
           label={formatMessage(messages.packets)}

@@ -17,11 +17,11 @@ export function formatRate(rates: readonly number[]): string {
   return intl.formatMessage(messages.rate, {rate});
 }
 
-export function formatSilence(silenceMs: number | null): string {
-  if (silenceMs === null) {
+export function formatIdleTime(idleMs: number | null): string {
+  if (idleMs === null) {
     return intl.formatMessage(messages.neverHeard);
   }
-  const seconds = Math.round(silenceMs / 1000);
+  const seconds = Math.round(idleMs / 1000);
   if (seconds >= 60) {
     return intl.formatMessage(messages.heardMinutesAgo, {
       count: Math.floor(seconds / 60),

@@ -16,14 +16,14 @@ import {useAudioRoute} from './useAudioRoute';
 const SEGMENT_COUNT = 30;
 const SEGMENT_STEP_DB = 2;
 const METER_FLOOR_DBFS = -SEGMENT_COUNT * SEGMENT_STEP_DB;
-const HOT_LEVEL_DBFS = -4;
+const WARNING_LEVEL_DBFS = -4;
 
 function getSegmentColor(index: number, levelDbfs: number): ColorName {
   const segmentDbfs = METER_FLOOR_DBFS + index * SEGMENT_STEP_DB;
   if (segmentDbfs >= levelDbfs) {
     return 'surfaceRaised';
   }
-  return segmentDbfs >= HOT_LEVEL_DBFS ? 'warning' : 'success';
+  return segmentDbfs >= WARNING_LEVEL_DBFS ? 'warning' : 'success';
 }
 
 /** Opens the input whenever the screen becomes active, and shows its level. */

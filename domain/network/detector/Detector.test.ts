@@ -12,9 +12,9 @@ function startDetector() {
     clock: systemClock,
     transport,
   });
-  startListening();
+  const stopListening = startListening();
 
-  function listHeardAfter(durationMs: number) {
+  function listDetectedAfter(durationMs: number) {
     jest.advanceTimersByTime(durationMs);
     return activities.getValue().filter(({match}) => match);
   }
@@ -25,13 +25,19 @@ function startDetector() {
       port,
       bytes: Buffer.from(hex, 'hex'),
     });
-    return listHeardAfter(1000).map(({protocol, match}) => [
+    return listDetectedAfter(1000).map(({protocol, match}) => [
       protocol.name,
       match,
     ]);
   }
 
-  return {transport, listHeardAfter, classifyPacket};
+  return {
+    transport,
+    startListening,
+    stopListening,
+    listDetectedAfter,
+    classifyPacket,
+  };
 }
 
 beforeEach(() => {
@@ -76,20 +82,32 @@ test('does not take other ACN traffic for sACN', () => {
   ).toEqual([['sACN', 'port']]);
 });
 
-test('keeps the rate, senders and last time of a protocol that falls silent', () => {
-  const {transport, listHeardAfter} = startDetector();
+test('keeps the rate, senders and last time of a protocol whose packets stop', () => {
+  const {transport, listDetectedAfter} = startDetector();
 
   ['2.0.0.1', '2.0.0.1', '2.0.0.2'].forEach(address =>
     transport.deliver(createArtDmxPacket({}, address)),
   );
-  const [{rates, senders, silenceMs}] = listHeardAfter(3000);
+  const [{rates, senders, idleMs}] = listDetectedAfter(3000);
 
   expect(rates.slice(-3)).toEqual([3, 0, 0]);
   expect(senders).toEqual([
     {address: '2.0.0.1', packetCount: 2},
     {address: '2.0.0.2', packetCount: 1},
   ]);
-  expect(silenceMs).toBe(2000);
+  expect(idleMs).toBe(2000);
+});
+
+test('shows no rate from before a gap in listening', () => {
+  const detector = startDetector();
+  detector.transport.deliver(createArtDmxPacket());
+  jest.advanceTimersByTime(1000);
+
+  detector.stopListening();
+  jest.advanceTimersByTime(60_000);
+  detector.startListening();
+
+  expect(Math.max(...detector.listDetectedAfter(1000)[0].rates)).toBe(0);
 });
 
 test.each([

@@ -16,7 +16,7 @@ export interface ProtocolActivity {
   packetCount: number;
   senders: {address: string; packetCount: number}[];
   /** Time since the latest packet, to the nearest update. */
-  silenceMs: number | null;
+  idleMs: number | null;
   failure: SocketFailure | null;
 }
 
@@ -26,7 +26,7 @@ function createMeter(protocol: Protocol) {
   let rates: number[] = Array(RATE_HISTORY_LENGTH).fill(0);
   let packetCount = 0;
   let intervalCount = 0;
-  let lastHeardMs: number | null = null;
+  let lastReceivedMs: number | null = null;
 
   return {
     protocol,
@@ -42,9 +42,13 @@ function createMeter(protocol: Protocol) {
     },
     endInterval(timeMs: number, durationMs: number) {
       rates = [...rates.slice(1), (intervalCount * 1000) / durationMs];
-      lastHeardMs = intervalCount > 0 ? timeMs : lastHeardMs;
+      lastReceivedMs = intervalCount > 0 ? timeMs : lastReceivedMs;
       packetCount += intervalCount;
       intervalCount = 0;
+    },
+    /** Call it after a gap in listening, so that older rates do not appear as recent ones. */
+    clearRates() {
+      rates = rates.map(() => 0);
     },
     getActivity: (timeMs: number, sockets: Socket[]): ProtocolActivity => ({
       protocol,
@@ -55,7 +59,7 @@ function createMeter(protocol: Protocol) {
         address,
         packetCount: count,
       })),
-      silenceMs: lastHeardMs === null ? null : timeMs - lastHeardMs,
+      idleMs: lastReceivedMs === null ? null : timeMs - lastReceivedMs,
       failure:
         sockets.map(({failure}) => failure.getValue()).find(Boolean) ?? null,
     }),
@@ -72,6 +76,7 @@ export function createDetector({clock, transport}: LiveServices) {
   );
 
   function startListening() {
+    meters.forEach(meter => meter.clearRates());
     const listeners = meters.map(meter => ({
       meter,
       sockets: meter.protocol.ports.map(port => {

@@ -16,10 +16,10 @@ export interface RigCheckInput extends Pick<
 
 export type Finding =
   | Conflict
-  /** Nothing is heard on these show universes, and the device's outputs on them are idle. */
+  /** Nothing is received on these show universes, and the device's outputs on them are idle. */
   | {kind: 'noData'; device: DeviceReport; showUniverses: number[]}
-  /** Nothing is heard and no node reports on them. Unicast would look the same, so it is not a warning. */
-  | {kind: 'unchecked'; showUniverses: number[]}
+  /** Nothing is received and no node reports on them. Unicast would look the same, so it is not a warning. */
+  | {kind: 'unchecked'; showUniverses: number[]; firstUniverse: NetworkUniverse}
   /** These show universes have data elsewhere, yet the device's outputs on them are idle. */
   | {kind: 'idleOutputs'; device: DeviceReport; showUniverses: number[]}
   /** As idleOutputs, on every port. Some nodes never report their status, so it is not a warning. */
@@ -41,7 +41,7 @@ export type Finding =
       expectedUniverses: number[];
     }
   | {kind: 'otherSubnet'; device: DeviceReport}
-  /** Several devices are heard, and none is in the phone's subnet. */
+  /** Several devices are detected, and none is in the phone's subnet. */
   | {kind: 'phoneSubnet'; devices: DeviceReport[]}
   | {
       kind: 'packetLoss';

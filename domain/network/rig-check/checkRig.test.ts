@@ -184,7 +184,7 @@ describe('findings', () => {
     });
   });
 
-  test('calls no neighboring sender off by one when the patch arrives by unicast', () => {
+  test('reports no off-by-one for a neighboring sender when the patch arrives by unicast', () => {
     const mediaServer = {...BACKUP, universes: [7]};
     const consoles = [
       {...MAIN, isUnicast: true, omitsDiscovery: true},
@@ -192,6 +192,16 @@ describe('findings', () => {
     ];
 
     expect(scanRig({...SCENARIOS.healthy, consoles}).findings).toEqual([]);
+  });
+
+  test('numbers an unchecked universe as Art-Net when the rig has no sACN', () => {
+    expect(scanRig({consoles: [], nodes: [NODE]}, [9]).findings).toContainEqual(
+      {
+        kind: 'unchecked',
+        showUniverses: [9],
+        firstUniverse: {protocol: 'artnet', universe: 8},
+      },
+    );
   });
 
   test('names tied Art-Net senders after their devices', () => {
@@ -222,7 +232,7 @@ describe('findings', () => {
     ).toEqual([]);
   });
 
-  test('calls no port unpatched when there is no patch', () => {
+  test('reports no unpatched port when there is no patch', () => {
     expect(scanRig(SCENARIOS.healthyUnicast, []).findings).toEqual([]);
   });
 });

@@ -28,7 +28,7 @@ export function checkRig(input: RigCheckInput): Finding[] {
   const {conflicts} = input;
   const sources = listNamedSources(input);
   // Two senders with one CID interleave their sequence numbers, which would read as loss.
-  const cloneAddresses = conflicts.flatMap(conflict =>
+  const duplicateCidAddresses = conflicts.flatMap(conflict =>
     conflict.kind === 'duplicateCid' ? conflict.ips : [],
   );
   const findings: Finding[] = [
@@ -36,7 +36,7 @@ export function checkRig(input: RigCheckInput): Finding[] {
     ...compareWithPatch(input),
     ...findTies(sources),
     ...findPacketLoss(
-      sources.filter(({address}) => !cloneAddresses.includes(address)),
+      sources.filter(({address}) => !duplicateCidAddresses.includes(address)),
     ),
     ...findOtherSubnets(input),
   ];

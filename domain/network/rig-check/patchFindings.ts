@@ -4,12 +4,17 @@ import partition from 'lodash-es/partition';
 import uniq from 'lodash-es/uniq';
 import type {DevicePort, DeviceReport} from '../records';
 import {isDriving} from '../Source';
-import {getShowUniverse, type NetworkUniverse} from '../universes';
+import {
+  getNetworkUniverse,
+  getShowUniverse,
+  isValidUniverse,
+  type NetworkUniverse,
+} from '../universes';
 import type {Finding, RigCheckInput} from './Finding';
 
 type OffByOne = Extract<Finding, {kind: 'offByOne'}>;
 
-/** A console or a visualizer lists ports too, but no fixture hangs on them. */
+/** A console or a visualizer lists ports too, but no fixture is connected to them. */
 function listOutputs({type, ports}: DeviceReport): DevicePort[] {
   return type === 'node'
     ? ports.filter(({direction}) => direction === 'output')
@@ -29,7 +34,7 @@ function listActiveOutputs(device: DeviceReport): DevicePort[] {
   return listOutputs(device).filter(port => port.isActive);
 }
 
-/** Returns the show universes that are heard, or that a node reports as active. */
+/** Returns the show universes that are received, or that a node reports as active. */
 function listUniversesWithData(input: RigCheckInput): number[] {
   return listShowUniverses(
     [
@@ -67,27 +72,49 @@ function findIdleOutputs(input: RigCheckInput): Finding[] {
     : reporting;
 }
 
+/** Returns showUniverse as Art-Net when the devices use only Art-Net, and otherwise as sACN. */
+function getRigUniverse(
+  showUniverse: number,
+  {devices, firstArtNetUniverse}: RigCheckInput,
+): NetworkUniverse {
+  const used = devices.flatMap(device => [
+    ...device.sentUniverses,
+    ...device.ports,
+  ]);
+  const isArtNetRig =
+    used.length > 0 && used.every(({protocol}) => protocol === 'artnet');
+  const artNetUniverse = getNetworkUniverse(
+    'artnet',
+    showUniverse,
+    firstArtNetUniverse,
+  );
+  return isArtNetRig && isValidUniverse(artNetUniverse)
+    ? artNetUniverse
+    : {protocol: 'sacn', universe: showUniverse};
+}
+
 function findMissingUniverses(input: RigCheckInput): Finding[] {
   const outputs = input.devices.flatMap(listOutputs);
   const missing = difference(
     input.patchedUniverses,
     listUniversesWithData(input),
   );
-  const findings = [
-    ...input.devices.map(device => ({
+  const findings: Finding[] = input.devices
+    .map(device => ({
       kind: 'noData' as const,
       device,
       showUniverses: intersection(
         missing,
         listShowUniverses(listOutputs(device), input),
       ),
-    })),
-    {
-      kind: 'unchecked' as const,
-      showUniverses: difference(missing, listShowUniverses(outputs, input)),
-    },
-  ];
-  return findings.filter(({showUniverses}) => showUniverses.length > 0);
+    }))
+    .filter(({showUniverses}) => showUniverses.length > 0);
+  const showUniverses = difference(missing, listShowUniverses(outputs, input));
+  if (showUniverses.length > 0) {
+    const firstUniverse = getRigUniverse(showUniverses[0], input);
+    findings.push({kind: 'unchecked', showUniverses, firstUniverse});
+  }
+  return findings;
 }
 
 /**

@@ -13,37 +13,40 @@ const MAX_SENDERS_PER_HOST = 16;
 const MAX_REPLIES_PER_HOST = 256;
 
 /** The monotonic times of the first and the latest packet. */
-export interface HeardSpan {
-  firstHeardMs: number;
-  lastHeardMs: number;
+export interface ReceiveInterval {
+  firstReceivedMs: number;
+  lastReceivedMs: number;
 }
 
-export interface HeardReply extends HeardSpan {
+export interface ReceivedReply extends ReceiveInterval {
   packet: ArtPollReplyPacket;
 }
 
-export interface HeardSender extends HeardSpan {
+export interface SacnSender extends ReceiveInterval {
   cid: string;
   cidBytes: Uint8Array;
   name: string;
   /** The universes of each discovery page, and when it arrived. */
-  pages: Map<number, {universes: number[]; heardMs: number}>;
+  pages: Map<number, {universes: number[]; receivedMs: number}>;
 }
 
-/** Everything heard from one IP address. */
+/** Everything received from one IP address. */
 export interface Host {
   address: string;
   hasArtNet: boolean;
   /** One per MAC address and bind index. */
-  replies: Map<string, HeardReply>;
-  senders: HeardSender[];
+  replies: Map<string, ReceivedReply>;
+  senders: SacnSender[];
 }
 
 /** True when the spans interleave, which proves that two senders were present at once. */
-export function areConcurrent(first: HeardSpan, second: HeardSpan): boolean {
+export function areConcurrent(
+  first: ReceiveInterval,
+  second: ReceiveInterval,
+): boolean {
   return (
-    first.firstHeardMs < second.lastHeardMs &&
-    second.firstHeardMs < first.lastHeardMs
+    first.firstReceivedMs < second.lastReceivedMs &&
+    second.firstReceivedMs < first.lastReceivedMs
   );
 }
 
@@ -77,17 +80,17 @@ export function createHostTable() {
         cidBytes: getCidBytes(packet),
         name: readSourceName(packet),
         pages: new Map(),
-        firstHeardMs: timeMs,
-        lastHeardMs: timeMs,
+        firstReceivedMs: timeMs,
+        lastReceivedMs: timeMs,
       };
       senders.push(sender);
     }
     if (sender) {
-      sender.lastHeardMs = timeMs;
+      sender.lastReceivedMs = timeMs;
       if (packet.kind === 'discovery') {
         sender.pages.set(packet.page, {
           universes: packet.universes,
-          heardMs: timeMs,
+          receivedMs: timeMs,
         });
       }
     }
@@ -105,8 +108,12 @@ export function createHostTable() {
       const key = `${packet.mac}/${packet.bindIndex}`;
       const previous = host.replies.get(key);
       if (previous || host.replies.size < MAX_REPLIES_PER_HOST) {
-        const firstHeardMs = previous?.firstHeardMs ?? timeMs;
-        host.replies.set(key, {packet, firstHeardMs, lastHeardMs: timeMs});
+        const firstReceivedMs = previous?.firstReceivedMs ?? timeMs;
+        host.replies.set(key, {
+          packet,
+          firstReceivedMs,
+          lastReceivedMs: timeMs,
+        });
       }
     }
   }

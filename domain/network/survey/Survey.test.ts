@@ -241,7 +241,7 @@ describe('real-device quirks', () => {
 });
 
 describe('bad traffic', () => {
-  test('survives 100,000 mutated packets', () => {
+  test('throws no exception on 100,000 mutated packets', () => {
     const originals = [
       createSacnPacket({slots: range(16)}),
       DISCOVERY_PACKET,

@@ -25,7 +25,7 @@ export interface SurveyResult {
 
 export type Survey = ReturnType<typeof createSurvey>;
 
-/** Builds a picture of the whole network from packets. Times are monotonic. */
+/** Tracks every host and source of the network from its packets. Times are monotonic. */
 export function createSurvey() {
   const receiver = createReceiver();
   const hostTable = createHostTable();
@@ -36,7 +36,7 @@ export function createSurvey() {
     return hostTable.listHosts().flatMap(({address, senders}) =>
       senders.flatMap(({name, pages}) =>
         [...pages.values()]
-          .filter(({heardMs}) => timeMs - heardMs < DISCOVERY_TIMEOUT_MS)
+          .filter(({receivedMs}) => timeMs - receivedMs < DISCOVERY_TIMEOUT_MS)
           .flatMap(({universes}) => universes)
           .map(universe => ({
             protocol: 'sacn' as const,

@@ -7,7 +7,7 @@ import type {SurveyResult} from './Survey';
 
 export interface ActiveUniverse extends NetworkUniverse {
   senderTitles: string[];
-  /** False when a console announces the universe but its levels have not been heard. */
+  /** False when a console announces the universe but its levels have not been received. */
   hasLevels: boolean;
 }
 

@@ -1,13 +1,13 @@
 import groupBy from 'lodash-es/groupBy';
 import uniq from 'lodash-es/uniq';
-import {areConcurrent, type HeardSpan, type Host} from './HostTable';
+import {areConcurrent, type ReceiveInterval, type Host} from './HostTable';
 
 export type Conflict =
   | {kind: 'duplicateAddress'; ip: string; macs: string[]}
   | {kind: 'duplicateCid'; sourceName: string; ips: string[]};
 
-/** A replaced node or a changed address is heard before and after, never at once. */
-function keepConcurrent<Span extends HeardSpan>(spans: Span[]): Span[] {
+/** A replaced node or a changed address gives consecutive intervals, not overlapping ones. */
+function filterConcurrent<Span extends ReceiveInterval>(spans: Span[]): Span[] {
   return spans.filter(span =>
     spans.some(other => other !== span && areConcurrent(span, other)),
   );
@@ -16,7 +16,7 @@ function keepConcurrent<Span extends HeardSpan>(spans: Span[]): Span[] {
 function findAddressConflicts({address, replies}: Host): Conflict[] {
   const identified = [...replies.values()].filter(({packet}) => packet.mac);
   const macs = Object.values(groupBy(identified, 'packet.bindIndex'))
-    .flatMap(keepConcurrent)
+    .flatMap(filterConcurrent)
     .flatMap(({packet}) => packet.mac ?? []);
   return macs.length > 0
     ? [{kind: 'duplicateAddress', ip: address, macs: uniq(macs)}]
@@ -28,7 +28,7 @@ function findCidConflicts(hosts: readonly Host[]): Conflict[] {
     host.senders.map(sender => ({...sender, address: host.address})),
   );
   return Object.values(groupBy(senders, 'cid'))
-    .map(keepConcurrent)
+    .map(filterConcurrent)
     .filter(group => group.length > 0)
     .map(group => ({
       kind: 'duplicateCid',

@@ -88,7 +88,7 @@ export function listDeviceReports(
       createReport(host, replies, universesByAddress[host.address] ?? []),
     ),
   );
-  // Cheap nodes can share a MAC, so two addresses are one device only when all else agrees.
+  // Some nodes ship with one MAC, so two addresses are one device only when all else agrees.
   return uniqBy(
     sortBy(reports, ({protocols}) => -protocols.length),
     ({ip, mac, name, ports}) => JSON.stringify([mac ?? ip, name, ports]),

@@ -10,14 +10,14 @@ type Identity = Pick<DeviceReport, 'ip' | 'mac' | 'name' | 'cids'>;
 interface MatchRule {
   /** A record and a report are candidates when they share a key. */
   listKeys(identity: Identity): string[];
-  accepts?(device: Device, report: DeviceReport): boolean;
+  acceptsPair?(device: Device, report: DeviceReport): boolean;
 }
 
 function getIdentity({ip, mac, report}: Device): Identity {
   return {ip, mac, name: report?.name ?? '', cids: report?.cids ?? []};
 }
 
-function listCids({cids}: Identity): string[] {
+export function listCids({cids}: Identity): string[] {
   return cids.filter(cid => cid !== ZERO_CID);
 }
 
@@ -37,7 +37,7 @@ const MATCH_RULES: MatchRule[] = [
   {listKeys: ({ip, name}) => (name ? [`${ip} ${name}`] : [])},
   {
     listKeys: ({ip}) => [ip],
-    accepts: (device, report) =>
+    acceptsPair: (device, report) =>
       device.report
         ? isAnonymous(report) || isAnonymous(getIdentity(device))
         : // A switch does not answer, so whatever does has taken its address.
@@ -72,7 +72,7 @@ export function matchDevices(
           device =>
             unmatched.has(device) &&
             (!device.mac || !report.mac || device.mac === report.mac) &&
-            (rule.accepts?.(device, report) ?? true),
+            (rule.acceptsPair?.(device, report) ?? true),
         );
       if (match) {
         matches.set(report, match);
@@ -107,20 +107,20 @@ function fillMissingIdentity(
 /** Returns the device as seen at timeMs. It keeps the notes, and a name or type that the user set. */
 export function applyReport(
   device: Device | undefined,
-  heardReport: DeviceReport,
+  receivedReport: DeviceReport,
   timeMs: number,
 ): Device {
   const previous = device?.report;
-  const report = fillMissingIdentity(heardReport, previous);
+  const report = fillMissingIdentity(receivedReport, previous);
   const {ip, mac, type, protocols} = report;
   const name = getReportedName(report);
-  const sighting = {ip, protocols, report, lastSeen: timeMs};
+  const reportedFields = {ip, protocols, report, lastSeen: timeMs};
   if (!device) {
-    return createDevice({...sighting, name, type, mac});
+    return createDevice({...reportedFields, name, type, mac});
   }
   return {
     ...device,
-    ...sighting,
+    ...reportedFields,
     name:
       previous && device.name === getReportedName(previous)
         ? name

@@ -12,8 +12,13 @@ const FIRST_UPDATE_DELAY_MS = 1400;
 /** Covers one sACN discovery interval of 10 s. */
 const MIN_SCAN_DURATION_MS = 10_500;
 
-export interface Scan extends SurveyUpdate {
+interface ScanOptions {
   networkInterface: NetworkInterface;
+  /** The show universes that the scan must sample. */
+  patchedUniverses: readonly number[];
+}
+
+export interface Scan extends SurveyUpdate, ScanOptions {
   /** 0..1 */
   progress: number;
   isComplete: boolean;
@@ -24,12 +29,10 @@ export interface Scan extends SurveyUpdate {
 /** A survey that also sends ArtPoll, and stops by itself. Returns the function that cancels it. */
 export function startScan(
   services: LiveServices,
-  {
-    networkInterface,
-    patchedUniverses,
-  }: {networkInterface: NetworkInterface; patchedUniverses: readonly number[]},
+  options: ScanOptions,
   onUpdate: (scan: Scan) => void,
 ): () => void {
+  const {networkInterface, patchedUniverses} = options;
   const startedMs = services.clock.getMonotonicTimeMs();
   const pollSocket = services.transport.openSocket(ARTNET_PORT);
   let pollError: string | null = null;
@@ -57,7 +60,7 @@ export function startScan(
       stopScan();
     }
     const progress = elapsedMs / durationMs;
-    onUpdate({...update, networkInterface, progress, isComplete, pollError});
+    onUpdate({...update, ...options, progress, isComplete, pollError});
   });
   const pollTimer = setInterval(sendPoll, POLL_INTERVAL_MS);
   sendPoll();

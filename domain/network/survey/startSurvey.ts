@@ -43,7 +43,7 @@ export function startSurvey(
   );
 
   function listCandidates(timeMs: number): number[] {
-    const heardUniverses = [
+    const receivedUniverses = [
       ...survey.listAnnouncedUniverses(timeMs),
       ...survey.listSources(),
     ]
@@ -51,7 +51,7 @@ export function startSurvey(
       .map(({universe}) => universe);
     return uniq([
       ...patchedUniverses,
-      ...heardUniverses,
+      ...receivedUniverses,
       ...LOW_UNIVERSES,
     ]).slice(0, MAX_TRACKED_COUNT);
   }

@@ -2,7 +2,7 @@ import sortBy from 'lodash-es/sortBy';
 import {NOT_DRIVEN} from '../merge';
 import {getSourceTitle, type SourceSummary} from '../Source';
 
-const MAX_DEPARTURE_COUNT = 5000;
+const MAX_DEVIATION_COUNT = 5000;
 const MAX_SOURCE_EVENT_COUNT = 500;
 
 // Every time in this file is in Unix milliseconds.
@@ -18,8 +18,8 @@ export interface FlickerSlot {
   lastChangeMs: number;
 }
 
-export interface Departure {
-  kind: 'departure';
+export interface Deviation {
+  kind: 'deviation';
   timeMs: number;
   slotIndex: number;
   startLevel: number;
@@ -41,8 +41,8 @@ export interface FlickerSummary {
 }
 
 export interface FlickerLog extends FlickerSummary {
-  entries: (Departure | SourceEvent)[];
-  /** Departures beyond the log's limit. slots still counts them. */
+  entries: (Deviation | SourceEvent)[];
+  /** Deviations beyond the log's limit. slots still counts them. */
   omittedCount: number;
 }
 
@@ -56,7 +56,7 @@ export function createFlickerFinder(levels: Int16Array, startedAtMs: number) {
   const startLevels = levels.slice();
   const lastLevels = levels.slice();
   const slots = new Map<number, FlickerSlot>();
-  const departures: Departure[] = [];
+  const deviations: Deviation[] = [];
   let omittedCount = 0;
   let sourceEvents: SourceEvent[] = [];
   let summary: FlickerSummary | null = null;
@@ -67,7 +67,7 @@ export function createFlickerFinder(levels: Int16Array, startedAtMs: number) {
       return;
     }
     const startLevel = startLevels[slotIndex];
-    const isDeparture = lastLevels[slotIndex] === startLevel;
+    const isDeviation = lastLevels[slotIndex] === startLevel;
     lastLevels[slotIndex] = level;
     if (startLevel === NOT_DRIVEN) {
       startLevels[slotIndex] = level;
@@ -79,19 +79,19 @@ export function createFlickerFinder(levels: Int16Array, startedAtMs: number) {
       startLevel,
       minimum: Math.min(level, previous?.minimum ?? startLevel),
       maximum: Math.max(level, previous?.maximum ?? startLevel),
-      count: (previous?.count ?? 0) + Number(isDeparture),
+      count: (previous?.count ?? 0) + Number(isDeviation),
       lastChangeMs: timeMs,
     });
     summary = null;
-    if (isDeparture && departures.length < MAX_DEPARTURE_COUNT) {
-      departures.push({
-        kind: 'departure',
+    if (isDeviation && deviations.length < MAX_DEVIATION_COUNT) {
+      deviations.push({
+        kind: 'deviation',
         timeMs,
         slotIndex,
         startLevel,
         level,
       });
-    } else if (isDeparture) {
+    } else if (isDeviation) {
       omittedCount += 1;
     }
   }
@@ -129,7 +129,7 @@ export function createFlickerFinder(levels: Int16Array, startedAtMs: number) {
     getSummary,
     getLog: (): FlickerLog => ({
       ...getSummary(),
-      entries: sortBy([...sourceEvents, ...departures], 'timeMs'),
+      entries: sortBy([...sourceEvents, ...deviations], 'timeMs'),
       omittedCount,
     }),
   };

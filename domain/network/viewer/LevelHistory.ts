@@ -6,7 +6,7 @@ export const HISTORY_DURATION_MS = 30_000;
 const FRAME_COUNT = HISTORY_DURATION_MS / HISTORY_INTERVAL_MS + 1;
 const UNKNOWN_LEVELS = new Int16Array(SLOT_COUNT).fill(NOT_DRIVEN);
 
-/** The last 30 s of a universe. A frame keeps each slot's widest excursion, so one stray packet shows. */
+/** The last 30 s of a universe. A frame keeps each slot's widest excursion, so a change of one packet shows. */
 export function createLevelHistory() {
   let latestFrame = UNKNOWN_LEVELS;
   let frames: readonly Int16Array[] = Array(FRAME_COUNT).fill(latestFrame);

@@ -1,5 +1,5 @@
 import {SLOT_COUNT} from '../../patch/address';
-import {createMerge, mergeSources} from '../merge';
+import {mergeSources} from '../merge';
 import type {SourceSummary} from '../Source';
 import {createLevelHistory} from './LevelHistory';
 
@@ -12,9 +12,9 @@ export interface LevelGrid {
   highlights: Uint8Array;
 }
 
-/** Merges one universe and detects its changes. Times are monotonic. */
-export function createLevelTracker() {
-  const merge = createMerge();
+/** Merges one universe and detects its changes from initialSources on. Times are monotonic. */
+export function createLevelTracker(initialSources: readonly SourceSummary[]) {
+  const merge = mergeSources(initialSources);
   const levels = merge.levels.slice();
   const highlightEndsMs = new Float64Array(SLOT_COUNT).fill(-Infinity);
   const history = createLevelHistory();

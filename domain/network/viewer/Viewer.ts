@@ -17,8 +17,8 @@ import {openViewerSockets} from './ViewerSockets';
 /** Just under 15 paints a second. */
 export const PAINT_INTERVAL_MS = 67;
 /** Longer than the keep-alive interval of an idle sACN source. */
-const SILENCE_DELAY_MS = 2000;
-/** After an outage, the time in which every source and its priorities are heard again. */
+const NO_SOURCE_TIMEOUT_MS = 2000;
+/** After an outage, the time in which every source and its priorities are received again. */
 const SAMPLING_PERIOD_MS = 1500;
 
 export interface ViewerSnapshot {
@@ -29,12 +29,12 @@ export interface ViewerSnapshot {
   /** Null for the merge. */
   selectedSourceId: string | null;
   flicker: FlickerSummary | null;
-  /** Closing the viewer would discard something that the flicker finder caught. */
+  /** Closing the viewer would discard entries of the flicker log. It is current even while paused. */
   hasFlickerLog: boolean;
   isPaused: boolean;
-  /** No source has been heard on the universe, after a reasonable wait. */
-  isSilent: boolean;
-  /** Live sources on other universes. Listed only while isSilent. */
+  /** No source has been received on the universe within NO_SOURCE_TIMEOUT_MS. */
+  hasNoSource: boolean;
+  /** Live sources on other universes. Listed only while hasNoSource. */
   otherSources: SourceSummary[];
   isLimitReached: boolean;
   failure: SocketFailure | null;
@@ -50,9 +50,9 @@ export function createViewer(services: LiveServices, target: NetworkUniverse) {
   let selectedSourceId: string | null = null;
   let failure: SocketFailure | null = null;
   let isPaused = false;
-  let isSilent = false;
+  let hasNoSource = false;
   let samplingEndMs = -Infinity;
-  const tracker = createLevelTracker();
+  let tracker = createLevelTracker([]);
   const snapshot = createObservable(createSnapshot());
 
   function createSnapshot(): ViewerSnapshot {
@@ -67,8 +67,8 @@ export function createViewer(services: LiveServices, target: NetworkUniverse) {
       flicker,
       hasFlickerLog: flicker !== null && hasFindings(flicker),
       isPaused,
-      isSilent,
-      otherSources: isSilent
+      hasNoSource,
+      otherSources: hasNoSource
         ? table.listUniverses().flat().filter(isDriving)
         : [],
       isLimitReached: table.isLimitReached(),
@@ -76,16 +76,19 @@ export function createViewer(services: LiveServices, target: NetworkUniverse) {
     };
   }
 
-  function updateLevels() {
-    const shownSources = receiver.table
+  function listShownSources() {
+    return receiver.table
       .getSources(target)
       .filter(source =>
         selectedSourceId === null
           ? isDriving(source)
           : source.id === selectedSourceId && source.status === 'live',
       );
+  }
+
+  function updateLevels() {
     const timeMs = clock.getMonotonicTimeMs();
-    tracker.updateLevels(shownSources, timeMs);
+    tracker.updateLevels(listShownSources(), timeMs);
     if (timeMs >= samplingEndMs) {
       flickerFinder?.recordLevels(tracker.levels, clock.getTimeMs());
     }
@@ -93,7 +96,7 @@ export function createViewer(services: LiveServices, target: NetworkUniverse) {
 
   function recordStatus(source: SourceSummary) {
     flickerFinder?.recordEvent(source.status, clock.getTimeMs(), source);
-    // A backup that happens to be heard first has not taken over the rig.
+    // A backup that is received first after an outage is not a failover.
     if (isFirstToReturn(source, receiver.table.getSources(target))) {
       samplingEndMs = clock.getMonotonicTimeMs() + SAMPLING_PERIOD_MS;
     }
@@ -110,30 +113,31 @@ export function createViewer(services: LiveServices, target: NetworkUniverse) {
     tracker.resumeHistory(startedMs);
     flickerFinder?.recordEvent('resumed', clock.getTimeMs());
     const sockets = openViewerSockets(services, receiver, target);
-    sockets.setSearching(isSilent);
+    sockets.setSearching(hasNoSource);
     let previousTickMs = startedMs;
 
     const timer = setInterval(() => {
       const timeMs = clock.getMonotonicTimeMs();
-      const wasSilent = isSilent;
-      isSilent =
+      const hadNoSource = hasNoSource;
+      hasNoSource =
         receiver.table.getSources(target).length === 0 &&
-        (wasSilent || timeMs - startedMs >= SILENCE_DELAY_MS);
-      if (isSilent !== wasSilent) {
-        sockets.setSearching(isSilent);
+        (hadNoSource || timeMs - startedMs >= NO_SOURCE_TIMEOUT_MS);
+      if (hasNoSource !== hadNoSource) {
+        sockets.setSearching(hasNoSource);
       }
       // After a stall of the JavaScript thread, newer packets are still queued behind this tick.
       receiver.expireSources(
         previousTickMs,
-        universe => isSilent || isSameUniverse(universe, target),
+        universe => hasNoSource || isSameUniverse(universe, target),
       );
       previousTickMs = timeMs;
       failure = sockets.failure.getValue();
       // The history advances even while the display is frozen.
       const nextSnapshot = createSnapshot();
-      if (!isPaused) {
-        snapshot.setValue(nextSnapshot);
-      }
+      const {hasFlickerLog} = nextSnapshot;
+      snapshot.setValue(
+        isPaused ? {...snapshot.getValue(), hasFlickerLog} : nextSnapshot,
+      );
     }, PAINT_INTERVAL_MS);
 
     return function stopListening() {
@@ -162,7 +166,8 @@ export function createViewer(services: LiveServices, target: NetworkUniverse) {
     setPaused,
     selectSource(sourceId: string | null) {
       selectedSourceId = sourceId;
-      updateLevels();
+      // A difference between two sources is not a level change.
+      tracker = createLevelTracker(listShownSources());
       setPaused(false);
     },
     /** Takes the present levels as the starting levels, and discards any earlier log. */

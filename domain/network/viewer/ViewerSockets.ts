@@ -40,13 +40,18 @@ export function openViewerSockets(
   function openArtNetSocket() {
     return transport.openSocket(ARTNET_PORT, (bytes, address) => {
       const packet = decodeArtNetPacket(bytes);
-      if (packet?.kind === 'dmx' && isTracked(packet.portAddress)) {
+      if (packet?.kind !== 'dmx') {
+        return;
+      }
+      if (isTracked(packet.portAddress)) {
         receiver.receiveArtDmx(packet, address, clock.getMonotonicTimeMs());
+      } else {
+        receiver.skipArtDmx(address);
       }
     });
   }
 
-  /** A search adds the other protocol and the neighboring universes, to explain a silence. */
+  /** A search adds the other protocol and the neighboring universes, for a universe with no source. */
   function setSearching(isSearching: boolean) {
     const openSearchSocket = isSacn ? openArtNetSocket : openSacnSocket;
     searchSocket?.close();

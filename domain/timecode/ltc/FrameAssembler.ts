@@ -43,7 +43,7 @@ export class FrameAssembler {
   private readonly middleEdges = new Float64Array(FRAME_BIT_COUNT);
   private readonly bits = new Uint8Array(FRAME_BIT_COUNT);
   private readonly frames: LtcFrame[] = [];
-  private heldFrame: LtcFrame | null = null;
+  private pendingFrame: LtcFrame | null = null;
   private lastIndex = 0;
 
   readonly addEdge = (edge: number, position: number): void => {
@@ -68,12 +68,15 @@ export class FrameAssembler {
         : null;
 
     // A filtered signal can also read, less clearly, half a bit early or late.
-    const {heldFrame} = this;
-    if (heldFrame && (!frame || frame.confidence <= heldFrame.confidence)) {
-      this.frames.push(heldFrame);
-      this.heldFrame = null;
+    const {pendingFrame} = this;
+    if (
+      pendingFrame &&
+      (!frame || frame.confidence <= pendingFrame.confidence)
+    ) {
+      this.frames.push(pendingFrame);
+      this.pendingFrame = null;
     } else {
-      this.heldFrame = frame;
+      this.pendingFrame = frame;
     }
   };
 

@@ -105,12 +105,16 @@ export class FrameSequence {
     ) {
       return false;
     }
-    // Frame 00 may follow 23, 24 or 29, so it cannot confirm a doubtful first frame.
+    // Frame 00 may follow 23, 24 or 29, so it cannot confirm a low-confidence first frame.
     const isFirstPair = this.recentFrames.length === 1;
     const isRollover = frame.timecode.seconds !== lastFrame.timecode.seconds;
-    const isDoubtful =
+    const hasLowConfidence =
       lastFrame.hasConflict || lastFrame.confidence < ROLLOVER_CONFIDENCE;
-    if (isFirstPair && isRollover && (isDoubtful || elapsedFrameCount > 1)) {
+    if (
+      isFirstPair &&
+      isRollover &&
+      (hasLowConfidence || elapsedFrameCount > 1)
+    ) {
       return false;
     }
     const isPaused = isFirstPair

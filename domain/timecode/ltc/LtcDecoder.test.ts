@@ -27,7 +27,10 @@ test.each<[string, (samples: Float32Array) => Float32Array]>([
   ['a DC offset', samples => samples.map(sample => sample + 0.5)],
   ['noise at 0 dB SNR', samples => addNoise(samples, 1)],
   ['hum 12 dB above it', samples => addTone(samples, 60, 4)],
-  ['only a spike at each transition', samples => applyHighPass(samples, 8000)],
+  [
+    'only a spike at each transition, as from a Zoom F6',
+    samples => applyHighPass(samples, 8000),
+  ],
   ['a 1 kHz low-pass', samples => applyLowPass(samples, 1000)],
   [
     'an echo',
@@ -65,7 +68,7 @@ test.each(FRAME_RATE_NAMES)('detects %s fps', rateName => {
   });
 });
 
-test('trusts the rollover over the timing for the rate', () => {
+test('takes the rate from the rollover when the timing disagrees', () => {
   const {motion} = decodeLtc(
     createLtcSamples({start: '10:00:00:10'}),
     SAMPLE_RATE * 0.96,
@@ -156,15 +159,15 @@ test('reports no wrong frame when dimmer buzz inverts the same transition of eve
   );
 });
 
-test('discards a frame 29 that stands in for frame 24 before a rollover', () => {
+test('discards a frame 29 that replaces frame 24 before a rollover', () => {
   const samples = createLtcSamples({start: '10:00:00:14'});
-  const strayFrame = createLtcSamples({
+  const misreadFrame = createLtcSamples({
     rateName: '30',
     start: '10:00:00:29',
     sampleRate: 30 * FRAME_LENGTH,
     durationSeconds: 1 / 30,
   });
-  samples.set(strayFrame, 10 * FRAME_LENGTH);
+  samples.set(misreadFrame, 10 * FRAME_LENGTH);
 
   expect(decodeLtc(samples).labels.slice(9, 11)).toEqual([
     '10:00:00:23',

@@ -176,7 +176,6 @@ export function listPollReplies({consoles, nodes}: Scenario): UdpPacket[] {
         longName: name,
         nodeReport: '#0001 [0412] Power on tests passed',
         firmware: 0x0207,
-        hasWebPage: true,
         bindIndex: index + 1,
         ports: group.map(portAddress => ({
           portAddress,

@@ -61,7 +61,7 @@ function createNode(
 const TRUSS_1 = createNode('Truss 1 SL', 21, [0, 1, 2, 3]);
 const TRUSS_2 = createNode('Truss 2 SL', 22, [0, 1, 4, 5]);
 const FLOOR = createNode('Floor Package', 23, [2, 2, 3, 3, 5, 5, 0, 1]);
-const STRAY_FLOOR = {...FLOOR, address: '2.0.0.14'};
+const FLOOR_ON_OTHER_SUBNET = {...FLOOR, address: '2.0.0.14'};
 
 const HEALTHY: Scenario = {
   consoles: [MAIN, BACKUP],
@@ -77,7 +77,7 @@ export const SCENARIOS = {
   healthyUnicast: {...HEALTHY, consoles: changeConsoles({isUnicast: true})},
   loadIn: {
     consoles: WITHOUT_UNIVERSE_5,
-    nodes: [TRUSS_1, TRUSS_2, STRAY_FLOOR],
+    nodes: [TRUSS_1, TRUSS_2, FLOOR_ON_OTHER_SUBNET],
   },
   flicker: {
     ...HEALTHY,
@@ -104,13 +104,13 @@ export const SCENARIOS = {
     nodes: [TRUSS_1, {...TRUSS_2, address: TRUSS_1.address}, FLOOR],
   },
   duplicateCid: {...HEALTHY, consoles: changeConsoles({cidByte: 0})},
-  otherSubnet: {...HEALTHY, nodes: [TRUSS_1, TRUSS_2, STRAY_FLOOR]},
+  otherSubnet: {...HEALTHY, nodes: [TRUSS_1, TRUSS_2, FLOOR_ON_OTHER_SUBNET]},
   phoneSubnet: {
     consoles: [
       {...MAIN, address: '2.0.0.1'},
       {...BACKUP, address: '2.0.0.2'},
     ],
-    nodes: [STRAY_FLOOR],
+    nodes: [FLOOR_ON_OTHER_SUBNET],
   },
   packetLoss: {...HEALTHY, consoles: [{...MAIN, lossInterval: 12}, BACKUP]},
   large: {

@@ -10,12 +10,12 @@ import {formatNumberRanges} from '../../domain/text/formatNumberRanges';
 import {spacing} from '../../helpers/tokens';
 import {useCurrentPatch} from '../../helpers/useCurrentPatch';
 import {describeCoverage} from './describeFinding';
-import {getVerdict} from './getVerdict';
+import {getCheckStatus} from './getCheckStatus';
 import {rigCheckMessages as messages} from './messages';
 import type {TimedScan} from './useScan';
 
 /** The overall result, and what is known about each patched universe. */
-export function RigCheckVerdict({
+export function RigCheckSummary({
   scan,
   findings,
 }: {
@@ -24,7 +24,7 @@ export function RigCheckVerdict({
 }) {
   const {formatMessage} = useIntl();
   const {patch} = useCurrentPatch();
-  const {title, icon, color} = getVerdict(scan, findings);
+  const {title, icon, color} = getCheckStatus(scan, findings);
 
   const listUniverses = (kind: 'noData' | 'unchecked') =>
     findings.flatMap(finding =>

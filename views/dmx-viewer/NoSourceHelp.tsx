@@ -23,9 +23,9 @@ import type {ViewerControls} from './ViewerControls';
 
 const MAX_SUGGESTION_COUNT = 4;
 
-type SilenceHelpProps = Pick<ViewerControls, 'viewer' | 'onChangeUniverse'>;
+type NoSourceHelpProps = Pick<ViewerControls, 'viewer' | 'onChangeUniverse'>;
 
-function Suggestions({viewer, onChangeUniverse}: SilenceHelpProps) {
+function Suggestions({viewer, onChangeUniverse}: NoSourceHelpProps) {
   const {formatMessage} = useIntl();
   const sources = useViewerState(viewer, 'otherSources');
   const nearest = sortBy(
@@ -51,8 +51,8 @@ function Suggestions({viewer, onChangeUniverse}: SilenceHelpProps) {
   );
 }
 
-/** Replaces the grid when nothing arrives: what is being listened to, and why it may be silent. */
-export function SilenceHelp(props: SilenceHelpProps) {
+/** Replaces the grid when nothing arrives: what is being listened to, and the likely causes. */
+export function NoSourceHelp(props: NoSourceHelpProps) {
   const {formatMessage} = useIntl();
   const {showNetwork, links} = useServices();
   const describeUniverse = useDescribeUniverse();

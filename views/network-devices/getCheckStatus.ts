@@ -6,14 +6,14 @@ import type {Scan} from '../../domain/network/survey/startScan';
 import {intl} from '../../helpers/intl';
 import {rigCheckMessages as messages} from './messages';
 
-const VERDICTS = {
+const STATUS_ICONS = {
   nothingHeard: {icon: QuestionCircleOutlined, color: 'textMuted'},
   warningCount: {icon: WarningOutlined, color: 'warning'},
   incomplete: {icon: QuestionCircleOutlined, color: 'data'},
   healthy: {icon: CheckCircleOutlined, color: 'success'},
 } as const;
 
-function getVerdictName(scan: Scan, findings: Finding[]) {
+function getStatusName(scan: Scan, findings: Finding[]) {
   if (scan.devices.length === 0) {
     return 'nothingHeard';
   }
@@ -28,11 +28,11 @@ function getVerdictName(scan: Scan, findings: Finding[]) {
   return isIncomplete ? 'incomplete' : 'healthy';
 }
 
-export function getVerdict(scan: Scan, findings: Finding[]) {
-  const name = getVerdictName(scan, findings);
+export function getCheckStatus(scan: Scan, findings: Finding[]) {
+  const name = getStatusName(scan, findings);
   const count = findings.filter(isWarning).length;
   return {
-    ...VERDICTS[name],
+    ...STATUS_ICONS[name],
     title: intl.formatMessage(messages[name], {count}),
   };
 }
