@@ -2,9 +2,13 @@ import {useIntl} from 'react-intl';
 import {View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import {SLOT_COUNT} from '../../domain/patch/address';
-import {countSlots, findNextFreeSlot} from '../../domain/patch/freeAddresses';
+import {findNextFreeSlot} from '../../domain/patch/freeAddresses';
 import type {Patch} from '../../domain/patch/Patch';
-import type {SlotSpan} from '../../domain/patch/PatchFixture';
+import {
+  countSlots,
+  listUniverseSpans,
+  type SlotSpan,
+} from '../../domain/patch/slotSpans';
 import {createThemedStyles, useColors} from '../../helpers/theme';
 import {spacing, type ColorName} from '../../helpers/tokens';
 import {Card} from '../Card';
@@ -38,7 +42,7 @@ export function UniverseMap({patch, universe, draftIds}: UniverseMapProps) {
   const {formatMessage} = useIntl();
   const colors = useColors();
   const styles = useThemedStyles();
-  const spans = patch.spansByUniverse.get(universe) ?? [];
+  const spans = listUniverseSpans(patch.fixturesByUniverse, universe);
   const nextFreeSlot = findNextFreeSlot(spans);
   const noFreeSlotMessage = spans.some(({footprint}) => footprint === null)
     ? patchMessages.nextFreeUnknown

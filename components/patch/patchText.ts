@@ -1,11 +1,11 @@
 import type {FixtureType} from '../../domain/fixtures/FixtureType';
 import type {Patch} from '../../domain/patch/Patch';
 import {
-  formatSlotRange,
   getShortName,
   getTypeName,
   type PatchFixture,
 } from '../../domain/patch/PatchFixture';
+import {formatSlotRange} from '../../domain/patch/slotSpans';
 import {
   MAX_LISTED_WARNING_COUNT,
   type PatchWarning,

@@ -3,10 +3,12 @@ import uniq from 'lodash-es/uniq';
 import type {FixtureMode, FixtureType} from '../fixtures/FixtureType';
 import {SLOT_COUNT, splitAbsoluteAddress} from '../patch/address';
 import type {PatchFixture} from '../patch/PatchFixture';
+import {listSpans, type SlotSpan} from '../patch/slotSpans';
 import {getModeLayout, type ModeLayout, type Parameter} from './ModeLayout';
 
 /** A patch entry that has an address and a known mode. */
 export interface RigFixture extends PatchFixture {
+  spans: SlotSpan[];
   id: string;
   fixtureType: FixtureType;
   mode: FixtureMode;
@@ -85,12 +87,13 @@ function buildUniversePatch(
 /** Keeps the order of patchFixtures, and leaves out those that cannot be controlled. */
 export function buildRig(patchFixtures: readonly PatchFixture[]): Rig {
   const fixtures = patchFixtures.flatMap((fixture): RigFixture[] => {
-    const {entry, fixtureType, mode, spans} = fixture;
+    const {entry, fixtureType, mode} = fixture;
+    const spans = listSpans(fixture);
     if (!fixtureType || !mode || spans.length === 0) {
       return [];
     }
     const layout = getModeLayout(fixtureType, mode);
-    return [{...fixture, id: entry.id, fixtureType, mode, layout}];
+    return [{...fixture, spans, id: entry.id, fixtureType, mode, layout}];
   });
   const fixturesByUniverse = new Map<number, RigFixture[]>();
   for (const fixture of fixtures) {

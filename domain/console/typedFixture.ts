@@ -6,6 +6,7 @@ import {
 } from '../patch/address';
 import {resolveFixture, type PatchFixture} from '../patch/PatchFixture';
 import {createPatchEntry} from '../patch/records';
+import {listSpans} from '../patch/slotSpans';
 import type {ConsoleAction} from './ConsoleState';
 
 const NO_SHOW_ID = '';
@@ -34,13 +35,13 @@ export function isTypedFixture({entry}: PatchFixture): boolean {
 }
 
 /** Holds the slots of a fixture that is being replaced at 0, so that no node keeps it lit. */
-export function clearFixtureSlots({entry, spans}: PatchFixture): ConsoleAction {
+export function clearFixtureSlots(fixture: PatchFixture): ConsoleAction {
   return state => {
-    if (!(entry.id in state.manualLevels)) {
+    if (!(fixture.entry.id in state.manualLevels)) {
       return state;
     }
     const rawValues = new Map(state.rawValues);
-    for (const {universe, firstSlot, lastSlot} of spans) {
+    for (const {universe, firstSlot, lastSlot} of listSpans(fixture)) {
       const endAddress = Math.min(lastSlot, SLOT_COUNT);
       for (let address = firstSlot; address <= endAddress; address++) {
         rawValues.set(getAbsoluteAddress({universe, address}), 0);

@@ -1,15 +1,18 @@
 import once from 'lodash-es/once';
 import {
-  groupSpansByUniverse,
-  resolvePatch,
+  createFixtureResolver,
   type FixtureTypesById,
   type PatchFixture,
-  type SlotSpan,
 } from './PatchFixture';
 import type {PatchEntry} from './records';
-import {sortByInteger} from './sortByInteger';
 import {
-  findPatchWarnings,
+  groupFixturesByUniverse,
+  listSpans,
+  type FixturesByUniverse,
+} from './slotSpans';
+import {sortByInteger, sortByKeys} from './sortByInteger';
+import {
+  createWarningFinder,
   groupWarningsByEntry,
   type PatchWarning,
 } from './warnings';
@@ -20,12 +23,12 @@ export const MAX_FIXTURE_COUNT = 20_000;
 export interface Patch {
   /** In order of import or creation. */
   fixtures: PatchFixture[];
-  /** Built on first use. It is the costliest part on Hermes, and counting or finding warnings needs none. */
+  /** The two indexes are built on first use, since counts and warnings need neither. */
   readonly fixturesById: Map<string, PatchFixture>;
+  readonly fixturesByUniverse: FixturesByUniverse;
   /** Those in which a fixture uses a slot, in ascending order. */
   universes: number[];
-  /** Ordered by first slot. */
-  spansByUniverse: Map<number, SlotSpan[]>;
+
   warnings: PatchWarning[];
   /** Has no key for a fixture without warnings. */
   warningsByEntryId: Map<string, PatchWarning[]>;
@@ -41,17 +44,33 @@ export function createPatch(
   entries: readonly PatchEntry[],
   fixtureTypes: FixtureTypesById,
 ): Patch {
-  const fixtures = resolvePatch(entries, fixtureTypes);
+  const resolveEntry = createFixtureResolver(fixtureTypes);
+  const {addSpan, findWarnings} = createWarningFinder();
+  const universes = new Set<number>();
+  const sortKeys = new Uint32Array(entries.length);
+  // The entries of a large show exceed the processor's cache, so each is read only once.
+  const unsortedFixtures = entries.map((entry, index) => {
+    const fixture = resolveEntry(entry);
+    sortKeys[index] = entry.sortIndex;
+    for (const span of listSpans(fixture)) {
+      universes.add(span.universe);
+      addSpan(span);
+    }
+    return fixture;
+  });
+  const fixtures = sortByKeys(unsortedFixtures, sortKeys);
+  const warnings = findWarnings();
   const getFixturesById = once(() => indexFixtures(fixtures));
-  const spansByUniverse = groupSpansByUniverse(fixtures);
-  const warnings = findPatchWarnings(spansByUniverse);
+  const getFixturesByUniverse = once(() => groupFixturesByUniverse(fixtures));
   return {
     fixtures,
     get fixturesById() {
       return getFixturesById();
     },
-    universes: sortByInteger([...spansByUniverse.keys()], universe => universe),
-    spansByUniverse,
+    get fixturesByUniverse() {
+      return getFixturesByUniverse();
+    },
+    universes: sortByInteger([...universes], universe => universe),
     warnings,
     warningsByEntryId: groupWarningsByEntry(warnings),
   };

@@ -13,6 +13,7 @@ import {
   type PatchFixture,
 } from './PatchFixture';
 import type {BreakAddress, PatchEntry} from './records';
+import {listSpans} from './slotSpans';
 
 function excludeEntries(
   patch: Patch,
@@ -78,7 +79,7 @@ export function suggestAddresses(
 ): BreakAddress[] | null {
   const otherFixtures = excludeEntries(patch, [draft]);
   const addresses: BreakAddress[] = [];
-  for (const span of resolveFixture(draft, fixtureTypes).spans) {
+  for (const span of listSpans(resolveFixture(draft, fixtureTypes))) {
     const placedBreaks = resolveFixture({...draft, addresses}, fixtureTypes);
     const address =
       span.footprint &&

@@ -3,6 +3,7 @@ import {buildPatch, TEST_TYPES, type EntrySpec} from '../../test/patchBuilders';
 import {formatAddress} from './address';
 import {suggestAddresses, suggestRunStart} from './draftPatch';
 import {findNextFreeAddress, findNextFreeSlot} from './freeAddresses';
+import {listUniverseSpans} from './slotSpans';
 
 const FULL_UNIVERSE = times(32, index => `1/${index * 16 + 1}`);
 const UNKNOWN_TYPE = {fixtureTypeId: null};
@@ -17,9 +18,11 @@ test.each<[string, EntrySpec[], number | null]>([
     null,
   ],
 ])('the next free slot %s', (_name, specs, expected) => {
-  expect(findNextFreeSlot(buildPatch(...specs).spansByUniverse.get(1)!)).toBe(
-    expected,
-  );
+  expect(
+    findNextFreeSlot(
+      listUniverseSpans(buildPatch(...specs).fixturesByUniverse, 1),
+    ),
+  ).toBe(expected);
 });
 
 test('the next free address skips a universe with too little room', () => {

@@ -1,13 +1,14 @@
 import clamp from 'lodash-es/clamp';
 import minBy from 'lodash-es/minBy';
 import {MAX_UNIVERSE, SLOT_COUNT, type DmxAddress} from './address';
+import type {PatchFixture} from './PatchFixture';
 import {
-  groupSpansByUniverse,
-  type PatchFixture,
+  countSlots,
+  groupFixturesByUniverse,
+  listUniverseSpans,
+  type SlotRange,
   type SlotSpan,
-} from './PatchFixture';
-
-export type SlotRange = Pick<SlotSpan, 'firstSlot' | 'lastSlot'>;
+} from './slotSpans';
 
 /**
  * Returns the unused ranges of a universe. spans are ordered by first slot.
@@ -34,10 +35,6 @@ export function listFreeRanges(spans: readonly SlotSpan[]): SlotRange[] {
   return ranges;
 }
 
-export function countSlots({firstSlot, lastSlot}: SlotRange): number {
-  return lastSlot - firstSlot + 1;
-}
-
 /** Returns the slot after the last fixture, or else the first unused slot. Null when there is none. */
 export function findNextFreeSlot(spans: readonly SlotSpan[]): number | null {
   const ranges = listFreeRanges(spans);
@@ -57,9 +54,9 @@ export function findNearestFreeAddress(
   near: DmxAddress,
   slotCount: number,
 ): DmxAddress | null {
-  const spansByUniverse = groupSpansByUniverse(fixtures);
+  const fixturesByUniverse = groupFixturesByUniverse(fixtures);
   if (slotCount > SLOT_COUNT) {
-    const universe = [...spansByUniverse.keys()].reduce(
+    const universe = [...fixturesByUniverse.keys()].reduce(
       (first, used) => Math.max(first, used + 1),
       near.universe,
     );
@@ -67,7 +64,9 @@ export function findNearestFreeAddress(
   }
   for (let universe = near.universe; universe <= MAX_UNIVERSE; universe++) {
     const target = universe === near.universe ? near.address : 1;
-    const candidates = listFreeRanges(spansByUniverse.get(universe) ?? [])
+    const candidates = listFreeRanges(
+      listUniverseSpans(fixturesByUniverse, universe),
+    )
       .filter(range => countSlots(range) >= slotCount)
       .map(range =>
         clamp(target, range.firstSlot, range.lastSlot - slotCount + 1),
@@ -88,9 +87,11 @@ export function findNextFreeAddress(
   firstUniverse: number,
   slotCount: number,
 ): DmxAddress | null {
-  const spansByUniverse = groupSpansByUniverse(fixtures);
+  const fixturesByUniverse = groupFixturesByUniverse(fixtures);
   for (let universe = firstUniverse; universe <= MAX_UNIVERSE; universe++) {
-    const range = listFreeRanges(spansByUniverse.get(universe) ?? []).at(-1);
+    const range = listFreeRanges(
+      listUniverseSpans(fixturesByUniverse, universe),
+    ).at(-1);
     if (
       range?.lastSlot === SLOT_COUNT &&
       countSlots(range) >= Math.min(slotCount, SLOT_COUNT)

@@ -1,6 +1,7 @@
 import type {ChannelDefinition, ModeChannel} from '../fixtures/FixtureType';
 import type {DmxAddress} from './address';
-import type {PatchFixture, SlotSpan} from './PatchFixture';
+import type {PatchFixture} from './PatchFixture';
+import {listSpans, type SlotSpan} from './slotSpans';
 
 export interface SlotOwner {
   fixture: PatchFixture;
@@ -40,7 +41,7 @@ export function findSlotOwners(
   {universe, address}: DmxAddress,
 ): SlotOwner[] {
   return fixtures.flatMap(fixture =>
-    fixture.spans
+    listSpans(fixture)
       .filter(
         span =>
           span.universe === universe &&

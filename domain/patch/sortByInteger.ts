@@ -23,31 +23,44 @@ function sortByDigit(
   return sortedIndexes;
 }
 
-/** A stable radix sort by an unsigned 32-bit key, in linear time. A comparator is about ten times slower on Hermes. */
+/** Returns the indexes of keys in ascending order of key. It is a stable radix sort, in linear time. */
+export function sortIndexesByKey(keys: Uint32Array): Uint32Array {
+  const count = keys.length;
+  let indexes: Uint32Array = new Uint32Array(count);
+  let isSorted = true;
+  let maxKey = 0;
+  for (let index = 0; index < count; index++) {
+    indexes[index] = index;
+    if (keys[index] < maxKey) {
+      isSorted = false;
+    } else {
+      maxKey = keys[index];
+    }
+  }
+  for (let shift = 0; !isSorted && 2 ** shift <= maxKey; shift += DIGIT_BITS) {
+    indexes = sortByDigit(indexes, keys, shift);
+  }
+  return indexes;
+}
+
+/** keys holds the key of each item. */
+export function sortByKeys<Item>(
+  items: readonly Item[],
+  keys: Uint32Array,
+): Item[] {
+  const indexes = sortIndexesByKey(keys);
+  return items.map((_, position) => items[indexes[position]]);
+}
+
+/** A stable sort by an unsigned 32-bit key. A comparator is about ten times slower on Hermes. */
 export function sortByInteger<Item>(
   items: readonly Item[],
   getKey: (item: Item) => number,
 ): Item[] {
   const count = items.length;
   const keys = new Uint32Array(count);
-  let indexes: Uint32Array = new Uint32Array(count);
-  let isSorted = true;
-  let maxKey = 0;
   for (let index = 0; index < count; index++) {
-    const key = getKey(items[index]) >>> 0;
-    keys[index] = key;
-    indexes[index] = index;
-    if (key < maxKey) {
-      isSorted = false;
-    } else {
-      maxKey = key;
-    }
+    keys[index] = getKey(items[index]);
   }
-  if (isSorted) {
-    return items.slice();
-  }
-  for (let shift = 0; 2 ** shift <= maxKey; shift += DIGIT_BITS) {
-    indexes = sortByDigit(indexes, keys, shift);
-  }
-  return items.map((_, position) => items[indexes[position]]);
+  return sortByKeys(items, keys);
 }

@@ -1,60 +1,83 @@
 import {createNaturalKey} from '../text/naturalOrder';
 import {getAbsoluteAddress} from './address';
 import {getTypeName, type PatchFixture} from './PatchFixture';
+import {sortByKeys} from './sortByInteger';
 
-/** Null sorts last in both directions. */
-type SortValue = string | number | null;
+/** The rank of a fixture that has no value. Every other rank is greater. */
+const NO_VALUE_RANK = 0;
+const OPTIONAL_INTEGER_PATTERN = /^\d{0,9}$/;
 
-function createTextValue(text: string, tieBreaker = ''): SortValue {
-  return text === '' ? null : createNaturalKey(`${text}\u0000${tieBreaker}`);
+/** Returns an integer for each fixture, whose order is that of the fixtures' values. */
+type Ranker = (fixtures: readonly PatchFixture[]) => number[];
+
+function rankTexts(texts: string[]): number[] {
+  if (texts.every(text => OPTIONAL_INTEGER_PATTERN.test(text))) {
+    return texts.map(text => (text === '' ? NO_VALUE_RANK : Number(text) + 1));
+  }
+  const keysByText = new Map([['', '']]);
+  for (const text of texts) {
+    if (!keysByText.has(text)) {
+      keysByText.set(text, createNaturalKey(text));
+    }
+  }
+  const ranksByKey = new Map<string, number>();
+  [...keysByText.values()]
+    .sort()
+    .forEach((key, rank) => ranksByKey.set(key, rank));
+  return texts.map(text => ranksByKey.get(keysByText.get(text)!)!);
 }
 
-const SORT_VALUE_GETTERS = {
-  number: ({entry}) => createTextValue(entry.fixtureNumber),
-  address: ({entry}) =>
-    entry.addresses.length > 0 ? getAbsoluteAddress(entry.addresses[0]) : null,
-  label: ({entry}) => createTextValue(entry.label),
-  type: fixture =>
-    createTextValue(getTypeName(fixture), fixture.entry.fixtureNumber),
-  position: ({entry}) => createTextValue(entry.positionName, entry.unitNumber),
-  circuit: ({entry}) => createTextValue(entry.circuit, entry.fixtureNumber),
-} satisfies Record<string, (fixture: PatchFixture) => SortValue>;
+function createTextRanker(getText: (fixture: PatchFixture) => string): Ranker {
+  return fixtures => rankTexts(fixtures.map(getText));
+}
 
-export type SortKey = keyof typeof SORT_VALUE_GETTERS;
+const rankAddresses: Ranker = fixtures =>
+  fixtures.map(({entry: {addresses}}) =>
+    addresses.length > 0 ? getAbsoluteAddress(addresses[0]) : NO_VALUE_RANK,
+  );
+const rankNumbers = createTextRanker(({entry}) => entry.fixtureNumber);
 
-export const SORT_KEYS = Object.keys(SORT_VALUE_GETTERS) as SortKey[];
+/** The second ranker of a key breaks the ties of the first. */
+const RANKERS = {
+  number: [rankNumbers],
+  address: [rankAddresses],
+  label: [createTextRanker(({entry}) => entry.label)],
+  type: [createTextRanker(getTypeName), rankNumbers],
+  position: [
+    createTextRanker(({entry}) => entry.positionName),
+    createTextRanker(({entry}) => entry.unitNumber),
+  ],
+  circuit: [createTextRanker(({entry}) => entry.circuit), rankNumbers],
+};
+
+export type SortKey = keyof typeof RANKERS;
+export const SORT_KEYS = Object.keys(RANKERS) as SortKey[];
 
 export interface SortOrder {
   key: SortKey;
   isDescending?: boolean;
 }
 
-/** A stable, natural sort. Fixtures with no value for the key come last. */
+function sortByRank(
+  fixtures: readonly PatchFixture[],
+  ranks: number[],
+  isDescending: boolean,
+): PatchFixture[] {
+  const lastKey = ranks.reduce((max, rank) => Math.max(max, rank), 0) + 1;
+  const keys = ranks.map(rank =>
+    isDescending || rank === NO_VALUE_RANK ? lastKey - rank : rank,
+  );
+  return sortByKeys(fixtures, new Uint32Array(keys));
+}
+
+/** A stable, natural sort. Fixtures with no value for the key come last in both directions. */
 export function sortFixtures(
   fixtures: readonly PatchFixture[],
-  {key, isDescending}: SortOrder,
+  {key, isDescending = false}: SortOrder,
 ): PatchFixture[] {
-  const direction = isDescending ? -1 : 1;
-
-  function compareValues(first: SortValue, second: SortValue): number {
-    if (first === second) {
-      return 0;
-    }
-    if (first === null || second === null) {
-      return first === null ? 1 : -1;
-    }
-    return first < second ? -direction : direction;
-  }
-
-  return fixtures
-    .map((fixture, index) => ({
-      fixture,
-      index,
-      value: SORT_VALUE_GETTERS[key](fixture),
-    }))
-    .sort(
-      (first, second) =>
-        compareValues(first.value, second.value) || first.index - second.index,
-    )
-    .map(({fixture}) => fixture);
+  return RANKERS[key].reduceRight(
+    (sorted, rankFixtures) =>
+      sortByRank(sorted, rankFixtures(sorted), isDescending),
+    [...fixtures],
+  );
 }

@@ -1,5 +1,6 @@
-import {SLOT_COUNT} from './address';
-import type {SlotSpan} from './PatchFixture';
+import {SLOT_COUNT, splitAbsoluteAddress} from './address';
+import type {SlotSpan} from './slotSpans';
+import {sortIndexesByKey} from './sortByInteger';
 
 /** Screens and reports name this many warnings of a fixture, and then say that there are more. */
 export const MAX_LISTED_WARNING_COUNT = 3;
@@ -22,64 +23,91 @@ export interface OverflowWarning {
 
 export type PatchWarning = OverlapWarning | OverflowWarning;
 
-/** span starts inside earlierSpan. */
+/**
+ * Spans as parallel arrays, with slots as absolute addresses. Visiting thousands
+ * of span objects in address order would miss the processor's cache on each one.
+ */
+interface SpanColumns {
+  entryIds: string[];
+  starts: number[];
+  ends: number[];
+}
+
+/** The span at index starts inside the one at earlierIndex. */
 function createOverlap(
-  span: SlotSpan,
-  earlierSpan: SlotSpan,
-  maxSlot: number,
+  {entryIds, starts, ends}: SpanColumns,
+  index: number,
+  earlierIndex: number,
 ): OverlapWarning {
+  const {universe, address} = splitAbsoluteAddress(starts[index]);
   return {
     kind: 'overlap',
-    entryId: span.entryId,
-    otherEntryId: earlierSpan.entryId,
-    universe: span.universe,
-    firstSlot: span.firstSlot,
-    lastSlot: Math.min(earlierSpan.lastSlot, maxSlot),
+    entryId: entryIds[index],
+    otherEntryId: entryIds[earlierIndex],
+    universe,
+    firstSlot: address,
+    lastSlot:
+      address + Math.min(ends[index], ends[earlierIndex]) - starts[index],
   };
 }
 
 /**
- * spans belong to one universe and are ordered by first slot. Each is compared
- * with the two earlier spans that end last, so thousands of fixtures on one
- * address cost linear time, and each of them still gets a warning.
+ * Compares each span with the two earlier spans that end last, so thousands of
+ * fixtures on one address cost linear time, and each of them still gets a warning.
  */
-function appendUniverseWarnings(
-  spans: readonly SlotSpan[],
-  warnings: PatchWarning[],
-): void {
-  let furthest: SlotSpan | undefined;
-  let secondFurthest: SlotSpan | undefined;
-  for (const span of spans) {
-    const {entryId, firstSlot, lastSlot} = span;
-    const lastValidSlot = Math.min(lastSlot, SLOT_COUNT);
-    if (lastSlot > lastValidSlot) {
-      warnings.push({kind: 'overflow', entryId, endAddress: lastSlot});
+function findOverlaps(columns: SpanColumns): OverlapWarning[] {
+  const {starts, ends} = columns;
+  const indexes = sortIndexesByKey(new Uint32Array(starts));
+  const spanCount = indexes.length;
+  const overlaps: OverlapWarning[] = [];
+  let furthestIndex = indexes[0];
+  let secondIndex: number | undefined;
+  for (let position = 1; position < spanCount; position++) {
+    const index = indexes[position];
+    if (ends[furthestIndex] >= starts[index]) {
+      overlaps.push(createOverlap(columns, index, furthestIndex));
     }
-    if (firstSlot > lastValidSlot) {
-      continue;
+    if (secondIndex !== undefined && ends[secondIndex] >= starts[index]) {
+      overlaps.push(createOverlap(columns, index, secondIndex));
     }
-    if (furthest && furthest.lastSlot >= firstSlot) {
-      warnings.push(createOverlap(span, furthest, lastValidSlot));
-    }
-    if (secondFurthest && secondFurthest.lastSlot >= firstSlot) {
-      warnings.push(createOverlap(span, secondFurthest, lastValidSlot));
-    }
-    if (!furthest || lastSlot > furthest.lastSlot) {
-      secondFurthest = furthest;
-      furthest = span;
-    } else if (!secondFurthest || lastSlot > secondFurthest.lastSlot) {
-      secondFurthest = span;
+    if (ends[index] > ends[furthestIndex]) {
+      secondIndex = furthestIndex;
+      furthestIndex = index;
+    } else if (secondIndex === undefined || ends[index] > ends[secondIndex]) {
+      secondIndex = index;
     }
   }
+  return overlaps;
 }
 
-/** Returns one warning for each overflow, and one for each overlapping pair that is compared. */
-export function findPatchWarnings(
-  spansByUniverse: ReadonlyMap<number, readonly SlotSpan[]>,
-): PatchWarning[] {
-  const warnings: PatchWarning[] = [];
-  spansByUniverse.forEach(spans => appendUniverseWarnings(spans, warnings));
-  return warnings;
+/** Takes the spans of a patch in any order. */
+export function createWarningFinder() {
+  const overflows: PatchWarning[] = [];
+  const entryIds: string[] = [];
+  const starts: number[] = [];
+  const ends: number[] = [];
+  // Metro turns each use of an import into a require call.
+  const slotCount = SLOT_COUNT;
+
+  function addSpan({entryId, universe, firstSlot, lastSlot}: SlotSpan): void {
+    const isOverflow = lastSlot > slotCount;
+    if (isOverflow) {
+      overflows.push({kind: 'overflow', entryId, endAddress: lastSlot});
+    }
+    if (firstSlot <= slotCount) {
+      const universeOffset = (universe - 1) * slotCount;
+      entryIds.push(entryId);
+      starts.push(universeOffset + firstSlot);
+      ends.push(universeOffset + (isOverflow ? slotCount : lastSlot));
+    }
+  }
+
+  /** Returns one warning for each overflow, and then one for each overlapping pair that is compared. */
+  function findWarnings(): PatchWarning[] {
+    return overflows.concat(findOverlaps({entryIds, starts, ends}));
+  }
+
+  return {addSpan, findWarnings};
 }
 
 function swapEntries(overlap: OverlapWarning): OverlapWarning {

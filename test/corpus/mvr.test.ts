@@ -3,7 +3,7 @@ import omit from 'lodash-es/omit';
 import {createMemoryFileStore} from '../../dev/stand-ins/core/MemoryFileStore';
 import {findMode} from '../../domain/fixtures/FixtureType';
 import type {ShowContents} from '../../domain/imports/ShowContents';
-import {resolvePatch} from '../../domain/patch/PatchFixture';
+import {createPatch} from '../../domain/patch/Patch';
 import {createTask} from '../../domain/tasks/Task';
 import {openArchive} from '../../formats/archive/openArchive';
 import {readMvr} from '../../formats/mvr/readMvr';
@@ -34,7 +34,7 @@ const expectedScenes =
   readCorpusJson<Record<string, {rows: ExpectedRow[]}>>('mvr/expected.json');
 
 function listFixtures({patchEntries, fixtureTypes}: ShowContents) {
-  return resolvePatch(patchEntries, keyBy(fixtureTypes, 'id'));
+  return createPatch(patchEntries, keyBy(fixtureTypes, 'id')).fixtures;
 }
 
 function describePatch(contents: ShowContents) {

@@ -5,6 +5,7 @@ import {useIntl} from 'react-intl';
 import {List} from '../../components/List';
 import {StateView} from '../../components/states/StateView';
 import {listLabeledChannels} from '../../domain/network/viewer/fixtureValues';
+import {listSpans} from '../../domain/patch/slotSpans';
 import {useNavigation} from '../../helpers/navigation';
 import {FixtureValues} from './FixtureValues';
 import {messages} from './messages';
@@ -22,7 +23,8 @@ export function FixtureList({viewer, ...selection}: SlotSelection) {
     () =>
       sortBy(
         fixtures,
-        ({spans}) => spans.find(span => span.universe === universe)?.address,
+        fixture =>
+          listSpans(fixture).find(span => span.universe === universe)?.address,
       ).map(fixture => ({
         fixture,
         channels: listLabeledChannels(fixture, universe),

@@ -30,9 +30,7 @@ export function useUniversePatch(target: NetworkUniverse) {
   const universe = getShowUniverse(target, firstArtNetUniverse);
 
   return useMemo(() => {
-    const fixtures = patch.fixtures.filter(({spans}) =>
-      spans.some(span => span.universe === universe),
-    );
+    const fixtures = patch.fixturesByUniverse.get(universe) ?? [];
     const findOwners = (slotIndex: number) =>
       findSlotOwners(fixtures, {universe, address: slotIndex + 1});
     return {

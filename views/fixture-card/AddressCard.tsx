@@ -9,11 +9,9 @@ import {Touchable} from '../../components/Touchable';
 import {listOnSwitches} from '../../domain/dip/dipSwitches';
 import {getFixtureTypeTitle} from '../../domain/fixtures/FixtureType';
 import {formatAddress, getAbsoluteAddress} from '../../domain/patch/address';
-import {
-  formatSlotRange,
-  type PatchFixture,
-} from '../../domain/patch/PatchFixture';
+import {type PatchFixture} from '../../domain/patch/PatchFixture';
 import type {BreakAddress} from '../../domain/patch/records';
+import {formatSlotRange, listSpans} from '../../domain/patch/slotSpans';
 import {useNavigation} from '../../helpers/navigation';
 import {spacing} from '../../helpers/tokens';
 import {messages} from './messages';
@@ -84,7 +82,7 @@ function BreakReadout({
   const {formatMessage} = useIntl();
   const {openScreen} = useNavigation();
   const {dmxBreak, universe, address} = start;
-  const span = fixture.spans.find(other => other.dmxBreak === dmxBreak);
+  const span = listSpans(fixture).find(other => other.dmxBreak === dmxBreak);
   const footprint = span?.footprint ?? undefined;
   const largeStyle =
     useWindowDimensions().width >= TABLET_ADDRESS_MIN_WINDOW_WIDTH

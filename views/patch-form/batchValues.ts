@@ -48,7 +48,7 @@ export function getDefaultStartAddress(
 ): string {
   const address = findNextFreeAddress(
     fixtures,
-    universe ?? fixtures.at(-1)?.spans[0]?.universe ?? 1,
+    universe ?? fixtures.at(-1)?.entry.addresses[0]?.universe ?? 1,
     footprint,
   );
   return address ? formatAddress(address) : '';

@@ -2,7 +2,8 @@ import keyBy from 'lodash-es/keyBy';
 import type {FixtureType} from '../../../domain/fixtures/FixtureType';
 import type {ImportedShow} from '../../../domain/imports/ShowContents';
 import type {DmxAddress} from '../../../domain/patch/address';
-import {getTypeName, resolvePatch} from '../../../domain/patch/PatchFixture';
+import {createPatch} from '../../../domain/patch/Patch';
+import {getTypeName} from '../../../domain/patch/PatchFixture';
 import {createTask} from '../../../domain/tasks/Task';
 import {readGdtf} from '../../../formats/gdtf/readGdtf';
 import {identifyFile} from '../../../formats/identifyFile';
@@ -43,7 +44,7 @@ function describeAddress([first]: (DmxAddress | undefined)[]) {
 }
 
 function describeShow({contents, unreadableFiles}: ImportedShow) {
-  const fixtures = resolvePatch(
+  const {fixtures} = createPatch(
     contents.patchEntries,
     keyBy(contents.fixtureTypes, 'id'),
   );

@@ -25,13 +25,13 @@ export interface ChannelValue {
 
 /** Returns the fixture's channels on a show universe, in slot order. Repeated labels are numbered. */
 export function listLabeledChannels(
-  {mode, fixtureType, spans}: PatchFixture,
+  {mode, fixtureType, entry}: PatchFixture,
   universe: number,
 ): LabeledChannel[] {
   if (!mode || !fixtureType) {
     return [];
   }
-  const channels = locateChannels(mode.channels, spans, universe).map(
+  const channels = locateChannels(mode.channels, entry.addresses, universe).map(
     ({channel, slotIndexes}) => {
       const definition =
         fixtureType.channelDefinitions[channel.definitionIndex];

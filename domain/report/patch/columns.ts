@@ -2,13 +2,13 @@ import {getFixtureTypeTitle} from '../../fixtures/FixtureType';
 import type {Patch} from '../../patch/Patch';
 import {
   formatAddresses,
-  formatSlotRange,
   getFixtureTitle,
   getTypeName,
   type PatchFixture,
   type TypeIssue,
 } from '../../patch/PatchFixture';
 import type {PatchEntry} from '../../patch/records';
+import {formatSlotRange, listSpans} from '../../patch/slotSpans';
 import {
   MAX_LISTED_WARNING_COUNT,
   type PatchWarning,
@@ -71,8 +71,10 @@ function describeCheck({
     : text;
 }
 
-function getEndAddresses({spans}: PatchFixture): (number | null)[] {
-  return spans.map(span => (span.footprint === null ? null : span.lastSlot));
+function getEndAddresses(fixture: PatchFixture): (number | null)[] {
+  return listSpans(fixture).map(span =>
+    span.footprint === null ? null : span.lastSlot,
+  );
 }
 
 /** A spreadsheet would read 1/5 as a date, so it gets universe and address apart. */

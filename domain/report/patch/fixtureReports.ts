@@ -1,8 +1,9 @@
 import sumBy from 'lodash-es/sumBy';
 import {SLOT_COUNT} from '../../patch/address';
-import {countSlots, listFreeRanges} from '../../patch/freeAddresses';
+import {listFreeRanges} from '../../patch/freeAddresses';
 import type {Patch} from '../../patch/Patch';
 import type {PatchFixture} from '../../patch/PatchFixture';
+import {countSlots, listUniverseSpans} from '../../patch/slotSpans';
 import {sortFixtures} from '../../patch/sortFixtures';
 import type {Report, ReportSection} from '../Report';
 import {
@@ -65,7 +66,7 @@ export function createPatchSheet(source: PatchReportSource): Report {
   const sections = groups.map(({name, fixtures}) => {
     const count = describeCount(fixtures.length, 'fixture');
     const freeCount = sumBy(
-      listFreeRanges(patch.spansByUniverse.get(Number(name)) ?? []),
+      listFreeRanges(listUniverseSpans(patch.fixturesByUniverse, Number(name))),
       countSlots,
     );
     const isUsageKnown =

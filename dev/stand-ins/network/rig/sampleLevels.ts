@@ -7,7 +7,7 @@ import {
   type LabeledChannel,
 } from '../../../../domain/network/viewer/fixtureValues';
 import {SLOT_COUNT} from '../../../../domain/patch/address';
-import {resolvePatch} from '../../../../domain/patch/PatchFixture';
+import {createPatch} from '../../../../domain/patch/Patch';
 import {SAMPLE_FIXTURE_TYPES} from '../../../samples/sampleFixtureTypes';
 import {SAMPLE_PATCH_ENTRIES} from '../../../samples/show.sample';
 
@@ -65,7 +65,7 @@ function writeChannel(
 }
 
 const getLook = memoize((universe: number) => {
-  const fixtures = resolvePatch(
+  const {fixtures} = createPatch(
     SAMPLE_PATCH_ENTRIES,
     keyBy(SAMPLE_FIXTURE_TYPES, 'id'),
   );
