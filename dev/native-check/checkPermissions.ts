@@ -13,6 +13,8 @@ const REQUIREMENTS: Record<string, string[]> = {
   '@react-native-community/netinfo': [
     'android.permission.ACCESS_NETWORK_STATE',
   ],
+  // It links the location API, so App Store Connect requires a purpose string.
+  'react-native-device-info': ['NSLocationWhenInUseUsageDescription'],
   'react-native-haptic-feedback': ['android.permission.VIBRATE'],
   'react-native-image-picker': ['NSPhotoLibraryUsageDescription'],
   'react-native-share': ['NSPhotoLibraryAddUsageDescription'],
@@ -25,7 +27,7 @@ const REQUIREMENTS: Record<string, string[]> = {
   forUbiquityContainerIdentifier: [
     'com.apple.developer.ubiquity-container-identifiers',
   ],
-  NWBrowser: ['NSBonjourServices'],
+  getFreeDiskStorage: ['NSPrivacyAccessedAPICategoryDiskSpace'],
   'android.speech.SpeechRecognizer': ['android.speech.RecognitionService'],
 };
 
@@ -37,7 +39,7 @@ export function checkPermissions(): string[] {
   );
   const declarations = readAllText(
     ['android', 'ios', 'modules'],
-    /(AndroidManifest\.xml|Info\.plist|\.entitlements|Podfile)$/,
+    /(AndroidManifest\.xml|Info\.plist|\.entitlements|\.xcprivacy|Podfile)$/,
   );
   const declaredNames = new Set(declarations.match(/[\w.-]+/g));
 

@@ -36,6 +36,8 @@ export function createDefaultOptions(colors: NavigationColors): Options {
     statusBar: {backgroundColor: colors.bar, style: 'light'},
     navigationBar: {backgroundColor: colors.bar},
     topBar: {
+      // The bars are dark in both themes, so the system's materials on them must be too.
+      barStyle: 'black',
       background: {color: colors.bar},
       noBorder: true,
       elevation: 0,
@@ -48,6 +50,7 @@ export function createDefaultOptions(colors: NavigationColors): Options {
       rightButtonDisabledColor: colors.barTextMuted,
     },
     bottomTabs: {
+      barStyle: 'black',
       backgroundColor: colors.bar,
       titleDisplayMode: 'alwaysShow',
       // Preloading creates windows that have no scene on iOS.
