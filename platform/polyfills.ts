@@ -1,3 +1,4 @@
 // Hermes has no crypto.getRandomValues.
 import 'react-native-get-random-values';
 import './intlPolyfills';
+import './cacheLocaleLookups';
