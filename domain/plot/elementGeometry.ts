@@ -75,6 +75,15 @@ export function getSymbolCorners(
   );
 }
 
+export function getUnrotatedBounds(
+  symbol: SymbolElement,
+  metersPerUnit: number,
+): Bounds {
+  return getPointsBounds(
+    getSymbolCorners({...symbol, rotationDeg: 0}, metersPerUnit),
+  );
+}
+
 export function getPortPosition(
   symbol: SymbolElement,
   port: Port,

@@ -8,10 +8,10 @@ import {rotateElements} from './edits/transformElements';
 import {
   getCableBendPoint,
   getElementBounds,
-  getSymbolCorners,
+  getUnrotatedBounds,
 } from './elementGeometry';
 import type {CableElement, PlotElement, RunElement} from './elements';
-import {getPointsBounds, mergeBounds} from './geometry/bounds';
+import {mergeBounds} from './geometry/bounds';
 import {
   getDirectionDeg,
   getDistance,
@@ -65,9 +65,7 @@ function createRotationHandle(
       : undefined;
   const startDeg = symbol?.rotationDeg ?? 0;
   const {bottom} = symbol
-    ? getPointsBounds(
-        getSymbolCorners({...symbol, rotationDeg: 0}, metersPerUnit),
-      )
+    ? getUnrotatedBounds(symbol, metersPerUnit)
     : mergeBounds(
         selection.map(element => getElementBounds(element, metersPerUnit)),
       );

@@ -2,7 +2,7 @@ import minBy from 'lodash-es/minBy';
 import {
   getCenterline,
   getRunWidthUnits,
-  getSymbolCorners,
+  getUnrotatedBounds,
 } from './elementGeometry';
 import type {PlotElement, SymbolElement} from './elements';
 import {
@@ -22,7 +22,7 @@ import type {Figure, Scene} from './Scene';
 /** A line that crosses a symbol larger than this, such as an overhead frame, is picked first. */
 const LARGE_SYMBOL_METERS = 1.2;
 
-/** A touch on the plot. tolerance is the reach of a finger in plot units. */
+/** A touch on the plot. tolerance is the hit radius in plot units. */
 export interface Touch {
   point: Point;
   tolerance: number;
@@ -62,11 +62,8 @@ export function isOnSymbol(
   {point, tolerance}: Touch,
   metersPerUnit: number,
 ): boolean {
-  const uprightBounds = getPointsBounds(
-    getSymbolCorners({...symbol, rotationDeg: 0}, metersPerUnit),
-  );
   return containsPoint(
-    uprightBounds,
+    getUnrotatedBounds(symbol, metersPerUnit),
     rotatePoint(point, -symbol.rotationDeg, symbol),
     tolerance,
   );

@@ -52,3 +52,7 @@ const profiles = {
 export type RunProfileId = keyof typeof profiles;
 export const RUN_PROFILES: Record<RunProfileId, RunProfile> = profiles;
 export const RUN_PROFILE_IDS = Object.keys(profiles) as RunProfileId[];
+
+export function isRigging({profileId}: {profileId: RunProfileId}): boolean {
+  return RUN_PROFILES[profileId].mount === 'rigging';
+}

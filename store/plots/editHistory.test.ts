@@ -163,6 +163,14 @@ test('any sequence of edits leaves no dangling reference, and undoes to the star
   );
 });
 
+test('an edit that changes nothing is no undo step', async () => {
+  const {history, edit} = await openHistory();
+
+  edit(plot => plot);
+
+  expect(history.status.getValue().canUndo).toBe(false);
+});
+
 test('a new edit discards the steps that could be redone', async () => {
   const {history, edit} = await openHistory();
   edit(plot => ({...plot, notes: 'First'}));

@@ -19,7 +19,7 @@ interface Step {
 
 export interface EditHistory {
   status: Observable<{canUndo: boolean; canRedo: boolean}>;
-  /** Saves batch as one undo step. */
+  /** Saves batch as one undo step. An empty batch is no step. */
   commit(batch: RecordBatch): void;
   /**
    * Both return false, and clear the history, when a record of the step has
@@ -86,6 +86,9 @@ export function createEditHistory(): AppThunk<EditHistory> {
     return {
       status,
       commit(batch) {
+        if (listBatchRecords(batch).length === 0) {
+          return;
+        }
         verifyVersions(batch);
         redoBatches = [];
         saveStep(batch);

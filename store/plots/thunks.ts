@@ -40,10 +40,12 @@ export function editPlot(
 ): AppThunk {
   return commitPlotBatch(history, plotId, (plot, context) => {
     const nextPlot = change(plot);
-    return {
-      plots: [nextPlot],
-      patchEntries: listRepositionedEntries(plot, nextPlot, context),
-    };
+    return nextPlot === plot
+      ? {}
+      : {
+          plots: [nextPlot],
+          patchEntries: listRepositionedEntries(plot, nextPlot, context),
+        };
   });
 }
 

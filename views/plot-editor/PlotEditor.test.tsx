@@ -1,3 +1,4 @@
+import {act} from '@testing-library/react-native';
 import {createLargePlot} from '../../dev/samples/plots/largePlot';
 import {
   createRun,
@@ -87,6 +88,42 @@ test('aligns the symbols inside a dragged box', async () => {
 
   expect(getPlot().elements).toEqual([matchPoint(0, 30), matchPoint(60, 30)]);
 });
+
+test('deletes the fixtures of a channel range that Find selected', async () => {
+  const {getPlot} = await openPlotEditor(
+    ['1', '2', '12'].map(fixtureNumber =>
+      createSymbol({symbolId: 'par', x: 0, y: 0, fixture: {fixtureNumber}}),
+    ),
+  );
+  await press('Find');
+  await fillField('Channel, label, address or position', '1-2');
+  await press('Select all 2');
+
+  await press('Delete');
+
+  expect(getPlot().elements).toMatchObject([{fixture: {fixtureNumber: '12'}}]);
+});
+
+test.each([
+  ['Paste', ['Copy']],
+  ['Patch', []],
+  ['Draw symbol', ['Show details', 'Drawn as']],
+  ['Import SVG', ['Show details', 'Drawn as']],
+])(
+  '%s opens the paywall after expiry',
+  async (buttonName, precedingButtonNames) => {
+    const {services} = await openPlotEditor([fixture]);
+    await act(async () => services.billing.setStatus('expired'));
+    await tapCanvas([0, 0]);
+    for (const name of precedingButtonNames) {
+      await press(name);
+    }
+
+    await press(buttonName);
+
+    expect(services.navigator.visibleScreenId.getValue()).toMatch('Paywall');
+  },
+);
 
 test('moves a run to a typed distance upstage', async () => {
   const {getPlot} = await openPlotEditor([pipe]);

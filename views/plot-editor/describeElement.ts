@@ -9,7 +9,7 @@ import {formatElementLength} from '../../domain/plot/handles';
 import {getRunLoad} from '../../domain/plot/loads';
 import {formatRunLoad, joinTexts} from '../../domain/plot/loadText';
 import {findAttachedRun, findElement} from '../../domain/plot/plotIndex';
-import {RUN_PROFILES} from '../../domain/plot/runProfiles';
+import {isRigging, RUN_PROFILES} from '../../domain/plot/runProfiles';
 import {isToScale} from '../../domain/plot/scale';
 import type {Scene} from '../../domain/plot/Scene';
 import {getSymbolFacts} from '../../domain/plot/symbolFacts';
@@ -17,84 +17,74 @@ import {formatLength} from '../../domain/units/length';
 import {intl} from '../../helpers/intl';
 import {inspectorMessages} from './inspector/messages';
 
-interface Description {
-  title: string;
-  subtitle: string;
+export function getElementTitle(
+  {context}: Scene,
+  element: PlotElement,
+): string {
+  switch (element.type) {
+    case 'symbol': {
+      const {fixtureNumber, label, typeName} = getSymbolFacts(element, context);
+      return `${fixtureNumber} ${label || typeName}`.trim();
+    }
+    case 'run':
+      return element.text || RUN_PROFILES[element.profileId].name;
+    case 'cable':
+      return element.text || CABLE_DEFINITIONS[element.cableType].name;
+    case 'label':
+      return element.text;
+  }
 }
 
-function describeSymbol(
+function getSymbolSubtitle(
   {plot, context, metersPerUnit}: Scene,
   symbol: SymbolElement,
-): Description {
-  const {fixtureNumber, label, typeName, entry, device} = getSymbolFacts(
-    symbol,
-    context,
-  );
+): string {
+  const {label, typeName, entry, device} = getSymbolFacts(symbol, context);
   const run = findAttachedRun(plot, symbol);
   const distance = formatLength(
     (symbol.runOffsetUnits ?? 0) * metersPerUnit,
     context.lengthUnit,
   );
-  return {
-    title: `${fixtureNumber} ${label || typeName}`.trim(),
-    subtitle: joinTexts([
-      run ? run.text || RUN_PROFILES[run.profileId].name : label && typeName,
-      run &&
-        isToScale(plot) &&
-        intl.formatMessage(inspectorMessages.distanceAlong, {distance}),
-      entry && formatAddresses(entry),
-      device?.ip,
-    ]),
-  };
+  return joinTexts([
+    run ? run.text || RUN_PROFILES[run.profileId].name : label && typeName,
+    run &&
+      isToScale(plot) &&
+      intl.formatMessage(inspectorMessages.distanceAlong, {distance}),
+    entry && formatAddresses(entry),
+    device?.ip,
+  ]);
 }
 
 function describeCableEnd(scene: Scene, {port}: CableEnd): string {
   const element = port && findElement(scene.plot, port.elementId);
   return element
-    ? describeElement(scene, element).title
+    ? getElementTitle(scene, element)
     : intl.formatMessage(inspectorMessages.looseEnd);
 }
 
-export function describeElement(
-  scene: Scene,
-  element: PlotElement,
-): Description {
+export function getElementSubtitle(scene: Scene, element: PlotElement): string {
   const {plot, context} = scene;
   switch (element.type) {
     case 'symbol':
-      return describeSymbol(scene, element);
-    case 'run': {
-      const {name, mount} = RUN_PROFILES[element.profileId];
-      return {
-        title: element.text || name,
-        subtitle: joinTexts([
-          element.text && name,
-          formatElementLength(scene, element),
-          mount === 'rigging' &&
-            isToScale(plot) &&
-            formatRunLoad(
-              getRunLoad(plot, element, context),
-              context.lengthUnit,
-            ),
-        ]),
-      };
-    }
+      return getSymbolSubtitle(scene, element);
+    case 'run':
+      return joinTexts([
+        element.text && RUN_PROFILES[element.profileId].name,
+        formatElementLength(scene, element),
+        isRigging(element) &&
+          isToScale(plot) &&
+          formatRunLoad(getRunLoad(plot, element, context), context.lengthUnit),
+      ]);
     case 'cable': {
       const [from, to] = element.points.map(end =>
         describeCableEnd(scene, end),
       );
-      return {
-        title: element.text || CABLE_DEFINITIONS[element.cableType].name,
-        subtitle: joinTexts([
-          formatElementLength(scene, element),
-          intl.formatMessage(inspectorMessages.cableEnds, {from, to}),
-        ]),
-      };
+      return joinTexts([
+        formatElementLength(scene, element),
+        intl.formatMessage(inspectorMessages.cableEnds, {from, to}),
+      ]);
     }
     case 'label':
-      return {
-        title: element.text,
-        subtitle: intl.formatMessage(inspectorMessages.label),
-      };
+      return intl.formatMessage(inspectorMessages.label);
   }
 }

@@ -81,9 +81,6 @@ test('patches the fixtures added to a run at the next free numbers and addresses
   await press('Place');
 
   await press('Patch 2 fixtures');
-  await press('Fixture');
-  await press(new RegExp(`^${dimmer.name}`));
-  await press(/^8-bit/);
   await press('Add to patch');
 
   const entries = getPlot()
@@ -103,4 +100,19 @@ test('patches the fixtures added to a run at the next free numbers and addresses
       addresses: [{universe: 1, address: 3}],
     },
   ]);
+});
+
+test('places a tray fixture once when Redo has already restored it', async () => {
+  const {getPlot} = await openPlotEditor([], showRecords);
+  await press('1 to place');
+  await press('7 Key');
+  await tapCanvas([0, 0]);
+  await press('Undo');
+  await press('Choose a symbol');
+  await press('7 Key');
+  await press('Redo');
+
+  await tapCanvas([50, 50]);
+
+  expect(getPlot().elements).toHaveLength(1);
 });

@@ -1,7 +1,7 @@
 import partition from 'lodash-es/partition';
-import {getSymbolCorners} from '../elementGeometry';
+import {getUnrotatedBounds} from '../elementGeometry';
 import {isSymbol, type PlotElement} from '../elements';
-import {expandBounds, getPointsBounds, mergeBounds} from '../geometry/bounds';
+import {expandBounds, mergeBounds} from '../geometry/bounds';
 import {
   createCircle,
   createPolyline,
@@ -61,11 +61,9 @@ function createFrames(
   {viewport, labels}: Overlay,
 ): Path[] {
   if (element.type === 'symbol') {
-    const uprightBounds = getPointsBounds(
-      getSymbolCorners({...element, rotationDeg: 0}, scene.metersPerUnit),
-    );
+    const bounds = getUnrotatedBounds(element, scene.metersPerUnit);
     const frame = createRoundedRectangle(
-      expandBounds(toOutputBounds(viewport, uprightBounds), FRAME_MARGIN),
+      expandBounds(toOutputBounds(viewport, bounds), FRAME_MARGIN),
       FRAME_MARGIN,
     );
     return [

@@ -18,7 +18,7 @@ import {getPose, projectPoint} from '../geometry/centerline';
 import {addPoints, movePoint, type Point} from '../geometry/point';
 import {getCableLengthMeters, getRunLengthMeters, getRunLoad} from '../loads';
 import {formatRunLoad, joinTexts} from '../loadText';
-import {RUN_PROFILES, type RunProfileId} from '../runProfiles';
+import {isRigging, RUN_PROFILES, type RunProfileId} from '../runProfiles';
 import {isToScale} from '../scale';
 import type {Figure, Scene} from '../Scene';
 import {DOWN, getAxisDirection, UP, type Label} from './Label';
@@ -60,11 +60,10 @@ function listRunTexts({plot, context}: Scene, run: RunElement): string[] {
 }
 
 function createRunLabel(scene: Scene, run: RunElement): Label {
-  const isRigging = RUN_PROFILES[run.profileId].mount === 'rigging';
   const texts = listRunTexts(scene, run);
   // Under a side position, one long line would reach past the edge of the plot.
   const lineTexts =
-    isRigging && !isCrossStageRun(run) ? texts : [joinTexts(texts)];
+    isRigging(run) && !isCrossStageRun(run) ? texts : [joinTexts(texts)];
   const label = {
     elementId: run.id,
     lines: lineTexts.map(text => ({text, ink: 'structure' as const})),
@@ -72,7 +71,7 @@ function createRunLabel(scene: Scene, run: RunElement): Label {
   const centerline = getCenterline(run);
   const middle = getPose(centerline, centerline.length / 2);
   const halfWidth = getRunWidthUnits(run, scene.metersPerUnit) / 2;
-  if (isRigging) {
+  if (isRigging(run)) {
     const lowerLeftEnd = minBy(getRunEnds(run), ({x, y}) => x - y)!;
     // Under the end of a run that descends, the label would cover it.
     const isAbove = middle.y > lowerLeftEnd.y + halfWidth;

@@ -1,6 +1,6 @@
 import type {PlotElement} from '../elements';
 import {createLayer, type Layer, type Plot} from '../records';
-import {RUN_PROFILES} from '../runProfiles';
+import {isRigging} from '../runProfiles';
 import {getSymbolDefinition} from '../symbols/catalog';
 import type {SymbolCategory} from '../symbols/SymbolDefinition';
 
@@ -21,9 +21,7 @@ function getDefaultLayerName(element: PlotElement): string {
         'Fixtures'
       );
     case 'run':
-      return RUN_PROFILES[element.profileId].mount === 'rigging'
-        ? 'Rigging'
-        : 'Venue';
+      return isRigging(element) ? 'Rigging' : 'Venue';
     case 'cable':
       return 'Cables';
     case 'label':
@@ -32,8 +30,8 @@ function getDefaultLayerName(element: PlotElement): string {
 }
 
 /**
- * Adds elements to the layer layerId, or else each to the layer named for its
- * kind. That layer is created or shown if needed, so no new element is invisible.
+ * Adds each element to the layer layerId, or else to its own layer, or else to the layer
+ * named for its kind. That layer is created or shown if needed, so no new element is invisible.
  */
 export function addElements(
   plot: Plot,
@@ -42,9 +40,11 @@ export function addElements(
 ): Plot {
   let {layers} = plot;
 
-  function prepareLayer(name: string): Layer {
+  function prepareLayer(element: PlotElement): Layer {
+    const name = getDefaultLayerName(element);
     const layer =
       layers.find(({id}) => id === layerId) ??
+      layers.find(({id}) => id === element.layerId) ??
       layers.find(other => other.name === name) ??
       createLayer(name);
     if (!layers.includes(layer)) {
@@ -61,7 +61,7 @@ export function addElements(
 
   const addedElements = elements.map(element => ({
     ...element,
-    layerId: prepareLayer(getDefaultLayerName(element)).id,
+    layerId: prepareLayer(element).id,
   }));
   return {...plot, layers, elements: [...plot.elements, ...addedElements]};
 }

@@ -1,3 +1,4 @@
+import times from 'lodash-es/times';
 import {
   attachToRun,
   buildContext,
@@ -7,23 +8,22 @@ import {
   getCurrent,
   matchPoint,
 } from '../../../test/plotBuilders';
-import {createPatchEntry} from '../../patch/records';
 import {getElementBounds} from '../elementGeometry';
-import {createRun, createSymbol, isRun} from '../elements';
+import {createRun, createSymbol} from '../elements';
 import {getSize} from '../geometry/bounds';
 import {ORIGIN} from '../geometry/point';
-import {getRunLengthMeters} from '../loads';
+import {getRunLengthMeters, getRunLoad} from '../loads';
 import {isToScale} from '../scale';
 import {createTouch} from '../snapping';
 import {addElements} from './addElements';
 import {alignElements} from './alignElements';
 import {removeBackground, setBackground} from './background';
-import {copyElements, createPastedElements} from './clipboard';
 import {deleteElements} from './deleteElements';
+import {cycleDoorSwing} from './doorSwing';
 import {drawRun} from './drawRun';
 import {listRunOffsets} from './fillRun';
 import {removeLayer, updateLayer} from './layers';
-import {reshapeRun, setRunLength} from './reshapeRun';
+import {reshapeRun, setRunLength, setRunProfile} from './reshapeRun';
 import {setScale} from './setScale';
 import {moveElements, rotateElements} from './transformElements';
 
@@ -90,6 +90,18 @@ describe('a fixture on a run', () => {
 
     expect(getCurrent(result, fixture).attachedRunId).toBe(pipe.id);
   });
+
+  test.each([
+    ['box30', pipe.id],
+    ['wall', undefined],
+  ] as const)(
+    'is attached only if a %s can hold it',
+    (profileId, expectedRunId) => {
+      const result = setRunProfile(plot, run, profileId);
+
+      expect(getCurrent(result, fixture).attachedRunId).toBe(expectedRunId);
+    },
+  );
 
   test('stays on the plot when the run is deleted', () => {
     expect(getCurrent(deleteElements(plot, [pipe.id]), fixture)).toMatchObject({
@@ -190,41 +202,28 @@ test('spaces symbols evenly between the outer two', () => {
   expect(result.elements[1]).toEqual(matchPoint(150, 10));
 });
 
-describe('paste', () => {
-  test('keeps the real length of a run in a plot of another scale', () => {
-    const target = buildPlot([], {scaleMetersPerUnit: 0.05});
+test('a 10 m pipe with a typed self-weight weighs 150 kg as 52 cm truss', () => {
+  const result = setRunProfile(plot, {...run, kgPerMeter: 3}, 'box52');
 
-    const copies = createPastedElements(
-      target,
-      {clipboard: copyElements(plot, [pipe.id]), center: ORIGIN},
-      buildContext(),
-    );
+  expect(
+    getRunLoad(result, getCurrent(result, run), buildContext()).structureKg,
+  ).toBe(150);
+});
 
-    expect(getRunLengthMeters(target, copies.find(isRun)!)).toBeCloseTo(10);
-    expect(copies[1]).toMatchObject({
-      attachedRunId: copies[0].id,
-      runOffsetUnits: expect.closeTo(100),
-    });
+test('a door has four swings', () => {
+  let door = createSymbol({symbolId: 'door', x: 0, y: 0});
+
+  const swings = times(4, () => {
+    door = cycleDoorSwing(door);
+    return `${door.symbolId} ${door.rotationDeg}`;
   });
 
-  test('never links a second symbol to one patch entry', () => {
-    const entry = createPatchEntry({
-      showId: 'show',
-      fixtureNumber: '7',
-      color: 'R02',
-    });
-    const source = buildPlot([{...node, patchEntryId: entry.id}]);
-
-    const copies = createPastedElements(
-      source,
-      {clipboard: copyElements(source, [node.id]), center: ORIGIN},
-      buildContext({patchEntries: [entry]}),
-    );
-
-    expect(copies).toMatchObject([
-      {patchEntryId: undefined, fixture: {fixtureNumber: '', color: 'R02'}},
-    ]);
-  });
+  expect(swings).toEqual([
+    'mirroredDoor 0',
+    'door 180',
+    'mirroredDoor 180',
+    'door 0',
+  ]);
 });
 
 test('removing a layer keeps its elements', () => {

@@ -15,8 +15,9 @@ import {
 } from '../geometry/point';
 import {listAttachedSymbols} from '../plotIndex';
 import type {Plot} from '../records';
+import {RUN_PROFILES, type RunProfileId} from '../runProfiles';
 import {getMetersPerUnit} from '../scale';
-import {attachSymbol} from './attachments';
+import {attachSymbol, detachSymbol} from './attachments';
 import {replaceElements} from './replaceElements';
 
 /** The depth of a new bend or curve, as a fraction of the distance between the ends. */
@@ -122,6 +123,25 @@ export function setRunShape(
     run,
     keepsPoints ? {runShape} : createRunGeometry(getRunEnds(run), runShape),
   );
+}
+
+/** Clears the typed self-weight of the former profile, and detaches symbols that the new one cannot hold. */
+export function setRunProfile(
+  plot: Plot,
+  run: RunElement,
+  profileId: RunProfileId,
+): Plot {
+  if (profileId === run.profileId) {
+    return plot;
+  }
+  const detachedSymbols =
+    RUN_PROFILES[profileId].mount === RUN_PROFILES[run.profileId].mount
+      ? []
+      : listAttachedSymbols(plot, run.id).map(detachSymbol);
+  return replaceElements(plot, [
+    {...run, profileId, kgPerMeter: undefined},
+    ...detachedSymbols,
+  ]);
 }
 
 /** Adds a point in the middle of the longest section. */

@@ -16,7 +16,7 @@ import {
 import {ORIGIN} from '../geometry/point';
 import {getCableLengthMeters, getRunLengthMeters} from '../loads';
 import {formatWatts, joinTexts} from '../loadText';
-import {RUN_PROFILES} from '../runProfiles';
+import {isRigging, RUN_PROFILES} from '../runProfiles';
 import {DEFAULT_METERS_PER_UNIT, isToScale} from '../scale';
 import type {Scene} from '../Scene';
 import {getSymbolFacts, isConventional} from '../symbolFacts';
@@ -73,9 +73,7 @@ function listLineEntries(
 ): LegendEntry[] {
   const formatTotal = (meters: number) =>
     isToScale(plot) ? `${formatLength(meters, context.lengthUnit)} in all` : '';
-  const riggingRuns = elements
-    .filter(isRun)
-    .filter(run => RUN_PROFILES[run.profileId].mount === 'rigging');
+  const riggingRuns = elements.filter(isRun).filter(isRigging);
   return [
     ...Object.values(groupBy(riggingRuns, run => run.profileId)).map(runs => ({
       sample: createRun({

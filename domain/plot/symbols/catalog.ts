@@ -51,6 +51,14 @@ export const getArtworkBounds = memoize(
     ),
 );
 
+/** True for a tungsten theatre fixture, which is patched as the dimmer that powers it. */
+export function isDimmerLoad(symbolId: string): boolean {
+  return (
+    getSymbolDefinition(symbolId).category === 'theatre' &&
+    symbolId !== 'ledProfile'
+  );
+}
+
 export function isPowerSource(symbolId: string): boolean {
   return getSymbolDefinition(symbolId).category === 'power';
 }

@@ -22,6 +22,16 @@ export const SET_SYMBOLS = defineSymbols({category: 'set'}, [
     },
   },
   {
+    id: 'mirroredDoor',
+    name: 'Door, other hand',
+    mount: 'wall',
+    artwork: {
+      mask: drawBox(900, OPENING_DEPTH),
+      body: drawBox(40, 900, 430, 450),
+      detail: 'M-450 0A900 900 0 0 0 410 899',
+    },
+  },
+  {
     id: 'window',
     name: 'Window',
     mount: 'wall',

@@ -20,7 +20,7 @@ import {LabelFields} from './LabelFields';
 import {inspectorMessages} from './messages';
 import {MultipleFields} from './MultipleFields';
 import {RunFields} from './RunFields';
-import {SelectionActions} from './SelectionActions';
+import {SelectionActions, type SelectionProps} from './SelectionActions';
 import {getSharedValue} from './sharedSymbolFields';
 import {SymbolFields} from './SymbolFields';
 
@@ -77,7 +77,7 @@ function CommonFields({editor}: EditorProps) {
 }
 
 /** Needs a selection. On a phone its fields stay folded until asked for, to leave room for the plot. */
-export function Inspector({editor}: EditorProps) {
+export function Inspector({editor, onSelectSeveral}: SelectionProps) {
   const {formatMessage} = useIntl();
   const isWide = useIsWideLayout();
   const hasIcons =
@@ -93,7 +93,7 @@ export function Inspector({editor}: EditorProps) {
       />
       {(isWide || !isExpanded) && (
         <>
-          <SelectionActions editor={editor} />
+          <SelectionActions editor={editor} onSelectSeveral={onSelectSeveral} />
           <ButtonRow>
             <Button
               icon={hasIcons ? CopyOutlined : undefined}

@@ -11,7 +11,7 @@ import {findAttachedRun} from '../../../domain/plot/plotIndex';
 import {RUN_PROFILES} from '../../../domain/plot/runProfiles';
 import {createThemedStyles} from '../../../helpers/theme';
 import {PILL_RADIUS, spacing} from '../../../helpers/tokens';
-import {describeElement} from '../describeElement';
+import {getElementSubtitle, getElementTitle} from '../describeElement';
 import type {EditorProps} from '../Editor';
 import {inspectorMessages} from './messages';
 
@@ -57,14 +57,10 @@ export function InspectorHeader({
   const styles = useThemedStyles();
   const {selection, scene} = editor;
   const element = selection.length === 1 ? selection[0] : undefined;
-  const {title, subtitle} = element
-    ? describeElement(scene, element)
-    : {
-        title: formatMessage(inspectorMessages.selectedCount, {
-          count: selection.length,
-        }),
-        subtitle: '',
-      };
+  const title = element
+    ? getElementTitle(scene, element)
+    : formatMessage(inspectorMessages.selectedCount, {count: selection.length});
+  const subtitle = element && getElementSubtitle(scene, element);
   return (
     <View style={styles.header}>
       <View style={styles.texts}>

@@ -8,13 +8,14 @@ import {updateElements} from '../../../domain/plot/edits/replaceElements';
 import {
   addRunCorner,
   setRunLength,
+  setRunProfile,
   setRunShape,
 } from '../../../domain/plot/edits/reshapeRun';
 import {getCenterline} from '../../../domain/plot/elementGeometry';
 import {RUN_SHAPES, type RunElement} from '../../../domain/plot/elements';
 import {getRunLengthMeters, getRunLoad} from '../../../domain/plot/loads';
 import {formatRunLoad} from '../../../domain/plot/loadText';
-import {RUN_PROFILES} from '../../../domain/plot/runProfiles';
+import {isRigging, RUN_PROFILES} from '../../../domain/plot/runProfiles';
 import {isToScale} from '../../../domain/plot/scale';
 import {formatLength, METERS_PER_FOOT} from '../../../domain/units/length';
 import {formatWeight, WEIGHT_UNITS} from '../../../domain/units/weight';
@@ -92,15 +93,16 @@ function RiggingFields({editor, run}: RunProps) {
 export function RunFields({editor, run}: RunProps) {
   const {formatMessage} = useIntl();
   const {arc} = getCenterline(run);
-  const change = (changes: Partial<RunElement>) =>
-    editor.edit(plot => updateElements(plot, [run], changes));
+
   return (
     <>
       <FieldRow>
         <CommitField
           label={formatMessage(commonMessages.name)}
           value={run.text}
-          onCommit={text => change({text})}
+          onCommit={text =>
+            editor.edit(plot => updateElements(plot, [run], {text}))
+          }
         />
         <LengthField
           label={formatMessage(inspectorMessages.length)}
@@ -114,7 +116,9 @@ export function RunFields({editor, run}: RunProps) {
         label={formatMessage(inspectorMessages.type)}
         options={PROFILE_OPTIONS}
         value={run.profileId}
-        onChange={profileId => change({profileId})}
+        onChange={profileId =>
+          editor.edit(plot => setRunProfile(plot, run, profileId))
+        }
       />
       <SegmentedControl
         label={formatMessage(inspectorMessages.shape)}
@@ -142,9 +146,7 @@ export function RunFields({editor, run}: RunProps) {
         />
       )}
       <PositionFields editor={editor} element={run} />
-      {RUN_PROFILES[run.profileId].mount === 'rigging' && (
-        <RiggingFields editor={editor} run={run} />
-      )}
+      {isRigging(run) && <RiggingFields editor={editor} run={run} />}
     </>
   );
 }

@@ -1,15 +1,18 @@
 import ApiOutlined from '@ant-design/icons-svg/es/asn/ApiOutlined';
 import ControlOutlined from '@ant-design/icons-svg/es/asn/ControlOutlined';
 import DisconnectOutlined from '@ant-design/icons-svg/es/asn/DisconnectOutlined';
+import GroupOutlined from '@ant-design/icons-svg/es/asn/GroupOutlined';
 import IdcardOutlined from '@ant-design/icons-svg/es/asn/IdcardOutlined';
 import PlusOutlined from '@ant-design/icons-svg/es/asn/PlusOutlined';
+import SwapOutlined from '@ant-design/icons-svg/es/asn/SwapOutlined';
 import {useState} from 'react';
 import {useIntl} from 'react-intl';
+import {cycleDoorSwing, isDoor} from '../../../domain/plot/edits/doorSwing';
 import {replaceElements} from '../../../domain/plot/edits/replaceElements';
 import {isRun, isSymbol} from '../../../domain/plot/elements';
 import {unlinkSymbol} from '../../../domain/plot/patchLinks';
 import {listWithAttachments} from '../../../domain/plot/plotIndex';
-import {RUN_PROFILES} from '../../../domain/plot/runProfiles';
+import {isRigging} from '../../../domain/plot/runProfiles';
 import {getSymbolFacts} from '../../../domain/plot/symbolFacts';
 import {getSymbolDefinition} from '../../../domain/plot/symbols/catalog';
 import {useNavigation} from '../../../helpers/navigation';
@@ -17,11 +20,17 @@ import {useEntitlementGuard} from '../../../helpers/useEntitlementGuard';
 import type {EditorProps} from '../Editor';
 import {FillRunSheet} from '../sheets/FillRunSheet';
 import {PatchSheet} from '../sheets/PatchSheet';
+import {toolMessages} from '../tools/messages';
 import {PanelChips, type PanelChip} from '../tools/PanelChips';
 import {inspectorMessages} from './messages';
 
+export interface SelectionProps extends EditorProps {
+  /** Absent where the selection cannot be extended, or is being extended. */
+  onSelectSeveral?: () => void;
+}
+
 /** The routes from the selection to the patch and the console, and from a run to its fixtures. */
-export function SelectionActions({editor}: EditorProps) {
+export function SelectionActions({editor, onSelectSeveral}: SelectionProps) {
   const {formatMessage} = useIntl();
   const {openScreen} = useNavigation();
   const guard = useEntitlementGuard();
@@ -41,7 +50,7 @@ export function SelectionActions({editor}: EditorProps) {
     );
 
   const chips: PanelChip[] = [];
-  if (run && RUN_PROFILES[run.profileId].mount === 'rigging') {
+  if (run && isRigging(run)) {
     chips.push({
       label: formatMessage(inspectorMessages.addFixtures),
       icon: PlusOutlined,
@@ -79,6 +88,24 @@ export function SelectionActions({editor}: EditorProps) {
       },
     );
   }
+  if (symbol && isDoor(symbol)) {
+    chips.push({
+      label: formatMessage(inspectorMessages.changeSwing),
+      icon: SwapOutlined,
+      onPress: () =>
+        editor.edit(latestPlot =>
+          replaceElements(latestPlot, [cycleDoorSwing(symbol)]),
+        ),
+    });
+  }
+  if (onSelectSeveral) {
+    chips.push({
+      label: formatMessage(toolMessages.selectSeveral),
+      icon: GroupOutlined,
+      onPress: onSelectSeveral,
+    });
+  }
+
   return (
     <>
       {chips.length > 0 && <PanelChips chips={chips} />}

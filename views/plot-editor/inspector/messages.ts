@@ -45,6 +45,7 @@ export const inspectorMessages = defineScopedMessages('plotInspector', {
   addressCard: 'Address card',
   console: 'Console',
   patch: '{count, plural, one {Patch} other {Patch # fixtures}}',
+  changeSwing: 'Change swing',
   unlink: 'Unlink',
   type: 'Type',
   shape: 'Shape',

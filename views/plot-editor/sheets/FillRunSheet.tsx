@@ -168,6 +168,7 @@ export function FillRunSheet({
           name="positionName"
           label={formatMessage(sheetMessages.position)}
           placeholder={formatMessage(sheetMessages.positionExample)}
+          selectTextOnFocus
         />
         <FormSelectField
           name="rotationDeg"

@@ -1,7 +1,7 @@
 import {useFormikContext} from 'formik';
 import {useState} from 'react';
 import {useIntl} from 'react-intl';
-import {object, string} from 'yup';
+import {mixed, object, string} from 'yup';
 import {FixturePicker} from '../../../components/fixtures/FixturePicker';
 import {
   FormSelectField,
@@ -12,15 +12,19 @@ import {PickerField} from '../../../components/forms/SelectField';
 import {describeWarnings} from '../../../components/patch/patchText';
 import {plotMessages} from '../../../components/plot/messages';
 import {useShowOptions} from '../../../components/plot/plotOptions';
+import type {FixtureType} from '../../../domain/fixtures/FixtureType';
+import {GENERIC_FIXTURES} from '../../../domain/fixtures/genericFixtures';
 import {parseAddress} from '../../../domain/patch/address';
 import {formatAddresses} from '../../../domain/patch/PatchFixture';
 import type {SymbolElement} from '../../../domain/plot/elements';
 import {joinTexts} from '../../../domain/plot/loadText';
 import {getSymbolFacts} from '../../../domain/plot/symbolFacts';
+import {isDimmerLoad} from '../../../domain/plot/symbols/catalog';
 import {useShowToast} from '../../../helpers/toast';
+import {ensureFixtureTypeStored} from '../../../store/fixtures/thunks';
 import {useAppDispatch} from '../../../store/hooks';
 import {patchPlotSymbols} from '../../../store/plots/thunks';
-import type {EditorProps, EditorSheetProps} from '../Editor';
+import type {EditorSheetProps} from '../Editor';
 import {inspectorMessages} from '../inspector/messages';
 import {Hint} from '../tools/Hint';
 import {sheetMessages} from './messages';
@@ -28,24 +32,23 @@ import {sheetMessages} from './messages';
 interface Values {
   /** Null creates a show. */
   showId: string | null;
-  fixtureTypeId: string;
+  fixtureType: FixtureType | undefined;
   modeName: string;
   address: string;
 }
 
-function TypeFields({editor}: EditorProps) {
+function TypeFields() {
   const {formatMessage} = useIntl();
   const {values, errors, submitCount, setValues} = useFormikContext<Values>();
   const [isChoosing, setIsChoosing] = useState(false);
-  const {name, modes = []} =
-    editor.context.fixtureTypes[values.fixtureTypeId] ?? {};
+  const {name, modes = []} = values.fixtureType ?? {};
   return (
     <>
       <PickerField
         label={formatMessage(sheetMessages.fixtureType)}
         placeholder={formatMessage(sheetMessages.chooseFixture)}
         text={name}
-        error={submitCount > 0 ? errors.fixtureTypeId : undefined}
+        error={submitCount > 0 ? errors.fixtureType : undefined}
         onPress={() => setIsChoosing(true)}
       />
       {modes.length > 1 && (
@@ -58,7 +61,7 @@ function TypeFields({editor}: EditorProps) {
       {isChoosing && (
         <FixturePicker
           onPick={(type, mode) =>
-            setValues({...values, fixtureTypeId: type.id, modeName: mode.name})
+            setValues({...values, fixtureType: type, modeName: mode.name})
           }
           onClose={() => setIsChoosing(false)}
         />
@@ -86,10 +89,15 @@ export function PatchSheet({
     symbol => getSymbolFacts(symbol, context).typeName === typeName,
   );
 
-  function submitPatch({address, ...values}: Values) {
+  const initialType =
+    fixtureType ??
+    (isDimmerLoad(symbols[0].symbolId) ? GENERIC_FIXTURES.dimmer : undefined);
+
+  function submitPatch({address, fixtureType: chosenType, ...values}: Values) {
     const {patch, entries} = dispatch(
       patchPlotSymbols(history, plot, {
         ...values,
+        fixtureTypeId: dispatch(ensureFixtureTypeStored(chosenType!)).id,
         symbols,
         start: parseAddress(address),
       }),
@@ -120,12 +128,12 @@ export function PatchSheet({
       submitLabel={formatMessage(sheetMessages.patch)}
       initialValues={{
         showId: plot.showId,
-        fixtureTypeId: fixtureType?.id ?? '',
-        modeName: modeName || (fixtureType?.modes[0]?.name ?? ''),
+        fixtureType: initialType,
+        modeName: modeName || (initialType?.modes[0]?.name ?? ''),
         address: '',
       }}
       schema={object({
-        fixtureTypeId: string().required(
+        fixtureType: mixed().required(
           formatMessage(sheetMessages.chooseFixture),
         ),
         address: string()
@@ -151,7 +159,7 @@ export function PatchSheet({
           ]}
         />
       )}
-      <TypeFields editor={editor} />
+      <TypeFields />
       <FormTextField
         name="address"
         label={formatMessage(sheetMessages.startAddress)}

@@ -1,14 +1,17 @@
 import groupBy from 'lodash-es/groupBy';
+import pick from 'lodash-es/pick';
 import {object, string} from 'yup';
 import {createNumberSchema} from '../../../components/forms/schemas';
 import {createLengthSchema} from '../../../components/plot/lengthRule';
+import {incrementText} from '../../../domain/patch/numbering';
 import {getTypeName, resolveFixture} from '../../../domain/patch/PatchFixture';
 import type {PatchEntry} from '../../../domain/patch/records';
 import {listRunOffsets} from '../../../domain/plot/edits/fillRun';
 import {getNextNumber} from '../../../domain/plot/edits/hangFixtures';
-import {isSymbol, type RunElement} from '../../../domain/plot/elements';
+import {isRun, isSymbol, type RunElement} from '../../../domain/plot/elements';
 import {getRunLengthMeters} from '../../../domain/plot/loads';
-import {listAttachedSymbols} from '../../../domain/plot/plotIndex';
+import {findElement, listAttachedSymbols} from '../../../domain/plot/plotIndex';
+import type {Plot} from '../../../domain/plot/records';
 import type {Scene} from '../../../domain/plot/Scene';
 import {getSymbolFacts} from '../../../domain/plot/symbolFacts';
 import {getSymbolDefinition} from '../../../domain/plot/symbols/catalog';
@@ -28,6 +31,8 @@ export type EntryGroup = [name: string, entries: PatchEntry[]];
 
 export interface FillValues {
   positionName: string;
+  /** The position name that the form last filled in. */
+  defaultPositionName: string;
   /** Patched fixtures to place. Empty when the symbols are new. */
   entries: PatchEntry[];
   template: SymbolTemplate;
@@ -60,17 +65,25 @@ export function applyEntries(
   run: RunElement,
 ): FillValues {
   const {positionName = ''} = entries[0] ?? {};
-  const {positionName: formerName = ''} = values.entries[0] ?? {};
-  const isNamedByUser = run.text !== '' || values.positionName !== formerName;
+  const isNamedByUser =
+    run.text !== '' || values.positionName !== values.defaultPositionName;
   const takesAll =
     positionName !== '' ||
     (entries.length > 0 && entries.length < Number(values.count));
   return {
     ...values,
     entries,
+    defaultPositionName: positionName,
     positionName: isNamedByUser ? values.positionName : positionName,
     count: takesAll ? String(entries.length) : values.count,
   };
+}
+
+/** Returns LX2 for the run LX1. Empty when that name has no number, or the next one is in use. */
+function getNextPositionName(plot: Plot, runId: string): string {
+  const previousName = findElement(plot, runId)?.text ?? '';
+  const name = /\d$/.test(previousName) ? incrementText(previousName, 1) : '';
+  return plot.elements.filter(isRun).some(run => run.text === name) ? '' : name;
 }
 
 /** Repeats the previous run, with the patched fixtures of this position or else those without one. */
@@ -86,6 +99,7 @@ export function createInitialValues(
     symbolId = 'profile26',
     rotationDeg = 180,
     attachedRunId = '',
+    fixture,
   } = fixtures[fixtures.length - 1] ?? {};
   const nextPlotNumber = getNextNumber(
     fixtures.map(symbol => getSymbolFacts(symbol, context).fixtureNumber),
@@ -94,8 +108,12 @@ export function createInitialValues(
     groups.find(([, [entry]]) => entry.positionName === positionName)?.[1];
   const values = {
     positionName: run.text,
+    defaultPositionName: '',
     entries: [],
-    template: createTemplate(symbolId, context),
+    template: {
+      ...createTemplate(symbolId, context),
+      fixture: pick(fixture, 'fixtureTypeId', 'modeName'),
+    },
     count: String(
       listAttachedSymbols(plot, attachedRunId).length || DEFAULT_COUNT,
     ),
@@ -104,11 +122,13 @@ export function createInitialValues(
     isReversed: false,
     rotationDeg: (Math.round(rotationDeg / 90) % 4) * 90,
   };
-  return applyEntries(
+  const name = run.text || getNextPositionName(plot, attachedRunId);
+  const initialValues = applyEntries(
     values,
-    findEntries(run.text) ?? findEntries('') ?? [],
+    findEntries(name) ?? findEntries('') ?? [],
     run,
   );
+  return {...initialValues, positionName: name, defaultPositionName: name};
 }
 
 export function listOffsets(

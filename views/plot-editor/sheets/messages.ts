@@ -2,6 +2,7 @@ import {defineScopedMessages} from '../../../helpers/intl';
 
 export const sheetMessages = defineScopedMessages('plotSheets', {
   findLabel: 'Channel, label, address or position',
+  selectMatches: 'Select all {count, number}',
   presets: 'Presets',
   theatrePreset: 'Theatre',
   touringPreset: 'Touring',

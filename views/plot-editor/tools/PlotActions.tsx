@@ -1,5 +1,7 @@
+import BulbOutlined from '@ant-design/icons-svg/es/asn/BulbOutlined';
 import GroupOutlined from '@ant-design/icons-svg/es/asn/GroupOutlined';
 import InboxOutlined from '@ant-design/icons-svg/es/asn/InboxOutlined';
+import PictureOutlined from '@ant-design/icons-svg/es/asn/PictureOutlined';
 import SearchOutlined from '@ant-design/icons-svg/es/asn/SearchOutlined';
 import SnippetsOutlined from '@ant-design/icons-svg/es/asn/SnippetsOutlined';
 import TagsOutlined from '@ant-design/icons-svg/es/asn/TagsOutlined';
@@ -16,6 +18,19 @@ import {useClipboard} from '../useClipboard';
 import {Hint} from './Hint';
 import {toolMessages} from './messages';
 import {PanelChips} from './PanelChips';
+import {TRUSS_ICON} from './trussIcon';
+
+/** The tools that an empty plot offers. */
+const START_TOOL_NAMES = {
+  lighting: ['run', 'background'],
+  network: ['symbol'],
+  power: ['symbol', 'background'],
+} as const;
+const START_ICONS = {
+  run: TRUSS_ICON,
+  symbol: BulbOutlined,
+  background: PictureOutlined,
+};
 
 /** The select tool's panel while nothing is selected. */
 export function PlotActions({
@@ -29,9 +44,21 @@ export function PlotActions({
   const count = useUnplacedEntries(editor.plot).length;
   const [sheet, setSheet] = useState<'find' | 'fields' | null>(null);
   const closeSheet = () => setSheet(null);
+  const isEmpty = editor.plot.elements.length === 0;
+  const hasFigures = editor.scene.figures.length > 0;
+  const startChips = START_TOOL_NAMES[editor.plot.kind].map(
+    toolName =>
+      isEmpty && {
+        label: formatMessage(toolMessages[`${toolName}Start`]),
+        icon: START_ICONS[toolName],
+        onPress: guard(() => editor.setToolName(toolName)),
+      },
+  );
   return (
     <>
-      {isWide && <Hint text={formatMessage(toolMessages.selectHint)} />}
+      {isWide && hasFigures && (
+        <Hint text={formatMessage(toolMessages.selectHint)} />
+      )}
       <PanelChips
         chips={[
           canPaste && {
@@ -39,22 +66,23 @@ export function PlotActions({
             icon: SnippetsOutlined,
             onPress: pasteElements,
           },
+          ...startChips,
           count > 0 && {
             label: formatMessage(toolMessages.unplaced, {count}),
             icon: InboxOutlined,
             onPress: guard(() => editor.setToolName('symbol')),
           },
-          {
+          hasFigures && {
             label: formatMessage(toolMessages.selectSeveral),
             icon: GroupOutlined,
             onPress: onSelectSeveral,
           },
-          editor.scene.figures.length > 0 && {
+          hasFigures && {
             label: formatMessage(toolMessages.find),
             icon: SearchOutlined,
             onPress: () => setSheet('find'),
           },
-          {
+          !isEmpty && {
             label: formatMessage(toolMessages.labelFields),
             icon: TagsOutlined,
             onPress: () => setSheet('fields'),

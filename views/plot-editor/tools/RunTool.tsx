@@ -11,10 +11,7 @@ import {SegmentedControl} from '../../../components/SegmentedControl';
 import {createRunAt, drawRun} from '../../../domain/plot/edits/drawRun';
 import {isRun, RUN_SHAPES, type RunShape} from '../../../domain/plot/elements';
 import type {Plot} from '../../../domain/plot/records';
-import {
-  RUN_PROFILES,
-  type RunProfileId,
-} from '../../../domain/plot/runProfiles';
+import {isRigging, type RunProfileId} from '../../../domain/plot/runProfiles';
 import {createId} from '../../../domain/records/StoredRecord';
 import {formatLength, parseLength} from '../../../domain/units/length';
 import {spacing} from '../../../helpers/tokens';
@@ -29,9 +26,7 @@ import {Hint} from './Hint';
 import {toolMessages} from './messages';
 
 function getLastProfileId({elements}: Plot): RunProfileId {
-  const riggingRuns = elements
-    .filter(isRun)
-    .filter(run => RUN_PROFILES[run.profileId].mount === 'rigging');
+  const riggingRuns = elements.filter(isRun).filter(isRigging);
   return riggingRuns.pop()?.profileId ?? 'box30';
 }
 

@@ -55,7 +55,14 @@ export function SelectTool({editor}: EditorProps) {
           />
         </View>
       )}
-      {editor.selection.length > 0 && <Inspector editor={editor} />}
+      {editor.selection.length > 0 && (
+        <Inspector
+          editor={editor}
+          onSelectSeveral={
+            isSelectingSeveral ? undefined : () => setIsSelectingSeveral(true)
+          }
+        />
+      )}
       {editor.selection.length === 0 && !isSelectingSeveral && (
         <PlotActions
           editor={editor}

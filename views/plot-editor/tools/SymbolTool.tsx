@@ -13,7 +13,7 @@ import {snapToRun} from '../../../domain/plot/snapping';
 import type {SymbolTemplate} from '../../../domain/plot/symbols/SymbolTemplate';
 import {spacing} from '../../../helpers/tokens';
 import {useServices} from '../../../services/useServices';
-import {describeElement} from '../describeElement';
+import {getElementTitle} from '../describeElement';
 import type {EditorProps} from '../Editor';
 import {PaletteSheet} from '../palette/PaletteSheet';
 import {SymbolPicture} from '../palette/SymbolPicture';
@@ -27,7 +27,12 @@ export function SymbolTool({editor}: EditorProps) {
   const {formatMessage} = useIntl();
   const {haptics} = useServices();
   const unplacedEntries = useUnplacedEntries(editor.plot);
-  const [template, setTemplate] = useState<SymbolTemplate>();
+  const [chosenTemplate, setTemplate] = useState<SymbolTemplate>();
+  // Redo can put the chosen patch entry back on the plot.
+  const isAlreadyPlaced =
+    chosenTemplate?.patchEntryId &&
+    !unplacedEntries.some(({id}) => id === chosenTemplate.patchEntryId);
+  const template = isAlreadyPlaced ? undefined : chosenTemplate;
   const [rotationDeg, setRotationDeg] = useState(0);
   const [isChoosing, setIsChoosing] = useState(true);
 
@@ -73,12 +78,10 @@ export function SymbolTool({editor}: EditorProps) {
                 size={44}
               />
             }
-            title={
-              describeElement(
-                editor.scene,
-                createSymbol({...template, ...ORIGIN}),
-              ).title
-            }
+            title={getElementTitle(
+              editor.scene,
+              createSymbol({...template, ...ORIGIN}),
+            )}
             subtitle={formatMessage(toolMessages.symbolHint)}
             accessory={
               <>

@@ -28,7 +28,7 @@ import {
   type Touch,
 } from '../../../domain/plot/hitTest';
 import {findElement} from '../../../domain/plot/plotIndex';
-import {RUN_PROFILES} from '../../../domain/plot/runProfiles';
+import {isRigging} from '../../../domain/plot/runProfiles';
 import {getSymbolDefinition} from '../../../domain/plot/symbols/catalog';
 import type {Drag, Editor} from '../Editor';
 
@@ -90,7 +90,7 @@ function isMovableUnselected(element: PlotElement): boolean {
     case 'symbol':
       return getSymbolDefinition(element.symbolId).category !== 'set';
     case 'run':
-      return RUN_PROFILES[element.profileId].mount === 'rigging';
+      return isRigging(element);
     default:
       return element.type === 'label';
   }
