@@ -1,6 +1,6 @@
 import {createRoot} from 'react-dom/client';
 import {createApp} from '../app/createApp';
-import {settingsChanged} from '../store/settings';
+import {exposeAutomation} from './preview/automation';
 import {applyControlValues} from './preview/controls';
 import {createPreviewNavigator} from './preview/createPreviewNavigator';
 import {Panel} from './preview/Panel';
@@ -17,6 +17,7 @@ startTextScaling();
 const navigator = createPreviewNavigator();
 const services = await createStandIns(navigator);
 const app = createApp(services);
+exposeAutomation(app.store);
 navigator.start(app);
 createRoot(document.getElementById('root')!).render(
   <PreviewApp app={app} navigator={navigator} />,
@@ -33,9 +34,6 @@ if (panelElement) {
 
 app.persistence.loaded.then(async () => {
   await loadSamples(app.store, services);
-  if (query.get('theme') === 'light') {
-    app.store.dispatch(settingsChanged({theme: 'light'}));
-  }
   document.body.dataset.ready = 'true';
 });
 app.persistence.status.subscribe(status => {

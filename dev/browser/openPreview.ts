@@ -21,7 +21,7 @@ export const SCREEN_SIZES = {
 
 export interface PreviewOptions {
   size?: keyof typeof SCREEN_SIZES;
-  /** Simulation controls by name, and `theme`. */
+  /** Simulation controls by name. */
   query?: Record<string, string>;
 }
 
