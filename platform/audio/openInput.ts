@@ -5,20 +5,12 @@ import type {
   InputListener,
 } from '../../services/audio/AudioStreams';
 import {openStream} from './openStream';
+import {unwrapResult} from './unwrapResult';
 
 /** Shorter than a frame of timecode. */
 const BUFFER_LENGTH = 1024;
 /** A conversion to mono would drop the right channel, or mix program audio into the timecode. */
 const CHANNEL_COUNT = 2;
-
-/** The recorder reports a failure as a result, and does not throw. */
-function requireSuccess(
-  result: {status: 'success'} | {status: 'error'; message: string},
-): void {
-  if (result.status === 'error') {
-    throw new Error(result.message);
-  }
-}
 
 export function openInput({onSamples, onStop}: InputListener): AudioStream {
   return openStream('measurement', onStop, async scope => {
@@ -35,7 +27,7 @@ export function openInput({onSamples, onStop}: InputListener): AudioStream {
       bufferLength: BUFFER_LENGTH,
       channelCount: CHANNEL_COUNT,
     };
-    requireSuccess(
+    unwrapResult(
       recorder.onAudioReady(preferences, ({buffer, numFrames}) => {
         if (!scope.isClosed) {
           onSamples(
@@ -47,7 +39,7 @@ export function openInput({onSamples, onStop}: InputListener): AudioStream {
         }
       }),
     );
-    requireSuccess(await recorder.start());
+    unwrapResult(await recorder.start());
     scope.addCleanup(() => recorder.stop());
   });
 }

@@ -4,5 +4,5 @@ import type {CoreServices} from '../../services/CoreServices';
 import {createStoreBilling} from './storeBilling';
 
 export function createBillingServices(core: CoreServices): BillingServices {
-  return {billing: createStoreBilling(() => NativeBilling, core)};
+  return {billing: createStoreBilling(NativeBilling, core)};
 }

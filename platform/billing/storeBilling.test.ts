@@ -31,7 +31,7 @@ function createPurchase(fields?: Partial<NativePurchase>): NativePurchase {
 async function setUp(purchases: NativePurchase[] = [], timeMs = getTime(3, 1)) {
   const core = createCoreFakes();
   const fake = createFakeBillingModule();
-  const launchBilling = () => createStoreBilling(() => fake.module, core);
+  const launchBilling = () => createStoreBilling(fake.module, core);
   core.clock.getTimeMs = () => getTime(1, 1);
   await launchBilling().getEntitlement();
   core.clock.getTimeMs = () => timeMs;

@@ -28,9 +28,8 @@ const GOOGLE_PLAY = {
   managementUrl: 'https://play.google.com/store/account/subscriptions',
 } as const;
 
-/** getModule is a function so that the native module loads on first use. */
 export function createStoreBilling(
-  getModule: () => Spec,
+  nativeModule: Spec,
   {clock, secretStore}: Pick<CoreServices, 'clock' | 'secretStore'>,
 ): Billing {
   const changes = createEmitter<Entitlement>();
@@ -45,7 +44,7 @@ export function createStoreBilling(
   }
 
   async function listProducts() {
-    const products = await getModule().queryProducts(ORDERED_PRODUCT_IDS);
+    const products = await nativeModule.queryProducts(ORDERED_PRODUCT_IDS);
     if (products.length === 0) {
       throw new Error(
         `The store lists none of ${ORDERED_PRODUCT_IDS.join(', ')}`,
@@ -55,14 +54,14 @@ export function createStoreBilling(
   }
 
   async function queryPurchases() {
-    const purchases = await getModule().queryPurchases(ORDERED_PRODUCT_IDS);
+    const purchases = await nativeModule.queryPurchases(ORDERED_PRODUCT_IDS);
     // Access never waits for these. The next query repeats one that failed.
     Promise.allSettled(
       purchases
         .filter(
           ({state, isAcknowledged}) => state !== 'pending' && !isAcknowledged,
         )
-        .map(({token}) => getModule().acknowledgePurchase(token)),
+        .map(({token}) => nativeModule.acknowledgePurchase(token)),
     );
     return purchases;
   }
@@ -105,7 +104,7 @@ export function createStoreBilling(
     listProducts,
 
     async purchase(productId) {
-      const result = await getModule().startPurchase(productId);
+      const result = await nativeModule.startPurchase(productId);
       if (result !== 'completed') {
         return result as PurchaseOutcome;
       }
@@ -115,13 +114,13 @@ export function createStoreBilling(
     },
 
     async restore() {
-      await getModule().syncPurchases();
+      await nativeModule.syncPurchases();
       return getEntitlement();
     },
 
     onChange(listener) {
       const unsubscribe = changes.subscribe(listener);
-      const subscription = getModule().onPurchasesChanged(() => {
+      const subscription = nativeModule.onPurchasesChanged(() => {
         // After a failure the cached entitlement stands until the next refresh.
         Promise.allSettled([getEntitlement().then(listener)]);
       });

@@ -1,5 +1,8 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
 import {parseISO} from 'date-fns/parseISO';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {Platform, StyleSheet} from 'react-native';
 import {formatIsoDate} from '../../domain/scout/dates';
 import type {
@@ -25,17 +28,27 @@ function InlineDatePicker({
   );
 }
 
+/** The library's component would open again on each render, which resets the selected day. */
 function DatePickerDialog({date, onChange, onClose}: DatePickerProps) {
-  return (
-    <DateTimePicker
-      value={parseISO(date)}
-      onValueChange={(_event, value) => {
-        onClose();
-        onChange(formatIsoDate(value));
-      }}
-      onDismiss={onClose}
-    />
-  );
+  const [initialDate] = useState(date);
+  const closeDialog = useEffectEvent((selectedDay?: Date) => {
+    onClose();
+    if (selectedDay) {
+      onChange(formatIsoDate(selectedDay));
+    }
+  });
+
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      value: parseISO(initialDate),
+      onValueChange: (_event, value) => closeDialog(value),
+      onDismiss: () => closeDialog(),
+    });
+    return () => {
+      DateTimePickerAndroid.dismiss('date');
+    };
+  }, [initialDate]);
+  return null;
 }
 
 export function createDatePicker(): DatePicker {

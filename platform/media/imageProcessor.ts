@@ -14,7 +14,7 @@ import type {
   ImageProcessor,
   ResizeOptions,
 } from '../../services/media/ImageProcessor';
-import {convertUriToPath} from '../files/absolutePaths';
+import {getAbsolutePath} from '../files/absolutePaths';
 
 const FRAME_MAX_SIDE_PX = 1920;
 const FIRST_TRANSPOSED_ORIENTATION = 5;
@@ -24,9 +24,7 @@ export function createImageProcessor(fileStore: FileStore): ImageProcessor {
     sourcePath: string,
     {maxSidePx, quality}: ResizeOptions,
   ): Promise<ImageFile> {
-    const source = await Images.loadFromFileAsync(
-      convertUriToPath(fileStore.getUri(sourcePath)),
-    );
+    const source = await Images.loadFromFileAsync(getAbsolutePath(sourcePath));
     try {
       const {width, height} = limitPixelSize(source, maxSidePx);
       // iOS takes the size in points and renders it at the screen's scale.
@@ -74,10 +72,12 @@ export function createImageProcessor(fileStore: FileStore): ImageProcessor {
     },
 
     async extractVideoFrame(videoPath) {
-      const uri = fileStore.getUri(videoPath);
       const frame = await createThumbnail({
         // iOS reads a local file only by path, and Android only by URI.
-        url: Platform.OS === 'ios' ? convertUriToPath(uri) : uri,
+        url:
+          Platform.OS === 'ios'
+            ? getAbsolutePath(videoPath)
+            : fileStore.getUri(videoPath),
         maxWidth: FRAME_MAX_SIDE_PX,
         maxHeight: FRAME_MAX_SIDE_PX,
       });

@@ -4,23 +4,15 @@ import {
   FileFormat,
   FlacCompressionLevel,
   IOSAudioQuality,
-  type Result,
 } from 'react-native-audio-api';
 import {createTemporaryPath} from '../../domain/files/paths';
 import {measureLevel} from '../../domain/scout/waveform';
 import type {FileStore} from '../../services/FileStore';
 import {MEMO_SAMPLE_RATE, type MemoRecorder} from '../../services/media/memos';
 import {openAudioSession} from '../audio/audioSession';
+import {unwrapResult} from '../audio/unwrapResult';
 
 const LEVELS_PER_SECOND = 10;
-
-/** The recorder reports a failure in its result, and does not reject. */
-function unwrapResult<Value>(result: Result<Value>): Value {
-  if (result.status === 'error') {
-    throw new Error(result.message);
-  }
-  return result;
-}
 
 function createWavRecorder(): AudioRecorder {
   const recorder = new AudioRecorder();

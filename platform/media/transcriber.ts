@@ -8,7 +8,7 @@ import {rejectAfterTimeout} from '../../domain/tasks/rejectAfterTimeout';
 import {readWavHeader} from '../../formats/wav/readWav';
 import type {FileStore} from '../../services/FileStore';
 import type {Transcriber} from '../../services/media/memos';
-import {convertUriToPath} from '../files/absolutePaths';
+import {getAbsolutePath} from '../files/absolutePaths';
 
 /** iOS pads a WAV header to 4 KB. */
 const HEADER_RANGE = {offset: 0, length: 8192};
@@ -44,7 +44,7 @@ export function createTranscriber(fileStore: FileStore): Transcriber {
         1000;
       return await rejectAfterTimeout(
         NativeMemoSpeech.transcribeFile(
-          convertUriToPath(fileStore.getUri(path)),
+          getAbsolutePath(path),
           dataOffset,
           sampleRate,
           VOCABULARY,

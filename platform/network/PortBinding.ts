@@ -1,3 +1,4 @@
+import {rejectAfterTimeout} from '../../domain/tasks/rejectAfterTimeout';
 import {getErrorMessage} from '../../domain/text/getErrorMessage';
 import type {
   PacketListener,
@@ -23,16 +24,6 @@ interface PortBindingOptions {
   interfaceName: string;
   onPacket: PacketListener;
   onClosed(failure: SocketFailure): void;
-}
-
-function waitUntilSettled(promises: Promise<void>[]): Promise<void> {
-  return new Promise(resolve => {
-    const timer = setTimeout(resolve, FLUSH_TIMEOUT_MS);
-    Promise.allSettled(promises).then(() => {
-      clearTimeout(timer);
-      resolve();
-    });
-  });
 }
 
 export function bindPort({
@@ -74,10 +65,10 @@ export function bindPort({
   }
 
   async function joinGroup(group: string) {
-    const vacantSocket =
+    const availableSocket =
       sockets.find(socket => socket.groups.size < MAX_GROUPS_PER_SOCKET) ??
       (await addSocket());
-    await vacantSocket.joinGroup(group);
+    await availableSocket.joinGroup(group);
   }
 
   /** A group that fails does not stop the others. Returns the first failure. */
@@ -113,7 +104,8 @@ export function bindPort({
     },
     async close() {
       // The library discards queued packets on close, and those may end a stream.
-      await waitUntilSettled([...pendingSends]);
+      const flushed = Promise.allSettled([...pendingSends]);
+      await Promise.allSettled([rejectAfterTimeout(flushed, FLUSH_TIMEOUT_MS)]);
       await lastOperation;
       sockets.forEach(socket => socket.close());
     },

@@ -15,7 +15,7 @@ interface DriveRequest extends HttpRequest {
   task?: Task;
 }
 
-function createConnectionError(message: string) {
+function createUnreachableSyncError(message: string) {
   return new SyncError('unreachable', message);
 }
 
@@ -34,18 +34,13 @@ function getErrorReason({status, text}: HttpResponse): SyncErrorReason | null {
 }
 
 /** Sends authorized requests. It renews a rejected token once, and rejects on an error status. */
-export function createDriveClient(
-  getAuthModule: () => Spec,
-  fileStore: FileStore,
-) {
+export function createDriveClient(authModule: Spec, fileStore: FileStore) {
   let token: string | null = null;
 
   async function requestToken(isInteractive: boolean): Promise<string> {
-    token = await getAuthModule()
-      .requestToken(isInteractive)
-      .catch(error => {
-        throw createConnectionError(getErrorMessage(error));
-      });
+    token = await authModule.requestToken(isInteractive).catch(error => {
+      throw createUnreachableSyncError(getErrorMessage(error));
+    });
     if (!token) {
       throw new SyncError('signedOut', 'Drive access has not been granted');
     }
@@ -62,7 +57,7 @@ export function createDriveClient(
     };
     const response = await sendRequest(
       {...request, headers},
-      {task, createConnectionError},
+      {task, createConnectionError: createUnreachableSyncError},
     );
     return request.responsePath && response.status >= 400
       ? {...response, text: await fileStore.readText(request.responsePath)}
@@ -73,7 +68,7 @@ export function createDriveClient(
     const firstToken = token ?? (await requestToken(false));
     let response = await sendWithToken(request, firstToken);
     if (response.status === 401) {
-      await getAuthModule().clearToken(firstToken);
+      await authModule.clearToken(firstToken);
       response = await sendWithToken(request, await requestToken(false));
     }
     if (response.status < 400) {

@@ -19,12 +19,12 @@ interface DriveFile {
 }
 
 export function createDriveStore(
-  getAuthModule: () => Spec,
+  authModule: Spec,
   fileStore: FileStore,
   origin = 'https://www.googleapis.com',
 ): SyncStore {
   const {requestToken, sendAuthorized} = createDriveClient(
-    getAuthModule,
+    authModule,
     fileStore,
   );
   const filesUrl = `${origin}/drive/v3/files`;

@@ -35,11 +35,11 @@ async function runRequest<Result>(request: Promise<Result>): Promise<Result> {
   }
 }
 
-export function createICloudStore(getModule: () => Spec): SyncStore {
+export function createICloudStore(nativeModule: Spec): SyncStore {
   let listedFiles: NativeCloudFile[] = [];
 
   async function listNames() {
-    listedFiles = await runRequest(getModule().listFiles());
+    listedFiles = await runRequest(nativeModule.listFiles());
     return uniq(
       listedFiles.map(({name}) => name.replace(PLACEHOLDER_NAME_PATTERN, '$1')),
     );
@@ -57,7 +57,7 @@ export function createICloudStore(getModule: () => Spec): SyncStore {
     async uploadFile(name, sourcePath) {
       try {
         await runRequest(
-          getModule().uploadFile(name, getAbsolutePath(sourcePath)),
+          nativeModule.uploadFile(name, getAbsolutePath(sourcePath)),
         );
       } catch (error) {
         // A name always has the same content.
@@ -68,9 +68,9 @@ export function createICloudStore(getModule: () => Spec): SyncStore {
     },
 
     downloadFile: (name, targetPath) =>
-      runRequest(getModule().downloadFile(name, getAbsolutePath(targetPath))),
+      runRequest(nativeModule.downloadFile(name, getAbsolutePath(targetPath))),
 
-    deleteFile: name => runRequest(getModule().deleteFile(name)),
+    deleteFile: name => runRequest(nativeModule.deleteFile(name)),
 
     async checkUploads() {
       for (const {name, uploadErrorCode} of listedFiles) {

@@ -10,7 +10,7 @@ export function createSyncServices({fileStore}: CoreServices): SyncServices {
   return {
     syncStore:
       Platform.OS === 'ios'
-        ? createICloudStore(() => NativeICloud!)
-        : createDriveStore(() => NativeDriveAuth!, fileStore),
+        ? createICloudStore(NativeICloud!)
+        : createDriveStore(NativeDriveAuth!, fileStore),
   };
 }

@@ -28,9 +28,9 @@ beforeEach(async () => {
   await fileStore.writeText(SOURCE_PATH, 'content');
   server = new DriveServer();
   await server.start();
-  drive = createDriveStore(() => server.authModule, fileStore, server.origin);
+  drive = createDriveStore(server.authModule, fileStore, server.origin);
   iCloud = createFakeICloudModule();
-  iCloudStore = createICloudStore(() => iCloud.module);
+  iCloudStore = createICloudStore(iCloud.module);
 });
 afterEach(() => {
   jest.useRealTimers();
