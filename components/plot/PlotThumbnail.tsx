@@ -22,7 +22,7 @@ interface PlotThumbnailProps {
   bottomInset?: number;
 }
 
-/** Fills its parent with a picture of the plot. */
+/** Fills its parent with a thumbnail of the plot. */
 export function PlotThumbnail({
   plot: latestPlot,
   hasLabels,
@@ -33,7 +33,7 @@ export function PlotThumbnail({
   const palette = usePalette('surface');
   const {width, height, onLayout} = useLayoutSize();
 
-  const picture = useMemo(() => {
+  const thumbnail = useMemo(() => {
     if (height <= bottomInset + 2 * spacing.sm) {
       return null;
     }
@@ -52,7 +52,7 @@ export function PlotThumbnail({
     <View
       onLayout={onLayout}
       style={[StyleSheet.absoluteFill, {backgroundColor: palette.paper}]}>
-      {picture && <DrawListSvg {...picture} palette={palette} />}
+      {thumbnail && <DrawListSvg {...thumbnail} palette={palette} />}
     </View>
   );
 }

@@ -2,7 +2,7 @@ import type {Preview} from './openPreview';
 import {dragFingers} from './touch';
 
 /** In screen points from the top left of the drawing area. */
-type Position = [x: number, y: number];
+export type Position = [x: number, y: number];
 
 /** Returns touch controls for the plot canvas, or for another drawing area by name. */
 export function getCanvas({page, screen}: Preview, name = 'Plot canvas') {

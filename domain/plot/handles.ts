@@ -33,7 +33,7 @@ const ROTATION_STEP_DEG = 5;
 /** In screen points, from the edge of the selection. */
 const ROTATION_HANDLE_GAP = 34;
 
-/** A grip on the selection. */
+/** A control point of the selection. */
 export interface Handle {
   position: Point;
   /** Set on the rotation handle, which has a stem towards the selection. */

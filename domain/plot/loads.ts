@@ -17,7 +17,7 @@ import {
 import type {Plot} from './records';
 import {RUN_PROFILES} from './runProfiles';
 import {getMetersPerUnit} from './scale';
-import {getSymbolFacts} from './symbolFacts';
+import {getSymbolProperties} from './symbolProperties';
 import {getSymbolDefinition, isPowerSource} from './symbols/catalog';
 
 /** Crews plan a continuous load at up to this fraction of the breaker. */
@@ -61,7 +61,7 @@ export function getRunLoad(
   context: PlotContext,
 ): RunLoad {
   const weights = listAttachedSymbols(plot, run.id).map(
-    symbol => getSymbolFacts(symbol, context).weightKg,
+    symbol => getSymbolProperties(symbol, context).weightKg,
   );
   const kgPerMeter =
     run.kgPerMeter ?? RUN_PROFILES[run.profileId].kgPerMeter ?? 0;
@@ -120,7 +120,7 @@ export function getPowerLoad(
   );
   const wattages = [...visitedSymbols]
     .filter(symbol => !isPowerSource(symbol.symbolId))
-    .map(symbol => getSymbolFacts(symbol, context).powerWatts);
+    .map(symbol => getSymbolProperties(symbol, context).powerWatts);
   const watts = sumBy(wattages, wattage => wattage ?? 0);
   const {volts, breakerAmps, isThreePhase} = source.supply ?? {};
   const amps = volts ? watts / volts / (isThreePhase ? Math.sqrt(3) : 1) : null;

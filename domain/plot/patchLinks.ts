@@ -6,7 +6,7 @@ import {isSymbol, type SymbolElement} from './elements';
 import type {PlotContext} from './PlotContext';
 import {listElements} from './plotIndex';
 import type {Plot} from './records';
-import {getSymbolFacts, type FixtureTextField} from './symbolFacts';
+import {getSymbolProperties, type FixtureTextField} from './symbolProperties';
 import {chooseSymbolId} from './symbols/chooseSymbolId';
 import type {SymbolTemplate} from './symbols/SymbolTemplate';
 
@@ -30,7 +30,7 @@ export function unlinkSymbol(
     unitNumber,
     color,
     circuit,
-  } = getSymbolFacts(symbol, context);
+  } = getSymbolProperties(symbol, context);
   return {
     ...symbol,
     patchEntryId: undefined,
@@ -78,7 +78,7 @@ export function setSymbolText(
   const devices: Device[] = [];
   const symbols: SymbolElement[] = [];
   for (const symbol of listElements(plot, elementIds).filter(isSymbol)) {
-    const {entry, device} = getSymbolFacts(symbol, context);
+    const {entry, device} = getSymbolProperties(symbol, context);
     if (entry) {
       patchEntries.push({...entry, [field]: text});
     } else if (device && field === 'label') {

@@ -22,7 +22,7 @@ import {
   listWithAttachments,
 } from './plotIndex';
 import type {Plot} from './records';
-import {FIXTURE_TEXT_FIELDS, getSymbolFacts} from './symbolFacts';
+import {FIXTURE_TEXT_FIELDS, getSymbolProperties} from './symbolProperties';
 
 export interface SymbolPatchRequest extends Pick<
   PatchEntry,
@@ -69,7 +69,7 @@ export function patchSymbols(
   const fixtures = symbols.map((symbol, index) => {
     const entry = createPatchEntry({
       ...entryFields,
-      ...pick(getSymbolFacts(symbol, context), FIXTURE_TEXT_FIELDS),
+      ...pick(getSymbolProperties(symbol, context), FIXTURE_TEXT_FIELDS),
       positionName: findAttachedRun(plot, symbol)?.text ?? '',
       sortIndex: firstSortIndex + index,
     });
@@ -134,7 +134,7 @@ export function listRepositionedEntries(
   return listWithAttachments(next, changedIds)
     .filter(isSymbol)
     .flatMap(symbol => {
-      const {entry} = getSymbolFacts(symbol, context);
+      const {entry} = getSymbolProperties(symbol, context);
       const positionName = getRunName(next, symbol.id);
       const isRepositioned =
         positionName !== getRunName(previous, symbol.id) &&

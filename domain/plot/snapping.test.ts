@@ -50,7 +50,7 @@ describe.each([0.25, 1, 4])('at zoom %d', zoom => {
 
     const {plot} = dragElements(buildScene([pipe, other]), {
       elementIds: [other.id],
-      grabbedElement: other,
+      anchorElement: other,
       offset: {x: 11 / zoom, y: -500},
       tolerance,
     });

@@ -76,7 +76,7 @@ function applyRandomStep(
     () =>
       dragElements(scene, {
         elementIds: ids,
-        grabbedElement: selection[0],
+        anchorElement: selection[0],
         offset: point,
         tolerance: 40,
       }).plot,

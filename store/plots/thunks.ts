@@ -1,7 +1,7 @@
 import sortBy from 'lodash-es/sortBy';
 import type {Patch} from '../../domain/patch/Patch';
 import {createShow, type PatchEntry} from '../../domain/patch/records';
-import {applyPlotFacts} from '../../domain/plot/applyPlotFacts';
+import {applyPlotProperties} from '../../domain/plot/applyPlotProperties';
 import {listPlotDependencies} from '../../domain/plot/copyPlots';
 import {
   listRepositionedEntries,
@@ -93,7 +93,7 @@ export function getPlottedPatch(patch: Patch): AppThunk<Patch> {
     const plots = selectRecords(getState(), 'plots').filter(
       plot => plot.showId === showId,
     );
-    return applyPlotFacts(
+    return applyPlotProperties(
       patch,
       sortBy(plots, plot => plot.updatedAt),
       selectPlotContext(getState()),

@@ -12,7 +12,7 @@ import {findAttachedRun, findElement} from '../../domain/plot/plotIndex';
 import {isRigging, RUN_PROFILES} from '../../domain/plot/runProfiles';
 import {isToScale} from '../../domain/plot/scale';
 import type {Scene} from '../../domain/plot/Scene';
-import {getSymbolFacts} from '../../domain/plot/symbolFacts';
+import {getSymbolProperties} from '../../domain/plot/symbolProperties';
 import {formatLength} from '../../domain/units/length';
 import {intl} from '../../helpers/intl';
 import {inspectorMessages} from './inspector/messages';
@@ -23,7 +23,10 @@ export function getElementTitle(
 ): string {
   switch (element.type) {
     case 'symbol': {
-      const {fixtureNumber, label, typeName} = getSymbolFacts(element, context);
+      const {fixtureNumber, label, typeName} = getSymbolProperties(
+        element,
+        context,
+      );
       return `${fixtureNumber} ${label || typeName}`.trim();
     }
     case 'run':
@@ -39,7 +42,7 @@ function getSymbolSubtitle(
   {plot, context, metersPerUnit}: Scene,
   symbol: SymbolElement,
 ): string {
-  const {label, typeName, entry, device} = getSymbolFacts(symbol, context);
+  const {label, typeName, entry, device} = getSymbolProperties(symbol, context);
   const run = findAttachedRun(plot, symbol);
   const distance = formatLength(
     (symbol.runOffsetUnits ?? 0) * metersPerUnit,

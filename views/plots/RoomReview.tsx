@@ -48,7 +48,7 @@ export function RoomReview({plot}: {plot: Plot}) {
       <ScrollContent isFullWidth>
         <Columns
           first={
-            <View style={styles.picture}>
+            <View style={styles.thumbnail}>
               <PlotThumbnail plot={plot} />
             </View>
           }
@@ -91,7 +91,7 @@ export function RoomReview({plot}: {plot: Plot}) {
 }
 
 const styles = StyleSheet.create({
-  picture: {
+  thumbnail: {
     aspectRatio: 4 / 3,
     borderRadius: CORNER_RADIUS,
     overflow: 'hidden',

@@ -10,7 +10,7 @@ import {listFiguresIn} from '../hitTest';
 import {findAttachedRun} from '../plotIndex';
 import type {LabelField} from '../records';
 import type {Figure, Scene} from '../Scene';
-import {getSymbolFacts} from '../symbolFacts';
+import {getSymbolProperties} from '../symbolProperties';
 import {getSymbolDefinition} from '../symbols/catalog';
 import {
   createDrawList,
@@ -33,7 +33,7 @@ const MIN_GRID_SPACING = 24;
 const RUN_LABEL_SCALE = 12;
 const SYMBOL_LABEL_SCALE = 22;
 const FULL_LABEL_SCALE = 50;
-const BRIEF_FIELDS: LabelField[] = ['fixtureNumber', 'unitNumber'];
+const COMPACT_FIELDS: LabelField[] = ['fixtureNumber', 'unitNumber'];
 
 export interface ScreenDrawing {
   drawList: DrawList;
@@ -53,19 +53,19 @@ export function getScreenStyle(scene: Scene, viewport: Viewport): SceneStyle {
 function createScreenLabels(
   scene: Scene,
   figure: Figure,
-  isBrief: boolean,
+  isCompact: boolean,
 ): Label[] {
   const {plot, context} = scene;
   const {element} = figure;
   const isNumbered =
     element.type === 'symbol' &&
     plot.labelFields.includes('fixtureNumber') &&
-    getSymbolFacts(element, context).fixtureNumber !== '';
-  if (!isBrief || !isNumbered) {
+    getSymbolProperties(element, context).fixtureNumber !== '';
+  if (!isCompact || !isNumbered) {
     return createElementLabels(scene, figure);
   }
   const labelFields = plot.labelFields.filter(field =>
-    BRIEF_FIELDS.includes(field),
+    COMPACT_FIELDS.includes(field),
   );
   return createElementLabels(
     {...scene, plot: {...plot, labelFields}},
@@ -76,11 +76,11 @@ function createScreenLabels(
 const getFixtureLabels = createItemCache<Figure, Label[]>();
 
 /** The labels of runs and power sources depend on other elements, so only those of fixtures are cached. */
-function createLabels(scene: Scene, isBrief: boolean): Label[] {
+function createLabels(scene: Scene, isCompact: boolean): Label[] {
   const {plot, context} = scene;
   return scene.figures.flatMap(figure => {
     const {element} = figure;
-    const computeLabels = () => createScreenLabels(scene, figure, isBrief);
+    const computeLabels = () => createScreenLabels(scene, figure, isCompact);
     return element.type === 'symbol' &&
       getSymbolDefinition(element.symbolId).isFixture
       ? getFixtureLabels(
@@ -88,7 +88,7 @@ function createLabels(scene: Scene, isBrief: boolean): Label[] {
           [
             context,
             plot.labelFields,
-            isBrief,
+            isCompact,
             findAttachedRun(plot, element)?.profileId,
           ],
           computeLabels,
@@ -117,10 +117,10 @@ export function placeScreenLabels(
     );
   }
   const labeledScene = {...scene, figures};
-  const isBrief = pointsPerMeter < FULL_LABEL_SCALE;
-  let labels = createLabels(labeledScene, isBrief);
+  const isCompact = pointsPerMeter < FULL_LABEL_SCALE;
+  let labels = createLabels(labeledScene, isCompact);
   if (sumBy(labels, label => label.lines.length) > maxLineCount) {
-    labels = (isBrief ? labels : createLabels(labeledScene, true)).filter(
+    labels = (isCompact ? labels : createLabels(labeledScene, true)).filter(
       label => !label.bodyWidth,
     );
   }

@@ -17,7 +17,7 @@ import {formatPowerLoad, formatWatts} from '../loadText';
 import {findAttachedRun} from '../plotIndex';
 import type {LabelField} from '../records';
 import type {Scene} from '../Scene';
-import {getSymbolFacts, type SymbolFacts} from '../symbolFacts';
+import {getSymbolProperties, type SymbolProperties} from '../symbolProperties';
 import {getSymbolDefinition, isPowerSource} from '../symbols/catalog';
 import {
   DOWN,
@@ -49,18 +49,19 @@ export const FIELD_CONTAINERS: Partial<Record<LabelField, Container>> = {
 const TRUNCATION = {length: 40, omission: '…'};
 const MUTED_FIELDS: LabelField[] = ['type', 'mode', 'power', 'ipAddress'];
 
-export function getFieldTexts(facts: SymbolFacts): FieldTexts {
+export function getFieldTexts(properties: SymbolProperties): FieldTexts {
   return {
-    fixtureNumber: facts.fixtureNumber,
-    address: facts.entry && formatAddresses(facts.entry),
-    circuit: facts.circuit,
-    unitNumber: facts.unitNumber,
-    color: facts.color,
-    purpose: facts.label,
-    type: facts.typeName,
-    mode: facts.modeName,
-    power: facts.powerWatts === null ? '' : formatWatts(facts.powerWatts),
-    ipAddress: facts.device?.ip,
+    fixtureNumber: properties.fixtureNumber,
+    address: properties.entry && formatAddresses(properties.entry),
+    circuit: properties.circuit,
+    unitNumber: properties.unitNumber,
+    color: properties.color,
+    purpose: properties.label,
+    type: properties.typeName,
+    mode: properties.modeName,
+    power:
+      properties.powerWatts === null ? '' : formatWatts(properties.powerWatts),
+    ipAddress: properties.device?.ip,
   };
 }
 
@@ -120,7 +121,7 @@ export function createSymbolLabels(
   const {isFixture, unitNumberY, category, ports} = getSymbolDefinition(
     symbol.symbolId,
   );
-  const texts = getFieldTexts(getSymbolFacts(symbol, context));
+  const texts = getFieldTexts(getSymbolProperties(symbol, context));
   const run = findAttachedRun(plot, symbol);
   const runWidth = run ? getRunWidthUnits(run, metersPerUnit) : 0;
   const clearance = mergeBounds([

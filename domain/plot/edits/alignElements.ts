@@ -30,12 +30,12 @@ export function alignElements(
   {axis, mode}: Alignment,
 ): Plot {
   const selectedIds = new Set(elementIds);
-  const isFollower = (element: PlotElement) =>
+  const isDependent = (element: PlotElement) =>
     element.type === 'cable' ||
     (element.type === 'symbol' && selectedIds.has(element.attachedRunId ?? ''));
   const items = sortBy(
     listElements(plot, elementIds)
-      .filter(element => !isFollower(element))
+      .filter(element => !isDependent(element))
       .map(element => ({id: element.id, position: getPivot([element])[axis]})),
     item => item.position,
   );

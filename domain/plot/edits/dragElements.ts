@@ -10,7 +10,7 @@ import {listMovedElements} from './transformElements';
 interface ElementDrag {
   elementIds: readonly string[];
   /** The element under the finger, which decides where the whole selection snaps. */
-  grabbedElement: PlotElement;
+  anchorElement: PlotElement;
   offset: Point;
   tolerance: number;
 }
@@ -29,7 +29,7 @@ function findSnap(
   scene: Scene,
   drag: ElementDrag,
 ): {snap: Snap; offset: Point} | undefined {
-  const {grabbedElement: element, offset, tolerance} = drag;
+  const {anchorElement: element, offset, tolerance} = drag;
   if (
     element.type === 'symbol' &&
     !drag.elementIds.includes(element.attachedRunId ?? '')
@@ -55,7 +55,7 @@ function findSnap(
   return undefined;
 }
 
-/** Moves elements by offset. Symbols snap to runs, and the ends of a grabbed run to other ends. */
+/** Moves elements by offset. Symbols snap to runs, and the ends of a dragged run to other ends. */
 export function dragElements(
   scene: Scene,
   drag: ElementDrag,

@@ -8,7 +8,7 @@ import {createEntryTemplate} from '../patchLinks';
 import {listRepositionedEntries} from '../patchSymbols';
 import {listAttachedSymbols} from '../plotIndex';
 import type {Scene} from '../Scene';
-import {getSymbolFacts, isConventional} from '../symbolFacts';
+import {getSymbolProperties, isConventional} from '../symbolProperties';
 import type {SymbolTemplate} from '../symbols/SymbolTemplate';
 import {addElements} from './addElements';
 import {attachSymbol} from './attachments';
@@ -44,11 +44,11 @@ export function getNextNumber(texts: readonly string[]): number {
 export function hangFixtures({plot, context}: Scene, request: HangRequest) {
   const {run, offsets, template, rotationDeg} = request;
   const placedEntries = request.entries.slice(0, offsets.length);
-  const attachedFacts = listAttachedSymbols(plot, run.id).map(symbol =>
-    getSymbolFacts(symbol, context),
+  const attachedProperties = listAttachedSymbols(plot, run.id).map(symbol =>
+    getSymbolProperties(symbol, context),
   );
   let nextUnit = getNextNumber(
-    [...attachedFacts, ...placedEntries].map(({unitNumber}) => unitNumber),
+    [...attachedProperties, ...placedEntries].map(({unitNumber}) => unitNumber),
   );
   const numberedEntries = placedEntries
     .filter(entry => entry.unitNumber === '')

@@ -15,8 +15,8 @@ import type {Point} from '../geometry/point';
 const PADDING = 1;
 const LINE_HEIGHT = 1.3;
 const ROW_GAP = 0.6;
-const PICTURE_WIDTH = 5;
-const PICTURE_HEIGHT = 3.6;
+const ICON_WIDTH = 5;
+const ICON_HEIGHT = 3.6;
 
 /** The column at the right of a sheet, in points. */
 export interface Column {
@@ -42,9 +42,9 @@ interface Row {
   paragraphs: Paragraph[];
   /** Right-aligned beside the first line. */
   value?: string;
-  drawPicture?: (frame: Bounds) => DrawList;
+  drawIcon?: (frame: Bounds) => DrawList;
   /** In font sizes. */
-  pictureHeight?: number;
+  iconHeight?: number;
 }
 
 export function drawRule(start: Point, end: Point): DrawList {
@@ -103,10 +103,9 @@ function layOutParagraphs(
 
 export function createRow(
   {width, fontSize}: Column,
-  {paragraphs, value = '', drawPicture, pictureHeight = PICTURE_HEIGHT}: Row,
+  {paragraphs, value = '', drawIcon, iconHeight = ICON_HEIGHT}: Row,
 ): Block {
-  const textLeft =
-    fontSize * (drawPicture ? 1.5 * PADDING + PICTURE_WIDTH : PADDING);
+  const textLeft = fontSize * (drawIcon ? 1.5 * PADDING + ICON_WIDTH : PADDING);
   const textRight = width - fontSize * PADDING;
   const valueWidth = value ? estimateTextWidth(`${value}  `, fontSize) : 0;
   const content = layOutParagraphs(paragraphs, {
@@ -114,7 +113,7 @@ export function createRow(
     fontSize,
   });
   const height =
-    Math.max(content.height, drawPicture ? fontSize * pictureHeight : 0) +
+    Math.max(content.height, drawIcon ? fontSize * iconHeight : 0) +
     fontSize * ROW_GAP;
 
   function draw({x, y}: Point): DrawList {
@@ -137,14 +136,14 @@ export function createRow(
       {
         left,
         top: y,
-        right: left + fontSize * (PICTURE_WIDTH + ROW_GAP),
+        right: left + fontSize * (ICON_WIDTH + ROW_GAP),
         bottom: y + height,
       },
       -fontSize * ROW_GAP,
     );
     return mergeDrawLists([
       createDrawList([], texts),
-      ...(drawPicture ? [drawPicture(frame)] : []),
+      ...(drawIcon ? [drawIcon(frame)] : []),
     ]);
   }
 

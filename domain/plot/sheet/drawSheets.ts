@@ -23,7 +23,7 @@ import {createLegend} from './legend';
 import {measurePlan} from './Plan';
 import {formatPrintScale} from './printScale';
 import {layOutSheet, type SheetLayout} from './sheetLayout';
-import {createTitleBlock, type SheetFacts} from './titleBlock';
+import {createTitleBlock, type SheetMetadata} from './titleBlock';
 
 const DESIGN_INTENT_NOTE =
   'This drawing shows design intent. Weights and loads are estimates. Qualified people must approve all rigging and power.';
@@ -82,7 +82,7 @@ async function prepareSheet(
   await task.yieldIfDue();
 
   const {border, column} = layout;
-  const facts: SheetFacts = {
+  const metadata: SheetMetadata = {
     paperName,
     scaleText: formatPrintScale(denominator),
     sheetNumber: 1,
@@ -94,9 +94,9 @@ async function prepareSheet(
       ...createLabelKey(scene, column),
       ...createNotes(scene, column),
     ],
-    getSize(border).height - createTitleBlock(scene, column, facts).height,
+    getSize(border).height - createTitleBlock(scene, column, metadata).height,
   );
-  return {layout, drawing, facts, columns};
+  return {layout, drawing, metadata, columns};
 }
 
 function drawDivider({top, bottom}: Bounds, x: number): DrawList {
@@ -122,9 +122,9 @@ function drawColumns(
 function drawBorder(
   scene: Scene,
   {border, column}: SheetLayout,
-  facts: SheetFacts,
+  metadata: SheetMetadata,
 ): DrawList[] {
-  const titleBlock = createTitleBlock(scene, column, facts);
+  const titleBlock = createTitleBlock(scene, column, metadata);
   return [
     titleBlock.draw({
       x: border.right - column.width,
@@ -140,7 +140,7 @@ export async function drawSheets(
   options: SheetOptions,
   task: Task,
 ): Promise<DrawList[]> {
-  const {layout, drawing, facts, columns} = await prepareSheet(
+  const {layout, drawing, metadata, columns} = await prepareSheet(
     scene,
     options,
     task,
@@ -161,7 +161,7 @@ export async function drawSheets(
     mergeDrawLists([
       ...content,
       ...drawBorder(scene, layout, {
-        ...facts,
+        ...metadata,
         sheetNumber: index + 1,
         sheetCount: contents.length,
       }),
@@ -175,7 +175,7 @@ export async function drawSingleSheet(
   options: SheetOptions,
   task: Task,
 ): Promise<{drawList: DrawList; pageSize: Size}> {
-  const {layout, drawing, facts, columns} = await prepareSheet(
+  const {layout, drawing, metadata, columns} = await prepareSheet(
     scene,
     options,
     task,
@@ -192,7 +192,7 @@ export async function drawSingleSheet(
         scene,
         {...layout, border: {...border, right: border.right + extraWidth}},
         // A widened sheet has no paper size, so only its scale bar is true.
-        extraWidth > 0 ? {...facts, paperName: '', scaleText: ''} : facts,
+        extraWidth > 0 ? {...metadata, paperName: '', scaleText: ''} : metadata,
       ),
     ]),
   };

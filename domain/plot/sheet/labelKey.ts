@@ -11,7 +11,7 @@ import {
 } from '../geometry/bounds';
 import type {LabelField} from '../records';
 import type {Scene} from '../Scene';
-import {getSymbolFacts} from '../symbolFacts';
+import {getSymbolProperties} from '../symbolProperties';
 import {createRow, createSection, type Block, type Column} from './Block';
 
 const FIELD_EXPLANATIONS: [LabelField, string][] = [
@@ -21,7 +21,7 @@ const FIELD_EXPLANATIONS: [LabelField, string][] = [
   ['unitNumber', 'Unit number, in the body'],
   ['color', 'Colour, at the lens'],
 ];
-const KEY_PICTURE_HEIGHT = 1.8;
+const KEY_ICON_HEIGHT = 1.8;
 
 function drawLine(line: LabelLine, frame: Bounds, maxFontSize: number) {
   const fontSize = Math.min(
@@ -46,7 +46,7 @@ export function createLabelKey(
   const symbolTexts = figures
     .map(figure => figure.element)
     .filter(isSymbol)
-    .map(symbol => getFieldTexts(getSymbolFacts(symbol, context)));
+    .map(symbol => getFieldTexts(getSymbolProperties(symbol, context)));
   const rows = FIELD_EXPLANATIONS.flatMap(([field, explanation]) => {
     const text =
       plot.labelFields.includes(field) &&
@@ -54,8 +54,8 @@ export function createLabelKey(
     return text
       ? createRow(column, {
           paragraphs: [{text: explanation}],
-          pictureHeight: KEY_PICTURE_HEIGHT,
-          drawPicture: frame =>
+          iconHeight: KEY_ICON_HEIGHT,
+          drawIcon: frame =>
             drawLine(
               {text, ink: 'primary', container: FIELD_CONTAINERS[field]},
               frame,

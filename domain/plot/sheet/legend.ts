@@ -19,7 +19,7 @@ import {formatWatts, joinTexts} from '../loadText';
 import {isRigging, RUN_PROFILES} from '../runProfiles';
 import {DEFAULT_METERS_PER_UNIT, isToScale} from '../scale';
 import type {Scene} from '../Scene';
-import {getSymbolFacts, isConventional} from '../symbolFacts';
+import {getSymbolProperties, isConventional} from '../symbolProperties';
 import {getSymbolDefinition} from '../symbols/catalog';
 import {createRow, createSection, type Block, type Column} from './Block';
 
@@ -43,7 +43,7 @@ function listSymbolEntries(
     .filter(isSymbol)
     .filter(({symbolId}) => getSymbolDefinition(symbolId).category !== 'set')
     .map(symbol => {
-      const {entry, typeName, modeName, powerWatts} = getSymbolFacts(
+      const {entry, typeName, modeName, powerWatts} = getSymbolProperties(
         symbol,
         context,
       );
@@ -118,7 +118,7 @@ export function createLegend(scene: Scene, column: Column): Block[] {
         {text: details, ink: 'structure', sizeFactor: 0.85},
       ],
       value: String(count),
-      drawPicture: frame =>
+      drawIcon: frame =>
         drawSample(sample, scene.context, {
           frame,
           penScale: sample.type === 'cable' ? 1 : SAMPLE_PEN_SCALE,

@@ -23,7 +23,7 @@ const KIND_TITLES: Record<PlotKind, string> = {
 
 type Cell = Paragraph & {caption: string};
 
-export interface SheetFacts {
+export interface SheetMetadata {
   scaleText: string;
   paperName: string;
   sheetNumber: number;
@@ -83,7 +83,7 @@ function getRevisionTimeMs({plot, context}: Scene): number {
 export function createTitleBlock(
   scene: Scene,
   column: Column,
-  facts: SheetFacts,
+  metadata: SheetMetadata,
 ): Block {
   const {plot, context} = scene;
   const {
@@ -109,14 +109,19 @@ export function createTitleBlock(
     ],
     [{caption: 'Contact', text: plot.contact}],
     [
-      {caption: 'Scale', text: facts.scaleText},
-      {caption: 'Paper', text: facts.paperName},
+      {caption: 'Scale', text: metadata.scaleText},
+      {caption: 'Paper', text: metadata.paperName},
     ],
     [
       {caption: 'Date', text: format(getRevisionTimeMs(scene), 'd MMM yyyy')},
       {caption: 'Revision', text: revision},
     ],
-    [{caption: 'Sheet', text: `${facts.sheetNumber} of ${facts.sheetCount}`}],
+    [
+      {
+        caption: 'Sheet',
+        text: `${metadata.sheetNumber} of ${metadata.sheetCount}`,
+      },
+    ],
   ];
   const {height, draw} = stackBlocks(
     cellRows.flatMap(cells => createCellRow(column, cells)),

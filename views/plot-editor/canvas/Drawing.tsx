@@ -19,7 +19,7 @@ export interface DrawingProps extends EditorProps {
 }
 
 /** Returns scene without what a drag is moving. It stays the same object throughout that drag. */
-function useStillScene(scene: Scene, previewPlot: Plot = scene.plot): Scene {
+function useStaticScene(scene: Scene, previewPlot: Plot = scene.plot): Scene {
   const movingIdsJson = JSON.stringify(
     listChangedElements(scene.plot, previewPlot).map(({id}) => id),
   );
@@ -46,7 +46,7 @@ export function Drawing({editor, dragPreview}: DrawingProps) {
     ...useObservable(editor.toolPreview),
     ...useObservable(dragPreview),
   };
-  const stillScene = useStillScene(scene, preview.plot);
+  const staticScene = useStaticScene(scene, preview.plot);
 
   const area = useMemo(() => createBounds({x: 0, y: 0, ...size}), [size]);
   const overscanArea = useMemo(() => expandBounds(area, OVERSCAN), [area]);
@@ -55,8 +55,8 @@ export function Drawing({editor, dragPreview}: DrawingProps) {
     [scene, visibleArea],
   );
   const {drawList, labels} = useMemo(
-    () => drawScreen(stillScene, {viewport, visibleArea, overscan: OVERSCAN}),
-    [stillScene, viewport, visibleArea],
+    () => drawScreen(staticScene, {viewport, visibleArea, overscan: OVERSCAN}),
+    [staticScene, viewport, visibleArea],
   );
   const overlay = drawOverlay(visibleScene, {
     preview,

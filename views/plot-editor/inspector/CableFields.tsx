@@ -23,9 +23,10 @@ export function CableFields({
     signal,
     maxLengthMeters = Infinity,
   } = CABLE_DEFINITIONS[cable.cableType];
-  const change = (changes: Partial<CableElement>) =>
+  const applyChanges = (changes: Partial<CableElement>) =>
     editor.edit(plot => updateElements(plot, [cable], changes));
-  const setVerticalRuns = (verticalMeters?: number) => change({verticalMeters});
+  const setVerticalRuns = (verticalMeters?: number) =>
+    applyChanges({verticalMeters});
   // Its ends are in ports of one signal.
   const typeOptions = CABLE_TYPES.filter(
     type => CABLE_DEFINITIONS[type].signal === signal,
@@ -35,14 +36,14 @@ export function CableFields({
       <CommitField
         label={formatMessage(inspectorMessages.label)}
         value={cable.text}
-        onCommit={text => change({text})}
+        onCommit={text => applyChanges({text})}
       />
       <FieldRow>
         <SelectField
           label={formatMessage(inspectorMessages.type)}
           options={typeOptions}
           value={cable.cableType}
-          onChange={cableType => change({cableType})}
+          onChange={cableType => applyChanges({cableType})}
         />
         <LengthField
           label={formatMessage(inspectorMessages.vertical)}
@@ -57,7 +58,7 @@ export function CableFields({
         label={formatMessage(inspectorMessages.route)}
         options={createOptions(CABLE_ROUTES)}
         value={cable.route}
-        onChange={route => change({route, bendOffset: undefined})}
+        onChange={route => applyChanges({route, bendOffset: undefined})}
       />
       {isToScale(editor.plot) &&
         getCableLengthMeters(editor.plot, cable) > maxLengthMeters && (

@@ -1,12 +1,14 @@
 import {useIntl} from 'react-intl';
 import {Banner} from '../../../components/Banner';
+import {createAddressSchema} from '../../../components/forms/addressSchema';
 import {FieldRow} from '../../../components/forms/Field';
+import {messages as formMessages} from '../../../components/forms/messages';
 import {describeWarnings} from '../../../components/patch/patchText';
 import {formatAddress, parseAddress} from '../../../domain/patch/address';
 import type {PatchEntry} from '../../../domain/patch/records';
 import type {SymbolElement} from '../../../domain/plot/elements';
 import {setFirstAddress} from '../../../domain/plot/patchSymbols';
-import {getSymbolFacts} from '../../../domain/plot/symbolFacts';
+import {getSymbolProperties} from '../../../domain/plot/symbolProperties';
 import {useAppSelector} from '../../../store/hooks';
 import {selectPatch} from '../../../store/patch/selectors';
 import type {EditorProps} from '../Editor';
@@ -29,9 +31,9 @@ function AddressField({editor, entry}: EditorProps & {entry: PatchEntry}) {
         entry.addresses.length > 0 ? formatAddress(entry.addresses[0]) : ''
       }
       getError={text =>
-        text.trim() === '' || parseAddress(text)
+        createAddressSchema({isOptional: true}).isValidSync(text)
           ? undefined
-          : formatMessage(inspectorMessages.addressMalformed)
+          : formatMessage(formMessages.addressInvalid)
       }
       onCommit={text =>
         editor.commit((_plot, context) => ({
@@ -51,7 +53,7 @@ function PatchWarnings({entry}: {entry: PatchEntry}) {
 }
 
 export function FixtureFields({editor, symbol}: SymbolProps) {
-  const {entry} = getSymbolFacts(symbol, editor.context);
+  const {entry} = getSymbolProperties(symbol, editor.context);
   const textProps = {editor, symbols: [symbol]};
   return (
     <>

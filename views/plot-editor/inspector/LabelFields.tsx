@@ -12,7 +12,7 @@ export function LabelFields({
   label,
 }: EditorProps & {label: LabelElement}) {
   const {formatMessage} = useIntl();
-  const change = (changes: Partial<LabelElement>) =>
+  const applyChanges = (changes: Partial<LabelElement>) =>
     editor.edit(plot => updateElements(plot, [label], changes));
   return (
     <>
@@ -25,13 +25,13 @@ export function LabelFields({
             ? formatMessage(toolMessages.textRequired)
             : undefined
         }
-        onCommit={text => change({text})}
+        onCommit={text => applyChanges({text})}
       />
       <SegmentedControl
         label={formatMessage(inspectorMessages.size)}
         options={createOptions(LABEL_SIZES)}
         value={label.size}
-        onChange={size => change({size})}
+        onChange={size => applyChanges({size})}
       />
     </>
   );

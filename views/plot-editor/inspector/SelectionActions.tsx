@@ -13,7 +13,7 @@ import {isRun, isSymbol} from '../../../domain/plot/elements';
 import {unlinkSymbol} from '../../../domain/plot/patchLinks';
 import {listWithAttachments} from '../../../domain/plot/plotIndex';
 import {isRigging} from '../../../domain/plot/runProfiles';
-import {getSymbolFacts} from '../../../domain/plot/symbolFacts';
+import {getSymbolProperties} from '../../../domain/plot/symbolProperties';
 import {getSymbolDefinition} from '../../../domain/plot/symbols/catalog';
 import {useNavigation} from '../../../helpers/navigation';
 import {useEntitlementGuard} from '../../../helpers/useEntitlementGuard';
@@ -40,13 +40,13 @@ export function SelectionActions({editor, onSelectSeveral}: SelectionProps) {
   const singleSelection = selection.length === 1 ? selection : [];
   const symbol = singleSelection.find(isSymbol);
   const run = singleSelection.find(isRun);
-  const patchEntryId = symbol && getSymbolFacts(symbol, context).entry?.id;
+  const patchEntryId = symbol && getSymbolProperties(symbol, context).entry?.id;
   const unpatchedSymbols = listWithAttachments(plot, selectedIds)
     .filter(isSymbol)
     .filter(
       other =>
         getSymbolDefinition(other.symbolId).isFixture &&
-        !getSymbolFacts(other, context).entry,
+        !getSymbolProperties(other, context).entry,
     );
 
   const chips: PanelChip[] = [];

@@ -45,7 +45,7 @@ function PowerBanner({editor, symbol}: SymbolProps) {
 export function SupplyFields({editor, symbol}: SymbolProps) {
   const {formatMessage} = useIntl();
   const {supply = {}} = symbol;
-  const change = (changes: PowerSupply) =>
+  const applyChanges = (changes: PowerSupply) =>
     editor.edit(plot =>
       updateElements(plot, [symbol], {supply: {...supply, ...changes}}),
     );
@@ -53,8 +53,8 @@ export function SupplyFields({editor, symbol}: SymbolProps) {
     value: supply[field],
     placeholder: formatMessage(inspectorMessages.notSet),
     min: 1,
-    onCommit: (value: number) => change({[field]: value}),
-    onClear: () => change({[field]: undefined}),
+    onCommit: (value: number) => applyChanges({[field]: value}),
+    onClear: () => applyChanges({[field]: undefined}),
   });
   return (
     <>
@@ -77,7 +77,9 @@ export function SupplyFields({editor, symbol}: SymbolProps) {
         label={formatMessage(inspectorMessages.phases)}
         options={createOptions(['singlePhase', 'threePhase'])}
         value={supply.isThreePhase ? 'threePhase' : 'singlePhase'}
-        onChange={phases => change({isThreePhase: phases === 'threePhase'})}
+        onChange={phases =>
+          applyChanges({isThreePhase: phases === 'threePhase'})
+        }
       />
       <PowerBanner editor={editor} symbol={symbol} />
     </>

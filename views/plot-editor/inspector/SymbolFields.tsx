@@ -27,7 +27,7 @@ export function SymbolFields({editor, symbol}: SymbolProps) {
   const {isFixture, ports} = getSymbolDefinition(symbol.symbolId);
   const run = findAttachedRun(editor.plot, symbol);
   const size = getSymbolSizeMeters(symbol);
-  const change = (changes: Partial<SymbolElement>) =>
+  const applyChanges = (changes: Partial<SymbolElement>) =>
     editor.edit(plot => updateElements(plot, [symbol], changes));
 
   return (
@@ -45,7 +45,7 @@ export function SymbolFields({editor, symbol}: SymbolProps) {
             minMeters={0}
             meters={(symbol.runOffsetUnits ?? 0) * metersPerUnit}
             onCommit={meters =>
-              change(attachSymbol(symbol, run, meters / metersPerUnit))
+              applyChanges(attachSymbol(symbol, run, meters / metersPerUnit))
             }
           />
         )}
@@ -58,12 +58,12 @@ export function SymbolFields({editor, symbol}: SymbolProps) {
         <LengthField
           label={formatMessage(inspectorMessages.width)}
           meters={size.width}
-          onCommit={widthMeters => change({widthMeters})}
+          onCommit={widthMeters => applyChanges({widthMeters})}
         />
         <LengthField
           label={formatMessage(inspectorMessages.length)}
           meters={size.height}
-          onCommit={lengthMeters => change({lengthMeters})}
+          onCommit={lengthMeters => applyChanges({lengthMeters})}
         />
       </FieldRow>
       <TemplateField editor={editor} symbols={[symbol]} />

@@ -23,7 +23,6 @@ export const inspectorMessages = defineScopedMessages('plotInspector', {
   large: 'Large',
   fixtureNumber: 'Channel',
   address: 'Address',
-  addressMalformed: 'Use universe/address, such as 2/5',
   unpatched: 'Unpatched',
   unitNumber: 'Unit',
   color: 'Colour',

@@ -7,10 +7,10 @@ import type {SymbolElement} from '../../../domain/plot/elements';
 import {normalizeAngle} from '../../../domain/plot/geometry/point';
 import {applyTemplate, setSymbolText} from '../../../domain/plot/patchLinks';
 import {
-  getSymbolFacts,
+  getSymbolProperties,
   getSymbolName,
   type FixtureTextField,
-} from '../../../domain/plot/symbolFacts';
+} from '../../../domain/plot/symbolProperties';
 import {WEIGHT_UNITS} from '../../../domain/units/weight';
 import type {EditorProps} from '../Editor';
 import {PaletteSheet} from '../palette/PaletteSheet';
@@ -36,7 +36,7 @@ export function SymbolTextField({
 }: SymbolsProps & {field: FixtureTextField}) {
   const {formatMessage} = useIntl();
   const value = getSharedValue(
-    symbols.map(symbol => getSymbolFacts(symbol, editor.context)[field]),
+    symbols.map(symbol => getSymbolProperties(symbol, editor.context)[field]),
   );
   const elementIds = symbols.map(({id}) => id);
   return (
@@ -111,7 +111,7 @@ export function LoadFields({editor, symbols}: SymbolsProps) {
 
   function getFieldProps(field: 'weightKg' | 'powerWatts') {
     const value = getSharedValue(
-      symbols.map(symbol => getSymbolFacts(symbol, editor.context)[field]),
+      symbols.map(symbol => getSymbolProperties(symbol, editor.context)[field]),
     );
     const isInherited =
       typeof value === 'number' &&

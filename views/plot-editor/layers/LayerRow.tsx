@@ -91,7 +91,7 @@ export function LayerRow({
   const {formatMessage, formatNumber} = useIntl();
   const [sheet, setSheet] = useState<'actions' | 'rename' | null>(null);
   const closeSheet = () => setSheet(null);
-  const change = (changes: Partial<Layer>) =>
+  const applyChanges = (changes: Partial<Layer>) =>
     editor.edit(plot => updateLayer(plot, layer.id, changes));
   const {name, isHidden, isLocked} = layer;
   const isActive = layer.id === editor.activeLayerId;
@@ -113,7 +113,7 @@ export function LayerRow({
                 isHidden ? layerMessages.show : layerMessages.hide,
                 {name},
               )}
-              onPress={() => change({isHidden: !isHidden})}
+              onPress={() => applyChanges({isHidden: !isHidden})}
             />
             <IconButton
               icon={isLocked ? LockFilled : UnlockOutlined}
@@ -122,7 +122,7 @@ export function LayerRow({
                 isLocked ? layerMessages.unlock : layerMessages.lock,
                 {name},
               )}
-              onPress={() => change({isLocked: !isLocked})}
+              onPress={() => applyChanges({isLocked: !isLocked})}
             />
           </>
         }
@@ -139,7 +139,7 @@ export function LayerRow({
         <NameSheet
           title={formatMessage(commonMessages.rename)}
           initialName={name}
-          onSubmit={newName => change({name: newName})}
+          onSubmit={newName => applyChanges({name: newName})}
           onClose={closeSheet}
         />
       )}

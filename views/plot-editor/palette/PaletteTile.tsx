@@ -14,7 +14,7 @@ import {deleteUnusedSymbol} from '../../../store/plots/thunks';
 import {selectRecord} from '../../../store/records/selectors';
 import {paletteMessages} from './messages';
 import type {PaletteItem} from './paletteItems';
-import {SymbolPicture} from './SymbolPicture';
+import {SymbolThumbnail} from './SymbolThumbnail';
 
 export function PaletteTile({
   item: {id, name, caption, template},
@@ -45,7 +45,7 @@ export function PaletteTile({
   return (
     <View style={styles.cell}>
       <Touchable aria-label={name} onPress={onPress} style={styles.tile}>
-        <SymbolPicture symbolId={template.symbolId} size={56} />
+        <SymbolThumbnail symbolId={template.symbolId} size={56} />
         <Text variant="caption" numberOfLines={2} style={styles.text}>
           {name}
         </Text>

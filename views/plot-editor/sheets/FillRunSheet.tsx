@@ -14,7 +14,10 @@ import {getNextFixtureNumber} from '../../../domain/patch/numbering';
 import {isCrossStageRun} from '../../../domain/plot/edits/fillRun';
 import {hangFixtures} from '../../../domain/plot/edits/hangFixtures';
 import type {RunElement} from '../../../domain/plot/elements';
-import {getSymbolName, isConventional} from '../../../domain/plot/symbolFacts';
+import {
+  getSymbolName,
+  isConventional,
+} from '../../../domain/plot/symbolProperties';
 import {useAppSelector} from '../../../store/hooks';
 import {selectPatch} from '../../../store/patch/selectors';
 import type {EditorProps, EditorSheetProps} from '../Editor';

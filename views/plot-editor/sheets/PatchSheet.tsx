@@ -1,8 +1,9 @@
 import {useFormikContext} from 'formik';
 import {useState} from 'react';
 import {useIntl} from 'react-intl';
-import {mixed, object, string} from 'yup';
+import {mixed, object} from 'yup';
 import {FixturePicker} from '../../../components/fixtures/FixturePicker';
+import {createAddressSchema} from '../../../components/forms/addressSchema';
 import {
   FormSelectField,
   FormTextField,
@@ -18,14 +19,13 @@ import {parseAddress} from '../../../domain/patch/address';
 import {formatAddresses} from '../../../domain/patch/PatchFixture';
 import type {SymbolElement} from '../../../domain/plot/elements';
 import {joinTexts} from '../../../domain/plot/loadText';
-import {getSymbolFacts} from '../../../domain/plot/symbolFacts';
+import {getSymbolProperties} from '../../../domain/plot/symbolProperties';
 import {isDimmerLoad} from '../../../domain/plot/symbols/catalog';
 import {useShowToast} from '../../../helpers/toast';
 import {ensureFixtureTypeStored} from '../../../store/fixtures/thunks';
 import {useAppDispatch} from '../../../store/hooks';
 import {patchPlotSymbols} from '../../../store/plots/thunks';
 import type {EditorSheetProps} from '../Editor';
-import {inspectorMessages} from '../inspector/messages';
 import {Hint} from '../tools/Hint';
 import {sheetMessages} from './messages';
 
@@ -81,12 +81,12 @@ export function PatchSheet({
   const showToast = useShowToast();
   const {plot, context, history} = editor;
   const [, ...showOptions] = useShowOptions();
-  const {typeName, fixtureType, modeName} = getSymbolFacts(
+  const {typeName, fixtureType, modeName} = getSymbolProperties(
     allSymbols[0],
     context,
   );
   const symbols = allSymbols.filter(
-    symbol => getSymbolFacts(symbol, context).typeName === typeName,
+    symbol => getSymbolProperties(symbol, context).typeName === typeName,
   );
 
   const initialType =
@@ -136,13 +136,7 @@ export function PatchSheet({
         fixtureType: mixed().required(
           formatMessage(sheetMessages.chooseFixture),
         ),
-        address: string()
-          .trim()
-          .test(
-            'address',
-            formatMessage(inspectorMessages.addressMalformed),
-            text => !text || parseAddress(text) !== null,
-          ),
+        address: createAddressSchema({isOptional: true}),
       })}
       onSubmit={submitPatch}
       onClose={onClose}>

@@ -13,7 +13,7 @@ import {getRunLengthMeters} from '../../../domain/plot/loads';
 import {findElement, listAttachedSymbols} from '../../../domain/plot/plotIndex';
 import type {Plot} from '../../../domain/plot/records';
 import type {Scene} from '../../../domain/plot/Scene';
-import {getSymbolFacts} from '../../../domain/plot/symbolFacts';
+import {getSymbolProperties} from '../../../domain/plot/symbolProperties';
 import {getSymbolDefinition} from '../../../domain/plot/symbols/catalog';
 import {
   createTemplate,
@@ -102,7 +102,7 @@ export function createInitialValues(
     fixture,
   } = fixtures[fixtures.length - 1] ?? {};
   const nextPlotNumber = getNextNumber(
-    fixtures.map(symbol => getSymbolFacts(symbol, context).fixtureNumber),
+    fixtures.map(symbol => getSymbolProperties(symbol, context).fixtureNumber),
   );
   const findEntries = (positionName: string) =>
     groups.find(([, [entry]]) => entry.positionName === positionName)?.[1];

@@ -2,9 +2,9 @@ import {formatAddress} from '../../../domain/patch/address';
 import {findAttachedRun} from '../../../domain/plot/plotIndex';
 import type {Figure, Scene} from '../../../domain/plot/Scene';
 import {
-  getSymbolFacts,
-  type SymbolFacts,
-} from '../../../domain/plot/symbolFacts';
+  getSymbolProperties,
+  type SymbolProperties,
+} from '../../../domain/plot/symbolProperties';
 import {sortNaturally} from '../../../domain/text/naturalOrder';
 import {parseNumberRanges} from '../../../domain/text/parseNumberRanges';
 import {filterByQuery} from '../../../domain/text/search';
@@ -14,7 +14,7 @@ export interface SearchItem {
   figure: Figure;
   title: string;
   /** Set for a symbol. */
-  facts?: SymbolFacts;
+  properties?: SymbolProperties;
   positionName?: string;
 }
 
@@ -26,7 +26,7 @@ export function listSearchItems(scene: Scene): SearchItem[] {
       ? {
           figure,
           title,
-          facts: getSymbolFacts(element, scene.context),
+          properties: getSymbolProperties(element, scene.context),
           positionName: findAttachedRun(scene.plot, element)?.text,
         }
       : {
@@ -38,13 +38,13 @@ export function listSearchItems(scene: Scene): SearchItem[] {
   return sortNaturally(items, item => item.title);
 }
 
-function getSearchText({title, positionName, facts}: SearchItem): string {
+function getSearchText({title, positionName, properties}: SearchItem): string {
   return [
     title,
-    facts?.typeName,
-    facts?.color,
-    facts?.circuit,
-    facts?.device?.ip,
+    properties?.typeName,
+    properties?.color,
+    properties?.circuit,
+    properties?.device?.ip,
     positionName,
   ].join(' ');
 }
@@ -59,12 +59,14 @@ export function filterSearchItems(
     return items;
   }
   const ranges = parseNumberRanges(text) ?? [];
-  const exactMatches = items.filter(({positionName = '', facts}) => {
-    const channel = parseInt(facts?.fixtureNumber ?? '', 10);
+  const exactMatches = items.filter(({positionName = '', properties}) => {
+    const channel = parseInt(properties?.fixtureNumber ?? '', 10);
     return (
       ranges.some(([min, max]) => channel >= min && channel <= max) ||
       positionName.toLowerCase() === text ||
-      facts?.entry?.addresses.some(address => formatAddress(address) === text)
+      properties?.entry?.addresses.some(
+        address => formatAddress(address) === text,
+      )
     );
   });
   return exactMatches.length > 0

@@ -19,7 +19,7 @@ import {useServices} from '../../../services/useServices';
 import type {EditorProps} from '../Editor';
 import {Hint} from './Hint';
 import {toolMessages} from './messages';
-import {HANDLE_REACH} from './selectionDrags';
+import {HANDLE_HIT_RADIUS} from './selectionDrags';
 import {useToolPreview} from './useToolPreview';
 
 type Line = [Point, Point];
@@ -39,19 +39,20 @@ export function ScaleTool({editor}: EditorProps) {
   useToolPreview(editor, {referenceLine});
   useImperativeHandle(editor.toolRef, () => ({
     createDrag({point: startPoint}) {
-      const grabbedEnd = referenceLine?.find(
+      const draggedEnd = referenceLine?.find(
         end =>
-          getDistance(end, startPoint) <= HANDLE_REACH / camera.viewport.zoom,
+          getDistance(end, startPoint) <=
+          HANDLE_HIT_RADIUS / camera.viewport.zoom,
       );
       const fixedEnd =
-        (grabbedEnd && referenceLine?.find(end => end !== grabbedEnd)) ??
+        (draggedEnd && referenceLine?.find(end => end !== draggedEnd)) ??
         startPoint;
-      const gripOffset = grabbedEnd
-        ? subtractPoints(grabbedEnd, startPoint)
+      const handleOffset = draggedEnd
+        ? subtractPoints(draggedEnd, startPoint)
         : ORIGIN;
       return {
         getPreview({point, tolerance}) {
-          const line: Line = [fixedEnd, addPoints(point, gripOffset)];
+          const line: Line = [fixedEnd, addPoints(point, handleOffset)];
           return getDistance(...line) > tolerance
             ? {referenceLine: line, readout: formatLine(line)}
             : {referenceLine};

@@ -16,7 +16,7 @@ import {useServices} from '../../../services/useServices';
 import {getElementTitle} from '../describeElement';
 import type {EditorProps} from '../Editor';
 import {PaletteSheet} from '../palette/PaletteSheet';
-import {SymbolPicture} from '../palette/SymbolPicture';
+import {SymbolThumbnail} from '../palette/SymbolThumbnail';
 import {useUnplacedEntries} from '../palette/useUnplacedEntries';
 import {toolMessages} from './messages';
 import {createSelectionDrag} from './selectionDrags';
@@ -72,7 +72,7 @@ export function SymbolTool({editor}: EditorProps) {
         <View style={styles.row}>
           <Row
             leading={
-              <SymbolPicture
+              <SymbolThumbnail
                 symbolId={template.symbolId}
                 rotationDeg={rotationDeg}
                 size={44}

@@ -33,8 +33,8 @@ import {getSymbolDefinition} from '../../../domain/plot/symbols/catalog';
 import type {Drag, Editor} from '../Editor';
 
 // In screen points.
-export const HANDLE_REACH = 22;
-const LABEL_REACH = 3;
+export const HANDLE_HIT_RADIUS = 22;
+const LABEL_HIT_SLOP = 3;
 
 interface Target {
   element: PlotElement;
@@ -50,7 +50,7 @@ export function findTarget(
   const label = labelsRef.current.find(
     ({isInsideBody, lines}) =>
       !isInsideBody &&
-      lines.some(({box}) => containsPoint(box, position, LABEL_REACH)),
+      lines.some(({box}) => containsPoint(box, position, LABEL_HIT_SLOP)),
   );
   const owner = label && findElement(plot, label.elementId);
   if (owner && isEditable(plot, owner)) {
@@ -73,14 +73,14 @@ function createHandleDrag(
   );
   if (
     !handle ||
-    getDistance(handle.position, start.point) > HANDLE_REACH / zoom
+    getDistance(handle.position, start.point) > HANDLE_HIT_RADIUS / zoom
   ) {
     return undefined;
   }
-  const gripOffset = subtractPoints(handle.position, start.point);
+  const handleOffset = subtractPoints(handle.position, start.point);
   return {
     getPreview: touch =>
-      handle.drag({...touch, point: addPoints(touch.point, gripOffset)}),
+      handle.drag({...touch, point: addPoints(touch.point, handleOffset)}),
   };
 }
 
@@ -116,7 +116,7 @@ function createTargetDrag(
   const getPreview = (touch: Touch) => ({
     ...dragElements(scene, {
       elementIds,
-      grabbedElement: element,
+      anchorElement: element,
       offset: getOffset(touch),
       tolerance: touch.tolerance,
     }),

@@ -3,13 +3,13 @@ import type {Patch} from '../patch/Patch';
 import {isSymbol} from './elements';
 import type {PlotContext} from './PlotContext';
 import type {Plot} from './records';
-import {getSymbolFacts, isConventional} from './symbolFacts';
+import {getSymbolProperties, isConventional} from './symbolProperties';
 
 /**
  * Returns patch for paperwork, with what only a plot holds: the fixture on each
  * dimmer, and typed weights and watts. The last of plots that has a fixture wins.
  */
-export function applyPlotFacts(
+export function applyPlotProperties(
   patch: Patch,
   plots: readonly Plot[],
   context: PlotContext,
@@ -23,7 +23,10 @@ export function applyPlotFacts(
     if (!symbol || !fixture.fixtureType) {
       return fixture;
     }
-    const {typeName, weightKg, powerWatts} = getSymbolFacts(symbol, context);
+    const {typeName, weightKg, powerWatts} = getSymbolProperties(
+      symbol,
+      context,
+    );
     const names = isConventional(fixture.entry) && {
       manufacturer: '',
       name: typeName,

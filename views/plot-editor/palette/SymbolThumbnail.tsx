@@ -10,10 +10,10 @@ import {useAppSelector} from '../../../store/hooks';
 import {selectPlotContext} from '../../../store/plots/selectors';
 
 const MARGIN = 2;
-/** A symbol of at least this size fills the picture. */
+/** A symbol of at least this size fills the thumbnail. */
 const FULL_SIZE_METERS = 0.45;
 
-export function SymbolPicture({
+export function SymbolThumbnail({
   symbolId,
   rotationDeg = 0,
   size,
@@ -24,7 +24,7 @@ export function SymbolPicture({
 }) {
   const context = useAppSelector(selectPlotContext);
   const palette = usePalette('surface');
-  const picture = useMemo(() => {
+  const thumbnail = useMemo(() => {
     const area = createBounds({x: 0, y: 0, width: size, height: size});
     const style = {
       frame: expandBounds(area, -MARGIN),
@@ -40,5 +40,5 @@ export function SymbolPicture({
       ),
     };
   }, [context, rotationDeg, size, symbolId]);
-  return <DrawListSvg {...picture} palette={palette} />;
+  return <DrawListSvg {...thumbnail} palette={palette} />;
 }

@@ -2,7 +2,7 @@ import {buildEntries, TEST_TYPES} from '../../test/patchBuilders';
 import {buildContext, buildPlot} from '../../test/plotBuilders';
 import {GENERIC_FIXTURES} from '../fixtures/genericFixtures';
 import {createPatch} from '../patch/Patch';
-import {applyPlotFacts} from './applyPlotFacts';
+import {applyPlotProperties} from './applyPlotProperties';
 import {createSymbol} from './elements';
 
 test.each([
@@ -21,7 +21,7 @@ test.each([
     }),
   ]);
 
-  const {fixtures} = applyPlotFacts(
+  const {fixtures} = applyPlotProperties(
     createPatch(patchEntries, context.fixtureTypes),
     [plot],
     context,

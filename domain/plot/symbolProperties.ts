@@ -16,7 +16,7 @@ export const FIXTURE_TEXT_FIELDS = [
 export type FixtureTextField = (typeof FIXTURE_TEXT_FIELDS)[number];
 
 /** What a symbol stands for, read from its linked records where it has them. */
-export interface SymbolFacts extends Pick<
+export interface SymbolProperties extends Pick<
   PatchEntry,
   FixtureTextField | 'modeName'
 > {
@@ -40,10 +40,10 @@ export function getSymbolName(symbolId: string, context: PlotContext): string {
 }
 
 /** A symbol whose patch entry is deleted counts as unpatched until the entry is restored. */
-export function getSymbolFacts(
+export function getSymbolProperties(
   symbol: SymbolElement,
   context: PlotContext,
-): SymbolFacts {
+): SymbolProperties {
   const storedEntry = context.patchEntries[symbol.patchEntryId ?? ''];
   const entry = storedEntry?.deletedAt === null ? storedEntry : undefined;
   const device: Device | undefined = context.devices[symbol.deviceId ?? ''];
