@@ -23,9 +23,8 @@ import type {
   TableName,
   TableRecord,
 } from '../domain/records/tables';
+import {getBlockTitle} from '../domain/scout/text/excerpt';
 import {defineScopedMessages, intl} from './intl';
-
-const MAX_TITLE_LENGTH = 80;
 
 const kindMessages = defineScopedMessages<TableName>('recordKind', {
   cues: 'Cue',
@@ -99,7 +98,7 @@ function getOwnTitle({tableName, record}: TypedRecord): string {
     case 'patchEntries':
       return `${record.fixtureNumber} ${record.label}`.trim();
     case 'scoutBlocks':
-      return record.body.trim().split('\n')[0].slice(0, MAX_TITLE_LENGTH);
+      return getBlockTitle(record);
     case 'scouts':
       return record.title;
     default:

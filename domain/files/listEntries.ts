@@ -1,4 +1,5 @@
 import sortBy from 'lodash-es/sortBy';
+import uniq from 'lodash-es/uniq';
 import {sortNaturally} from '../text/naturalOrder';
 import {filterByQuery} from '../text/search';
 import {listDescendants, type FolderNode, type FolderTree} from './FolderTree';
@@ -36,6 +37,12 @@ export function splitEntries(
 
 export function getParentId(entry: LibraryEntry): string | null {
   return isFileItem(entry) ? entry.folderId : entry.parentId;
+}
+
+/** Returns undefined when the entries have different parents. */
+export function getCommonParentId(entries: readonly LibraryEntry[]) {
+  const parentIds = uniq(entries.map(getParentId));
+  return parentIds.length === 1 ? parentIds[0] : undefined;
 }
 
 /** Drops the entries that lie inside another of them. */

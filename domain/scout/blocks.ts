@@ -1,4 +1,4 @@
-import {formatClockTime} from './dates';
+import {formatTimeOfDay} from './dates';
 import type {MediaBlock, ScoutBlock, ScoutTab} from './records';
 
 /** A linked plot is fitted into a picture of this shape. */
@@ -74,5 +74,5 @@ export function formatDuration(durationMs: number): string {
 
 /** Returns null for a library pick. Crews judge daylight by this time, so an import time would mislead. */
 export function formatCaptureTime(block: MediaBlock): string | null {
-  return block.isFromLibrary ? null : formatClockTime(block.createdAt);
+  return block.isFromLibrary ? null : formatTimeOfDay(block.createdAt);
 }

@@ -57,6 +57,6 @@ export function shiftDate(isoDate: string, dayCount: number): string {
 }
 
 /** Returns HH:mm in the device's time zone. */
-export function formatClockTime(timeMs: number): string {
+export function formatTimeOfDay(timeMs: number): string {
   return format(timeMs, 'HH:mm');
 }

@@ -5,7 +5,7 @@ import {
   isMediaBlock,
   PLOT_ASPECT_RATIO,
 } from '../../domain/scout/blocks';
-import {formatClockTime} from '../../domain/scout/dates';
+import {formatTimeOfDay} from '../../domain/scout/dates';
 import {createPlotSurface} from '../../domain/scout/markup/plotSurface';
 import {createPictureSurface} from '../../domain/scout/markup/surface';
 import type {
@@ -101,7 +101,7 @@ function prepareRow(row: ScoutBlock[], context: PrintContext): Printable {
         block,
         joinParts(
           `Voice memo (${formatDuration(block.durationMs)})`,
-          formatClockTime(block.createdAt),
+          formatTimeOfDay(block.createdAt),
           block.body === '' && 'No transcript',
         ),
       );

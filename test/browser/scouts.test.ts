@@ -1,6 +1,7 @@
 import {unzipSync} from 'fflate';
 import {readFileSync} from 'node:fs';
 import type {Locator} from 'playwright-core';
+import {holdAndDrag} from '../../dev/browser/longPress';
 import {SCREEN_SIZES, type Preview} from '../../dev/browser/openPreview';
 import {getCanvas} from '../../dev/browser/plotCanvas';
 import {dragFingers} from '../../dev/browser/touch';
@@ -16,10 +17,9 @@ async function getCenter(locator: Locator) {
 
 /** Moves the report into a new folder, and returns the files in that folder's bundle. */
 async function shareReportAsBundle({page, tap, fillField}: Preview) {
-  await tap('Files', 'New folder');
+  await tap('Files', /^Actions for Loft/, 'Move', 'New folder');
   await fillField('Name', 'Crew pack');
-  await tap('Create', /^Actions for Loft/, 'Move');
-  await page.getByRole('dialog').getByText('Crew pack').tap();
+  await tap('Create');
   const [download] = await Promise.all([
     page.waitForEvent('download'),
     tap(/^Crew pack/, 'Share as bundle'),
@@ -74,5 +74,41 @@ test('keeps a highlight on the words under the finger when the text reflows', as
 
   expect(await screen.getByTestId('highlight').first().textContent()).toBe(
     'looks. Key through',
+  );
+});
+
+test('moves the cursor between lines on Return and Backspace', async () => {
+  const {page, screen, tap, fillField} = await openPreview({
+    query: {data: 'empty'},
+  });
+  await tap('Scouts', 'New scout');
+  await fillField('Title', 'Loft');
+  await tap('Create', 'Text', 'Heading');
+
+  await page.keyboard.type('Power\n- Tie\n\nin');
+  for (const key of ['Home', 'Backspace', '-']) {
+    await page.keyboard.press(key, {delay: 50});
+  }
+
+  const inputs = await screen.getByRole('textbox').all();
+  expect(await Promise.all(inputs.map(input => input.inputValue()))).toEqual([
+    'Power',
+    'Tie-in',
+  ]);
+});
+
+test('reorders a block by a long press and a drag', async () => {
+  const {screen, tap} = await openPreview();
+  await tap('Scouts', /^Mill Street Loft/);
+
+  const liftFinger = await holdAndDrag(
+    screen.getByLabel('Open South wall'),
+    screen.getByTestId('drag overlay'),
+    -70,
+  );
+  await liftFinger();
+
+  expect(await screen.getByRole('alert').textContent()).toBe(
+    'Moved to position 1 of 3',
   );
 });

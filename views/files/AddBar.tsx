@@ -7,16 +7,15 @@ import {useState} from 'react';
 import {useIntl} from 'react-intl';
 import {BottomBar} from '../../components/BottomBar';
 import {Button} from '../../components/Button';
-import {NameSheet} from '../../components/forms/NameSheet';
 import {ActionSheet} from '../../components/sheets/ActionSheet';
-import {createFileItem, createFolder} from '../../domain/files/records';
-import {commonMessages} from '../../helpers/messages';
+import {createFileItem} from '../../domain/files/records';
 import {useEntitlementGuard} from '../../helpers/useEntitlementGuard';
 import {useImportFile, usePickFiles} from '../../helpers/usePickFiles';
 import {useAppDispatch} from '../../store/hooks';
 import {saveRecords} from '../../store/records/thunks';
 import {FileItemSheet} from './FileItemSheet';
 import {messages} from './messages';
+import {NewFolderSheet} from './NewFolderSheet';
 import {useSaveFiles} from './useSaveFiles';
 
 interface AddBarProps {
@@ -101,18 +100,10 @@ export function AddBar({folderId, folderName, onAdded}: AddBarProps) {
         />
       )}
       {sheet === 'folder' && (
-        <NameSheet
-          title={formatMessage(messages.newFolder)}
-          submitLabel={formatMessage(commonMessages.create)}
+        <NewFolderSheet
+          parentId={folderId}
+          onCreated={onAdded}
           onClose={closeSheet}
-          onSubmit={name => {
-            dispatch(
-              saveRecords({
-                folders: [createFolder({name, parentId: folderId})],
-              }),
-            );
-            onAdded();
-          }}
         />
       )}
       {saveSheet}

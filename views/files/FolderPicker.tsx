@@ -1,7 +1,10 @@
+import FolderAddOutlined from '@ant-design/icons-svg/es/asn/FolderAddOutlined';
 import FolderFilled from '@ant-design/icons-svg/es/asn/FolderFilled';
 import HomeOutlined from '@ant-design/icons-svg/es/asn/HomeOutlined';
+import {useState} from 'react';
 import {useIntl} from 'react-intl';
 import {View} from 'react-native';
+import {Button} from '../../components/Button';
 import {List} from '../../components/List';
 import {Row} from '../../components/Row';
 import {Sheet} from '../../components/sheets/Sheet';
@@ -11,9 +14,11 @@ import {selectFolderTree} from '../../store/files/selectors';
 import {useAppSelector} from '../../store/hooks';
 import {getIndentStyle} from './getIndentStyle';
 import {messages} from './messages';
+import {NewFolderSheet} from './NewFolderSheet';
 
 interface FolderPickerProps {
   title: string;
+  /** Also the parent of a new folder, which is otherwise at the top level. */
   currentFolderId?: string | null;
   /** These folders, and those inside them, are not offered. */
   movedFolders?: Folder[];
@@ -34,8 +39,36 @@ export function FolderPicker({
   const destinations = [...tree].filter(([, node]) =>
     canMoveInto(node, movedFolders),
   );
+  const [isCreating, setIsCreating] = useState(false);
+
+  function pickFolder(folderId: string | null) {
+    onClose();
+    if (folderId !== currentFolderId) {
+      onPick(folderId);
+    }
+  }
+
+  if (isCreating) {
+    return (
+      <NewFolderSheet
+        parentId={currentFolderId ?? null}
+        onCreated={pickFolder}
+        onClose={() => setIsCreating(false)}
+      />
+    );
+  }
   return (
-    <Sheet isFullHeight title={title} onClose={onClose}>
+    <Sheet
+      isFullHeight
+      title={title}
+      footer={
+        <Button
+          icon={FolderAddOutlined}
+          label={formatMessage(messages.newFolder)}
+          onPress={() => setIsCreating(true)}
+        />
+      }
+      onClose={onClose}>
       <List
         data={destinations}
         keyExtractor={([id]) => id ?? ''}
@@ -50,10 +83,7 @@ export function FolderPicker({
                   ? formatMessage(messages.currentFolder)
                   : undefined
               }
-              onPress={() => {
-                onClose();
-                onPick(id);
-              }}
+              onPress={() => pickFolder(id)}
             />
           </View>
         )}

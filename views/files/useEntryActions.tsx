@@ -9,6 +9,7 @@ import {useIntl} from 'react-intl';
 import {NameSheet} from '../../components/forms/NameSheet';
 import type {Action} from '../../components/sheets/ActionSheet';
 import {
+  getCommonParentId,
   isFileItem,
   splitEntries,
   type LibraryEntry,
@@ -108,6 +109,7 @@ export function useEntryActions(onEntriesRemoved: () => void) {
       {movedEntries && (
         <FolderPicker
           title={formatMessage(messages.moveTitle, getSubject(movedEntries))}
+          currentFolderId={getCommonParentId(movedEntries)}
           movedFolders={splitEntries(movedEntries).folders}
           onPick={folderId =>
             reportRemoval(

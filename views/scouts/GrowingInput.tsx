@@ -1,3 +1,4 @@
+import type {Ref} from 'react';
 import {StyleSheet, TextInput, type TextInputProps} from 'react-native';
 import {useInputColors} from '../../components/forms/useInputColors';
 import {useColors} from '../../helpers/theme';
@@ -5,7 +6,10 @@ import {useColors} from '../../helpers/theme';
 export const TEXT_LINE_HEIGHT = 23;
 
 /** A borderless input that is as tall as its text. */
-export function GrowingInput({style, ...props}: TextInputProps) {
+export function GrowingInput({
+  style,
+  ...props
+}: TextInputProps & {ref?: Ref<TextInput>}) {
   const colors = useColors();
   const inputColors = useInputColors();
   return (

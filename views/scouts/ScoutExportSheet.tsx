@@ -15,11 +15,11 @@ import {Section} from '../../components/Section';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import type {Scout} from '../../domain/scout/records';
+import {describeSaveError} from '../../helpers/describeSaveError';
 import {CONTROL_HEIGHT, spacing} from '../../helpers/tokens';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {exportScoutPdf} from '../../store/scouts/exportScoutPdf';
 import {selectTabContents} from '../../store/scouts/selectors';
-import {describeSaveError} from './describeSaveError';
 import {messages} from './messages';
 
 export function ScoutExportSheet({

@@ -1,13 +1,8 @@
 import {act, fireEvent, waitFor} from '@testing-library/react-native';
-import times from 'lodash-es/times';
-import type {NewBlock} from '../../domain/scout/scouts';
-import {TranscriptionError} from '../../domain/scout/TranscriptionError';
-import {selectScouts, selectTabContents} from '../../store/scouts/selectors';
-import {FAKE_MEMO_DURATION_MS} from '../../test/fakes/media/memos';
+import {selectScouts} from '../../store/scouts/selectors';
 import {createTestPhoto} from '../../test/fakes/media/testPhoto';
 import {
   fillField,
-  flushUpdates,
   getVisibleScreen,
   launchApp,
   press,
@@ -17,23 +12,11 @@ import {
   buildMemo,
   buildPhoto,
   buildScout,
-  buildText,
   PHOTO_PATH,
 } from '../../test/scouts/buildScout';
 import {drawOnPicture} from '../../test/scouts/gestures';
+import {openEditor} from '../../test/scouts/openEditor';
 import {readPdfDrawings} from '../../test/scouts/readPdfPictures';
-import * as drawingModule from './markup/useDrawing';
-
-async function openEditor(blocksByTab: Record<string, NewBlock[]>) {
-  const {scout, blocks, records} = buildScout(blocksByTab);
-  const app = await launchApp({records});
-  await app.openScreen('ScoutEditor', {scoutId: scout.id});
-  const listBlocks = (tabIndex = 0) =>
-    selectTabContents(app.store.getState(), scout.id)[tabIndex].blocks;
-  return {...app, scout, blocks, listBlocks};
-}
-
-afterEach(() => jest.restoreAllMocks());
 
 test('opens a search result at the tab whose transcript matches', async () => {
   await launchApp({
@@ -76,66 +59,6 @@ test('saves a date that was picked from the calendar', async () => {
   await press('Save');
 
   expect(selectScouts(store.getState())[0].date).toBe('2027-06-21');
-});
-
-describe('a scout with 200 photos', () => {
-  const openLargeScout = () =>
-    openEditor({
-      Kitchen: [buildText('Day'), ...times(200, () => buildPhoto())],
-    });
-
-  test('mounts only the blocks near the viewport', async () => {
-    await openLargeScout();
-
-    expect(getVisibleScreen().getAllByTestId(/^picture:/).length).toBeLessThan(
-      30,
-    );
-  });
-
-  test('renders only the edited block on a keystroke', async () => {
-    const {blocks} = await openLargeScout();
-    await press('Edit note');
-    // Every kind of block calls this hook once per render.
-    const hookSpy = jest.spyOn(drawingModule, 'useDrawing');
-
-    await fillField('Note text', 'Day interior');
-
-    expect(hookSpy.mock.calls.map(([block]) => block.id)).toEqual([
-      blocks[0].id,
-    ]);
-  });
-});
-
-describe('text', () => {
-  test('saves a checklist as it is typed', async () => {
-    const {listBlocks} = await openEditor({Kitchen: []});
-    await press('Text');
-
-    await fillField('Note text', 'Ramps');
-    await press('Checklist');
-    await fillField('Note text', '☐ Ramps\n');
-
-    expect(listBlocks()).toMatchObject([{body: '☐ Ramps\n☐ '}]);
-  });
-
-  test('ticks an item without entering the editor', async () => {
-    const {listBlocks} = await openEditor({
-      Kitchen: [buildText('☐ Keys\n☐ Ramps')],
-    });
-
-    await press('Ramps');
-
-    expect(listBlocks()).toMatchObject([{body: '☐ Keys\n✓ Ramps'}]);
-  });
-
-  test('discards a note that was left blank', async () => {
-    const {listBlocks} = await openEditor({Kitchen: []});
-    await press('Text');
-
-    await press('Done');
-
-    expect(listBlocks()).toEqual([]);
-  });
 });
 
 describe('blocks and tabs', () => {
@@ -250,146 +173,6 @@ describe('blocks and tabs', () => {
     expect(listBlocks()).toMatchObject([
       {kind: 'file', body: 'Permit.pdf', sizeBytes: 3},
     ]);
-  });
-});
-
-describe('camera', () => {
-  test('stays open for repeated photos', async () => {
-    const {listBlocks} = await openEditor({Kitchen: []});
-    await press('Photo');
-
-    await press('Take photo');
-    await press('Take photo');
-
-    expect(listBlocks()).toMatchObject([{kind: 'photo'}, {kind: 'photo'}]);
-  });
-
-  test('resizes one photo at a time', async () => {
-    const {services} = await openEditor({Kitchen: []});
-    const resizeSpy = jest
-      .spyOn(services.imageProcessor, 'resizeImage')
-      .mockReturnValue(new Promise(() => {}));
-    await press('Photo');
-
-    await press('Take photo');
-    await press('Take photo');
-
-    expect(resizeSpy).toHaveBeenCalledTimes(1);
-  });
-
-  test('saves the video when the app goes to the background', async () => {
-    const {services, listBlocks} = await openEditor({Kitchen: []});
-    await press('Video');
-    await press('Start recording');
-
-    act(() => services.lifecycle.isForeground.setValue(false));
-    await flushUpdates();
-
-    expect(listBlocks()).toMatchObject([{kind: 'video', durationMs: 12_000}]);
-  });
-
-  test('links to Settings when the camera is denied', async () => {
-    const {services} = await openEditor({Kitchen: []});
-    services.permissions.deniedNames.add('camera');
-
-    await press('Photo');
-    await press('Open Settings');
-
-    expect(services.links.openAppSettings).toHaveBeenCalled();
-  });
-});
-
-describe('voice memo', () => {
-  test('is saved and transcribed after a call interrupts it', async () => {
-    const {services, listBlocks} = await openEditor({Kitchen: []});
-    await press('Memo');
-
-    act(() => services.memoRecorder.listener!.onInterrupted());
-    await flushUpdates();
-
-    expect(listBlocks()).toMatchObject([
-      {
-        kind: 'memo',
-        durationMs: FAKE_MEMO_DURATION_MS,
-        body: 'the panel is in the basement',
-      },
-    ]);
-  });
-
-  test('is saved once, and does not restart, after a trip to the background', async () => {
-    const {services, listBlocks} = await openEditor({Kitchen: []});
-    await press('Memo');
-
-    // Android renders nothing between these two events.
-    act(() => [false, true].forEach(services.lifecycle.isForeground.setValue));
-    await flushUpdates();
-
-    expect([listBlocks().length, services.memoRecorder.listener]).toEqual([
-      1,
-      null,
-    ]);
-  });
-
-  test('says why it has no transcript, and takes a typed one', async () => {
-    const {services, listBlocks} = await openEditor({Kitchen: []});
-    services.transcriber.transcribeFile.mockRejectedValue(
-      new TranscriptionError('unsupportedDevice'),
-    );
-    await press('Memo');
-    await press('Stop and save');
-    expect(getVisibleScreen().getByRole('alert')).toHaveTextContent(
-      /needs Android 13/,
-    );
-
-    await press('Type it');
-    await fillField('Transcript', 'No lift');
-
-    expect(listBlocks()).toMatchObject([{kind: 'memo', body: 'No lift'}]);
-  });
-
-  test('stops playing when another screen opens', async () => {
-    const {services} = await openEditor({Kitchen: [buildMemo()]});
-    await press('Play memo');
-    expect(services.memoPlayer.activePlaybacks.size).toBe(1);
-
-    await press('Photo');
-
-    expect(services.memoPlayer.activePlaybacks.size).toBe(0);
-  });
-});
-
-describe('Make notes', () => {
-  async function openDraft() {
-    const editor = await openEditor({
-      Kitchen: [
-        buildMemo('Panel is two hundred amps. Mind the dog. Nice view.'),
-        buildPhoto(),
-      ],
-    });
-    await press('Make notes');
-    return editor;
-  }
-
-  test('inserts nothing when the draft is canceled', async () => {
-    const {listBlocks} = await openDraft();
-
-    await press('Cancel');
-
-    expect(listBlocks()).toHaveLength(2);
-  });
-
-  test('inserts the edited, regrouped and ticked notes below the memo', async () => {
-    const {listBlocks} = await openDraft();
-
-    await press('Include Nice view');
-    await fillField('Note 2', 'Shut the dog in');
-    await press('Change group of Shut the dog in');
-    await press('To do');
-    await press('Insert 2 notes');
-
-    expect(listBlocks()[1].body).toBe(
-      '# Power\n• Panel is 200 A\n# To do\n☐ Shut the dog in',
-    );
   });
 });
 

@@ -26,6 +26,4 @@ export const messages = defineScopedMessages('scouts', {
   exportTabs: 'Tabs to include',
   exportSun: 'Sun times and bearings',
   itemCount: '{count, plural, =0 {Empty} one {# item} other {# items}}',
-  storageFull:
-    'This device is out of storage. Free some space and try again. Everything already in the scout is safe.',
 });

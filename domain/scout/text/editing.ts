@@ -6,6 +6,11 @@ export interface TextEdit extends TextRange {
   insertedText: string;
 }
 
+export interface EditorState {
+  body: string;
+  cursorIndex: number;
+}
+
 /** Returns the single replacement that turns oldText into newText. */
 export function findTextEdit(oldText: string, newText: string): TextEdit {
   const sharedLength = Math.min(oldText.length, newText.length);
@@ -33,11 +38,7 @@ function findLineAt(body: string, index: number): Line {
   return lines.find(line => index <= line.end) ?? lines[lines.length - 1];
 }
 
-export function setLineStyle(
-  body: string,
-  line: Line,
-  style: LineStyle,
-): string {
+function setLineStyle(body: string, line: Line, style: LineStyle): string {
   return (
     body.slice(0, line.prefixStart) +
     LINE_PREFIXES[style] +
@@ -51,45 +52,78 @@ export function getStyleAt(body: string, index: number): LineStyle {
   return style === 'checked' ? 'unchecked' : style;
 }
 
-/** Gives the line at index that style, or removes it from a line that has it. */
-export function toggleStyleAt(
-  body: string,
-  index: number,
+/** Gives the line at the cursor that style, or removes it from a line that has it. */
+export function toggleStyle(
+  {body, cursorIndex}: EditorState,
   style: LineStyle,
-): string {
-  const nextStyle = getStyleAt(body, index) === style ? 'paragraph' : style;
-  return setLineStyle(body, findLineAt(body, index), nextStyle);
+): EditorState {
+  const line = findLineAt(body, cursorIndex);
+  const isRemoved = getStyleAt(body, cursorIndex) === style;
+  const nextBody = setLineStyle(body, line, isRemoved ? 'paragraph' : style);
+  return {
+    body: nextBody,
+    cursorIndex:
+      Math.min(cursorIndex, line.end) + nextBody.length - body.length,
+  };
 }
 
-/** After Return in a list, starts the next item. Return on an empty item ends the list. */
-export function continueList(oldBody: string, newBody: string): string {
-  const {start, end, insertedText} = findTextEdit(oldBody, newBody);
-  if (insertedText !== '\n' || start !== end) {
-    return newBody;
+/** Returns the text of each input of the note editor: one styled line, or consecutive paragraphs. */
+export function splitSegments(body: string): Line[] {
+  const segments: Line[] = [];
+  for (const line of parseLines(body)) {
+    const previous = segments[segments.length - 1];
+    if (line.style === 'paragraph' && previous?.style === 'paragraph') {
+      previous.text += `\n${line.text}`;
+      previous.end = line.end;
+    } else {
+      segments.push(line);
+    }
   }
-  // Beside existing line breaks, the new one is taken to be the first.
-  const breakIndex = oldBody.slice(0, start).replace(/\n$/, '').length;
-  const line = findLineAt(oldBody, breakIndex);
-  const style = getStyleAt(oldBody, breakIndex);
-  const isOnBlankLine =
-    findLineAt(oldBody, start).prefixStart === findLineAt(oldBody, start).end;
-  if (
-    isOnBlankLine ||
-    breakIndex < line.start ||
-    (style !== 'bullet' && style !== 'unchecked')
-  ) {
-    return newBody;
-  }
-  return line.text === ''
-    ? setLineStyle(oldBody, line, 'paragraph')
-    : `${oldBody.slice(0, breakIndex)}\n${LINE_PREFIXES[style]}${oldBody.slice(breakIndex)}`;
+  return segments;
 }
 
-/** After Backspace deletes the space that ends a line's prefix, removes the rest of that prefix. */
-export function removeBrokenPrefix(oldBody: string, newBody: string): string {
-  const {start, end, insertedText} = findTextEdit(oldBody, newBody);
-  const line = findLineAt(oldBody, start);
-  return insertedText === '' && end === start + 1 && end === line.start
-    ? setLineStyle(oldBody, line, 'paragraph')
-    : newBody;
+/** Return in a list starts the next item, and Return on an empty styled line removes its style. */
+export function replaceSegmentText(
+  body: string,
+  segment: Line,
+  text: string,
+): EditorState {
+  const {start, end, insertedText} = findTextEdit(segment.text, text);
+  if (text === '\n' && segment.style !== 'paragraph') {
+    return {
+      body: body.slice(0, segment.prefixStart) + body.slice(segment.end),
+      cursorIndex: segment.prefixStart,
+    };
+  }
+  const style = getStyleAt(body, segment.start);
+  // Autocorrection can replace the last word in the same change as Return.
+  const continuesList = insertedText.endsWith('\n') && style !== 'heading';
+  const head =
+    body.slice(0, segment.start + start) +
+    insertedText +
+    (continuesList ? LINE_PREFIXES[style] : '');
+  return {
+    body: head + body.slice(segment.start + end),
+    cursorIndex: head.length,
+  };
+}
+
+/** Backspace at the start of a segment removes its style, or else joins it to the line above. */
+export function deleteBeforeSegment(body: string, segment: Line): EditorState {
+  const cursorIndex =
+    segment.style === 'paragraph'
+      ? Math.max(0, segment.start - 1)
+      : segment.prefixStart;
+  return {
+    body: body.slice(0, cursorIndex) + body.slice(segment.start),
+    cursorIndex,
+  };
+}
+
+export function toggleChecked(body: string, line: Line): string {
+  return setLineStyle(
+    body,
+    line,
+    line.style === 'checked' ? 'unchecked' : 'checked',
+  );
 }

@@ -1,31 +1,29 @@
 import ArrowDownOutlined from '@ant-design/icons-svg/es/asn/ArrowDownOutlined';
 import ArrowUpOutlined from '@ant-design/icons-svg/es/asn/ArrowUpOutlined';
-import MenuOutlined from '@ant-design/icons-svg/es/asn/MenuOutlined';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import {useRef, type ReactNode} from 'react';
+import {useRef} from 'react';
 import {useIntl} from 'react-intl';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {GestureDetector} from 'react-native-gesture-handler';
-import Animated from 'react-native-reanimated';
-import {Icon} from '../../../components/icons/Icon';
+import {StyleSheet, View} from 'react-native';
+import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {Row, type RowProps} from '../../../components/Row';
 import type {Action} from '../../../components/sheets/ActionSheet';
 import {SwipeRow} from '../../../components/SwipeRow';
 import {Text} from '../../../components/Text';
 import {moveItem} from '../../../domain/scout/blocks';
-import {createThemedStyles} from '../../../helpers/theme';
 import {spacing} from '../../../helpers/tokens';
 import {useLayoutSize} from '../../../helpers/useLayoutSize';
 import {messages} from './messages';
+import {
+  DraggedRowFrame,
+  HANDLE_WIDTH,
+  RowFrame,
+  useRowHeight,
+} from './RowFrame';
 import {useRowDrag} from './useRowDrag';
-
-const HANDLE_WIDTH = 52;
-/** Two lines of a row's title. */
-const ROW_TEXT_HEIGHT = 48;
 
 export interface ReorderRow extends Pick<
   RowProps,
-  'title' | 'value' | 'leading'
+  'title' | 'value' | 'leading' | 'onPress'
 > {
   id: string;
   actions: Action[];
@@ -39,14 +37,11 @@ interface ReorderListProps {
 /** One gesture area covers all the handles, so that a drag survives the recycling of its row. */
 export function ReorderList({rows, onMove}: ReorderListProps) {
   const {formatMessage} = useIntl();
-  const styles = useThemedStyles();
-  const rowHeight =
-    Math.ceil(ROW_TEXT_HEIGHT * Math.max(1, useWindowDimensions().fontScale)) +
-    2 * spacing.md;
+  const rowHeight = useRowHeight();
   const {height: viewportHeight, onLayout} = useLayoutSize();
   const listRef = useRef<FlashListRef<ReorderRow>>(null);
   const scrollOffsetRef = useRef(0);
-  const {drag, gesture, draggedRowStyle} = useRowDrag({
+  const {drag, startDrag, moveDrag, endDrag, draggedRowStyle} = useRowDrag({
     rowCount: rows.length,
     rowHeight,
     viewportHeight,
@@ -55,6 +50,13 @@ export function ReorderList({rows, onMove}: ReorderListProps) {
       listRef.current?.scrollToOffset({offset, animated: false}),
     onMove,
   });
+  const gesture = Gesture.Pan()
+    .withTestId('reorder')
+    .runOnJS(true)
+    .minDistance(1)
+    .onBegin(({y}) => startDrag(y))
+    .onUpdate(({y}) => moveDrag(y))
+    .onFinalize((_event, isCompleted) => endDrag(isCompleted));
   const draggedRow = drag && rows[drag.fromIndex];
 
   function listMoveActions(index: number): Action[] {
@@ -77,17 +79,6 @@ export function ReorderList({rows, onMove}: ReorderListProps) {
       }));
   }
 
-  function renderRow(content: ReactNode) {
-    return (
-      <View style={[styles.row, {height: rowHeight}]}>
-        <View style={styles.fill}>{content}</View>
-        <View style={styles.handle}>
-          {content && <Icon icon={MenuOutlined} size={20} color="textMuted" />}
-        </View>
-      </View>
-    );
-  }
-
   return (
     <>
       <Text variant="caption" color="textMuted" style={styles.hint}>
@@ -103,21 +94,21 @@ export function ReorderList({rows, onMove}: ReorderListProps) {
           onScroll={({nativeEvent}) =>
             (scrollOffsetRef.current = nativeEvent.contentOffset.y)
           }
-          renderItem={({item: row, index}) =>
-            renderRow(
-              row !== draggedRow && (
+          renderItem={({item: row, index}) => (
+            <RowFrame>
+              {row !== draggedRow && (
                 <SwipeRow
                   {...row}
                   actions={[...listMoveActions(index), ...row.actions]}
                 />
-              ),
-            )
-          }
+              )}
+            </RowFrame>
+          )}
         />
         {draggedRow && (
-          <Animated.View style={[styles.draggedRow, draggedRowStyle]}>
-            {renderRow(<Row {...draggedRow} />)}
-          </Animated.View>
+          <DraggedRowFrame style={draggedRowStyle}>
+            <Row {...draggedRow} />
+          </DraggedRowFrame>
         )}
         <GestureDetector gesture={gesture}>
           <View collapsable={false} style={styles.handles} />
@@ -127,17 +118,9 @@ export function ReorderList({rows, onMove}: ReorderListProps) {
   );
 }
 
-const useThemedStyles = createThemedStyles(colors => ({
+const styles = StyleSheet.create({
   fill: {flex: 1, overflow: 'hidden'},
   hint: {paddingHorizontal: spacing.lg, paddingVertical: spacing.md},
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderTopWidth: StyleSheet.hairlineWidth,
-    borderColor: colors.border,
-    overflow: 'hidden',
-  },
-  handle: {width: HANDLE_WIDTH, alignItems: 'center'},
   handles: {
     position: 'absolute',
     top: 0,
@@ -145,12 +128,4 @@ const useThemedStyles = createThemedStyles(colors => ({
     bottom: 0,
     width: HANDLE_WIDTH,
   },
-  draggedRow: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    left: 0,
-    backgroundColor: colors.surfaceRaised,
-    pointerEvents: 'none',
-  },
-}));
+});

@@ -1,23 +1,13 @@
-import AudioOutlined from '@ant-design/icons-svg/es/asn/AudioOutlined';
-import FontSizeOutlined from '@ant-design/icons-svg/es/asn/FontSizeOutlined';
-import GatewayOutlined from '@ant-design/icons-svg/es/asn/GatewayOutlined';
 import MenuOutlined from '@ant-design/icons-svg/es/asn/MenuOutlined';
-import PaperClipOutlined from '@ant-design/icons-svg/es/asn/PaperClipOutlined';
-
 import {useState} from 'react';
 import {useIntl} from 'react-intl';
-import {View} from 'react-native';
 import {BottomBar} from '../../../components/BottomBar';
 import {Button} from '../../../components/Button';
-import {Icon} from '../../../components/icons/Icon';
 import {MissingRecordState} from '../../../components/states/MissingRecordState';
 import {StateView} from '../../../components/states/StateView';
-import {isMediaBlock} from '../../../domain/scout/blocks';
 import type {TabReference} from '../../../domain/scout/scouts';
 import {commonMessages} from '../../../helpers/messages';
 import {useNavigation} from '../../../helpers/navigation';
-import {createThemedStyles} from '../../../helpers/theme';
-import {spacing} from '../../../helpers/tokens';
 import {useTopBar} from '../../../helpers/useTopBar';
 import {useAppDispatch, useAppSelector} from '../../../store/hooks';
 import {selectRecord} from '../../../store/records/selectors';
@@ -26,22 +16,14 @@ import {moveBlock} from '../../../store/scouts/blockThunks';
 import {selectTabBlocks} from '../../../store/scouts/selectors';
 import {describeBlock} from '../blocks/describeBlock';
 import {useBlockActions} from '../blocks/useBlockActions';
-import {Thumbnail} from '../Thumbnail';
+import {BlockPreview} from './BlockPreview';
 import {messages} from './messages';
 import {ReorderList, type ReorderRow} from './ReorderList';
-
-const BLOCK_ICONS = {
-  text: FontSizeOutlined,
-  memo: AudioOutlined,
-  file: PaperClipOutlined,
-  plot: GatewayOutlined,
-};
 
 export function ScoutArrange({scoutId, tabId}: TabReference) {
   const {formatMessage} = useIntl();
   const {closeScreen} = useNavigation();
   const dispatch = useAppDispatch();
-  const styles = useThemedStyles();
   const scout = useAppSelector(state => selectRecord(state, 'scouts', scoutId));
   const blocks = useAppSelector(state =>
     selectTabBlocks(state, {scoutId, tabId}),
@@ -72,15 +54,7 @@ export function ScoutArrange({scoutId, tabId}: TabReference) {
   const rows = blocks.map((block): ReorderRow => ({
     id: block.id,
     title: describeBlock(block),
-    leading: (
-      <View style={styles.preview}>
-        {isMediaBlock(block) ? (
-          <Thumbnail path={block.thumbnailFilePath} />
-        ) : (
-          <Icon icon={BLOCK_ICONS[block.kind]} color="textMuted" />
-        )}
-      </View>
-    ),
+    leading: <BlockPreview block={block} />,
     actions: getActions(block),
   }));
 
@@ -98,7 +72,6 @@ export function ScoutArrange({scoutId, tabId}: TabReference) {
       <BottomBar>
         <Button
           label={formatMessage(messages.undoMove)}
-
           isDisabled={undoSteps.length === 0}
           onPress={undoReorder}
         />
@@ -112,15 +85,3 @@ export function ScoutArrange({scoutId, tabId}: TabReference) {
     </>
   );
 }
-
-const useThemedStyles = createThemedStyles(colors => ({
-  preview: {
-    width: 60,
-    height: 46,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: spacing.sm,
-    backgroundColor: colors.surface,
-    overflow: 'hidden',
-  },
-}));

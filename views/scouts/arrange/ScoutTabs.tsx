@@ -58,6 +58,7 @@ export function ScoutTabs({scoutId}: ScoutsScreenProps['ScoutTabs']) {
     return {
       id: tab.id,
       title: tab.name,
+      onPress: renameAction.onPress,
       value: formatMessage(scoutMessages.itemCount, {count: blocks.length}),
       actions:
         contents.length > 1 ? [renameAction, deleteAction] : [renameAction],

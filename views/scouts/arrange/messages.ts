@@ -7,6 +7,7 @@ export const messages = defineScopedMessages('scouts.arrange', {
   newTab: 'New tab',
   renameTab: 'Rename tab',
   undoMove: 'Undo move',
+  moved: 'Moved to position {number} of {count}',
   moveUp: 'Move up',
   moveDown: 'Move down',
   hint: 'Drag a handle to reorder. Swipe a row for more.',

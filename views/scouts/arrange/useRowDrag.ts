@@ -1,6 +1,5 @@
 import clamp from 'lodash-es/clamp';
 import {useEffect, useEffectEvent, useState} from 'react';
-import {Gesture} from 'react-native-gesture-handler';
 import {useAnimatedStyle, useSharedValue} from 'react-native-reanimated';
 import {createObservable} from '../../../domain/events/Observable';
 import {useObservable} from '../../../helpers/useObservable';
@@ -8,6 +7,14 @@ import {useServices} from '../../../services/useServices';
 
 const SCROLL_INTERVAL_MS = 16;
 const MAX_SCROLL_STEP = 24;
+/** A finger that only rests on a row near an edge must not scroll. */
+const MIN_SCROLL_DISTANCE = 12;
+
+interface RowDrag {
+  fromIndex: number;
+  toIndex: number;
+  startY: number;
+}
 
 interface RowDragOptions {
   rowCount: number;
@@ -28,9 +35,7 @@ export function useRowDrag({
   onMove,
 }: RowDragOptions) {
   const {haptics} = useServices();
-  const [activeDrag] = useState(() =>
-    createObservable<{fromIndex: number; toIndex: number} | null>(null),
-  );
+  const [activeDrag] = useState(() => createObservable<RowDrag | null>(null));
   const drag = useObservable(activeDrag);
   const fingerY = useSharedValue(0);
   const getRowIndex = (y: number) =>
@@ -48,14 +53,17 @@ export function useRowDrag({
   const scrollNearEdge = useEffectEvent(() => {
     const y = fingerY.get();
     const edgeDepth = y - clamp(y, rowHeight, viewportHeight - rowHeight);
-    if (edgeDepth !== 0) {
+    if (
+      edgeDepth !== 0 &&
+      drag &&
+      Math.abs(y - drag.startY) > MIN_SCROLL_DISTANCE
+    ) {
       const step = clamp(edgeDepth / rowHeight, -1, 1) * MAX_SCROLL_STEP;
+      const offset = getScrollOffset();
+      const maxOffset = Math.max(0, rowCount * rowHeight - viewportHeight);
+      // The initial offset can lie outside 0..maxOffset.
       scrollToOffset(
-        clamp(
-          getScrollOffset() + step,
-          0,
-          Math.max(0, rowCount * rowHeight - viewportHeight),
-        ),
+        clamp(offset + step, Math.min(offset, 0), Math.max(offset, maxOffset)),
       );
       updateTarget(y);
     }
@@ -68,33 +76,30 @@ export function useRowDrag({
     }
   }, [isDragging]);
 
-  const gesture = Gesture.Pan()
-    .withTestId('reorder')
-    .runOnJS(true)
-    .minDistance(1)
-    .onBegin(({y}) => {
-      const index = getRowIndex(y);
-      fingerY.set(y);
-      activeDrag.setValue(
-        index >= 0 && index < rowCount
-          ? {fromIndex: index, toIndex: index}
-          : null,
-      );
-    })
-    .onUpdate(({y}) => {
-      fingerY.set(y);
-      updateTarget(y);
-    })
-    .onFinalize((_event, isCompleted) => {
-      const finished = activeDrag.getValue();
-      activeDrag.setValue(null);
-      if (isCompleted && finished && finished.fromIndex !== finished.toIndex) {
-        onMove(finished.fromIndex, finished.toIndex);
-      }
-    });
+  function startDrag(y: number, index = getRowIndex(y)) {
+    fingerY.set(y);
+    activeDrag.setValue(
+      index >= 0 && index < rowCount
+        ? {fromIndex: index, toIndex: index, startY: y}
+        : null,
+    );
+  }
+
+  function moveDrag(y: number) {
+    fingerY.set(y);
+    updateTarget(y);
+  }
+
+  function endDrag(isCompleted: boolean) {
+    const finished = activeDrag.getValue();
+    activeDrag.setValue(null);
+    if (isCompleted && finished && finished.fromIndex !== finished.toIndex) {
+      onMove(finished.fromIndex, finished.toIndex);
+    }
+  }
 
   const draggedRowStyle = useAnimatedStyle(() => ({
     transform: [{translateY: fingerY.get() - rowHeight / 2}],
   }));
-  return {drag, gesture, draggedRowStyle};
+  return {drag, startDrag, moveDrag, endDrag, draggedRowStyle};
 }

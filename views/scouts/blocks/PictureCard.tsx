@@ -58,7 +58,8 @@ export function PictureCard({
           aria-label={formatMessage(messages.open, {name})}
           disabled={isMarkingUp || !onOpen}
           onPress={onOpen}
-          onLongPress={() => host.openActions(block.id)}
+          onLongPress={() => host.heldBlockId.setValue(block.id)}
+          onPressOut={() => host.heldBlockId.setValue(null)}
           style={({pressed}) => [styles.content, pressed && styles.pressed]}>
           {children}
         </Pressable>

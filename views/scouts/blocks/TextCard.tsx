@@ -2,11 +2,7 @@ import type {ReactNode} from 'react';
 import {useIntl} from 'react-intl';
 import {Pressable, StyleSheet, View} from 'react-native';
 import {listStrokes} from '../../../domain/scout/markup/drawList';
-import {
-  continueList,
-  removeBrokenPrefix,
-  setLineStyle,
-} from '../../../domain/scout/text/editing';
+import {toggleChecked} from '../../../domain/scout/text/editing';
 import {getBlockLines, type Line} from '../../../domain/scout/text/lines';
 import {createThemedStyles} from '../../../helpers/theme';
 import {
@@ -25,6 +21,7 @@ import {useDrawing} from '../markup/useDrawing';
 import {ActionsButton} from './ActionsButton';
 import type {BlockProps} from './BlockHost';
 import {messages} from './messages';
+import {NoteEditor} from './NoteEditor';
 import {TextLine} from './TextLine';
 import {useTextSurface} from './useTextSurface';
 
@@ -59,17 +56,9 @@ export function TextCard({
   const isMemo = block.kind === 'memo';
   const textStyle = [styles.text, !header && styles.besideActions];
 
-  function changeBody(typedBody: string) {
-    const applyListRule =
-      typedBody.length < block.body.length ? removeBrokenPrefix : continueList;
-    const body = isMemo ? typedBody : applyListRule(block.body, typedBody);
-    dispatch(setBlockBody(block.id, body));
-  }
-
-  function toggleItem(line: Line) {
-    const style = line.style === 'checked' ? 'unchecked' : 'checked';
-    dispatch(setBlockBody(block.id, setLineStyle(block.body, line, style)));
-  }
+  const changeBody = (body: string) => dispatch(setBlockBody(block.id, body));
+  const toggleItem = (line: Line) =>
+    changeBody(toggleChecked(block.body, line));
 
   return (
     <View
@@ -87,7 +76,8 @@ export function TextCard({
           }
           disabled={isMarkingUp}
           onPress={onOpen ?? (() => host.startTyping(block.id))}
-          onLongPress={() => host.openActions(block.id)}
+          onLongPress={() => host.heldBlockId.setValue(block.id)}
+          onPressOut={() => host.heldBlockId.setValue(null)}
           style={({pressed}) => [
             StyleSheet.absoluteFill,
             pressed && styles.pressed,
@@ -99,22 +89,17 @@ export function TextCard({
       )}
       {isTyping && (
         <View style={textStyle}>
-          <GrowingInput
-            autoFocus
-            aria-label={formatMessage(
-              isMemo ? messages.transcriptField : messages.noteField,
-            )}
-            placeholder={formatMessage(
-              isMemo
-                ? messages.transcriptPlaceholder
-                : messages.notePlaceholder,
-            )}
-            value={block.body}
-            onChangeText={changeBody}
-            onSelectionChange={({nativeEvent}) =>
-              host.cursorIndex.setValue(nativeEvent.selection.start)
-            }
-          />
+          {isMemo ? (
+            <GrowingInput
+              autoFocus
+              aria-label={formatMessage(messages.transcriptField)}
+              placeholder={formatMessage(messages.transcriptPlaceholder)}
+              value={block.body}
+              onChangeText={changeBody}
+            />
+          ) : (
+            <NoteEditor block={block} host={host} onToggle={toggleItem} />
+          )}
         </View>
       )}
       {!isTyping && lines.length > 0 && (

@@ -1,8 +1,6 @@
 import type {PropsWithChildren} from 'react';
-import {Text as NativeText, StyleSheet, View} from 'react-native';
-import {CheckMark} from '../../../components/forms/CheckMark';
+import {Text as NativeText, StyleSheet} from 'react-native';
 import {Text, type TextProps} from '../../../components/Text';
-import {Touchable} from '../../../components/Touchable';
 import {
   HIGHLIGHT_OPACITY,
   splitByHighlight,
@@ -14,13 +12,8 @@ import {
   type TextSpan,
 } from '../../../domain/scout/text/lines';
 import {useColors} from '../../../helpers/theme';
-import {
-  applyOpacity,
-  MIN_TOUCH_SIZE,
-  spacing,
-  type ColorName,
-} from '../../../helpers/tokens';
-import {TEXT_LINE_HEIGHT} from '../GrowingInput';
+import {applyOpacity, type ColorName} from '../../../helpers/tokens';
+import {getLineTextStyle, LineFrame} from './LineFrame';
 import type {TextMeasurer} from './useTextSurface';
 
 const NO_BREAK_SPACE = '\u00a0';
@@ -70,31 +63,16 @@ export function TextLine({
   measurer,
   onToggle,
 }: TextLineProps) {
-  const isChecked = line.style === 'checked';
   const textProps: TextProps = {
-    color: isChecked ? 'textMuted' : color,
-    style: [styles.text, line.style === 'heading' && styles.headingText],
+    color: line.style === 'checked' ? 'textMuted' : color,
+    style: [getLineTextStyle(line), styles.text],
   };
 
   return (
-    <View
+    <LineFrame
+      line={line}
       onLayout={measurer?.measureLine(line)}
-      style={[styles.line, styles[line.style]]}>
-      {line.style === 'bullet' && (
-        <Text aria-hidden color="accent" style={[styles.text, styles.dot]}>
-          •
-        </Text>
-      )}
-      {(isChecked || line.style === 'unchecked') && (
-        <Touchable
-          role="checkbox"
-          aria-label={line.text}
-          aria-checked={isChecked}
-          onPress={() => onToggle(line)}
-          style={styles.checkbox}>
-          <CheckMark isChecked={isChecked} />
-        </Touchable>
-      )}
+      onToggle={onToggle}>
       {measurer ? (
         splitWords(line).map(word => (
           <Text
@@ -115,42 +93,10 @@ export function TextLine({
           {renderRuns(line, markup)}
         </Text>
       )}
-    </View>
+    </LineFrame>
   );
 }
 
-const CHECKLIST_LINE = {
-  minHeight: MIN_TOUCH_SIZE,
-  paddingLeft: 34,
-  paddingVertical: (MIN_TOUCH_SIZE - TEXT_LINE_HEIGHT) / 2,
-};
-
 const styles = StyleSheet.create({
-  line: {
-    minHeight: spacing.md,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    pointerEvents: 'box-none',
-  },
-  paragraph: {},
-  heading: {paddingVertical: spacing.xs},
-  bullet: {paddingLeft: 18, paddingVertical: 2},
-  unchecked: CHECKLIST_LINE,
-  checked: CHECKLIST_LINE,
-  text: {
-    maxWidth: '100%',
-    fontSize: 16,
-    lineHeight: TEXT_LINE_HEIGHT,
-    pointerEvents: 'none',
-  },
-  headingText: {fontSize: 18, fontWeight: '600'},
-  dot: {position: 'absolute', top: 2, left: 2, fontWeight: '700'},
-  checkbox: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
-    justifyContent: 'center',
-  },
+  text: {maxWidth: '100%', pointerEvents: 'none'},
 });

@@ -8,8 +8,8 @@ import {getMimeType} from '../../../domain/files/fileKinds';
 import {getExtension} from '../../../domain/files/paths';
 import type {MediaBlock, ScoutBlock} from '../../../domain/scout/records';
 import {writeMarkedPhotoPdf} from '../../../formats/scout-pdf/writeMarkedPhotoPdf';
+import {describeSaveError} from '../../../helpers/describeSaveError';
 import {useServices} from '../../../services/useServices';
-import {describeSaveError} from '../describeSaveError';
 import {describeBlock} from './describeBlock';
 
 type FileBlock = Extract<ScoutBlock, {filePath: string}>;

@@ -1,6 +1,7 @@
 import {useCallback, useRef, useState} from 'react';
 import {useIntl} from 'react-intl';
 import type {TabReference} from '../../../domain/scout/scouts';
+import {describeSaveError} from '../../../helpers/describeSaveError';
 import {useActiveEffect} from '../../../helpers/navigation';
 import {useShowToast} from '../../../helpers/toast';
 import type {
@@ -11,7 +12,6 @@ import type {CapturedMedia} from '../../../services/media/MediaPicker';
 import {useServices} from '../../../services/useServices';
 import {useAppDispatch} from '../../../store/hooks';
 import {addMedia} from '../../../store/scouts/mediaThunks';
-import {describeSaveError} from '../describeSaveError';
 import {messages} from './messages';
 
 /** Takes photos and video with a CameraView, and adds each to tab. */

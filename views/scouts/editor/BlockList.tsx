@@ -10,6 +10,7 @@ import type {TabReference} from '../../../domain/scout/scouts';
 import {spacing} from '../../../helpers/tokens';
 import {useAppSelector} from '../../../store/hooks';
 import {selectTabBlocks} from '../../../store/scouts/selectors';
+import {BlockDragArea} from '../arrange/BlockDragArea';
 import type {BlockProps} from '../blocks/BlockHost';
 import {BlockView} from '../blocks/BlockView';
 import {messages} from './messages';
@@ -41,6 +42,7 @@ export function BlockList({
   const [initialIndex] = useState(
     blockIds.findIndex(id => id === initialBlockId),
   );
+  const [isDragging, setIsDragging] = useState(false);
   const listRef = useRef<FlashListRef<string>>(null);
   const previousIdsRef = useRef(blockIds);
   const {playback} = blockProps.host;
@@ -86,32 +88,40 @@ export function BlockList({
     );
   }
   return (
-    <FlashList
-      ref={listRef}
-      data={blockIds}
-      keyExtractor={id => id}
-      masonry={hasTwoColumns}
-      numColumns={hasTwoColumns ? 2 : 1}
-      initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
-      keyboardDismissMode="interactive"
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{disabled: true}}
-      contentContainerStyle={styles.content}
-      renderItem={({item: id}) => (
-        <View
-          onLayout={({nativeEvent}) =>
-            id === typingBlockId && revealTypingBlock(nativeEvent.layout.height)
-          }
-          style={styles.block}>
-          <BlockView
-            key={id}
-            {...blockProps}
-            blockId={id}
-            isTyping={id === typingBlockId}
-          />
-        </View>
-      )}
-    />
+    <BlockDragArea
+      tab={tab}
+      blockIds={blockIds}
+      host={blockProps.host}
+      onDraggingChange={setIsDragging}>
+      <FlashList
+        ref={listRef}
+        data={blockIds}
+        keyExtractor={id => id}
+        masonry={hasTwoColumns}
+        numColumns={hasTwoColumns ? 2 : 1}
+        initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
+        scrollEnabled={!isDragging}
+        keyboardDismissMode="interactive"
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{disabled: true}}
+        contentContainerStyle={styles.content}
+        renderItem={({item: id}) => (
+          <View
+            onLayout={({nativeEvent}) =>
+              id === typingBlockId &&
+              revealTypingBlock(nativeEvent.layout.height)
+            }
+            style={styles.block}>
+            <BlockView
+              key={id}
+              {...blockProps}
+              blockId={id}
+              isTyping={id === typingBlockId}
+            />
+          </View>
+        )}
+      />
+    </BlockDragArea>
   );
 }
 

@@ -3,6 +3,7 @@ import {TaskSheet} from '../../../components/sheets/TaskSheet';
 import type {ScoutBlock} from '../../../domain/scout/records';
 import type {TabReference} from '../../../domain/scout/scouts';
 import type {Task} from '../../../domain/tasks/Task';
+import {describeSaveError} from '../../../helpers/describeSaveError';
 import {useShowToast} from '../../../helpers/toast';
 import {usePickFiles} from '../../../helpers/usePickFiles';
 import {useTask} from '../../../helpers/useTask';
@@ -10,7 +11,6 @@ import {useServices} from '../../../services/useServices';
 import {useAppDispatch} from '../../../store/hooks';
 import type {AppThunk} from '../../../store/rootReducer';
 import {addFile, addMedia} from '../../../store/scouts/mediaThunks';
-import {describeSaveError} from '../describeSaveError';
 import {messages} from './messages';
 
 /** Adds library picks and files to a tab, with progress. Render sheet. */

@@ -1,7 +1,7 @@
 import {useEffect, useState} from 'react';
 import {createObservable} from '../../../domain/events/Observable';
 import {useAppDispatch} from '../../../store/hooks';
-import {discardIfBlank} from '../../../store/scouts/blockThunks';
+import {discardIfBlank, setBlockBody} from '../../../store/scouts/blockThunks';
 import type {BlockHost} from '../blocks/BlockHost';
 import {useMemos} from '../memo/useMemos';
 
@@ -12,13 +12,17 @@ export function useBlockHost() {
   const [actionsBlockId, setActionsBlockId] = useState<string>();
 
   const [host] = useState((): BlockHost => {
-    const cursorIndex = createObservable(0);
+    const cursor = createObservable({index: 0, isRequested: false});
     return {
       ...memos,
-      cursorIndex,
+      cursor,
+      heldBlockId: createObservable<string | null>(null),
+      applyEdit(blockId, {body, cursorIndex}) {
+        dispatch(setBlockBody(blockId, body));
+        cursor.setValue({index: cursorIndex, isRequested: true});
+      },
       startTyping(blockId) {
-        // An input takes focus with its cursor at the end.
-        cursorIndex.setValue(Infinity);
+        cursor.setValue({index: Infinity, isRequested: true});
         setTypingBlockId(blockId);
       },
       stopTyping: () => setTypingBlockId(undefined),

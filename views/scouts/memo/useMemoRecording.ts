@@ -2,13 +2,13 @@ import {useCallback, useRef, useState} from 'react';
 import {useIntl, type MessageDescriptor} from 'react-intl';
 import type {ScoutBlock} from '../../../domain/scout/records';
 import type {TabReference} from '../../../domain/scout/scouts';
+import {describeSaveError} from '../../../helpers/describeSaveError';
 import {useActiveEffect} from '../../../helpers/navigation';
 import {useShowToast} from '../../../helpers/toast';
 import type {MemoRecording} from '../../../services/media/memos';
 import {useServices} from '../../../services/useServices';
 import {useAppDispatch} from '../../../store/hooks';
 import {addMemo} from '../../../store/scouts/mediaThunks';
-import {describeSaveError} from '../describeSaveError';
 import {messages} from './messages';
 
 interface RecordingOptions {

@@ -1,6 +1,10 @@
-import {getErrorMessage} from '../../domain/text/getErrorMessage';
-import {intl} from '../../helpers/intl';
-import {messages} from './messages';
+import {getErrorMessage} from '../domain/text/getErrorMessage';
+import {defineScopedMessages, intl} from './intl';
+
+const messages = defineScopedMessages('saveError', {
+  storageFull:
+    'This device is out of storage. Free some space and try again. Everything already saved is safe.',
+});
 
 /** The wordings of Android, iOS and CameraX. */
 const STORAGE_FULL_PATTERN =
