@@ -39,7 +39,11 @@ export default defineConfig({
   root: import.meta.dirname,
   cacheDir: '../build/vite',
   plugins: [workletsPlugin],
-  define: {__DEV__: true, global: 'globalThis'},
+  base: './',
+  define: {
+    __DEV__: process.env.NODE_ENV !== 'production',
+    global: 'globalThis',
+  },
   resolve: {
     alias: [{find: /^react-native$/, replacement: 'react-native-web'}],
     extensions: EXTENSIONS,
@@ -52,7 +56,6 @@ export default defineConfig({
   },
   server: {host: '127.0.0.1'},
   build: {
-    outDir: '../build/preview',
     emptyOutDir: true,
     minify: false,
     reportCompressedSize: false,

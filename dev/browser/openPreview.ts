@@ -1,15 +1,23 @@
 import {existsSync} from 'node:fs';
 import path from 'node:path';
+import {pathToFileURL} from 'node:url';
 import {chromium, type Browser, type Locator, type Page} from 'playwright-core';
-import {PREVIEW_DIRECTORY} from './buildPreview';
+import type {RecordBatch} from '../../domain/records/tables';
+import {getPreviewDirectory, type BuildMode} from './buildPreview';
 
-/** Requests are answered from the build directory, so nothing listens here. */
-const PREVIEW_ORIGIN = 'http://localhost';
 const CHROMIUM_NAMES = [
   'chromium-headless-shell',
   'chromium',
   'chromium-browser',
   'google-chrome',
+];
+const CHROMIUM_ARGUMENTS = [
+  // The preview is read from its build directory, and can reach no host.
+  '--allow-file-access-from-files',
+  '--host-resolver-rules=MAP * ~NOTFOUND',
+  '--no-proxy-server',
+  '--disable-gpu',
+  '--font-render-hinting=none',
 ];
 const ACTION_TIMEOUT_MS = 30_000;
 
@@ -23,6 +31,7 @@ export interface PreviewOptions {
   size?: keyof typeof SCREEN_SIZES;
   /** Simulation controls by name. */
   query?: Record<string, string>;
+  buildMode?: BuildMode;
 }
 
 export interface Preview {
@@ -34,6 +43,10 @@ export interface Preview {
   /** Taps the button, radio, switch, checkbox or tab with each accessible name, in turn. */
   tap(...names: (string | RegExp)[]): Promise<void>;
   fillField(label: string, text: string): Promise<void>;
+  /** Changes a simulation control while the app runs. */
+  setControl(name: string, value: string): Promise<void>;
+  /** Adds records to the running app's store. */
+  saveRecords(batch: RecordBatch): Promise<void>;
   /** Taps the named control and answers the file dialog. */
   pickFile(
     controlName: string | RegExp,
@@ -56,17 +69,17 @@ function findChromium(): string {
   return executablePath;
 }
 
-export function launchBrowser(): Promise<Browser> {
+export function launchBrowser(extraArguments: string[] = []): Promise<Browser> {
   return chromium.launch({
     executablePath: findChromium(),
-    args: ['--disable-gpu', '--disable-quic', '--font-render-hinting=none'],
+    args: [...CHROMIUM_ARGUMENTS, ...extraArguments],
   });
 }
 
 /** Opens the built preview with touch input and an empty database. */
 export async function openPreview(
   browser: Browser,
-  {size = 'phone', query = {}}: PreviewOptions = {},
+  {size = 'phone', query = {}, buildMode = 'development'}: PreviewOptions = {},
 ): Promise<Preview> {
   const page = await browser.newPage({
     viewport: SCREEN_SIZES[size],
@@ -82,14 +95,11 @@ export async function openPreview(
       errors.push(message.text());
     }
   });
-  await page.context().route(/^https?:/, route => {
-    const {origin, pathname} = new URL(route.request().url());
-    return origin === PREVIEW_ORIGIN
-      ? route.fulfill({path: path.join(PREVIEW_DIRECTORY, pathname)})
-      : route.abort();
-  });
 
-  await page.goto(`${PREVIEW_ORIGIN}/phone.html?${new URLSearchParams(query)}`);
+  const pageUrl = pathToFileURL(
+    path.join(getPreviewDirectory(buildMode), 'phone.html'),
+  );
+  await page.goto(`${pageUrl}?${new URLSearchParams(query)}`);
   await page
     .locator('body[data-ready]')
     .waitFor()
@@ -118,6 +128,17 @@ export async function openPreview(
     tap,
     fillField: (label, text) =>
       screen.getByRole('textbox', {name: label, exact: true}).fill(text),
+    setControl: (name, value) =>
+      page.evaluate(
+        control => window.automation.setControl(control.name, control.value),
+        {name, value},
+      ),
+    // One JSON string crosses to the page much faster than an object tree.
+    saveRecords: batch =>
+      page.evaluate(
+        json => window.automation.saveRecords(JSON.parse(json)),
+        JSON.stringify(batch),
+      ),
     async pickFile(controlName, {name, bytes}) {
       const [chooser] = await Promise.all([
         page.waitForEvent('filechooser'),

@@ -2,6 +2,7 @@ import type {RecordBatch} from '../../domain/records/tables';
 import type {AppStore} from '../../store/createAppStore';
 import {saveRecords} from '../../store/records/thunks';
 import {settingsChanged, type Settings} from '../../store/settings';
+import {setControl} from './controls';
 import {findLayoutProblems} from './findLayoutProblems';
 
 declare global {
@@ -10,6 +11,7 @@ declare global {
     automation: {
       changeSettings(changes: Partial<Settings>): void;
       saveRecords(batch: RecordBatch): void;
+      setControl(name: string, value: string): void;
       findLayoutProblems(): string[];
     };
   }
@@ -23,6 +25,7 @@ export function exposeAutomation(store: AppStore): void {
     saveRecords(batch) {
       store.dispatch(saveRecords(batch));
     },
+    setControl,
     findLayoutProblems,
   };
 }

@@ -27,14 +27,21 @@ export function defineControl<const Value extends string>(
   return control;
 }
 
+export function setControl(name: string, value: string): void {
+  const control = controls.find(candidate => candidate.name === name);
+  if (!control) {
+    throw new RangeError(`No control is named ${name}`);
+  }
+  if (!control.values.includes(value)) {
+    throw new RangeError(
+      `${name} must be one of ${control.values.join(', ')}, got ${value}`,
+    );
+  }
+  control.setValue(value);
+}
+
 export function applyControlValues(query: URLSearchParams): void {
-  for (const control of controls) {
-    const value = query.get(control.name) ?? control.values[0];
-    if (!control.values.includes(value)) {
-      throw new RangeError(
-        `${control.name} must be one of ${control.values.join(', ')}, got ${value}`,
-      );
-    }
-    control.setValue(value);
+  for (const {name, values} of controls) {
+    setControl(name, query.get(name) ?? values[0]);
   }
 }

@@ -26,3 +26,15 @@ export function createScene(
     },
   };
 }
+
+export function fillField(label: string, text: string): Step {
+  return preview => preview.fillField(label, text);
+}
+
+export function setControl(name: string, value: string): Step {
+  return preview => preview.setControl(name, value);
+}
+
+export function waitForText(text: string | RegExp): Step {
+  return ({screen}) => screen.getByText(text).first().waitFor();
+}

@@ -109,7 +109,7 @@ async function captureScenes() {
     )
     .filter(scene => scenePattern.test(scene.name));
 
-  buildPreview();
+  buildPreview('development');
   const browser = await launchBrowser();
   const captures = scenes.flatMap(scene =>
     layouts.map(layout => ({scene, layout})),

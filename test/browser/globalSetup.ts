@@ -1,1 +1,5 @@
-export {buildPreview as default} from '../../dev/browser/buildPreview';
+import {buildPreview} from '../../dev/browser/buildPreview';
+
+export default function setUpBrowserTests(): void {
+  buildPreview('development');
+}
