@@ -3,7 +3,7 @@ import {
   audioDevice,
   emitSystemEvent,
   resetAudioDevice,
-} from '../../test/fakes/libraries/audioApi';
+} from '../../test/fakes/libraries/audioDevice';
 import {becomingNoisy} from '../../test/fakes/libraries/audioRoute';
 import {getRoute} from './audioRoute';
 import {openInput} from './openInput';

@@ -205,6 +205,13 @@ describe('the phone FileStore', () => {
     });
   });
 
+  test('leaves out a file that is deleted while Android lists its directory', async () => {
+    await fileStore.writeFile(PATH, BYTES);
+    jest.spyOn(blobUtil.fs, 'lstat').mockResolvedValueOnce([null] as never);
+
+    expect(await fileStore.listFiles('files')).toEqual([]);
+  });
+
   test('moves in an external file by its percent-encoded URI', async () => {
     files.set('/container/Inbox/Act 1.mvr', Buffer.from(BYTES));
 

@@ -1,3 +1,4 @@
+import compact from 'lodash-es/compact';
 import ReactNativeBlobUtil from 'react-native-blob-util';
 import {createTemporaryPath} from '../../domain/files/paths';
 import {ImportError} from '../../domain/imports/ImportError';
@@ -157,7 +158,8 @@ export const fileStore: FileStore = {
       return [];
     }
     const entries = await fs.lstat(getAbsolutePath(directory));
-    return entries
+    // Android gives null for a file that is deleted during the listing.
+    return compact(entries)
       .filter(entry => entry.type === 'file')
       .map(entry => ({
         path: `${directory}/${entry.filename}`,

@@ -1,9 +1,9 @@
+import {AudioBuffer} from '../../test/fakes/libraries/audioApi';
 import {
-  AudioBuffer,
   audioDevice,
   emitSystemEvent,
   resetAudioDevice,
-} from '../../test/fakes/libraries/audioApi';
+} from '../../test/fakes/libraries/audioDevice';
 import {files, resetFileSystem} from '../../test/fakes/libraries/blobUtil';
 import {fileStore} from '../files/fileStore';
 import {createMemoPlayer} from './memoPlayer';

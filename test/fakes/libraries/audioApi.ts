@@ -1,66 +1,8 @@
-// Replaces react-native-audio-api. Tests drive it through `audioDevice`.
+import {audioDevice, type Listener} from './audioDevice';
 
-type Listener = (event: never) => void;
-
-interface DeviceInfo {
-  id: string;
-  name: string;
-  category: string;
-}
-
-function createDeviceState() {
-  return {
-    sampleRate: 48000,
-    sessionOptions: {iosCategory: 'playback'} as {
-      iosCategory?: string;
-      iosMode?: string;
-    },
-    isSessionActive: false,
-    isObservingInterruptions: false,
-    /** Makes session activation reject, as during a phone call. */
-    activationError: null as Error | null,
-    /** Makes a recorder's start resolve to an error result. */
-    recorderStartError: null as string | null,
-    /** What a recorder with file output reports when it stops. size is in MB. */
-    recordedFile: {
-      paths: ['file:///cache/AudioAPI/recording.wav'],
-      size: 0.03,
-      duration: 1,
-    },
-    /** The audio that decodeAudioData finds at each file:// URI. */
-    files: new Map<string, AudioBuffer>(),
-    devicesInfo: {
-      availableInputs: [] as DeviceInfo[],
-      availableOutputs: [] as DeviceInfo[],
-      currentInputs: [] as DeviceInfo[],
-      currentOutputs: [] as DeviceInfo[],
-    },
-    contexts: [] as AudioContext[],
-    recorders: [] as AudioRecorder[],
-    listeners: new Set<{name: string; listener: Listener}>(),
-  };
-}
-
-export const audioDevice = createDeviceState();
-
-export function resetAudioDevice(): void {
-  Object.assign(audioDevice, createDeviceState());
-}
-
-export function emitSystemEvent(
-  name: 'interruption' | 'routeChange',
-  event: object,
-): void {
-  if (name === 'interruption' && !audioDevice.isObservingInterruptions) {
-    return;
-  }
-  [...audioDevice.listeners]
-    .filter(entry => entry.name === name)
-    .forEach(({listener}) => listener(event as never));
-}
+// Replaces react-native-audio-api.
 
 export const FileFormat = {Wav: 0, Caf: 1, M4A: 2, Flac: 3};
-export const FileDirectory = {Document: 0, Cache: 1};
 export const BitDepth = {Bit16: 0, Bit24: 1, Bit32: 2};
 export const IOSAudioQuality = {Min: 0, Low: 1, Medium: 2, High: 3, Max: 4};
 export const FlacCompressionLevel = {L0: 0, L5: 5};
