@@ -13,13 +13,13 @@ import {saveCue} from '../../store/console/thunks';
 import {useAppDispatch} from '../../store/hooks';
 import {List} from '../List';
 import type {Action} from '../sheets/ActionSheet';
+import {useDeleteAction} from '../sheets/useDeleteAction';
 import {StateView} from '../states/StateView';
 import {SwipeRow} from '../SwipeRow';
 import {Text} from '../Text';
 import {CueSheet} from './CueSheet';
 import {describeLevels} from './lookText';
 import {lookMessages} from './messages';
-import {useDeleteAction} from './useDeleteAction';
 
 interface CueListProps {
   cues: Cue[];

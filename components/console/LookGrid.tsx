@@ -13,10 +13,10 @@ import {ChipRow} from '../Chip';
 import {NameSheet} from '../forms/NameSheet';
 import {List} from '../List';
 import {ActionSheet, type Action} from '../sheets/ActionSheet';
+import {useDeleteAction} from '../sheets/useDeleteAction';
 import {StateView} from '../states/StateView';
 import {LookTile} from './LookTile';
 import {lookMessages} from './messages';
-import {useDeleteAction} from './useDeleteAction';
 import {
   getLookTableName,
   LOOK_KINDS,

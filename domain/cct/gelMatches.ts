@@ -6,6 +6,7 @@ import {
   getTotalTransmission,
   type Gel,
 } from '../gels/gels';
+import {applyMiredShift, MAX_KELVIN, MIN_KELVIN} from './colorTemperature';
 
 /** Half of the weakest gel's shift. */
 export const NEGLIGIBLE_MIRED_SHIFT = 6;
@@ -31,7 +32,7 @@ export function findGelMatches(
   const getError = (stack: Gel[]) =>
     Math.abs(getTotalMiredShift(stack) - miredShift);
 
-  function takeBest(stacks: Gel[][]): Gel[][] {
+  function selectNearest(stacks: Gel[][]): Gel[][] {
     const ranked = sortBy(
       stacks,
       getError,
@@ -43,7 +44,7 @@ export function findGelMatches(
     ).slice(0, MAX_MATCH_COUNT);
   }
 
-  const singles = takeBest(gels.map(gel => [gel]));
+  const singles = selectNearest(gels.map(gel => [gel]));
   const pairs = gels.flatMap((first, index) =>
     gels
       .slice(index)
@@ -52,8 +53,19 @@ export function findGelMatches(
   );
   return {
     singles,
-    pairs: takeBest(
+    pairs: selectNearest(
       pairs.filter(pair => getError(pair) < getError(singles[0])),
     ),
   };
+}
+
+/** Returns whole kelvin, or null outside the calculator's range. */
+export function getResultKelvin(
+  sourceKelvin: number,
+  gels: readonly Gel[],
+): number | null {
+  const kelvin = applyMiredShift(sourceKelvin, getTotalMiredShift(gels));
+  return kelvin !== null && kelvin >= MIN_KELVIN && kelvin <= MAX_KELVIN
+    ? Math.round(kelvin)
+    : null;
 }

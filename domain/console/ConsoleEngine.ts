@@ -10,7 +10,6 @@ import {
 import type {Frame} from './Frame';
 import {getFadeProgress} from './levels';
 import {renderFrame} from './renderFrame';
-import {findFixtures} from './Rig';
 
 /** What a screen draws. */
 export interface EngineSnapshot {
@@ -32,11 +31,28 @@ export interface ConsoleEngine {
   reset(): void;
 }
 
+/** True while a later frame of state may differ from the one at timeMs. */
+function isAnimated(
+  {playback, effectStartTimesMs, command}: ConsoleState,
+  timeMs: number,
+): boolean {
+  return (
+    getFadeProgress(playback, timeMs) < 1 ||
+    effectStartTimesMs.size > 0 ||
+    command !== null
+  );
+}
+
 export function createConsoleEngine(
   clock: Clock,
   initialShow: ConsoleShow,
 ): ConsoleEngine {
   let show = initialShow;
+  let staticFrame: {
+    state: ConsoleState;
+    show: ConsoleShow;
+    frame: Frame;
+  } | null = null;
   const snapshot = createObservable<EngineSnapshot>({
     state: INITIAL_CONSOLE_STATE,
     fadeProgress: 1,
@@ -64,17 +80,28 @@ export function createConsoleEngine(
           ? {...state, command: null}
           : state,
       ),
-    renderFrame: () =>
-      renderFrame(show, snapshot.getValue().state, clock.getMonotonicTimeMs()),
+    renderFrame() {
+      const {state} = snapshot.getValue();
+      if (staticFrame?.state === state && staticFrame.show === show) {
+        return staticFrame.frame;
+      }
+      const timeMs = clock.getMonotonicTimeMs();
+      const frame = renderFrame(show, state, timeMs);
+      staticFrame = isAnimated(state, timeMs) ? null : {state, show, frame};
+      return frame;
+    },
     listTouchedUniverses() {
       const {manualLevels, rawValues} = snapshot.getValue().state;
-      const addresses = [
-        ...findFixtures(show.rig, Object.keys(manualLevels)).flatMap(
-          ({entry}) => entry.addresses,
-        ),
-        ...[...rawValues.keys()].map(splitAbsoluteAddress),
-      ];
-      return [...new Set(addresses.map(({universe}) => universe))];
+      const universes = new Set<number>();
+      Object.keys(manualLevels).forEach(id =>
+        show.rig.fixturesById
+          .get(id)
+          ?.spans.forEach(({universe}) => universes.add(universe)),
+      );
+      rawValues.forEach((_value, address) =>
+        universes.add(splitAbsoluteAddress(address).universe),
+      );
+      return [...universes];
     },
     reset: () => apply(() => INITIAL_CONSOLE_STATE),
   };

@@ -1,3 +1,4 @@
+import {resolveLevels, type ResolvedLevels} from './levels';
 import type {ModeLayout} from './ModeLayout';
 import type {RigFixture} from './Rig';
 
@@ -28,9 +29,11 @@ export interface FixturePlan {
   /** By parameter index. */
   channels: ChannelPlan[];
   breaks: BreakPlan[];
+  /** It overrides the fade. A fader move replaces only this field. */
+  manual: ResolvedLevels;
 }
 
-/** Both arrays are by parameter index. A fader move calls it for every selected fixture, so its loops are indexed. */
+/** Both arrays are by parameter index. A cue calls it for every fixture, so its loops are indexed. */
 export function createFixturePlan(
   fixture: RigFixture,
   fadeStartLevels: readonly number[],
@@ -56,5 +59,5 @@ export function createFixturePlan(
     }
     return {universe, address, byteChannels, wideIndexes};
   });
-  return {fixture, layout, channels, breaks};
+  return {fixture, layout, channels, breaks, manual: resolveLevels(layout)};
 }

@@ -2,67 +2,26 @@ import {
   getSentSlots,
   listSentData,
   listSentLevels,
-  startOtherSource,
 } from '../../test/console/packets';
 import {
-  createTestCue,
-  createTestRig,
-  RESET_RANGE,
-  SPOT_TYPE,
-} from '../../test/console/testRig';
-import {createNetworkFakes} from '../../test/fakes/network';
+  createConsole,
+  OUTPUT_CONFIG,
+  startConsole,
+} from '../../test/console/testConsole';
+import {createTestCue, RESET_RANGE} from '../../test/console/testRig';
 import {decodeArtNetPacket} from '../artnet/decode';
 import {encodeArtDmx, encodeArtPollReply} from '../artnet/encode';
 import {decodeSacnPacket} from '../sacn/decode';
 import {startCommand, toggleBlackout} from './fixtureActions';
-import {createLiveConsole} from './LiveConsole';
-import {getMergeOutcome, type OtherSource} from './output/otherSources';
 import {FRAME_INTERVAL_MS} from './output/Output';
-import {
-  DEFAULT_OUTPUT_SETTINGS,
-  type OutputConfig,
-} from './output/OutputSettings';
+import {type OutputConfig} from './output/OutputSettings';
 import {runCue} from './playbackActions';
 import {setRawValue} from './rawActions';
 
-const UNIVERSE_2_SLOT_1 = 513;
 const BROADCAST_ADDRESS = '10.101.255.255';
-const OUTPUT_CONFIG: OutputConfig = {
-  ...DEFAULT_OUTPUT_SETTINGS,
-  cid: new Uint8Array(16).fill(1),
-  firstArtNetUniverse: 0,
-};
 
 beforeEach(() => jest.useFakeTimers({now: 0}));
 afterEach(() => jest.useRealTimers());
-
-/** Slot 1/1 is at 200, and the output is off. */
-function createConsole() {
-  const clock = {
-    getTimeMs: () => Date.now(),
-    getMonotonicTimeMs: () => Date.now(),
-  };
-  const network = createNetworkFakes();
-  const rig = createTestRig({spot: [SPOT_TYPE, '1/11']});
-  const live = createLiveConsole({...network, clock}, {rig, effects: []});
-  live.engine.apply(setRawValue(1, 200));
-  return {
-    ...live,
-    ...network,
-    rig,
-    getStatus: live.output.status.getValue,
-    async startOutput(settings?: Partial<OutputConfig>) {
-      live.output.start({...OUTPUT_CONFIG, ...settings});
-      await jest.advanceTimersByTimeAsync(5000);
-    },
-  };
-}
-
-async function startConsole(settings?: Partial<OutputConfig>) {
-  const live = createConsole();
-  await live.startOutput(settings);
-  return live;
-}
 
 describe('sACN', () => {
   test('sends a change four times, then a keep-alive every 850 ms', async () => {
@@ -239,143 +198,6 @@ describe('stopping', () => {
     expect(getStatus().stopCause?.kind).toBe('failed');
     expect(transport.sentPackets).toEqual([]);
   });
-});
-
-describe('listening first', () => {
-  async function startBeside(fields?: Parameters<typeof startOtherSource>[1]) {
-    const live = createConsole();
-    startOtherSource(live.transport, fields);
-    await live.startOutput();
-    return live;
-  }
-
-  test('names another source and sends nothing', async () => {
-    const {transport, getStatus} = await startBeside();
-
-    expect(getStatus().conflicts).toMatchObject([
-      {name: 'FOH Console', universe: 1},
-    ]);
-    expect(transport.sentPackets).toEqual([]);
-  });
-
-  test('starts once the conflict is accepted', async () => {
-    const {output, transport} = await startBeside();
-
-    output.acceptConflicts();
-    await jest.advanceTimersByTimeAsync(FRAME_INTERVAL_MS);
-
-    expect(getSentSlots(transport, 1)).toEqual([200]);
-  });
-
-  test('sends nothing at all when the conflict is declined', async () => {
-    const {output, transport} = await startBeside();
-
-    output.declineConflicts();
-    await jest.advanceTimersByTimeAsync(5000);
-
-    expect(transport.sentPackets).toEqual([]);
-  });
-
-  test('ignores a preview source', async () => {
-    const {getStatus} = await startBeside({isPreview: true});
-
-    expect(getStatus().phase).toBe('live');
-  });
-
-  test('reads the per-address priorities of another source', async () => {
-    const {getStatus} = await startBeside({
-      startCode: 0xdd,
-      slots: [0, 50, 150],
-    });
-
-    expect(getStatus().conflicts[0].priorities).toEqual({min: 50, max: 150});
-  });
-
-  test('holds back an occupied universe that is touched while live', async () => {
-    const {engine, getStatus} = await startBeside({universe: 2});
-
-    engine.apply(setRawValue(UNIVERSE_2_SLOT_1, 255));
-    await jest.advanceTimersByTimeAsync(5000);
-
-    expect(getStatus()).toMatchObject({
-      liveUniverses: [1],
-      conflicts: [{universe: 2}],
-    });
-  });
-
-  test('sends an expected universe in the frame after it is touched', async () => {
-    const {engine, output, startOutput, getStatus} = createConsole();
-    output.setExpectedUniverses([2]);
-    await startOutput();
-
-    engine.apply(setRawValue(UNIVERSE_2_SLOT_1, 255));
-    await jest.advanceTimersByTimeAsync(FRAME_INTERVAL_MS);
-
-    expect(getStatus().liveUniverses).toEqual([1, 2]);
-  });
-
-  test('listens again after a socket failure before it sends a new universe', async () => {
-    const {engine, transport, getStatus} = await startConsole();
-    transport.setFailure(5568, 'join');
-    engine.apply(setRawValue(UNIVERSE_2_SLOT_1, 255));
-    await jest.advanceTimersByTimeAsync(1600);
-
-    transport.setFailure(5568, null);
-    await jest.advanceTimersByTimeAsync(500);
-
-    expect(getStatus().pendingUniverses).toEqual([2]);
-  });
-
-  test('reports a source that arrives later, and keeps sending', async () => {
-    const {transport, getStatus} = await startConsole();
-
-    startOtherSource(transport);
-    await jest.advanceTimersByTimeAsync(2000);
-
-    expect(getStatus()).toMatchObject({
-      liveUniverses: [1],
-      sharedSources: [{name: 'FOH Console'}],
-    });
-  });
-
-  function createOtherSource(min: number, max = min): OtherSource {
-    return {
-      universe: 1,
-      protocol: 'sacn',
-      name: '',
-      address: '',
-      priorities: {min, max},
-      hasSlotPriorities: min < max,
-    };
-  }
-
-  test('does not promise to take over from a backup that the main console outranks', () => {
-    const [main, backup] = [createOtherSource(150), createOtherSource(90)];
-
-    expect(
-      getMergeOutcome(DEFAULT_OUTPUT_SETTINGS, backup, [main, backup]),
-    ).toBe('otherIsOutranked');
-  });
-
-  test.each([
-    [{priority: 101}, 100, 100, 'overridesControlledSlots'],
-    [{priority: 101, usesSlotPriority: false}, 100, 100, 'overridesUniverse'],
-    [{priority: 100}, 100, 100, 'highestLevelWins'],
-    [{priority: 99}, 100, 100, 'isOverridden'],
-    [{priority: 100}, 50, 150, 'dependsOnSlot'],
-    [{protocol: 'artnet'}, 100, 100, 'dependsOnNode'],
-  ] as const)(
-    '%j beside priorities %i to %i %s',
-    (settings, min, max, expected) => {
-      const outcome = getMergeOutcome(
-        {...DEFAULT_OUTPUT_SETTINGS, ...settings},
-        createOtherSource(min, max),
-        [],
-      );
-
-      expect(outcome).toBe(expected);
-    },
-  );
 });
 
 describe('Art-Net', () => {

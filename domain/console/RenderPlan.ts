@@ -2,7 +2,7 @@ import {SLOT_COUNT, splitAbsoluteAddress} from '../patch/address';
 import type {ConsoleShow, ConsoleState, Playback} from './ConsoleState';
 import {getEffectRun, type EffectRun} from './effectRuns';
 import {createFixturePlan, type FixturePlan} from './FixturePlan';
-import {computeBaseLevels} from './levels';
+import {computePlaybackLevels, resolveLevels} from './levels';
 import {computeLocateLevels} from './locate';
 import type {Effect, FixtureLevels} from './records';
 import type {RigFixture} from './Rig';
@@ -34,18 +34,22 @@ const renderPlanCache = new WeakMap<
 function getFixturePlan(
   fixture: RigFixture,
   manualLevels: FixtureLevels,
-  state: ConsoleState,
+  playback: Playback,
 ): FixturePlan {
-  const {playback} = state;
   const cached = fixturePlanCache.get(fixture);
   if (cached?.playback === playback && cached.manualLevels === manualLevels) {
     return cached.plan;
   }
-  const plan = createFixturePlan(
-    fixture,
-    computeBaseLevels(fixture, state, 0),
-    computeBaseLevels(fixture, state, 1),
-  );
+  const {layout, channels, breaks} =
+    cached?.playback === playback
+      ? cached.plan
+      : createFixturePlan(
+          fixture,
+          computePlaybackLevels(fixture, playback, 0),
+          computePlaybackLevels(fixture, playback, 1),
+        );
+  const manual = resolveLevels(layout, manualLevels);
+  const plan = {fixture, layout, channels, breaks, manual};
   fixturePlanCache.set(fixture, {playback, manualLevels, plan});
   return plan;
 }
@@ -86,7 +90,11 @@ function buildRenderPlan(
   Object.keys(state.manualLevels).forEach(id => {
     const fixture = rig.fixturesById.get(id);
     if (fixture) {
-      plansById[id] = getFixturePlan(fixture, state.manualLevels[id], state);
+      plansById[id] = getFixturePlan(
+        fixture,
+        state.manualLevels[id],
+        state.playback,
+      );
       fixtures.push(plansById[id]);
     }
   });

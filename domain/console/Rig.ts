@@ -2,6 +2,7 @@ import memoize from 'lodash-es/memoize';
 import uniq from 'lodash-es/uniq';
 import type {FixtureMode, FixtureType} from '../fixtures/FixtureType';
 import {SLOT_COUNT, splitAbsoluteAddress} from '../patch/address';
+import {locateChannels} from '../patch/locateChannels';
 import type {PatchFixture} from '../patch/PatchFixture';
 import {listSpans, type SlotSpan} from '../patch/slotSpans';
 import {getModeLayout, type ModeLayout, type Parameter} from './ModeLayout';
@@ -18,7 +19,6 @@ export interface RigFixture extends PatchFixture {
 export interface PatchedChannel {
   fixture: RigFixture;
   parameter: Parameter;
-  universe: number;
   /** The start address of the channel's break. */
   address: number;
   /** From 0, most significant byte first. An index is SLOT_COUNT or more on overflow. */
@@ -48,19 +48,16 @@ function listPatchedChannels(
   fixture: RigFixture,
   universe: number,
 ): PatchedChannel[] {
-  return fixture.entry.addresses
-    .filter(start => start.universe === universe)
-    .flatMap(({dmxBreak, address}) =>
-      fixture.layout.outputParameters
-        .filter(parameter => parameter.dmxBreak === dmxBreak)
-        .map(parameter => ({
-          fixture,
-          parameter,
-          universe,
-          address,
-          slotIndexes: parameter.offsets.map(offset => address + offset - 2),
-        })),
-    );
+  return locateChannels(
+    fixture.layout.outputParameters,
+    fixture.entry.addresses,
+    universe,
+  ).map(({channel: parameter, address, slotIndexes}) => ({
+    fixture,
+    parameter,
+    address,
+    slotIndexes,
+  }));
 }
 
 function buildUniversePatch(

@@ -1,4 +1,5 @@
 import clamp from 'lodash-es/clamp';
+import {interpolatePairs} from '../math/interpolate';
 import type {ModeLayout, Parameter} from './ModeLayout';
 import type {FixtureLevels} from './records';
 
@@ -109,24 +110,13 @@ export function getColorLevels(layout: ModeLayout, color: Rgb): FixtureLevels {
 
 /** Interpolates between ranges named like "3200K". Returns null with fewer than two. */
 function findCalibratedLevel(parameter: Parameter, kelvin: number) {
-  const marks = parameter.definition.ranges
-    .flatMap(({name, from}) => {
+  const pairs = parameter.definition.ranges
+    .flatMap(({name, from}): [number, number][] => {
       const match = KELVIN_NAME_PATTERN.exec(name);
-      return match
-        ? {kelvin: Number(match[1]), level: from / parameter.maxValue}
-        : [];
+      return match ? [[Number(match[1]), from / parameter.maxValue]] : [];
     })
-    .sort((a, b) => a.kelvin - b.kelvin);
-  if (marks.length < 2) {
-    return null;
-  }
-  const upperIndex = marks.findIndex(mark => mark.kelvin >= kelvin);
-  if (upperIndex <= 0) {
-    return marks[upperIndex === 0 ? 0 : marks.length - 1].level;
-  }
-  const [lower, upper] = marks.slice(upperIndex - 1);
-  const fraction = (kelvin - lower.kelvin) / (upper.kelvin - lower.kelvin);
-  return lower.level + fraction * (upper.level - lower.level);
+    .sort(([firstKelvin], [secondKelvin]) => firstKelvin - secondKelvin);
+  return pairs.length < 2 ? null : interpolatePairs(pairs, kelvin);
 }
 
 /** Returns 0 at MIN_WHITE_KELVIN and 1 at MAX_WHITE_KELVIN. */

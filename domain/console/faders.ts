@@ -6,6 +6,7 @@ import type {ConsoleState} from './ConsoleState';
 import type {FaderTarget} from './fixtureActions';
 import {computeBaseLevels} from './levels';
 import {DIMMER, findParameters, type Parameter} from './ModeLayout';
+import {computeFaderLevels, getOutputBytes} from './rawLevels';
 import {findPatchedChannel, type Rig, type RigFixture} from './Rig';
 
 /** A fader for a selection. It shows parameter on fixture, the first that has the attribute. */
@@ -37,7 +38,7 @@ export function getFaderLevel(
   {state, fadeProgress}: EngineSnapshot,
   {fixture, parameter}: AttributeFader,
 ): number {
-  return computeBaseLevels(fixture, state, fadeProgress)[parameter.index];
+  return computeFaderLevels(fixture, state, fadeProgress)[parameter.index];
 }
 
 /** Returns the narrowest named range that holds level. */
@@ -68,17 +69,10 @@ export function getSlotValue(
   }
   const {fixture, parameter, slotIndexes} = channel;
   const levels = computeBaseLevels(fixture, state, fadeProgress);
-  const level = parameter.multiplierIndexes.reduce(
-    (product, index) => product * levels[index],
-    levels[parameter.index],
-  );
   const byteIndex = slotIndexes.indexOf(
     splitAbsoluteAddress(absoluteAddress).address - 1,
   );
-  const lowerByteCount = slotIndexes.length - 1 - byteIndex;
-  return (
-    (Math.round(level * parameter.maxValue) >>> (8 * lowerByteCount)) & 0xff
-  );
+  return getOutputBytes(parameter, levels)[byteIndex];
 }
 
 /** True when a dimmer of the fixture is up, or is fading up. */

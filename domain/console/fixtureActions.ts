@@ -1,28 +1,31 @@
 import clamp from 'lodash-es/clamp';
 import type {ChannelRange} from '../fixtures/FixtureType';
 import type {ConsoleAction} from './ConsoleState';
-import {
-  computeBaseLevels,
-  getFadeProgress,
-  mergeLevels,
-  NO_LEVELS,
-  packLevels,
-} from './levels';
+import {getFadeProgress, mergeLevels, NO_LEVELS, packLevels} from './levels';
 import {computeLocateLevels} from './locate';
 import {findParameters, type ModeLayout, type Parameter} from './ModeLayout';
 import {getSafeValue} from './protectedRanges';
+import {
+  computeFaderLevels,
+  getInheritedLevels,
+  hasRawValue,
+  listFixtureAddresses,
+} from './rawLevels';
 import type {FixtureLevels, LookLevels} from './records';
-import {findPatchedChannel, type RigFixture} from './Rig';
+import type {RigFixture} from './Rig';
 
 /** Most fixtures act on a reset or lamp value after it has been held for 3 to 5 s. */
 export const COMMAND_HOLD_MS = 6000;
 
-/** What one fader drives. */
-export interface FaderTarget {
-  fixtures: readonly RigFixture[];
+interface CellAttribute {
   name: string;
   /** Null for every cell. */
   cellName: string | null;
+}
+
+/** What one fader drives. */
+export interface FaderTarget extends CellAttribute {
+  fixtures: readonly RigFixture[];
 }
 
 export function addControlledFixtures(
@@ -36,40 +39,79 @@ export function addControlledFixtures(
   return nextLevels;
 }
 
-/** Takes control of each fixture that getChanges has levels for, and drops the raw values on its slots. */
+/**
+ * Returns a mergeLevels that repeats its last result for a layout. Fixtures
+ * that are set together then share one object, which a frame resolves once.
+ */
+function createLevelMerger() {
+  const lastMerges = new Map<
+    ModeLayout,
+    Record<'base' | 'changes' | 'merged', FixtureLevels>
+  >();
+  return (layout: ModeLayout, base: FixtureLevels, changes: FixtureLevels) => {
+    const last = lastMerges.get(layout);
+    if (last?.base === base && last.changes === changes) {
+      return last.merged;
+    }
+    const merged = mergeLevels(base, changes);
+    lastMerges.set(layout, {base, changes, merged});
+    return merged;
+  };
+}
+
+/** Takes control of each fixture that getChanges has levels for. The raw values on its slots become its levels. */
 export function setFixtureLevels(
   fixtures: readonly RigFixture[],
   getChanges: (fixture: RigFixture) => FixtureLevels,
 ): ConsoleAction {
-  return (state, {rig}) => {
+  return (state, {timeMs}) => {
+    const fadeProgress = getFadeProgress(state.playback, timeMs);
     const manualLevels = {...state.manualLevels};
-    const changedIds = new Set<string | undefined>();
-    for (const fixture of fixtures) {
+    const rawValues = new Map(state.rawValues);
+    const mergeChanges = createLevelMerger();
+    fixtures.forEach(fixture => {
+      const {id, layout} = fixture;
       const changes = getChanges(fixture);
-      if (Object.keys(changes).length > 0) {
-        const {id} = fixture;
-        delete manualLevels[id];
-        manualLevels[id] = mergeLevels(state.manualLevels[id], changes);
-        changedIds.add(id);
+      if (Object.keys(changes).length === 0) {
+        return;
       }
-    }
-    const rawValues = new Map(
-      [...state.rawValues].filter(
-        ([address]) =>
-          !changedIds.has(findPatchedChannel(rig, address)?.fixture.id),
-      ),
-    );
+      let base = manualLevels[id] ?? NO_LEVELS;
+      if (hasRawValue(fixture, state)) {
+        base = mergeLevels(
+          base,
+          getInheritedLevels(fixture, state, fadeProgress),
+        );
+        listFixtureAddresses(fixture).forEach(address =>
+          rawValues.delete(address),
+        );
+      }
+      delete manualLevels[id];
+      manualLevels[id] = mergeChanges(layout, base, changes);
+    });
     return {...state, manualLevels, rawValues};
   };
 }
 
-/** Like setFixtureLevels, for one cell. An attribute that the fixture has only once is set too. */
+/** Like setFixtureLevels, for changes that are the same on every fixture of a mode. */
+function setLayoutLevels(
+  fixtures: readonly RigFixture[],
+  getChanges: (layout: ModeLayout) => FixtureLevels,
+): ConsoleAction {
+  const changesByLayout = new Map<ModeLayout, FixtureLevels>();
+  return setFixtureLevels(fixtures, ({layout}) => {
+    const changes = changesByLayout.get(layout) ?? getChanges(layout);
+    changesByLayout.set(layout, changes);
+    return changes;
+  });
+}
+
+/** Like setLayoutLevels, for one cell. An attribute that the fixture has only once is set too. */
 export function setCellLevels(
   fixtures: readonly RigFixture[],
   cellName: string | null,
   getLevels: (layout: ModeLayout) => FixtureLevels,
 ): ConsoleAction {
-  return setFixtureLevels(fixtures, ({layout}) =>
+  return setLayoutLevels(fixtures, layout =>
     Object.fromEntries(
       Object.entries(getLevels(layout)).flatMap(([name, level]) =>
         cellName === null || findParameters(layout, name).length === 1
@@ -80,21 +122,30 @@ export function setCellLevels(
   );
 }
 
-function setParameterLevels(
-  {fixtures, name, cellName}: FaderTarget,
-  getLevel: (parameter: Parameter, fixture: RigFixture) => number | undefined,
-): ConsoleAction {
-  return setFixtureLevels(fixtures, fixture => {
-    const changes: Record<string, number> = {};
-    for (const parameter of findParameters(fixture.layout, name, cellName)) {
-      const level = getLevel(parameter, fixture);
-      if (level !== undefined && level !== changes[name]) {
-        const isShared = cellName === null && changes[name] === undefined;
-        changes[isShared ? name : parameter.key] = level;
-      }
+/** Leaves out a parameter for which getLevel returns undefined. */
+function getAttributeChanges(
+  layout: ModeLayout,
+  {name, cellName}: CellAttribute,
+  getLevel: (parameter: Parameter) => number | undefined,
+): FixtureLevels {
+  const changes: Record<string, number> = {};
+  findParameters(layout, name, cellName).forEach(parameter => {
+    const level = getLevel(parameter);
+    if (level !== undefined && level !== changes[name]) {
+      const isShared = cellName === null && changes[name] === undefined;
+      changes[isShared ? name : parameter.key] = level;
     }
-    return changes;
   });
+  return changes;
+}
+
+function setParameterLevels(
+  target: FaderTarget,
+  getLevel: (parameter: Parameter) => number | undefined,
+): ConsoleAction {
+  return setLayoutLevels(target.fixtures, layout =>
+    getAttributeChanges(layout, target, getLevel),
+  );
 }
 
 /** level is in 0..1. Inside a protected range it stops at the nearer edge. */
@@ -109,30 +160,37 @@ export function setFaderLevel(
   });
 }
 
-/** Adds delta to the current level of each fixture, within 0..1. */
-export function shiftFaderLevel(
-  target: FaderTarget,
-  delta: number,
+/** Adds each delta to the current level of its attribute on each fixture, within 0..1. */
+export function shiftLevels(
+  fixtures: readonly RigFixture[],
+  shifts: readonly (CellAttribute & {delta: number})[],
 ): ConsoleAction {
   return (state, context) => {
     const fadeProgress = getFadeProgress(state.playback, context.timeMs);
-    return setParameterLevels(target, ({index}, fixture) =>
-      clamp(
-        computeBaseLevels(fixture, state, fadeProgress)[index] + delta,
-        0,
-        1,
-      ),
-    )(state, context);
+    return setFixtureLevels(fixtures, fixture => {
+      const levels = computeFaderLevels(fixture, state, fadeProgress);
+      const changes = {};
+      shifts.forEach(shift =>
+        Object.assign(
+          changes,
+          getAttributeChanges(fixture.layout, shift, ({index}) =>
+            clamp(levels[index] + shift.delta, 0, 1),
+          ),
+        ),
+      );
+      return changes;
+    })(state, context);
   };
 }
 
 /** Returns the middle of range, or of the range with its name on another fixture type. */
 function findRangeValue({definition}: Parameter, range: ChannelRange) {
-  const namesakes = definition.ranges.filter(
+  const sameNameRanges = definition.ranges.filter(
     ({name, isProtected}) =>
       name === range.name && isProtected === range.isProtected,
   );
-  const match = namesakes.find(({from}) => from === range.from) ?? namesakes[0];
+  const match =
+    sameNameRanges.find(({from}) => from === range.from) ?? sameNameRanges[0];
   return match ? Math.floor((match.from + match.to) / 2) : undefined;
 }
 
@@ -180,7 +238,7 @@ export const cancelCommand: ConsoleAction = state =>
   state.command ? {...state, command: null} : state;
 
 export function locateFixtures(fixtures: readonly RigFixture[]): ConsoleAction {
-  return setFixtureLevels(fixtures, ({layout}) =>
+  return setLayoutLevels(fixtures, layout =>
     packLevels(layout, computeLocateLevels(layout)),
   );
 }

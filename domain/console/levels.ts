@@ -5,7 +5,7 @@ import type {RigFixture} from './Rig';
 
 export const NO_LEVELS: FixtureLevels = {};
 
-interface ResolvedLevels {
+export interface ResolvedLevels {
   layout: ModeLayout;
   /** By parameter index, with the default where no key applies. */
   levels: number[];
@@ -99,13 +99,10 @@ function isDark({masterDimmerIndexes}: ModeLayout, levels: readonly number[]) {
   );
 }
 
-/**
- * Returns a new array of a fixture's levels by parameter index: the playback
- * under the manual levels, before effects and masters.
- */
-export function computeBaseLevels(
+/** Returns a new array of the levels that the playback gives a fixture, by parameter index. */
+export function computePlaybackLevels(
   {id, layout}: RigFixture,
-  {playback, manualLevels}: ConsoleState,
+  playback: Playback,
   fadeProgress: number,
 ): number[] {
   // On Hermes, concat copies an array faster than slice.
@@ -123,10 +120,35 @@ export function computeBaseLevels(
       }
     }
   }
-  const manual = resolveLevels(layout, manualLevels[id]);
-  for (let position = 0; position < manual.setIndexes.length; position++) {
-    const index = manual.setIndexes[position];
-    levels[index] = manual.levels[index];
+  return levels;
+}
+
+/** Writes fixtureLevels into levels, which is by parameter index, and returns it. */
+export function overrideLevels(
+  layout: ModeLayout,
+  levels: number[],
+  fixtureLevels: FixtureLevels | undefined,
+): number[] {
+  const overrides = resolveLevels(layout, fixtureLevels);
+  for (let position = 0; position < overrides.setIndexes.length; position++) {
+    const index = overrides.setIndexes[position];
+    levels[index] = overrides.levels[index];
   }
   return levels;
+}
+
+/**
+ * Returns a new array of a fixture's levels by parameter index: the playback
+ * under the manual levels, before raw values, effects and masters.
+ */
+export function computeBaseLevels(
+  fixture: RigFixture,
+  {playback, manualLevels}: ConsoleState,
+  fadeProgress: number,
+): number[] {
+  return overrideLevels(
+    fixture.layout,
+    computePlaybackLevels(fixture, playback, fadeProgress),
+    manualLevels[fixture.id],
+  );
 }

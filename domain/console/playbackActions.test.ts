@@ -1,7 +1,7 @@
 import {
   createTestCue,
-  createTestEffect,
   createTestEngine,
+  fadeToLevels,
   SPOT_TYPE,
 } from '../../test/console/testRig';
 import {buildFixtureType} from '../fixtures/buildFixtureType';
@@ -12,11 +12,10 @@ import {
   findAdjacentCues,
   matchPalette,
   runCue,
-  setEffectRunning,
 } from './playbackActions';
 import {setRawValue} from './rawActions';
 import {recordLook, recordPalette} from './recording';
-import type {Effect, LookLevels, PaletteKind} from './records';
+import type {PaletteKind} from './records';
 
 const {dimmer, rgb, rgbw} = GENERIC_FIXTURES;
 const hazer = buildFixtureType({
@@ -24,15 +23,11 @@ const hazer = buildFixtureType({
   modes: [{name: 'Mode', channels: ['Haze1']}],
 });
 
-function fadeTo(levels: LookLevels, effectIds: string[] = []) {
-  return runCue(createTestCue({levels, effectIds, fadeSeconds: 10}));
-}
-
 describe('cues', () => {
   test('fades continuous attributes and snaps wheels', () => {
     const engine = createTestEngine({spot: [SPOT_TYPE, '1/1']});
 
-    engine.apply(fadeTo({spot: {Dimmer: 1, Gobo1: 15 / 255}}));
+    engine.apply(fadeToLevels({spot: {Dimmer: 1, Gobo1: 15 / 255}}));
 
     const slots = engine.renderSlots(6, 2000);
     expect({dimmer: slots[0], gobo: slots[5]}).toEqual({dimmer: 51, gobo: 15});
@@ -40,9 +35,9 @@ describe('cues', () => {
 
   test('starts a second fade from where the first had reached', () => {
     const engine = createTestEngine({a: [dimmer, '1/1']});
-    engine.apply(fadeTo({a: {Dimmer: 1}}));
+    engine.apply(fadeToLevels({a: {Dimmer: 1}}));
 
-    engine.apply(fadeTo({a: {Dimmer: 0}}), 4000);
+    engine.apply(fadeToLevels({a: {Dimmer: 0}}), 4000);
 
     expect(
       [4000, 9000].flatMap(timeMs => engine.renderSlots(1, timeMs)),
@@ -54,7 +49,7 @@ describe('cues', () => {
     engine.setLevel('a', 'Dimmer', 1);
     engine.setLevel('a', 'ColorAdd_G', 0);
 
-    engine.apply(fadeTo({}));
+    engine.apply(fadeToLevels({}));
 
     expect(engine.renderSlots(3, 8000)).toEqual([51, 0, 51]);
   });
@@ -63,7 +58,7 @@ describe('cues', () => {
     const engine = createTestEngine({a: [hazer, '1/1']});
     engine.setLevel('a', 'Haze1', 1);
 
-    engine.apply(fadeTo({}));
+    engine.apply(fadeToLevels({}));
 
     expect(engine.renderSlots(1, 10_000)).toEqual([0]);
   });
@@ -80,7 +75,7 @@ describe('cues', () => {
   test('fades a dark fixture up in its new color', () => {
     const engine = createTestEngine({a: [rgb, '1/1']});
 
-    engine.apply(fadeTo({a: {Dimmer: 1, ColorAdd_R: 0, ColorAdd_G: 0}}));
+    engine.apply(fadeToLevels({a: {Dimmer: 1, ColorAdd_R: 0, ColorAdd_G: 0}}));
 
     expect(engine.renderSlots(3, 4000)).toEqual([0, 0, 102]);
   });
@@ -89,14 +84,14 @@ describe('cues', () => {
     const engine = createTestEngine({a: [rgb, '1/1']});
     engine.setLevel('a', 'Dimmer', 1);
 
-    engine.apply(fadeTo({a: {Dimmer: 1, ColorAdd_R: 0, ColorAdd_G: 0}}));
+    engine.apply(fadeToLevels({a: {Dimmer: 1, ColorAdd_R: 0, ColorAdd_G: 0}}));
 
     expect(engine.renderSlots(3, 4000)).toEqual([153, 153, 255]);
   });
 
   test('lets a fader override a running fade', () => {
     const engine = createTestEngine({a: [dimmer, '1/1']});
-    engine.apply(fadeTo({a: {Dimmer: 1}}));
+    engine.apply(fadeToLevels({a: {Dimmer: 1}}));
 
     engine.setLevel('a', 'Dimmer', 0.2);
 
@@ -108,7 +103,7 @@ describe('cues', () => {
     engine.apply(setRawValue(1, 200));
     engine.apply(setRawValue(2, 200));
 
-    engine.apply(fadeTo({}));
+    engine.apply(fadeToLevels({}));
 
     expect(engine.renderSlots(2, 5000)).toEqual([100, 200]);
   });
@@ -127,7 +122,7 @@ describe('cues', () => {
   test('ignores a fixture that has left the patch', () => {
     const engine = createTestEngine({a: [dimmer, '1/1']});
 
-    engine.apply(fadeTo({a: {Dimmer: 1}, removed: {Dimmer: 1}}));
+    engine.apply(fadeToLevels({a: {Dimmer: 1}, removed: {Dimmer: 1}}));
 
     expect(engine.renderSlots(2, 10_000)).toEqual([255, 0]);
   });
@@ -190,123 +185,5 @@ describe('recording', () => {
     expect([...matchPalette(palette, [fixtures[0]], fixtures).keys()]).toEqual(
       expectedIds,
     );
-  });
-});
-
-describe('effects', () => {
-  function startEffect(type: typeof dimmer, fields: Partial<Effect>) {
-    const effect = createTestEffect({patchEntryIds: ['a', 'b'], ...fields});
-    const engine = createTestEngine({a: [type, '1/1'], b: [type, '1/11']}, [
-      effect,
-    ]);
-    engine.setLevel('a', 'Dimmer', 1);
-    engine.setLevel('b', 'Dimmer', 1);
-    engine.apply(setEffectRunning(effect, true));
-    return {engine, effect};
-  }
-
-  test.each([
-    ['sine', [218, 255, 0]],
-    ['ramp', [32, 64, 191]],
-    ['step', [255, 255, 0]],
-  ] as const)('shapes intensity as a %s', (waveform, expected) => {
-    const {engine} = startEffect(dimmer, {waveform});
-
-    expect(
-      [125, 250, 750].flatMap(timeMs => engine.renderSlots(1, timeMs)),
-    ).toEqual(expected);
-  });
-
-  test('limits the depth to the size', () => {
-    const {engine} = startEffect(dimmer, {waveform: 'step', size: 0.2});
-
-    expect(engine.renderSlots(1, 750)).toEqual([204]);
-  });
-
-  test('staggers fixtures by the spread', () => {
-    const {engine} = startEffect(dimmer, {waveform: 'step', spread: 1});
-
-    const slots = engine.renderSlots(11, 100);
-    expect([slots[0], slots[10]]).toEqual([255, 0]);
-  });
-
-  test('steps color through red, green and blue', () => {
-    const {engine} = startEffect(rgb, {waveform: 'step', target: 'color'});
-
-    expect(
-      [250, 583, 917].map(timeMs => engine.renderSlots(3, timeMs)),
-    ).toEqual([
-      [255, 0, 0],
-      [0, 255, 0],
-      [0, 0, 255],
-    ]);
-  });
-
-  test('moves around the current position', () => {
-    const {engine} = startEffect(SPOT_TYPE, {target: 'position', size: 0.4});
-
-    engine.setLevel('a', 'Tilt', 0.4);
-
-    expect([0, 500].map(timeMs => engine.renderSlots(4, timeMs)[3])).toEqual([
-      51, 153,
-    ]);
-  });
-
-  test('keeps its phase across a cue that includes it', () => {
-    const {engine, effect} = startEffect(dimmer, {waveform: 'ramp'});
-    const cue = createTestCue({
-      levels: {a: {Dimmer: 1}},
-      effectIds: [effect.id],
-    });
-
-    engine.apply(runCue(cue), 300);
-
-    expect(engine.renderSlots(1, 400)).toEqual([102]);
-  });
-
-  // A step is at its low in the second half of each second, where the level is 1 - size.
-  test('fades out with a cue that omits it', () => {
-    const {engine} = startEffect(dimmer, {waveform: 'step'});
-
-    engine.apply(fadeTo({a: {Dimmer: 1}}), 750);
-
-    expect(
-      [750, 4750, 10_750].flatMap(timeMs => engine.renderSlots(1, timeMs)),
-    ).toEqual([0, 102, 255]);
-  });
-
-  test('fades in with a cue that starts it', () => {
-    const {engine, effect} = startEffect(dimmer, {waveform: 'step'});
-    engine.apply(setEffectRunning(effect, false));
-
-    engine.apply(fadeTo({a: {Dimmer: 1}}, [effect.id]));
-
-    expect(engine.renderSlots(1, 2600)).toEqual([189]);
-  });
-
-  test('starts a second fade from the size that the first had reached', () => {
-    const {engine} = startEffect(dimmer, {waveform: 'step'});
-    engine.apply(fadeTo({a: {Dimmer: 1}}), 750);
-
-    engine.apply(fadeTo({a: {Dimmer: 1}}), 4750);
-
-    expect(engine.renderSlots(1, 4750)).toEqual([102]);
-  });
-
-  test('stops at once by hand during a fade', () => {
-    const {engine, effect} = startEffect(dimmer, {waveform: 'step'});
-    engine.apply(fadeTo({a: {Dimmer: 1}}, [effect.id]));
-
-    engine.apply(setEffectRunning(effect, false), 500);
-
-    expect(engine.renderSlots(1, 750)).toEqual([255]);
-  });
-
-  test('stops on a cue that omits it', () => {
-    const {engine} = startEffect(dimmer, {waveform: 'ramp'});
-
-    engine.apply(runCue(createTestCue({levels: {a: {Dimmer: 1}}})), 300);
-
-    expect(engine.renderSlots(1, 400)).toEqual([255]);
   });
 });

@@ -21,9 +21,9 @@ export function recallLook(
   fadeSeconds = 0,
 ): ConsoleAction {
   return (previousState, {rig, timeMs}) => {
-    const state = convertRawValues(previousState, rig);
+    const fadeProgress = getFadeProgress(previousState.playback, timeMs);
+    const state = convertRawValues(previousState, rig, fadeProgress);
     const controlledIds = Object.keys(state.manualLevels);
-    const fadeProgress = getFadeProgress(state.playback, timeMs);
     const fromLevels: Record<string, FixtureLevels> = {};
     const toLevels = {...look.levels};
     for (const fixture of findFixtures(rig, controlledIds)) {

@@ -1,7 +1,7 @@
 import pickBy from 'lodash-es/pickBy';
-import {getAbsoluteAddress} from '../patch/address';
 import type {ConsoleState} from './ConsoleState';
 import {computeBaseLevels, getKeyName, mergeLevels, packLevels} from './levels';
+import {computeFaderLevels, computeRawLevels} from './rawLevels';
 import type {FixtureLevels, Look, LookLevels, PaletteKind} from './records';
 import {
   findFixtures,
@@ -11,11 +11,21 @@ import {
 } from './Rig';
 import {isTypedFixture} from './typedFixture';
 
-/** Returns the levels that give the output of a fixture that is not under control: 0 in every slot. */
-function getUncontrolledLevels({layout}: RigFixture): FixtureLevels {
-  return packLevels(
-    layout,
-    layout.parameters.map(({offsets}) => (offsets.length === 0 ? 1 : 0)),
+/** Returns the manual levels that reproduce a fixture's output with the raw values on its slots. */
+function mergeRawValues(
+  fixture: RigFixture,
+  state: ConsoleState,
+  fadeProgress: number,
+): FixtureLevels {
+  const {id, layout} = fixture;
+  // A fixture that is not under control has 0 in every other slot.
+  const levels =
+    id in state.manualLevels
+      ? computeBaseLevels(fixture, state, fadeProgress)
+      : layout.parameters.map(() => 0);
+  return mergeLevels(
+    state.manualLevels[id] ?? packLevels(layout, levels),
+    computeRawLevels(fixture, levels, address => state.rawValues.get(address)),
   );
 }
 
@@ -23,26 +33,24 @@ function getUncontrolledLevels({layout}: RigFixture): FixtureLevels {
  * Turns the raw values on patched slots into manual levels, so that a look can
  * store and fade them. Raw values on other slots stay.
  */
-export function convertRawValues(state: ConsoleState, rig: Rig): ConsoleState {
-  const manualLevels = {...state.manualLevels};
+export function convertRawValues(
+  state: ConsoleState,
+  rig: Rig,
+  fadeProgress = 1,
+): ConsoleState {
+  const fixtures = new Set<RigFixture>();
   const rawValues = new Map<number, number>();
   state.rawValues.forEach((rawValue, absoluteAddress) => {
     const channel = findPatchedChannel(rig, absoluteAddress);
-    if (!channel) {
+    if (channel) {
+      fixtures.add(channel.fixture);
+    } else {
       rawValues.set(absoluteAddress, rawValue);
-      return;
     }
-    const {fixture, parameter, universe, slotIndexes} = channel;
-    const value = slotIndexes
-      .map(slotIndex => getAbsoluteAddress({universe, address: slotIndex + 1}))
-      .reduce(
-        (total, slot) => total * 256 + (state.rawValues.get(slot) ?? 0),
-        0,
-      );
-    manualLevels[fixture.id] = mergeLevels(
-      manualLevels[fixture.id] ?? getUncontrolledLevels(fixture),
-      {[parameter.key]: value / parameter.maxValue},
-    );
+  });
+  const manualLevels = {...state.manualLevels};
+  fixtures.forEach(fixture => {
+    manualLevels[fixture.id] = mergeRawValues(fixture, state, fadeProgress);
   });
   return {...state, manualLevels, rawValues};
 }
@@ -74,7 +82,7 @@ export function recordPalette(
     .map(fixture => {
       const {layout} = fixture;
       const levels = pickBy(
-        packLevels(layout, computeBaseLevels(fixture, state, 1)),
+        packLevels(layout, computeFaderLevels(fixture, state, 1)),
         (_level, key) =>
           layout.parametersByName.get(getKeyName(key))?.[0].group === kind,
       );

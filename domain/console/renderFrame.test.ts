@@ -1,8 +1,4 @@
-import {
-  createTestEngine,
-  SPOT_TYPE,
-  type TestPatch,
-} from '../../test/console/testRig';
+import {createTestEngine, SPOT_TYPE} from '../../test/console/testRig';
 import {buildFixtureType, type ChannelSpec} from '../fixtures/buildFixtureType';
 import {
   createChannelCountFixture,
@@ -13,11 +9,10 @@ import {
   selectRange,
   setFaderLevel,
   setGrandMaster,
-  setSoloFixture,
-  shiftFaderLevel,
+  shiftLevels,
   toggleBlackout,
 } from './fixtureActions';
-import {checkSlot, setRawValue} from './rawActions';
+import {setRawValue} from './rawActions';
 
 const {dimmer, rgb} = GENERIC_FIXTURES;
 
@@ -99,13 +94,9 @@ describe('fixtures', () => {
   test('shifts each fixture from its own level', () => {
     const engine = createTestEngine({a: [dimmer, '1/1'], b: [dimmer, '1/2']});
     engine.setLevel('b', 'Dimmer', 0.4);
-    const target = {
-      fixtures: engine.rig.fixtures,
-      name: 'Dimmer',
-      cellName: null,
-    };
+    const shift = {name: 'Dimmer', cellName: null, delta: 0.2};
 
-    engine.apply(shiftFaderLevel(target, 0.2));
+    engine.apply(shiftLevels(engine.rig.fixtures, [shift]));
 
     expect(engine.renderSlots(2)).toEqual([51, 153]);
   });
@@ -269,38 +260,5 @@ describe('masters', () => {
     engine.apply(setGrandMaster(0.2));
 
     expect(engine.renderSlots(4)[3]).toBe(200);
-  });
-});
-
-describe('raw values and checks', () => {
-  const PATCH: TestPatch = {a: [dimmer, '1/1'], b: [dimmer, '1/2']};
-
-  test('a fixture fader takes its slot back from a raw value', () => {
-    const engine = createTestEngine(PATCH);
-    engine.apply(setRawValue(1, 255));
-
-    engine.setLevel('a', 'Dimmer', 0.2);
-
-    expect(engine.renderSlots(1)).toEqual([51]);
-  });
-
-  test('the channel check restores the slot that it leaves', () => {
-    const engine = createTestEngine(PATCH);
-    engine.setLevel('a', 'Dimmer', 0.2);
-
-    engine.apply(checkSlot(1, 255));
-    engine.apply(checkSlot(2, 255));
-
-    expect(engine.renderSlots(2)).toEqual([51, 255]);
-  });
-
-  test('the fixture check shows its fixture alone', () => {
-    const engine = createTestEngine(PATCH);
-    engine.setLevel('a', 'Dimmer', 1);
-    engine.apply(setRawValue(3, 255));
-
-    engine.apply(setSoloFixture('b'));
-
-    expect(engine.renderSlots(3)).toEqual([0, 255, 0]);
   });
 });

@@ -1,4 +1,5 @@
 import {splitAbsoluteAddress} from '../patch/address';
+import {isUnnamed} from './attributeGroups';
 import type {ConsoleShow, ConsoleState, FixtureCommand} from './ConsoleState';
 import {getEffectScale} from './effectRuns';
 import {applyEffect} from './effects';
@@ -12,6 +13,7 @@ import {
   type Frame,
 } from './Frame';
 import {getFadeProgress} from './levels';
+import type {Parameter} from './ModeLayout';
 import {getSafeValue} from './protectedRanges';
 import {getRenderPlan} from './RenderPlan';
 import type {Rig} from './Rig';
@@ -19,7 +21,7 @@ import type {Rig} from './Rig';
 // Loops that run per channel are indexed, because an iterator costs several times more on Hermes.
 
 function interpolateLevels(
-  {channels}: FixturePlan,
+  {channels, manual: {setIndexes, levels}}: FixturePlan,
   fadeProgress: number,
 ): void {
   const remainingFraction = 1 - fadeProgress;
@@ -27,6 +29,10 @@ function interpolateLevels(
     const channel = channels[index];
     channel.level =
       channel.fadeEndLevel + channel.fadeDistance * remainingFraction;
+  }
+  for (let position = setIndexes.length - 1; position >= 0; position--) {
+    const index = setIndexes[position];
+    channels[index].level = levels[index];
   }
 }
 
@@ -59,6 +65,12 @@ function applyVirtualChannels({layout, channels}: FixturePlan): void {
   }
 }
 
+function mayBeIntensity({group, name, multiplierIndexes}: Parameter): boolean {
+  return (
+    group === 'intensity' || multiplierIndexes.length > 0 || isUnnamed(name)
+  );
+}
+
 /** The grand master scales a raw slot unless the patch says that it is not an intensity. */
 function writeRawValues(frame: Frame, rig: Rig, state: ConsoleState): void {
   const {checkedSlot, soloFixtureId} = state;
@@ -73,11 +85,7 @@ function writeRawValues(frame: Frame, rig: Rig, state: ConsoleState): void {
     let value = rawValue;
     if (isDark) {
       value = 0;
-    } else if (
-      !channel ||
-      channel.parameter.group === 'intensity' ||
-      channel.parameter.multiplierIndexes.length > 0
-    ) {
+    } else if (!channel || mayBeIntensity(channel.parameter)) {
       value = Math.round(value * state.grandMaster);
     }
     ensureUniverse(frame, universe).values[address - 1] = value;

@@ -1,13 +1,9 @@
 import type {FixtureMode, FixtureType} from '../fixtures/FixtureType';
-import {
-  getAbsoluteAddress,
-  SLOT_COUNT,
-  type DmxAddress,
-} from '../patch/address';
+import type {DmxAddress} from '../patch/address';
 import {resolveFixture, type PatchFixture} from '../patch/PatchFixture';
 import {createPatchEntry} from '../patch/records';
-import {listSpans} from '../patch/slotSpans';
 import type {ConsoleAction} from './ConsoleState';
+import {listFixtureAddresses} from './rawLevels';
 
 const NO_SHOW_ID = '';
 
@@ -41,12 +37,7 @@ export function clearFixtureSlots(fixture: PatchFixture): ConsoleAction {
       return state;
     }
     const rawValues = new Map(state.rawValues);
-    for (const {universe, firstSlot, lastSlot} of listSpans(fixture)) {
-      const endAddress = Math.min(lastSlot, SLOT_COUNT);
-      for (let address = firstSlot; address <= endAddress; address++) {
-        rawValues.set(getAbsoluteAddress({universe, address}), 0);
-      }
-    }
+    listFixtureAddresses(fixture).forEach(address => rawValues.set(address, 0));
     return {...state, rawValues};
   };
 }

@@ -1,4 +1,5 @@
 import times from 'lodash-es/times';
+import {interpolatePairs} from '../math/interpolate';
 import {
   MAX_DMX,
   type Curve,
@@ -54,20 +55,6 @@ function findMonotonicPoints(
   return longestChain;
 }
 
-/** Interpolates linearly between [x, y] pairs whose x never falls, and holds the end values outside them. */
-function interpolate(
-  pairs: readonly (readonly [number, number])[],
-  x: number,
-): number {
-  const upperIndex = pairs.findIndex(([pairX]) => pairX > x);
-  if (upperIndex <= 0) {
-    return pairs[upperIndex === 0 ? 0 : pairs.length - 1][1];
-  }
-  const [lowerX, lowerY] = pairs[upperIndex - 1];
-  const [upperX, upperY] = pairs[upperIndex];
-  return lowerY + ((x - lowerX) / (upperX - lowerX)) * (upperY - lowerY);
-}
-
 function computeSteps(
   points: CurvePoint[],
   target: CurveTarget,
@@ -85,12 +72,12 @@ function computeSteps(
     const fraction = TARGET_SHAPES[target](inputDmx / MAX_DMX);
     // Zero always stays zero, so that a corrected fixture still goes out.
     const outputDmx =
-      inputDmx === 0 ? 0 : Math.round(interpolate(inverse, fraction));
+      inputDmx === 0 ? 0 : Math.round(interpolatePairs(inverse, fraction));
     return {
       inputDmx,
       outputDmx,
       targetReading: firstReading + fraction * span,
-      correctedReading: interpolate(response, outputDmx),
+      correctedReading: interpolatePairs(response, outputDmx),
     };
   });
 }

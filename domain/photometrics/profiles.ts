@@ -20,6 +20,10 @@ export interface Profile {
   caveats?: ('sourcesDisagree' | 'distanceRescaled')[];
 }
 
+export function getProfileTitle({name, detail}: Profile): string {
+  return [name, detail].filter(Boolean).join(' · ');
+}
+
 export function listCatalogProfiles(): Profile[] {
   return catalog as Profile[];
 }

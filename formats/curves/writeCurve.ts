@@ -6,7 +6,7 @@ import {createElement, formatXml} from '../xml/writeXml';
 
 const QLC_ROOT_NAME = 'ChannelModifier';
 
-function getPercent(dmx: number): number {
+function convertDmxToPercent(dmx: number): number {
   return round((100 * dmx) / MAX_DMX, 1);
 }
 
@@ -16,7 +16,7 @@ export function writeReadingsCsv(curve: Curve): string {
     ['DMX', 'Percent', `Reading (${curve.unit})`, 'Note'],
     ...curve.points.map(point => [
       point.dmx,
-      getPercent(point.dmx),
+      convertDmxToPercent(point.dmx),
       point.reading,
       wrongWayPoints.includes(point) ? 'Goes the wrong way' : null,
     ]),
@@ -37,8 +37,8 @@ export function writeCorrectionCsv(curve: Curve): string {
     ...analyzeCurve(curve).steps.map(step => [
       step.inputDmx,
       step.outputDmx,
-      getPercent(step.inputDmx),
-      getPercent(step.outputDmx),
+      convertDmxToPercent(step.inputDmx),
+      convertDmxToPercent(step.outputDmx),
       round(step.targetReading, 3),
       round(step.correctedReading, 3),
     ]),

@@ -1,3 +1,4 @@
+import {interpolatePairs} from '../../domain/math/interpolate';
 import type {IesFile} from './readIes';
 
 export interface SectionPoint {
@@ -82,15 +83,9 @@ function completeSection(section: Section): Section {
 }
 
 export function getAxialCandela(section: Section): number {
-  const index = section.findIndex(({angleDeg}) => angleDeg >= 0);
-  if (index <= 0) {
-    return section[index === 0 ? 0 : section.length - 1].candela;
-  }
-  const [before, after] = section.slice(index - 1);
-  return (
-    after.candela +
-    ((before.candela - after.candela) * after.angleDeg) /
-      (after.angleDeg - before.angleDeg)
+  return interpolatePairs(
+    section.map(({angleDeg, candela}) => [angleDeg, candela]),
+    0,
   );
 }
 

@@ -1,3 +1,4 @@
+import type {TabReference} from '../../domain/scout/scouts';
 import type {NamedFile} from '../FileStore';
 import type {NoProps} from './NoProps';
 
@@ -5,8 +6,12 @@ export interface CalculatorsScreenProps {
   Timecode: NoProps;
   Dip: {address?: number; footprint?: number};
   Cct: NoProps;
-  /** fixtureTypeId selects that fixture's beam data in the solver. */
-  Photometrics: {fixtureTypeId?: string};
+  Photometrics: {
+    /** Selects that fixture's beam data in the solver. */
+    fixtureTypeId?: string;
+    /** The solver offers to add its result to this tab. */
+    scoutTab?: TabReference;
+  };
   ProfileComparison: {profileId?: string};
   /** Edits the user's meter readings, or starts new ones. */
   MeterProfileForm: {profileId?: string};

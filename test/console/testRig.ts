@@ -3,7 +3,8 @@ import {
   type ConsoleAction,
 } from '../../domain/console/ConsoleState';
 import {setFaderLevel} from '../../domain/console/fixtureActions';
-import type {Cue, Effect} from '../../domain/console/records';
+import {runCue} from '../../domain/console/playbackActions';
+import type {Cue, Effect, LookLevels} from '../../domain/console/records';
 import {renderFrame} from '../../domain/console/renderFrame';
 import {buildRig, findFixtures} from '../../domain/console/Rig';
 import {buildFixtureType} from '../../domain/fixtures/buildFixtureType';
@@ -130,4 +131,9 @@ export function createTestEngine(patch: TestPatch, effects: Effect[] = []) {
     ],
   };
   return engine;
+}
+
+/** Runs a cue with a 10 s fade. */
+export function fadeToLevels(levels: LookLevels, effectIds: string[] = []) {
+  return runCue(createTestCue({levels, effectIds, fadeSeconds: 10}));
 }

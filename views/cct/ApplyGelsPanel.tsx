@@ -11,13 +11,13 @@ import {GelStack} from '../../components/gels/GelStack';
 import {Readout} from '../../components/Readout';
 import {ScrollContent} from '../../components/ScrollContent';
 import {Section} from '../../components/Section';
-import {listCorrectionGels} from '../../domain/cct/gelMatches';
+import {getResultKelvin, listCorrectionGels} from '../../domain/cct/gelMatches';
 import {findGels} from '../../domain/gels/gels';
 import {useCalculatorState} from '../../store/calculators/useCalculatorState';
+import {describeStack} from './describeStack';
 import {KelvinField, readKelvinField} from './kelvinFields';
 import {KelvinScale} from './KelvinScale';
 import {messages} from './messages';
-import {describeStack, getResultKelvin} from './stackResult';
 
 export function ApplyGelsPanel() {
   const {formatMessage} = useIntl();

@@ -4,10 +4,10 @@ import {GelSwatch} from '../../components/gels/GelSwatch';
 import {Row} from '../../components/Row';
 import {Section} from '../../components/Section';
 import {Text} from '../../components/Text';
-import {findGelMatches} from '../../domain/cct/gelMatches';
+import {findGelMatches, getResultKelvin} from '../../domain/cct/gelMatches';
 import {getGelTitle, type Gel} from '../../domain/gels/gels';
+import {describeStack} from './describeStack';
 import {messages} from './messages';
-import {describeStack, getResultKelvin} from './stackResult';
 
 interface GelMatchesProps {
   sourceKelvin: number;

@@ -77,7 +77,7 @@ export function Console(props: ScreenProps['Console']) {
           ) : (
             <Panes
               workspace={workspace}
-              initialPane={props.initialPane}
+
               onEditTypedFixture={editTypedFixture}
             />
           )}

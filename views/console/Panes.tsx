@@ -1,5 +1,5 @@
 import ProfileOutlined from '@ant-design/icons-svg/es/asn/ProfileOutlined';
-import {useState} from 'react';
+import union from 'lodash-es/union';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View, type ViewStyle} from 'react-native';
 import {SegmentedControl} from '../../components/SegmentedControl';
@@ -11,16 +11,14 @@ import {FixturesPane} from './fixtures/FixturesPane';
 import {messages} from './messages';
 import {CuesPane} from './playback/CuesPane';
 import {LooksPane} from './playback/LooksPane';
+import type {PaneName} from './usePaneChoices';
 import {usePatchActions} from './usePatchActions';
 import type {WorkspaceProps} from './useWorkspace';
-
-type PaneName = 'fixtures' | 'channels' | 'looks' | 'cues';
 
 const MANUAL_PANES: PaneName[] = ['fixtures', 'channels'];
 const PLAYBACK_PANES: PaneName[] = ['looks', 'cues'];
 
 interface PanesProps extends WorkspaceProps {
-  initialPane: PaneName | undefined;
   onEditTypedFixture: () => void;
 }
 
@@ -47,15 +45,17 @@ export function Panes(props: PanesProps) {
 
 function PaneColumn({
   workspace,
-  initialPane,
   onEditTypedFixture,
   names,
   style,
 }: PanesProps & {names: PaneName[]; style: ViewStyle}) {
   const {formatMessage} = useIntl();
-  const [chosenName, setChosenName] = useState(initialPane);
-  const name = names.find(other => other === chosenName) ?? names[0];
-  const {show} = workspace;
+  const {
+    show,
+    choices: {recentPanes},
+    updateChoices,
+  } = workspace;
+  const name = recentPanes.find(pane => names.includes(pane)) ?? names[0];
   return (
     <View style={style}>
       <View style={styles.tabs}>
@@ -66,7 +66,9 @@ function PaneColumn({
             label: formatMessage(messages[value]),
           }))}
           value={name}
-          onChange={setChosenName}
+          onChange={pane =>
+            updateChoices({recentPanes: union([pane], recentPanes)})
+          }
         />
       </View>
       {name === 'fixtures' && (

@@ -144,7 +144,7 @@ export const messages = defineScopedMessages('console', {
   update: 'Update from stage',
   updatePalette: 'Update from selected fixtures',
   applyToAll: 'Apply to all its fixtures',
-  nothingForPalette:
+  unusableSelection:
     'Select patched fixtures that have these attributes first.',
   paletteMismatch: '“{name}” has nothing for the selected fixtures.',
   editEffect: 'Edit effect',

@@ -4,7 +4,11 @@ import type {AttributeGroup} from '../../domain/console/attributeGroups';
 
 export const CHANNEL_TOOLS = ['faders', 'keypad', 'channelCheck'] as const;
 
+export type PaneName = 'fixtures' | 'channels' | 'looks' | 'cues';
+
 interface PaneChoices {
+  /** Latest first. Each column shows the first that it holds. */
+  recentPanes: PaneName[];
   attributeGroup: AttributeGroup;
   channelTool: (typeof CHANNEL_TOOLS)[number];
   lookKind: LookKind;
@@ -13,8 +17,9 @@ interface PaneChoices {
 }
 
 /** What each pane shows. A pane unmounts when another is chosen, so the screen holds this. */
-export function usePaneChoices() {
+export function usePaneChoices(initialPane: PaneName = 'fixtures') {
   const [choices, setChoices] = useState<PaneChoices>({
+    recentPanes: [initialPane],
     attributeGroup: 'color',
     channelTool: 'faders',
     lookKind: 'presets',

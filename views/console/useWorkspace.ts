@@ -60,7 +60,7 @@ export function useWorkspace(props: ScreenProps['Console']) {
     const fixtures = findFixtures(rig, selectedIds);
     return fixtures.length > 0 ? fixtures : rig.fixtures.slice(0, 1);
   }, [rig, selectedIds]);
-  const paneChoices = usePaneChoices();
+  const paneChoices = usePaneChoices(props.initialPane);
   const live = useLiveConsole(useMemo(() => ({rig, effects}), [effects, rig]));
 
   useEffect(() => {

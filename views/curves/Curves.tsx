@@ -1,12 +1,13 @@
 import ExportOutlined from '@ant-design/icons-svg/es/asn/ExportOutlined';
 import LineChartOutlined from '@ant-design/icons-svg/es/asn/LineChartOutlined';
 import PlusOutlined from '@ant-design/icons-svg/es/asn/PlusOutlined';
+import compact from 'lodash-es/compact';
 import {useEffect, useRef, useState} from 'react';
 import {useIntl} from 'react-intl';
 import {BottomBar} from '../../components/BottomBar';
 import {Button} from '../../components/Button';
-import {useDeleteAction} from '../../components/console/useDeleteAction';
 import {List} from '../../components/List';
+import {useDeleteAction} from '../../components/sheets/useDeleteAction';
 import {StateView} from '../../components/states/StateView';
 import {SwipeRow} from '../../components/SwipeRow';
 import type {Curve} from '../../domain/curves/records';
@@ -59,14 +60,14 @@ export function Curves() {
         iconColor="accent"
         title={curve.name}
         subtitle={`${describeChannel(curve, fixtureTypes[curve.fixtureTypeId ?? ''])} · ${readingCount}`}
-        actions={[
-          {
+        actions={compact([
+          curve.points.length > 0 && {
             label: formatMessage(commonMessages.export),
             icon: ExportOutlined,
             onPress: () => setExportedCurve(curve),
           },
           createDeleteAction(curve),
-        ]}
+        ])}
         onPress={() => openScreen('Curve', {curveId: curve.id})}
       />
     );

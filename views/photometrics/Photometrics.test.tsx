@@ -1,5 +1,6 @@
 import {SAMPLE_IES_TEXT} from '../../dev/samples/sampleIes';
 import {GENERIC_FIXTURES} from '../../domain/fixtures/genericFixtures';
+import {selectRecords} from '../../store/records/selectors';
 import {
   fillField,
   flushUpdates,
@@ -46,6 +47,22 @@ describe('Solver', () => {
     expect(getVisibleScreen().getByRole('alert')).toHaveTextContent(
       /inverse square is unreliable/,
     );
+  });
+
+  test('adds its result to the scout that opened it', async () => {
+    const {store, openScreen} = await launchApp();
+    const scoutTab = {scoutId: 'scout', tabId: 'tab'};
+    await openScreen('Photometrics', {scoutTab});
+
+    await press('Add to scout');
+
+    // N² = 800 lx × ISO 800 × 1/48 s ÷ 250, so N is 7.3.
+    expect(selectRecords(store.getState(), 'scoutBlocks')).toMatchObject([
+      {
+        ...scoutTab,
+        body: '# Exposure\n• 20,000 cd\n• 800 lx at 5 m\n• f/5.6 +0.7 at ISO 800, 24 fps, 180°',
+      },
+    ]);
   });
 
   test('marks a falloff row that is too near for inverse square', async () => {

@@ -8,11 +8,15 @@ import {useAppDispatch} from '../../store/hooks';
 import {messages} from './messages';
 import {ModifiersPanel} from './modifiers/ModifiersPanel';
 import {ProfilesPanel} from './profiles/ProfilesPanel';
+import {AddToScoutBar} from './solver/AddToScoutBar';
 import {SolverPanel} from './solver/SolverPanel';
 
 const SECTIONS = ['solver', 'profiles', 'modifiers'] as const;
 
-export function Photometrics({fixtureTypeId}: ScreenProps['Photometrics']) {
+export function Photometrics({
+  fixtureTypeId,
+  scoutTab,
+}: ScreenProps['Photometrics']) {
   const {formatMessage} = useIntl();
   const dispatch = useAppDispatch();
   const [section, setSection] = useState<(typeof SECTIONS)[number]>('solver');
@@ -37,6 +41,9 @@ export function Photometrics({fixtureTypeId}: ScreenProps['Photometrics']) {
       />
       {section === 'solver' && (
         <SolverPanel onOpenModifiers={() => setSection('modifiers')} />
+      )}
+      {section === 'solver' && scoutTab && (
+        <AddToScoutBar scoutTab={scoutTab} />
       )}
       {section === 'profiles' && (
         <ProfilesPanel onProfileChosen={() => setSection('solver')} />

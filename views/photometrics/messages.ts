@@ -55,6 +55,13 @@ export const messages = defineScopedMessages('photometrics', {
   falloff: 'Falloff',
   unreliableRows: '* Inverse square may be well off here. Meter it.',
   falloffChart: 'Light level against distance',
+  addToScout: 'Add to scout',
+  noteTitle: 'Exposure',
+  noteModifiers: 'Through {names}',
+  noteDimmer: 'Dimmer at {level}%',
+  noteIncidence: 'Incidence {incidenceDeg}°',
+  noteStop: '{stop} at ISO {iso}, {framesPerSecond} fps, {shutterAngleDeg}°',
+
   iso: 'ISO',
   frameRate: 'Frame rate',
   shutterAngle: 'Shutter',

@@ -50,8 +50,8 @@ export function useUnits() {
       unit: lengthSymbol,
       ...(isMetric ? ({inputMode: 'decimal'} as const) : LENGTH_INPUT_PROPS),
     },
-    formatLevel: isLux ? formatLux : formatFootCandles,
-    formatOtherLevel: isLux ? formatFootCandles : formatLux,
+    formatIlluminance: isLux ? formatLux : formatFootCandles,
+    formatAlternateIlluminance: isLux ? formatFootCandles : formatLux,
     formatDistance,
     formatDiameters: (anglesDeg: number[], distanceMeters: number) =>
       anglesDeg

@@ -5,10 +5,6 @@ function fillField(label: string, text: string): Step {
   return preview => preview.fillField(label, text);
 }
 
-function waitForText(text: string): Step {
-  return ({screen}) => screen.getByText(text).first().waitFor();
-}
-
 function importIesText(text: string): Step[] {
   const file = {name: 'Fresnel 650.ies', bytes: Buffer.from(text)};
   return [
@@ -25,29 +21,8 @@ const PROFILE_STEPS = [
   fillField('Search fixtures', 'source four 26 750 cosine'),
   /^ETC Source Four 26/,
 ];
-const JAM_STEPS = [
-  /^Timecode/,
-  'Jam',
-  'Jam to input',
-  waitForText('running free'),
-];
 
 export const scenes: Scene[] = [
-  createScene('timecode-generate', [/^Timecode/]),
-  createScene('timecode-sending', [/^Timecode/, 'Start']),
-  createScene('timecode-speaker-warning', [/^Timecode/, 'Start'], {
-    audioOutput: 'builtIn',
-  }),
-  createScene('timecode-no-signal', [/^Timecode/, 'Receive'], {
-    timecodeSource: 'none',
-  }),
-  createScene('timecode-receive', [
-    /^Timecode/,
-    'Receive',
-    waitForText('Locked'),
-  ]),
-  createScene('timecode-jam', JAM_STEPS),
-  createScene('timecode-full-screen', [...JAM_STEPS, 'Full screen']),
   createScene('dip', [
     /^DIP/,
     fillField('Address', '37'),
@@ -104,6 +79,26 @@ export const scenes: Scene[] = [
     'Add modifier',
     fillField('Search by name or number', '216'),
     /^L216/,
+  ]),
+  createScene('photometrics-invalid', [
+    /^Photometrics/,
+    fillField('Throw', '0'),
+  ]),
+  createScene('photometrics-camera', [
+    /^Photometrics/,
+    'Distance',
+    ({screen}) =>
+      screen.getByText(/^Incident constant/).scrollIntoViewIfNeeded(),
+  ]),
+  createScene('photometrics-compare-empty', [
+    /^Photometrics/,
+    'Profiles',
+    'Compare two',
+  ]),
+  createScene('photometrics-custom-modifier', [
+    /^Photometrics/,
+    'Modifiers',
+    'New custom',
   ]),
   createScene('photometrics-ies', importIesText(SAMPLE_IES_TEXT)),
   createScene(

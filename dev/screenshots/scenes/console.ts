@@ -23,6 +23,16 @@ const MIX_COLOR = Object.entries({
   White: 30,
 }).flatMap(([name, percent]) => typeLevel(name, percent));
 
+const OPEN_NEW_SHOW: Step[] = [
+  'Create show',
+  ({fillField}) => fillField('Name', 'Cabaret'),
+  'Create',
+  'Patch fixtures',
+  /^Moving Head/,
+  /^Wash/,
+  'Save',
+];
+
 const OPEN_CURVES = /^Curve Builder/;
 const OPEN_CURVE = [OPEN_CURVES, /^Par dimmer match/];
 
@@ -81,6 +91,72 @@ export const scenes: Scene[] = [
     /^(Start|Continue) check/,
     'Fault',
   ]),
+  createScene('console-check-export', [OPEN, 'Check', 'Export fault list']),
+  createScene('console-menu', [OPEN, 'More']),
+  createScene('console-level', [
+    OPEN,
+    'Type a level for Dimmer',
+    ({fillField}) => fillField('Level', '120'),
+  ]),
+  createScene('console-release', [OPEN, 'Locate', 'Release']),
+  createScene('console-reset', [
+    OPEN,
+    'Output',
+    'Control',
+    /^Control: /,
+    'Reset',
+  ]),
+  createScene(
+    'console-reset-sending',
+    [OPEN, 'Output', 'Control', /^Control: /, 'Reset', 'Send'],
+    {rig: 'healthyUnicast'},
+  ),
+  createScene('console-dimmers', [
+    OPEN,
+    OPEN_SELECTION,
+    'Ellipsoidal 26°',
+    /^Select \d/,
+    ...typeLevel('Dimmer', 60),
+  ]),
+  createScene('console-cells', [
+    OPEN,
+    OPEN_SELECTION,
+    'Cell Bar 8',
+    /^Select \d/,
+    'Locate',
+  ]),
+  createScene('console-settings-artnet', [
+    OPEN,
+    /^Output is off/,
+    'Art-Net',
+    'One address',
+  ]),
+  createScene('console-palettes', [
+    OPEN,
+    'Looks',
+    ({screen}) => screen.getByLabel('Kind of look').getByText('Colour').tap(),
+  ]),
+  createScene('console-record-cue', [OPEN, 'Cues', 'Record cue']),
+  createScene(
+    'console-failed',
+    [
+      OPEN,
+      'Locate',
+      'Output',
+      ({screen}) => screen.getByText(/^Output stopped/).waitFor(),
+    ],
+    {sockets: 'failing'},
+  ),
+  createScene('console-denied', [OPEN], {permissions: 'denied'}),
+  createScene('console-typed-fixture', [OPEN, 'Fixture at an address'], {
+    data: 'empty',
+  }),
+  createScene('console-no-cues', [...OPEN_NEW_SHOW, 'Cues', 'Open Console'], {
+    data: 'empty',
+  }),
+  createScene('console-no-looks', [...OPEN_NEW_SHOW, 'Looks', 'Open Console'], {
+    data: 'empty',
+  }),
   createScene('console-no-show', [OPEN], {data: 'empty'}),
   createScene('console-offline', [OPEN], {network: 'none'}),
   createScene('curves', [OPEN_CURVES]),
@@ -88,6 +164,13 @@ export const scenes: Scene[] = [
   createScene('curve', OPEN_CURVE),
   createScene('curve-falling', [OPEN_CURVES, /^Profile cyan flag/, 'S-curve']),
   createScene('curve-form', [...OPEN_CURVE, 'Edit curve']),
+  createScene('curve-empty', [
+    OPEN_CURVES,
+    'New curve',
+    ({fillField}) => fillField('Name', 'Cyc dimmer'),
+    'Save',
+  ]),
+  createScene('curve-reading', [...OPEN_CURVE, /^DMX 0 /]),
   createScene('curve-export', [...OPEN_CURVE, 'Export', 'QLC+']),
   createScene('curve-readings', [
     ...OPEN_CURVE,

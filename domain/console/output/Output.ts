@@ -13,8 +13,6 @@ import {OFF_STATUS, type OutputStatus, type StopCause} from './OutputStatus';
 export const FRAME_INTERVAL_MS = 25;
 /** Nothing follows the last frame to make up for a packet lost on Wi-Fi, so a change in it is repeated. */
 const FINAL_FRAME_SEND_COUNT = 3;
-/** Each joined group can draw a console's traffic onto the show's Wi-Fi. */
-const MAX_EXPECTED_UNIVERSE_COUNT = 8;
 
 export interface OutputServices extends Pick<
   NetworkServices,
@@ -34,7 +32,7 @@ export interface Output {
   /** Holds back the universes in conflict. Before the output is live, it stops instead. */
   declineConflicts(): void;
   reviewDeclinedUniverses(): void;
-  /** Listens to the first few of universes ahead of need, so that touching one sends at once. */
+  /** Listens to universes, most likely first, ahead of need, so that touching one sends at once. */
   setExpectedUniverses(universes: readonly number[]): void;
 }
 
@@ -121,7 +119,7 @@ export function createOutput(
       status.getValue().phase === 'live' ? answerConflicts(false) : stop(),
     reviewDeclinedUniverses: () => run?.clearAnswers(),
     setExpectedUniverses(universes) {
-      expectedUniverses = universes.slice(0, MAX_EXPECTED_UNIVERSE_COUNT);
+      expectedUniverses = universes;
     },
   };
 }

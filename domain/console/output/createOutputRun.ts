@@ -1,5 +1,6 @@
 import union from 'lodash-es/union';
 import {createUniverseFrame, type Frame} from '../Frame';
+import {createUniverseSelector} from './createUniverseSelector';
 import type {OutputLink} from './openOutputLink';
 import type {OutputStatus} from './OutputStatus';
 
@@ -11,10 +12,11 @@ export function createOutputRun(link: OutputLink) {
   const liveUniverses = new Set<number>();
   /** The operator's answer to a conflict, by universe. True means send. */
   const answers = new Map<number, boolean>();
+  const selectUniverses = createUniverseSelector(peers.listSources);
   let hasStarted = false;
 
   /** A node holds its last levels, so a universe that lost its fixtures is cleared first. */
-  function endVacatedUniverses(frame: Frame, timeMs: number) {
+  function endUnusedUniverses(frame: Frame, timeMs: number) {
     liveUniverses.forEach(universe => {
       if (!frame.has(universe)) {
         sender.sendUniverse(universe, createUniverseFrame(), timeMs);
@@ -25,20 +27,20 @@ export function createOutputRun(link: OutputLink) {
   }
 
   /** Returns the conflicts that hold universes back. At the start, all universes go live together. */
-  function admitUniverses(universes: number[]) {
+  function activateUniverses(universes: number[]) {
     const pending = universes.filter(
       universe =>
         !liveUniverses.has(universe) && answers.get(universe) !== false,
     );
-    const heard = pending.filter(link.hasListened);
-    if (!hasStarted && heard.length < pending.length) {
+    const listened = pending.filter(link.hasListened);
+    if (!hasStarted && listened.length < pending.length) {
       return [];
     }
     const conflicts = peers.listSources(
-      heard.filter(universe => !answers.has(universe)),
+      listened.filter(universe => !answers.has(universe)),
     );
     hasStarted ||= conflicts.length === 0;
-    for (const universe of hasStarted ? heard : []) {
+    for (const universe of hasStarted ? listened : []) {
       if (!conflicts.some(source => source.universe === universe)) {
         liveUniverses.add(universe);
       }
@@ -70,15 +72,18 @@ export function createOutputRun(link: OutputLink) {
         throw new Error(failure);
       }
       const universes = [...frame.keys()].sort((a, b) => a - b);
-      link.listenTo(union(universes, expectedUniverses), timeMs);
+      link.listenTo(
+        union(universes, selectUniverses(expectedUniverses, timeMs)),
+        timeMs,
+      );
       peers.removeExpired(timeMs);
-      endVacatedUniverses(frame, timeMs);
-      const conflicts = admitUniverses(universes);
+      endUnusedUniverses(frame, timeMs);
+      const conflicts = activateUniverses(universes);
       sendLiveUniverses(frame, timeMs);
       sender.sendDiscovery(timeMs);
 
       const live = universes.filter(universe => liveUniverses.has(universe));
-      const held = universes.filter(universe => !liveUniverses.has(universe));
+      const unsent = universes.filter(universe => !liveUniverses.has(universe));
       const isDeclined = (universe: number) => answers.get(universe) === false;
       return {
         phase: hasStarted ? 'live' : 'listening',
@@ -87,8 +92,8 @@ export function createOutputRun(link: OutputLink) {
         unreachableUniverses: live.filter(
           universe => !sender.hasDestination(universe),
         ),
-        pendingUniverses: held.filter(universe => !isDeclined(universe)),
-        declinedUniverses: held.filter(isDeclined),
+        pendingUniverses: unsent.filter(universe => !isDeclined(universe)),
+        declinedUniverses: unsent.filter(isDeclined),
         conflicts,
         sharedSources: peers.listSources(live),
       };

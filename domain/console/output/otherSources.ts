@@ -29,12 +29,12 @@ function isOutranked(
   sources: readonly OtherSource[],
 ): boolean {
   return sources.some(
-    rival =>
+    source =>
       priorities &&
-      rival.priorities &&
-      !rival.hasSlotPriorities &&
-      rival.universe === universe &&
-      rival.priorities.min > priorities.max,
+      source.priorities &&
+      !source.hasSlotPriorities &&
+      source.universe === universe &&
+      source.priorities.min > priorities.max,
   );
 }
 

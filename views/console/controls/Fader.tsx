@@ -1,9 +1,6 @@
-import {useState} from 'react';
-import {useIntl} from 'react-intl';
 import {View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import {Text} from '../../../components/Text';
-import {Touchable} from '../../../components/Touchable';
 import type {ValueSpan} from '../../../domain/console/protectedRanges';
 import {createThemedStyles} from '../../../helpers/theme';
 import {
@@ -15,9 +12,8 @@ import {
 import {useLayoutSize} from '../../../helpers/useLayoutSize';
 import {selectLevelUnit} from '../../../store/console/selectors';
 import {useAppSelector} from '../../../store/hooks';
-import {messages} from '../messages';
-import {formatLevel, PERCENT_SCALE} from './levelScale';
-import {LevelSheet} from './LevelSheet';
+import {LevelButton} from './LevelButton';
+import {formatScaleValue, PERCENT_SCALE} from './levelScale';
 import {useLevelControl} from './useLevelControl';
 
 export const MIN_FADER_WIDTH = 58;
@@ -56,15 +52,13 @@ export function Fader({
   protectedSpans = [],
   onChange,
 }: FaderProps) {
-  const {formatMessage} = useIntl();
   const styles = useThemedStyles();
   const isPercent = useAppSelector(selectLevelUnit) === 'percent';
-  const [isTyping, setIsTyping] = useState(false);
   const {height, onLayout} = useLayoutSize();
   const scale = isPercent ? PERCENT_SCALE : {min: 0, max: maxValue, unit: ''};
-  const valueText = formatLevel(level, scale);
+  const control = {label, level, scale, onChange};
   const {gesture, accessibilityProps} = useLevelControl(
-    {label, level, valueText, onChange},
+    control,
     'vertical',
     height,
   );
@@ -75,62 +69,45 @@ export function Fader({
   };
 
   return (
-    <>
-      <GestureDetector gesture={gesture} touchAction="pan-x">
-        <View collapsable={false} style={styles.fader}>
-          <Touchable
-            aria-label={formatMessage(messages.typeLevel, {name: label})}
-            onPress={() => setIsTyping(true)}
-            style={styles.value}>
-            <Text
-              variant="rowTitle"
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={MAX_TEXT_SCALE}>
-              {valueText}
-            </Text>
-          </Touchable>
-          <View
-            {...accessibilityProps}
-            onLayout={onLayout}
-            style={styles.track}>
-            <View style={[styles.fill, fillStyle]} />
-            {protectedSpans.map(({from, to}) => (
-              <View
-                key={from}
-                style={[
-                  styles.protectedSpan,
-                  {
-                    bottom: (height * from) / maxValue,
-                    height: (height * (to - from + 1)) / maxValue,
-                  },
-                ]}
-              />
-            ))}
-          </View>
-          {(captions ?? [label]).map((caption, index) => (
-            <Text
-              key={index}
-              variant="caption"
-              color="textMuted"
-              numberOfLines={!captions && caption.includes(' ') ? 2 : 1}
-              maxFontSizeMultiplier={MAX_TEXT_SCALE}
-              style={[styles.caption, !captions && styles.twoLineCaption]}>
-              {caption}
-            </Text>
+    <GestureDetector gesture={gesture} touchAction="pan-x">
+      <View collapsable={false} style={styles.fader}>
+        <LevelButton control={control} style={styles.value}>
+          <Text
+            variant="rowTitle"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+            {formatScaleValue(level, scale)}
+          </Text>
+        </LevelButton>
+        <View {...accessibilityProps} onLayout={onLayout} style={styles.track}>
+          <View style={[styles.fill, fillStyle]} />
+          {protectedSpans.map(({from, to}) => (
+            <View
+              key={from}
+              style={[
+                styles.protectedSpan,
+                {
+                  bottom: (height * from) / maxValue,
+                  height: (height * (to - from + 1)) / maxValue,
+                },
+              ]}
+            />
           ))}
         </View>
-      </GestureDetector>
-      {isTyping && (
-        <LevelSheet
-          scale={scale}
-          title={label}
-          level={level}
-          onSubmit={onChange}
-          onClose={() => setIsTyping(false)}
-        />
-      )}
-    </>
+        {(captions ?? [label]).map((caption, index) => (
+          <Text
+            key={index}
+            variant="caption"
+            color="textMuted"
+            numberOfLines={!captions && caption.includes(' ') ? 2 : 1}
+            maxFontSizeMultiplier={MAX_TEXT_SCALE}
+            style={[styles.caption, !captions && styles.twoLineCaption]}>
+            {caption}
+          </Text>
+        ))}
+      </View>
+    </GestureDetector>
   );
 }
 

@@ -6,23 +6,17 @@ import {Sheet} from '../../../components/sheets/Sheet';
 import {SheetButtons} from '../../../components/sheets/SheetButtons';
 import {parseDecimal} from '../../../domain/text/parseDecimal';
 import {messages} from '../messages';
-import {getScaleLevel, getScaleValue, type LevelScale} from './levelScale';
+import {getScaleLevel, getScaleValue} from './levelScale';
+import type {LevelControl} from './useLevelControl';
 
 interface LevelSheetProps {
-  title: string;
-  /** 0..1 */
-  level: number;
-  scale: LevelScale;
-  onSubmit: (level: number) => void;
-  /** Also called before onSubmit. */
+  control: LevelControl;
+  /** Also called before the level changes. */
   onClose: () => void;
 }
 
 export function LevelSheet({
-  title,
-  level,
-  scale,
-  onSubmit,
+  control: {label, level, scale, onChange},
   onClose,
 }: LevelSheetProps) {
   const {formatMessage} = useIntl();
@@ -32,13 +26,13 @@ export function LevelSheet({
   function submitLevel() {
     if (!error) {
       onClose();
-      onSubmit(getScaleLevel(parseDecimal(text)!, scale));
+      onChange(getScaleLevel(parseDecimal(text)!, scale));
     }
   }
 
   return (
     <Sheet
-      title={title}
+      title={label}
       onClose={onClose}
       footer={
         <SheetButtons

@@ -1,9 +1,6 @@
-import {useState} from 'react';
-import {useIntl} from 'react-intl';
 import {View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import {Text} from '../../../components/Text';
-import {Touchable} from '../../../components/Touchable';
 import {createThemedStyles} from '../../../helpers/theme';
 import {
   applyOpacity,
@@ -13,9 +10,8 @@ import {
   spacing,
 } from '../../../helpers/tokens';
 import {useLayoutSize} from '../../../helpers/useLayoutSize';
-import {messages} from '../messages';
-import {formatLevel, PERCENT_SCALE, type LevelScale} from './levelScale';
-import {LevelSheet} from './LevelSheet';
+import {LevelButton} from './LevelButton';
+import {formatScaleValue, PERCENT_SCALE, type LevelScale} from './levelScale';
 import {useLevelControl} from './useLevelControl';
 
 /** The level is marked along the bottom edge, where it never crosses the text. */
@@ -36,44 +32,28 @@ export function Slider({
   scale = PERCENT_SCALE,
   onChange,
 }: SliderProps) {
-  const {formatMessage} = useIntl();
   const styles = useThemedStyles();
-  const [isTyping, setIsTyping] = useState(false);
   const {width, onLayout} = useLayoutSize();
-  const valueText = formatLevel(level, scale);
+  const control = {label, level, scale, onChange};
   const {gesture, accessibilityProps} = useLevelControl(
-    {label, level, valueText, onChange},
+    control,
     'horizontal',
     width,
   );
   return (
-    <>
-      <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View collapsable={false} onLayout={onLayout} style={styles.track}>
-          <View style={[styles.fill, {width: level * width}]} />
-          <View {...accessibilityProps} style={styles.label}>
-            <Text variant="control" numberOfLines={2}>
-              {label}
-            </Text>
-          </View>
-          <Touchable
-            aria-label={formatMessage(messages.typeLevel, {name: label})}
-            onPress={() => setIsTyping(true)}
-            style={styles.value}>
-            <Text variant="rowTitle">{valueText}</Text>
-          </Touchable>
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View collapsable={false} onLayout={onLayout} style={styles.track}>
+        <View style={[styles.fill, {width: level * width}]} />
+        <View {...accessibilityProps} style={styles.label}>
+          <Text variant="control" numberOfLines={2}>
+            {label}
+          </Text>
         </View>
-      </GestureDetector>
-      {isTyping && (
-        <LevelSheet
-          scale={scale}
-          title={label}
-          level={level}
-          onSubmit={onChange}
-          onClose={() => setIsTyping(false)}
-        />
-      )}
-    </>
+        <LevelButton control={control} style={styles.value}>
+          <Text variant="rowTitle">{formatScaleValue(level, scale)}</Text>
+        </LevelButton>
+      </View>
+    </GestureDetector>
   );
 }
 

@@ -15,6 +15,6 @@ export function getScaleLevel(value: number, {min, max}: LevelScale): number {
   return (value - min) / (max - min);
 }
 
-export function formatLevel(level: number, scale: LevelScale): string {
+export function formatScaleValue(level: number, scale: LevelScale): string {
   return `${getScaleValue(level, scale)}${scale.unit}`;
 }

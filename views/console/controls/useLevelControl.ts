@@ -2,6 +2,7 @@ import clamp from 'lodash-es/clamp';
 import {useRef} from 'react';
 import type {ViewProps} from 'react-native';
 import {Gesture} from 'react-native-gesture-handler';
+import {formatScaleValue, type LevelScale} from './levelScale';
 
 /** Below the distance at which a scroll view takes the touch. */
 const ACTIVE_OFFSET: [number, number] = [-5, 5];
@@ -12,17 +13,17 @@ const MIN_TRAVEL = 160;
 const ACCESSIBILITY_STEP = 0.05;
 const ADJUST_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
 
-export interface LevelControlProps {
+export interface LevelControl {
   label: string;
   /** 0..1 */
   level: number;
-  valueText: string;
+  scale: LevelScale;
   onChange: (level: number) => void;
 }
 
 /** Returns a drag that moves level relative to the touch, and the screen reader's equivalent. */
 export function useLevelControl(
-  {label, level, valueText, onChange}: LevelControlProps,
+  {label, level, scale, onChange}: LevelControl,
   axis: 'horizontal' | 'vertical',
   trackLength: number,
 ) {
@@ -47,7 +48,7 @@ export function useLevelControl(
     accessible: true,
     role: 'slider',
     'aria-label': label,
-    'aria-valuetext': valueText,
+    'aria-valuetext': formatScaleValue(level, scale),
     accessibilityActions: ADJUST_ACTIONS,
     onAccessibilityAction({nativeEvent: {actionName}}) {
       const direction = actionName === 'increment' ? 1 : -1;

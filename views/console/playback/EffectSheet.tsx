@@ -33,7 +33,7 @@ import {useAppDispatch} from '../../../store/hooks';
 import {saveRecords} from '../../../store/records/thunks';
 import {messages} from '../messages';
 
-function createSchema(fixtures: RigFixture[]) {
+function createEffectSchema(fixtures: RigFixture[]) {
   return object({
     name: createNameSchema(),
     target: mixed<EffectTarget>()
@@ -79,7 +79,7 @@ export function EffectSheet({title, effect, rig, onClose}: EffectSheetProps) {
         sizePercent: String(Math.round(effect.size * 100)),
         spreadPercent: String(Math.round(effect.spread * 100)),
       }}
-      schema={createSchema(findFixtures(rig, effect.patchEntryIds))}
+      schema={createEffectSchema(findFixtures(rig, effect.patchEntryIds))}
       onSubmit={({
         name,
         target,

@@ -64,7 +64,7 @@ export function RecordLookButton({
       kind !== 'presets' &&
       isEmpty(kind === 'effects' ? patchedSelection : getPaletteLevels(kind))
     ) {
-      showToast({message: formatMessage(messages.nothingForPalette)});
+      showToast({message: formatMessage(messages.unusableSelection)});
     } else {
       setIsOpen(true);
     }

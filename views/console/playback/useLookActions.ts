@@ -1,5 +1,6 @@
 import BulbOutlined from '@ant-design/icons-svg/es/asn/BulbOutlined';
 import SyncOutlined from '@ant-design/icons-svg/es/asn/SyncOutlined';
+import isEmpty from 'lodash-es/isEmpty';
 import {useIntl} from 'react-intl';
 import {
   isEffect,
@@ -7,6 +8,7 @@ import {
   type LookRecord,
 } from '../../../components/console/useLooks';
 import type {Action} from '../../../components/sheets/ActionSheet';
+import {supportsEffectTarget} from '../../../domain/console/effects';
 import {isLit} from '../../../domain/console/faders';
 import {
   applyPaletteLevels,
@@ -39,6 +41,10 @@ export function useLookActions(workspace: Workspace) {
     showToast({message: formatMessage(messages.recorded, {name}), onUndo});
   }
 
+  function reportUnusableSelection() {
+    showToast({message: formatMessage(messages.unusableSelection)});
+  }
+
   function applyPalette(palette: Palette, fixtures: RigFixture[]) {
     const levelsById = matchPalette(
       palette,
@@ -54,10 +60,12 @@ export function useLookActions(workspace: Workspace) {
   }
 
   function updatePalette(palette: Palette) {
-    const levels = {
-      ...palette.levels,
-      ...recordPalette(getState(), selection, palette.kind),
-    };
+    const changes = recordPalette(getState(), selection, palette.kind);
+    if (isEmpty(changes)) {
+      reportUnusableSelection();
+      return;
+    }
+    const levels = {...palette.levels, ...changes};
     reportUpdate(
       palette,
       dispatch(updateRecord('palettes', palette.id, {levels})),
@@ -76,6 +84,14 @@ export function useLookActions(workspace: Workspace) {
   }
 
   function assignSelection(effect: Effect) {
+    if (
+      !patchedSelection.some(({layout}) =>
+        supportsEffectTarget(layout, effect.target),
+      )
+    ) {
+      reportUnusableSelection();
+      return;
+    }
     const patchEntryIds = patchedSelection.map(({id}) => id);
     reportUpdate(
       effect,

@@ -68,7 +68,7 @@ export function listComparisonRows(
   return [
     ['', ...listProfileTitles(profiles)],
     ...createRow('illuminance', ({output}) =>
-      units.formatLevel(getIlluminance(output, distanceMeters)),
+      units.formatIlluminance(getIlluminance(output, distanceMeters)),
     ),
     ...createRow('stopHeading', ({output}) =>
       formatStop(getIlluminance(output, distanceMeters), exposure),

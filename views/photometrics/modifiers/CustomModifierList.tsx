@@ -1,4 +1,3 @@
-import DeleteOutlined from '@ant-design/icons-svg/es/asn/DeleteOutlined';
 import EditOutlined from '@ant-design/icons-svg/es/asn/EditOutlined';
 import PlusOutlined from '@ant-design/icons-svg/es/asn/PlusOutlined';
 import {useState} from 'react';
@@ -8,12 +7,11 @@ import {formatStopLoss} from '../../../components/gels/gelText';
 import {Row} from '../../../components/Row';
 import {Section} from '../../../components/Section';
 import {ActionSheet} from '../../../components/sheets/ActionSheet';
+import {useDeleteAction} from '../../../components/sheets/useDeleteAction';
 import type {CustomModifier} from '../../../domain/photometrics/records';
 import {commonMessages} from '../../../helpers/messages';
-import {useShowToast} from '../../../helpers/toast';
 import {selectCustomModifiers} from '../../../store/calculators/selectors';
-import {useAppDispatch, useAppSelector} from '../../../store/hooks';
-import {deleteRecords} from '../../../store/records/thunks';
+import {useAppSelector} from '../../../store/hooks';
 import {messages} from '../messages';
 import {CustomModifierSheet} from './CustomModifierSheet';
 
@@ -23,19 +21,10 @@ export function CustomModifierList({
   onAdd: (modifier: CustomModifier) => void;
 }) {
   const {formatMessage} = useIntl();
-  const dispatch = useAppDispatch();
-  const showToast = useShowToast();
+  const createDeleteAction = useDeleteAction('customModifiers');
   const modifiers = useAppSelector(selectCustomModifiers);
   const [selected, setSelected] = useState<CustomModifier | null>(null);
   const [edited, setEdited] = useState<CustomModifier | null>(null);
-
-  function deleteModifier(modifier: CustomModifier) {
-    const onUndo = dispatch(deleteRecords({customModifiers: [modifier]}));
-    showToast({
-      message: formatMessage(commonMessages.deleted, {name: modifier.name}),
-      onUndo,
-    });
-  }
 
   if (modifiers.length === 0) {
     return null;
@@ -67,12 +56,7 @@ export function CustomModifierList({
               icon: EditOutlined,
               onPress: () => setEdited(selected),
             },
-            {
-              label: formatMessage(commonMessages.delete),
-              icon: DeleteOutlined,
-              isDestructive: true,
-              onPress: () => deleteModifier(selected),
-            },
+            createDeleteAction(selected),
           ]}
           onClose={() => setSelected(null)}
         />

@@ -4,10 +4,7 @@ import {Card, RowGroup} from '../../../components/Card';
 import {formatMiredShift} from '../../../components/gels/gelText';
 import {Readout} from '../../../components/Readout';
 import {ValueRow} from '../../../components/Row';
-import {
-  applyMiredShift,
-  MAX_KELVIN,
-} from '../../../domain/cct/colorTemperature';
+import {getResultKelvin} from '../../../domain/cct/gelMatches';
 import {
   getStopLoss,
   getTotalMiredShift,
@@ -31,9 +28,8 @@ function describeColorShift(
   if (miredShift === 0) {
     return null;
   }
-  const resultKelvin =
-    sourceKelvin && applyMiredShift(sourceKelvin, miredShift);
-  return resultKelvin && resultKelvin <= MAX_KELVIN
+  const resultKelvin = sourceKelvin && getResultKelvin(sourceKelvin, gels);
+  return resultKelvin
     ? intl.formatMessage(messages.kelvinChange, {
         sourceKelvin,
         resultKelvin: Math.round(resultKelvin),
@@ -69,7 +65,7 @@ export function StackSummary() {
         <ValueRow
           label={formatMessage(messages.illuminance)}
           value={formatMessage(messages.levelAt, {
-            level: units.formatLevel(solution.lux),
+            level: units.formatIlluminance(solution.lux),
             distance: units.formatDistance(solution.distanceMeters),
           })}
         />

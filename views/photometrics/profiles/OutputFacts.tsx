@@ -18,7 +18,7 @@ export function OutputFacts({output}: {output: LightOutput}) {
             label={formatMessage(messages.atDistance, {
               distance: units.formatDistance(distanceMeters),
             })}
-            value={units.formatLevel(lux)}
+            value={units.formatIlluminance(lux)}
           />
         ))
       ) : (

@@ -3,12 +3,10 @@ import EditOutlined from '@ant-design/icons-svg/es/asn/EditOutlined';
 import {useIntl} from 'react-intl';
 import {RowGroup} from '../../../components/Card';
 import {Row} from '../../../components/Row';
+import {useDeleteAction} from '../../../components/sheets/useDeleteAction';
 import type {PhotometricProfile} from '../../../domain/photometrics/records';
 import {commonMessages} from '../../../helpers/messages';
 import {useNavigation} from '../../../helpers/navigation';
-import {useShowToast} from '../../../helpers/toast';
-import {useAppDispatch} from '../../../store/hooks';
-import {deleteRecords} from '../../../store/records/thunks';
 
 export function OwnProfileActions({
   record,
@@ -19,15 +17,10 @@ export function OwnProfileActions({
 }) {
   const {formatMessage} = useIntl();
   const {openScreen} = useNavigation();
-  const dispatch = useAppDispatch();
-  const showToast = useShowToast();
+  const deleteAction = useDeleteAction('photometricProfiles')(record);
 
   function deleteProfile() {
-    const onUndo = dispatch(deleteRecords({photometricProfiles: [record]}));
-    showToast({
-      message: formatMessage(commonMessages.deleted, {name: record.name}),
-      onUndo,
-    });
+    deleteAction.onPress();
     onDeleted();
   }
 

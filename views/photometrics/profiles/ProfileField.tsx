@@ -3,7 +3,10 @@ import {useIntl} from 'react-intl';
 import {Button} from '../../../components/Button';
 import {PickerField} from '../../../components/forms/SelectField';
 import {Sheet} from '../../../components/sheets/Sheet';
-import type {Profile} from '../../../domain/photometrics/profiles';
+import {
+  getProfileTitle,
+  type Profile,
+} from '../../../domain/photometrics/profiles';
 import {messages} from '../messages';
 import {ProfileList} from './ProfileList';
 
@@ -38,9 +41,7 @@ export function ProfileField({
     <>
       <PickerField
         {...fieldProps}
-        text={
-          profile && [profile.name, profile.detail].filter(Boolean).join(' · ')
-        }
+        text={profile && getProfileTitle(profile)}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

@@ -43,7 +43,7 @@ export function Falloff({
     const lux = getIlluminance(output, meters) * levelFactor;
     return [
       units.formatDistance(meters) + (isUnreliable(meters) ? ' *' : ''),
-      units.formatLevel(lux),
+      units.formatIlluminance(lux),
       formatStop(lux, exposure),
     ];
   });

@@ -50,15 +50,17 @@ export function SolverReadout({
       ? ''
       : ` · ${formatMessage(messages.withModifiers)}`;
   const label = formatMessage(messages[unknown]);
-  const formatLevel =
-    unknown === 'illuminance' ? units.formatOtherLevel : units.formatLevel;
+  const formatIlluminance =
+    unknown === 'illuminance'
+      ? units.formatAlternateIlluminance
+      : units.formatIlluminance;
   return (
     <View style={styles.readout}>
       {solution ? (
         <Readout
           {...formatResult(unknown, solution, units)}
           label={label}
-          caption={`${formatLevel(solution.lux)} · ${formatStop(solution.lux, exposure)}${modifierNote}`}
+          caption={`${formatIlluminance(solution.lux)} · ${formatStop(solution.lux, exposure)}${modifierNote}`}
           color={
             isLevelReliable(solution.output, solution.distanceMeters)
               ? 'text'

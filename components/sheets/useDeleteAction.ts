@@ -3,19 +3,18 @@ import {useIntl} from 'react-intl';
 import type {RecordTypes} from '../../domain/records/tables';
 import {commonMessages} from '../../helpers/messages';
 import {useShowToast} from '../../helpers/toast';
-import type {ConsoleTableName} from '../../store/console/selectors';
 import {useAppDispatch} from '../../store/hooks';
 import {deleteRecords} from '../../store/records/thunks';
-import type {Action} from '../sheets/ActionSheet';
+import type {Action} from './ActionSheet';
 
 /** The returned function creates the action that deletes a record and offers to undo it. */
-export function useDeleteAction<Name extends ConsoleTableName | 'curves'>(
+export function useDeleteAction<Name extends keyof RecordTypes>(
   tableName: Name,
 ) {
   const {formatMessage} = useIntl();
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
-  return (record: RecordTypes[Name]): Action => ({
+  return (record: RecordTypes[Name] & {name: string}): Action => ({
     label: formatMessage(commonMessages.delete),
     icon: DeleteOutlined,
     isDestructive: true,

@@ -1,0 +1,37 @@
+import {createTestRig, fadeToLevels} from '../../test/console/testRig';
+import {GENERIC_FIXTURES} from '../fixtures/genericFixtures';
+import {createConsoleEngine} from './ConsoleEngine';
+
+function createShow(address: string) {
+  return {
+    rig: createTestRig({a: [GENERIC_FIXTURES.dimmer, address]}),
+    effects: [],
+  };
+}
+
+/** The dimmer at 1/1 has finished fading to full. */
+function createLitEngine() {
+  let timeMs = 0;
+  const clock = {getTimeMs: () => timeMs, getMonotonicTimeMs: () => timeMs};
+  const engine = createConsoleEngine(clock, createShow('1/1'));
+  engine.apply(fadeToLevels({a: {Dimmer: 1}}));
+  timeMs = 10_000;
+  return engine;
+}
+
+test('reuses the frame while no level changes', () => {
+  const engine = createLitEngine();
+
+  expect(engine.renderFrame()).toBe(engine.renderFrame());
+});
+
+test('renders again after a repatch', () => {
+  const engine = createLitEngine();
+  engine.renderFrame();
+
+  engine.setShow(createShow('1/2'));
+
+  expect([...engine.renderFrame().get(1)!.values.subarray(0, 2)]).toEqual([
+    0, 255,
+  ]);
+});
