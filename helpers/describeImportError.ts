@@ -6,7 +6,7 @@ import {
   MAX_TEXT_BYTES,
 } from '../domain/imports/limits';
 import {MAX_FIXTURE_COUNT} from '../domain/patch/Patch';
-import {getErrorMessage} from '../domain/text/getErrorMessage';
+import {describeSaveError} from './describeSaveError';
 import {defineScopedMessages, intl} from './intl';
 
 const messages = defineScopedMessages<ImportProblem['kind']>('importError', {
@@ -58,7 +58,7 @@ const LIMIT_VALUES = {
 /** Returns the cause and the next step. The caller names the file. */
 export function describeImportError(error: unknown): string {
   if (!(error instanceof ImportError)) {
-    return getErrorMessage(error);
+    return describeSaveError(error);
   }
   const {problem} = error;
   return intl.formatMessage(messages[problem.kind], {

@@ -1,5 +1,5 @@
 import {useIntl} from 'react-intl';
-import {getErrorMessage} from '../../domain/text/getErrorMessage';
+import {describeSaveError} from '../../helpers/describeSaveError';
 import {commonMessages} from '../../helpers/messages';
 import type {TaskRunner} from '../../helpers/useTask';
 import {Banner} from '../Banner';
@@ -20,7 +20,7 @@ export function TaskSheet({
   runner: {state, cancel},
   title,
   failureTitle,
-  describeError = getErrorMessage,
+  describeError = describeSaveError,
 }: TaskSheetProps) {
   const {formatMessage, formatNumber} = useIntl();
   if (state.kind === 'idle') {

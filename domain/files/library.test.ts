@@ -117,6 +117,7 @@ test.each([
   ['Https://example.com', 'https://example.com'],
   ['10.101.0.5:8080', 'http://10.101.0.5:8080'],
   ['node.local', 'http://node.local'],
+  ['example.com/User Manual.pdf', 'https://example.com/User%20Manual.pdf'],
   ['tel:0123', null],
   ['file:///etc/hosts', null],
   ['two words.com', null],

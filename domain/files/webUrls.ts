@@ -10,7 +10,9 @@ export function isWebUrl(text: string): boolean {
 
 /** Returns an http or https URL, or null. A bare IP address or .local name gets http, which nodes serve. */
 export function parseWebUrl(text: string): string | null {
-  const address = text.trim();
+  const address = text
+    .trim()
+    .replace(/\w\/.*/, path => path.replace(/ /g, '%20'));
   if (BARE_ADDRESS_PATTERN.test(address)) {
     return `${LOCAL_HOST_PATTERN.test(address) ? 'http' : 'https'}://${address}`;
   }

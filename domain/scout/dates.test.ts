@@ -10,6 +10,9 @@ test.each([
   '09.01.2027',
   '2027-01-09',
   ' 9 jan ',
+  '9/1',
+  'Saturday 9 January 2027',
+  'Sat, 9 Jan',
 ])('parses the date %j', text => {
   expect(parseDate(text, REFERENCE_TIME_MS)).toBe('2027-01-09');
 });

@@ -13,6 +13,7 @@ const DATE_FORMATS = [
   'MMMM d yyyy',
   'd MMMM',
   'MMMM d',
+  'd M',
 ];
 const MIN_YEAR = 1900;
 
@@ -31,6 +32,7 @@ export function parseDate(
 ): string | null {
   const normalizedText = text
     .replace(/(\d)(st|nd|rd|th)\b/gi, '$1')
+    .replace(/^\s*(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*/i, '')
     .replace(/\bsept\b/i, 'Sep')
     .replace(/[\s,./-]+/g, ' ')
     .trim();

@@ -8,10 +8,10 @@ test.each([
   expect(measureLevel(Float32Array.of(0, sample))).toBe(expected);
 });
 
-test('keeps the peak of each share when it shortens a waveform', () => {
+test('keeps the peak of each bucket when it downsamples a waveform', () => {
   expect(resampleWaveform([0.1, 0.9, 0.3, 0.2], 2)).toEqual([0.9, 0.3]);
 });
 
-test('repeats levels when it lengthens a waveform', () => {
+test('repeats levels when it upsamples a waveform', () => {
   expect(resampleWaveform([0.1, 0.9], 4)).toEqual([0.1, 0.1, 0.9, 0.9]);
 });

@@ -15,7 +15,7 @@ export function measureLevel(samples: Float32Array): number {
   return round(clamp(1 - (20 * Math.log10(peak)) / SILENCE_DBFS, 0, 1), 2);
 }
 
-/** Returns barCount levels, each the peak of its share of levels. */
+/** Returns barCount levels, each the peak of its bucket of levels. */
 export function resampleWaveform(
   levels: readonly number[],
   barCount: number,

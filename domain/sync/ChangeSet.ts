@@ -4,7 +4,7 @@ import {TABLE_NAMES} from '../records/tables';
 import type {RecordVersion} from './RecordVersion';
 import {isStoredPath} from './remoteNames';
 
-/** Equals the format version of the stored state, because records travel as they are stored. */
+/** Equals the format version of the stored state, because records are transferred as they are stored. */
 export const SYNC_FORMAT_VERSION = 1;
 
 /** One upload. Every later format keeps formatVersion, and tableName and id in each version. */

@@ -134,7 +134,7 @@ test.each<[string, (manifest: Manifest) => object]>([
   });
 });
 
-test('a changed byte or a cut gives the clean result, or an ImportError and no file', async () => {
+test('a changed byte or a truncation gives the clean result, or an ImportError and no file', async () => {
   const index = fc.nat(VERSION_1_BYTES.length - 1);
   const damagedBytes = fc.oneof(
     index.map(length => VERSION_1_BYTES.slice(0, length)),

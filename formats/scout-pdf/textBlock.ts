@@ -1,7 +1,7 @@
 import {colorString, type PDFPage} from '@cantoo/pdf-lib';
 import sumBy from 'lodash-es/sumBy';
 import {
-  createStrokePaths,
+  createStrokePath,
   HIGHLIGHT_OPACITY,
   listStrokes,
 } from '../../domain/scout/markup/drawList';
@@ -19,7 +19,7 @@ import {type PageFlow, type Printable} from './PageFlow';
 import {
   BODY_LINE_HEIGHT,
   layOutText,
-  type PlacedWord,
+  type PositionedWord,
   type TextRow,
 } from './textLayout';
 
@@ -64,7 +64,7 @@ function drawHighlights(
   markup: Mark[],
   x: number,
 ) {
-  const getOffset = (word: PlacedWord, index: number) =>
+  const getOffset = (word: PositionedWord, index: number) =>
     word.x +
     measureText(word.text.slice(0, Math.max(0, index - word.start)), style);
 
@@ -149,7 +149,7 @@ export function prepareTextBlock(
       for (const stroke of listStrokes(block.markup)) {
         const page =
           findAnchorWord(words, stroke.anchorIndex)?.page ?? firstPage;
-        flow.drawPaths(createStrokePaths([stroke], surface), {x, y: top}, page);
+        flow.drawPaths([createStrokePath(stroke, surface)], {x, y: top}, page);
       }
     },
   };

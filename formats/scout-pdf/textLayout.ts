@@ -20,7 +20,7 @@ const INDENTS: Record<LineStyle, number> = {
 };
 
 /** x is measured from the left of the text. */
-export interface PlacedWord extends TextSpan {
+export interface PositionedWord extends TextSpan {
   x: number;
   width: number;
 }
@@ -30,7 +30,7 @@ export interface TextRow {
   marker?: LineStyle;
   style: TextStyle;
   topMargin: number;
-  words: PlacedWord[];
+  words: PositionedWord[];
 }
 
 function splitLongWord(

@@ -192,7 +192,7 @@ describe('file cleanup', () => {
   beforeEach(() => jest.useFakeTimers());
   afterEach(() => jest.useRealTimers());
 
-  test('keeps a file whose record may still be on its way', async () => {
+  test('keeps a file whose record may not have been written yet', async () => {
     expect(await hasFileAfterLaunches(1)).toBe(true);
   });
 

@@ -37,7 +37,16 @@ test('rewrites only the moved block on a reorder', async () => {
   ).toHaveLength(1);
 });
 
-test('keeps the order after the keys between two blocks run out', async () => {
+test('keeps the tab contents by reference when another scout changes', async () => {
+  const {store, scout} = await openScout({Kitchen: buildTexts('a')});
+  const expectedContents = selectTabContents(store.getState(), scout.id);
+
+  store.dispatch(saveRecords(buildScout({Hall: buildTexts('b')}).records));
+
+  expect(selectTabContents(store.getState(), scout.id)).toBe(expectedContents);
+});
+
+test('keeps the order when no sort key remains between two blocks', async () => {
   const {store, tabs, blocks, listBodies} = await openScout({
     Kitchen: buildTexts('first', 'second', 'last'),
   });

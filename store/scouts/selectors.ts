@@ -1,5 +1,6 @@
-import {weakMapMemoize} from '@reduxjs/toolkit';
+import {lruMemoize, weakMapMemoize} from '@reduxjs/toolkit';
 import groupBy from 'lodash-es/groupBy';
+import memoize from 'lodash-es/memoize';
 import orderBy from 'lodash-es/orderBy';
 import {groupBlocksByTab, type TabContent} from '../../domain/scout/blocks';
 import type {Scout, ScoutBlock} from '../../domain/scout/records';
@@ -31,8 +32,25 @@ export function selectScouts(state: RootState): Scout[] {
   return sortScouts(selectRecords(state, 'scouts'));
 }
 
+function hasSameItems(first: unknown[], second: unknown[]): boolean {
+  return (
+    first.length === second.length &&
+    first.every((item, index) => item === second[index])
+  );
+}
+
+/** The selected array keeps its reference when a block of another scout changes. */
+const getBlocksSelector = memoize((scoutId: string) =>
+  lruMemoize(
+    (blocks: ScoutBlock[]) => groupByScout(blocks)[scoutId] ?? NO_ITEMS,
+    {
+      resultEqualityCheck: hasSameItems,
+    },
+  ),
+);
+
 function selectUnsortedBlocks(state: RootState, scoutId: string): ScoutBlock[] {
-  return groupByScout(selectRecords(state, 'scoutBlocks'))[scoutId] ?? NO_ITEMS;
+  return getBlocksSelector(scoutId)(selectRecords(state, 'scoutBlocks'));
 }
 
 export function selectTabContents(

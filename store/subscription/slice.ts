@@ -2,7 +2,7 @@ import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {Entitlement} from '../../domain/subscription/Entitlement';
 
 interface SubscriptionState {
-  /** The last answer of the store. It stands while the store is unreachable. */
+  /** The store's last response. It stays valid while the store is unreachable. */
   entitlement: Entitlement;
 }
 

@@ -18,7 +18,7 @@ function refreshTrial(): AppThunk<Promise<void>> {
   };
 }
 
-/** Resolves false, and keeps a cached subscription, when the store is slow or unreachable. A late answer still applies. */
+/** Resolves false, and keeps a cached subscription, when the store is slow or unreachable. A late response still applies. */
 export function refreshEntitlement(): AppThunk<Promise<boolean>> {
   return async (dispatch, _getState, {billing}) => {
     const update = billing

@@ -10,6 +10,7 @@ import {Row} from '../../components/Row';
 import {Sheet} from '../../components/sheets/Sheet';
 import {canMoveInto} from '../../domain/files/FolderTree';
 import type {Folder} from '../../domain/files/records';
+import {useEntitlementGuard} from '../../helpers/useEntitlementGuard';
 import {selectFolderTree} from '../../store/files/selectors';
 import {useAppSelector} from '../../store/hooks';
 import {getIndentStyle} from './getIndentStyle';
@@ -35,6 +36,7 @@ export function FolderPicker({
   onClose,
 }: FolderPickerProps) {
   const {formatMessage} = useIntl();
+  const guardAction = useEntitlementGuard();
   const tree = useAppSelector(selectFolderTree);
   const destinations = [...tree].filter(([, node]) =>
     canMoveInto(node, movedFolders),
@@ -65,7 +67,7 @@ export function FolderPicker({
         <Button
           icon={FolderAddOutlined}
           label={formatMessage(messages.newFolder)}
-          onPress={() => setIsCreating(true)}
+          onPress={guardAction(() => setIsCreating(true))}
         />
       }
       onClose={onClose}>

@@ -1,6 +1,5 @@
 import {useIntl} from 'react-intl';
 import {TaskSheet} from '../../components/sheets/TaskSheet';
-import {describeSaveError} from '../../helpers/describeSaveError';
 import {useShowToast} from '../../helpers/toast';
 import {useTask} from '../../helpers/useTask';
 import type {NamedFile} from '../../services/FileStore';
@@ -34,7 +33,6 @@ export function useSaveFiles() {
       runner={runner}
       title={formatMessage(messages.importing)}
       failureTitle={formatMessage(messages.importFailed)}
-      describeError={describeSaveError}
     />
   );
   return {saveFiles, saveSheet};

@@ -59,7 +59,7 @@ export function Recovery({
   if (error instanceof DamagedRowsError) {
     message = formatMessage(messages.damaged, {count: error.keys.length});
     actions.push({
-      label: formatMessage(messages.openTheRest),
+      label: formatMessage(messages.openUndamaged),
       variant: 'primary',
       onPress: persistence.quarantineDamagedRows,
     });

@@ -8,7 +8,7 @@ export const messages = defineScopedMessages('recovery', {
     '{count, plural, one {One saved item is} other {# saved items are}} damaged. Nothing has been changed or deleted, and the rest of your work can still be opened.',
   newerFormat:
     'It was saved by a newer version of Trimheight. Update the app to open it. Nothing has been changed or deleted.',
-  openTheRest: 'Open the rest',
+  openUndamaged: 'Open the rest',
   shareCopy: 'Share a copy of the data',
   shareFailed: 'Couldn’t share the data. {reason}',
   copyFileName: 'Trimheight data.json',

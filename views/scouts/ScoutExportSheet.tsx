@@ -15,7 +15,6 @@ import {Section} from '../../components/Section';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import type {Scout} from '../../domain/scout/records';
-import {describeSaveError} from '../../helpers/describeSaveError';
 import {CONTROL_HEIGHT, spacing} from '../../helpers/tokens';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {exportScoutPdf} from '../../store/scouts/exportScoutPdf';
@@ -50,7 +49,6 @@ export function ScoutExportSheet({
       title={formatMessage(messages.exportPdf)}
       formats={[format]}
       category={formatMessage(messages.exportCategory)}
-      describeError={describeSaveError}
       onClose={onClose}>
       <Section title={formatMessage(messages.exportTabs)}>
         <RowGroup>

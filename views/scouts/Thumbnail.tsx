@@ -4,7 +4,7 @@ import {Image, StyleSheet, View} from 'react-native';
 import {Icon} from '../../components/icons/Icon';
 import {useServices} from '../../services/useServices';
 
-/** Fills its parent. An icon stands in for a file that cannot be shown, such as one that has yet to sync. */
+/** Fills its parent. An icon replaces a file that cannot be shown, such as one that has yet to sync. */
 export function Thumbnail({path}: {path: string | null}) {
   const {fileStore} = useServices();
   const [failedPath, setFailedPath] = useState<string>();

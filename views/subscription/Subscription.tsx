@@ -16,6 +16,7 @@ import {
 } from '../../domain/subscription/Entitlement';
 import {intl} from '../../helpers/intl';
 import {useNavigation} from '../../helpers/navigation';
+import {useColors} from '../../helpers/theme';
 import {useEntitlementSummary} from '../../helpers/useEntitlementSummary';
 import {useLoadedValue} from '../../helpers/useLoadedValue';
 import {useOpenUrl} from '../../helpers/useOpenUrl';
@@ -53,6 +54,7 @@ export function Subscription() {
   const {billing} = useServices();
   const dispatch = useAppDispatch();
   const {openScreen} = useNavigation();
+  const colors = useColors();
   const openUrl = useOpenUrl();
   const entitlement = useEntitlementSummary();
   const {runningKind, notice, startRestore} = useStoreRequests();
@@ -95,7 +97,11 @@ export function Subscription() {
           <Row
             icon={ReloadOutlined}
             title={formatMessage(messages.restore)}
-            trailing={runningKind === 'restore' && <ActivityIndicator />}
+            trailing={
+              runningKind === 'restore' && (
+                <ActivityIndicator color={colors.accent} />
+              )
+            }
             onPress={startRestore}
           />
         </RowGroup>

@@ -58,6 +58,30 @@ export const scenes: Scene[] = [
   createScene('recently-deleted-empty', ['Settings', /^Recently Deleted/], {
     data: 'empty',
   }),
+  {
+    name: 'files-bundle-damaged',
+    prepare: preview =>
+      openFile(
+        preview,
+        'Venue pack.stbundle',
+        BUNDLE_BYTES.subarray(0, 200),
+        'The file is incomplete',
+      ),
+  },
+  createScene('recently-deleted-erase', [
+    'Settings',
+    /^Recently Deleted/,
+    'Erase all',
+  ]),
+  createScene(
+    'recovery-write-failed',
+    ['Settings', 'Feet', ({screen}) => screen.getByRole('alert').waitFor()],
+    {storage: 'full', data: 'empty'},
+  ),
+  createScene('settings-storage', [
+    'Settings',
+    ({screen}) => screen.getByText('Privacy').scrollIntoViewIfNeeded(),
+  ]),
   createScene('sync-off', ['Settings', /^Sync/]),
   createScene('sync-on', [...ENABLE_SYNC, 'Sync now']),
   createScene('sync-signed-out', ENABLE_SYNC, {cloud: 'signedOut'}),
@@ -73,6 +97,11 @@ export const scenes: Scene[] = [
   createScene('subscription-active', ['Settings', /^Subscription/], {
     entitlement: 'active',
   }),
+  createScene(
+    'subscription-expired',
+    ['Settings', /^Subscription/, 'Restore purchases'],
+    {entitlement: 'expired'},
+  ),
   createScene('paywall', ['Files', 'Add'], {entitlement: 'expired'}),
   createScene('paywall-refused', ['Files', 'Add', /^Subscribe for/], {
     entitlement: 'expired',
@@ -83,5 +112,6 @@ export const scenes: Scene[] = [
     ['Settings', /^Subscription/, 'See plans'],
     {appStore: 'unreachable'},
   ),
+  createScene('terms', ['Settings', 'Terms of use']),
   createScene('privacy', ['Settings', 'Privacy']),
 ];

@@ -1,3 +1,4 @@
+import {holdAndDrag} from '../../browser/longPress';
 import type {Preview} from '../../browser/openPreview';
 import {dragFingers} from '../../browser/touch';
 import type {Scene} from '../Scene';
@@ -117,6 +118,27 @@ export const scenes: Scene[] = [
   {name: 'scout-notes', prepare: tapInScout('Make notes')},
   {name: 'scout-notes-inserted', prepare: tapInScout('Make notes', /^Insert/)},
   {name: 'scout-reorder', prepare: tapInScout('More', 'Reorder this tab')},
+  {
+    name: 'scout-drag',
+    async prepare(preview) {
+      const {screen} = preview;
+      await tapInScout()(preview);
+      await holdAndDrag(
+        screen.getByLabel('Open South wall'),
+        screen.getByTestId('drag overlay'),
+        50,
+      );
+    },
+  },
+  {
+    name: 'scout-move-to-tab',
+    prepare: tapInScout('Actions for South wall', 'Move to tab'),
+  },
+  {name: 'scout-caption', prepare: tapInScout('Open South wall', 'Caption')},
+  {
+    name: 'scout-transcript',
+    prepare: tapInScout(/^Actions for Two M18s/, 'Edit transcript'),
+  },
   {name: 'scout-tabs', prepare: tapInScout('More', 'Edit tabs')},
   {name: 'scout-link-plot', prepare: tapInScout('Attach', /^Plot/)},
   {name: 'scout-sun', prepare: tapInScout('More', /^Sun/)},

@@ -1,4 +1,3 @@
-import round from 'lodash-es/round';
 import {
   getDirectionDeg,
   movePoint,
@@ -26,8 +25,12 @@ export interface StrokePath {
   opacity: number;
 }
 
+function roundCoordinate(value: number): number {
+  return Math.round(value * 100) / 100;
+}
+
 export function formatPolyline(points: Point[]): string {
-  return `M${points.map(({x, y}) => `${round(x, 2)} ${round(y, 2)}`).join('L')}`;
+  return `M${points.map(({x, y}) => `${roundCoordinate(x)} ${roundCoordinate(y)}`).join('L')}`;
 }
 
 function getArrowhead([tail, tip]: Point[], length: number): Point[] {
@@ -40,7 +43,10 @@ function getArrowhead([tail, tip]: Point[], length: number): Point[] {
   return [getBarb(-1), tip, getBarb(1)];
 }
 
-function createStrokePath(stroke: Stroke, surface: MarkupSurface): StrokePath {
+export function createStrokePath(
+  stroke: Stroke,
+  surface: MarkupSurface,
+): StrokePath {
   const points = getSurfacePoints(stroke, surface);
   if (points.length === 1) {
     points.push({x: points[0].x + DOT_LENGTH, y: points[0].y});

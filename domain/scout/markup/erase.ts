@@ -1,5 +1,10 @@
 import range from 'lodash-es/range';
 import {
+  expandBounds,
+  getPointsBounds,
+  intersectsBounds,
+} from '../../plot/geometry/bounds';
+import {
   getDirectionDeg,
   getDistance,
   movePoint,
@@ -45,11 +50,17 @@ export function eraseMarks(
         );
     }
     const maxDistance = radius + (mark.width * surface.unitLength) / 2;
-    return samplePolyline(getSurfacePoints(mark, surface), radius).some(
-      strokePoint =>
+    const strokePoints = getSurfacePoints(mark, surface);
+    return (
+      intersectsBounds(
+        getPointsBounds(strokePoints),
+        expandBounds(getPointsBounds(points), maxDistance),
+      ) &&
+      samplePolyline(strokePoints, radius).some(strokePoint =>
         eraserPoints.some(
           point => getDistance(point, strokePoint) <= maxDistance,
         ),
+      )
     );
   }
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
+import {HELD_OUT_TRANSCRIPTS} from '../../../test/fixtures/scouts/heldOutTranscripts';
 import {
   DEVELOPMENT_TRANSCRIPTS,
-  HELD_OUT_TRANSCRIPTS,
   type LabelledTranscript,
 } from '../../../test/fixtures/scouts/transcripts';
 import {formatNotes, makeNotes, type Note} from './makeNotes';
@@ -111,6 +111,19 @@ test.each([
   expect(listTexts(`${transcript}.`)).toEqual([transcript]);
 });
 
+test.each([
+  ['a correction', 'The beam takes 2 tonnes no wait half a ton'],
+  ['a punctuated correction', 'The beam takes 2 tonnes. No wait, half a ton'],
+  ['a pronoun', 'Avoid the lift. It stops between floors'],
+  ['an abbreviated number', 'No. 3 dock is closed'],
+  [
+    'a rating and its noun',
+    'Sun on lawn and far wall 20 A circuit in the hall',
+  ],
+])('does not split a statement at %s', (_description, transcript) => {
+  expect(listTexts(transcript)).toEqual([transcript]);
+});
+
 test.each(['', ' \n', 'Um, okay. Uh...'])(
   'makes no note from %j',
   transcript => {
@@ -138,6 +151,11 @@ test.each([
   ['the one on the left', 'the one on the left'],
   ['two hundred pounds', '200 pounds'],
   ['63 amps', '63 A'],
+  ['code one two three four five', 'code 12345'],
+  ['oh seven seven double oh nine hundred one two three', '07700900123'],
+  ['code one two three four two hundred amps', 'code 1234 200 A'],
+  ['three quarter CTO', '3/4 CTO'],
+  ['four ought feeder', '4/0 feeder'],
   ['sunset is five ten', 'sunset is 5:10'],
   ['the gate code is twelve thirty four', 'the gate code is 12 34'],
   ['rated at two fifty', 'rated at 2 50'],

@@ -12,7 +12,7 @@ export interface Note {
 /** A longer sentence is speech that the recognizer did not punctuate. */
 const MAX_PUNCTUATED_WORD_COUNT = 18;
 
-/** It spares "ER", "100 Ah" and "uh-uh". */
+/** Does not match "ER", "100 Ah" and "uh-uh". */
 const HESITATION_PATTERN =
   /,? ?\b(?<!-)(?:[Uu]+[mh]+|[Ee]rm?|[Hh]+m+|(?<!\d )[Aa]h|[Bb]asically)\b(?!-),?/g;
 const YOU_KNOW_PATTERN =
@@ -25,8 +25,9 @@ const FACT_CONTEXT_PATTERN =
 const FACT_CONTEXT_LENGTH = 12;
 const OPENING_FILLER_PATTERN =
   /^(?:(?:(?:okay|ok|alright|all right)(?! (?:to|for|with|by|until)\b|[ -]hand)|so(?! far)|well(?! (?:lit|over|under|above|below))|yeah|oh|and|also|i mean|right(?=,| so\b| okay\b| the\b|$))\b[, ]*)+/i;
+/** A sentence that starts with "it", "they" or a correction is part of the one before. */
 const SENTENCE_PATTERN =
-  /(?:\b(?:approx|st|mr|mrs|ms|dr)\.|\.(?=\S)|[^.!?;\n])+[.!?;]*/gi;
+  /(?:\b(?:approx|st|mr|mrs|ms|dr)\.|\bno\.(?= \d)|\.(?=\S)|[.;](?= (?:it|they)\b| no,? (?:wait|sorry)\b)|[^.!?;\n])+[.!?;]*/gi;
 
 function removeFiller(transcript: string): string {
   return transcript

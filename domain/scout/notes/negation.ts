@@ -2,7 +2,7 @@ import findLastIndex from 'lodash-es/findLastIndex';
 import {isTopicTerm, mentionsTopic} from './groups';
 import {NEGATIONS} from './vocabulary';
 
-/** "None of the steel" may still be waiting for its noun. */
+/** "None of the steel" can precede its head noun. */
 const MIN_NEGATED_PHRASE_LENGTH = 5;
 const NEGATIVE_SUBJECT_PATTERN = /^(?:none|nothing|neither)$/;
 const NEGATED_STATE_PATTERN =

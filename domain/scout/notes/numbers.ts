@@ -9,7 +9,7 @@ const ANY_DIGIT = `(?:${DIGIT}|oh\\b|zero\\b)`;
 // In "sixty three phase" and "two hundred three phase", the three belongs to the phase.
 const LAST_DIGIT = `(?!three[ -]phase)${DIGIT}`;
 const BELOW_HUNDRED = `(?:(?:${TENS.join('|')})(?:[ -]${LAST_DIGIT})?|${SMALL_NUMBERS.slice(10).join('|')}|${LAST_DIGIT})\\b`;
-const HUNDREDS = `(?:(?:${BELOW_HUNDRED}|a) )?hundred\\b(?: (?:and )?${BELOW_HUNDRED}(?! hundred))?`;
+const HUNDREDS = `(?:(?:${BELOW_HUNDRED}|a) )?hundred\\b(?: (?!${DIGIT} ${DIGIT})(?:and )?${BELOW_HUNDRED}(?! hundred))?`;
 const BELOW_THOUSAND = `(?:${HUNDREDS}|${BELOW_HUNDRED})`;
 const THOUSANDS = `(?:(?:${BELOW_THOUSAND}|a) )?thousand\\b(?: (?:and )?${BELOW_THOUSAND}(?! thousand))?`;
 const NUMBER_PATTERN = new RegExp(

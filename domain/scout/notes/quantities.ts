@@ -22,8 +22,9 @@ const UNITS: [spoken: string, written: string][] = [
   ['k', 'K'],
   ['ks', 'Ks'],
 ];
+const SPOKEN_UNITS = UNITS.map(([spoken]) => spoken).join('|');
 const QUANTITY_PATTERN = new RegExp(
-  `^[ -](?:${UNITS.map(([spoken]) => spoken).join('|')}|tonnes?|tons?|[ap]m|o'clock|and a half)\\b`,
+  `^[ -](?:${SPOKEN_UNITS}|tonnes?|tons?|[ap]m|o'clock|and a half)\\b`,
   'i',
 );
 const UNIT_RULES = UNITS.map(([spoken, written]): Rule => [
@@ -39,6 +40,11 @@ const TWO_PART_RATINGS: Record<string, number[]> = {
 };
 const ACRONYM_PATTERN =
   /\b(hmi|led|dmx|cto|ctb|nd|rcd|gfci|swl|dp|dop)(s?)\b(?! to\b)/gi;
+const SPOKEN_DIGIT = String.raw`(?:double )?(?:\d(?:00)?|oh)\b(?![.,:]\d)`;
+const DIGIT_SEQUENCE_PATTERN = new RegExp(
+  String.raw`(?<![.,:])\b${SPOKEN_DIGIT}(?: ${SPOKEN_DIGIT}){3,}(?! (?:${SPOKEN_UNITS})\b)`,
+  'gi',
+);
 const HOUR = String.raw`\b(1[0-2]|[1-9])`;
 const NOT_BEFORE_UNIT = String.raw`\b(?![.:]\d|["°%]| (?:[AVWK]|k?[WV]A?|[cm]?m|ft|kg|lux|fc|pounds|tons?|tonnes?)\b)`;
 /** "Sunset is five ten" is a time, and "the code is five ten" is not. */
@@ -58,6 +64,8 @@ const NUMBER_RULES: Rule[] = [
 
 const NOTATION_RULES: Rule[] = [
   [/\b(?:three|3)[ -]phase\b/gi, 'three-phase'],
+  [/\b([1-4]) [ao]ught\b(?! to\b)/gi, '$1/0'],
+  [/\b3[ -]quarter\b/gi, '3/4'],
   [/\bsingle phase\b/gi, 'single-phase'],
   [/\bsource (?:4|four)(s?)\b/gi, 'Source Four$1'],
   [/(^|\D )m ?(8|18|40|90)(s?)\b/gi, '$1M$2$3'],
@@ -68,7 +76,6 @@ const NOTATION_RULES: Rule[] = [
 ];
 
 const COMPOUND_RULES: Rule[] = [
-  [/\b(\d) (\d) (\d) (\d)\b/g, '$1$2$3$4'],
   [/(\d{4})K\b/g, '$1 K'],
   [/(\d) ft (\d[\d.]*)"/g, '$1\'$2"'],
   [new RegExp(`(\\d) ft (1[01]|\\d)${BEFORE_DIMENSION_END}`, 'g'), '$1\'$2"'],
@@ -95,6 +102,16 @@ function applyRules(text: string, rules: Rule[]): string {
   return rules.reduce(
     (result, [pattern, replacement]) => result.replace(pattern, replacement),
     text,
+  );
+}
+
+/** Writes a code or a phone number that is spoken digit by digit as one number. */
+function joinDigitSequences(text: string): string {
+  return text.replace(DIGIT_SEQUENCE_PATTERN, sequence =>
+    sequence
+      .replace(/oh/gi, '0')
+      .replace(/double (\d)/gi, '$1$1')
+      .replace(/ /g, ''),
   );
 }
 
@@ -129,7 +146,9 @@ function joinTwoPartLengths(text: string): string {
 
 /** Writes quantities as crews do: "two hundred amp three phase" becomes "200 A three-phase". */
 export function formatQuantities(text: string): string {
-  const withDigits = convertNumberWords(text, QUANTITY_PATTERN);
+  const withDigits = joinDigitSequences(
+    convertNumberWords(text, QUANTITY_PATTERN),
+  );
   const withUnits = applyRules(joinTwoPartLengths(withDigits), [
     ...NUMBER_RULES,
     ...NOTATION_RULES,

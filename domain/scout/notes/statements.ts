@@ -31,7 +31,7 @@ const SHORT_CLAUSE_LENGTH = 5;
 const LOOKBEHIND_LENGTH = 60;
 const TOKEN_PATTERN = /\d\S* (?:[AVWK]|kVA|kW|[cm]?m|ft|kg|[ap]m)\b\S*|\S+/g;
 const OPENING_PHRASE_PATTERN =
-  /^(?:there (?:is|are|was|isn't|aren't|will)|you (?:can|can't|need|have)|they've got|make sure|note to self|(?:don't|do not) forget|no (?!longer|more|later|earlier|higher|lower|closer|further|less|problem)|nothing|none)\b/;
+  /^(?:there (?:is|are|was|isn't|aren't|will)|you (?:can|can't|need|have)|they've got|make sure|note to self|(?:don't|do not) forget|no (?!longer|more|later|earlier|higher|lower|closer|further|less|problem|wait\b|sorry)|nothing|none)\b/;
 const TRAILING_PHRASE_PATTERN = /^i (?:think|guess|reckon|believe|hope)$/;
 /** These open a statement only where the words before them cannot be their subject. */
 const SUBJECTLESS_PHRASE_PATTERN =
@@ -92,7 +92,8 @@ function opensListItem(previousWords: string[], nextWords: string[]): boolean {
     !previousWords
       .slice(-4)
       .some(word => DETERMINERS.has(word) || isVerb(word)) &&
-    isTopicTerm(nextWords[0]);
+    isTopicTerm(nextWords[0]) &&
+    classifyStatement(previousWord) !== classifyStatement(nextWords[0]);
   const hasHeading =
     HEADING_PHRASE_PATTERN.test(nextWords.join(' ')) &&
     !MODIFIERS.has(previousWord) &&

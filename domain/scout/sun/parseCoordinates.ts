@@ -10,6 +10,8 @@ const LINK_PATTERNS = [
   `(?:@|geo:|/search/|/place/)(${DECIMAL}),\\+?(${DECIMAL})`,
   `#map=\\d+/(${DECIMAL})/(${DECIMAL})`,
 ].map(source => new RegExp(source, 'i'));
+const LABELED_PAIR_PATTERN =
+  /^\s*LAT(?:ITUDE)?\b(.*)\b(?:LNG|LONG?|LONGITUDE)\b(.*)$/s;
 const ALLOWED_TEXT_PATTERN = /^[\dNSEW\s.,;:+°º'"′″’”()/-]+$/;
 const TOKEN_PATTERN = new RegExp(`[NSEW]|${DECIMAL}`, 'g');
 const DECIMAL_COMMA_PAIR_PATTERN = /^[^.]*\d,\d+[^\d.]+[^.]*\d,\d[^.]*$/;
@@ -65,7 +67,9 @@ export function parseCoordinates(text: string): Coordinates | null {
   ).find(Boolean);
   const [latitudeDeg, longitudeDeg] = linkMatch
     ? linkMatch.slice(1).map(Number)
-    : parseAnglePair(normalizedText.toUpperCase());
+    : parseAnglePair(
+        normalizedText.toUpperCase().replace(LABELED_PAIR_PATTERN, '$1 $2'),
+      );
   return Math.abs(latitudeDeg) <= 90 && Math.abs(longitudeDeg) <= 180
     ? {latitudeDeg, longitudeDeg}
     : null;

@@ -5,11 +5,13 @@ import {Touchable} from '../../../components/Touchable';
 import type {Line} from '../../../domain/scout/text/lines';
 import {intl} from '../../../helpers/intl';
 import {MIN_TOUCH_SIZE, spacing} from '../../../helpers/tokens';
-import {TEXT_LINE_HEIGHT} from '../GrowingInput';
+import {INPUT_PADDING, TEXT_LINE_HEIGHT} from '../GrowingInput';
 import {messages} from './messages';
 
 interface LineFrameProps extends Pick<ViewProps, 'onLayout' | 'children'> {
   line: Line;
+  /** An input brings its own vertical padding. */
+  hasInput?: boolean;
   onToggle: (line: Line) => void;
 }
 
@@ -20,16 +22,22 @@ export function getLineTextStyle({style}: Line) {
 /** The indent and the bullet or checkbox of a line, around its text or its input. */
 export function LineFrame({
   line,
+  hasInput,
   onLayout,
   onToggle,
   children,
 }: LineFrameProps) {
   const isChecked = line.style === 'checked';
   return (
-    <View onLayout={onLayout} style={[styles.line, styles[line.style]]}>
+    <View
+      onLayout={onLayout}
+      style={[styles.line, styles[line.style], hasInput && styles.inputLine]}>
       {children}
       {line.style === 'bullet' && (
-        <Text aria-hidden color="accent" style={[styles.text, styles.dot]}>
+        <Text
+          aria-hidden
+          color="accent"
+          style={[styles.text, styles.dot, hasInput && styles.inputDot]}>
           •
         </Text>
       )}
@@ -51,7 +59,7 @@ const CHECKLIST_INDENT = 34;
 const CHECKLIST_LINE = {
   minHeight: MIN_TOUCH_SIZE,
   paddingLeft: CHECKLIST_INDENT,
-  paddingVertical: (MIN_TOUCH_SIZE - TEXT_LINE_HEIGHT) / 2,
+  paddingVertical: INPUT_PADDING,
 };
 
 const styles = StyleSheet.create({
@@ -75,6 +83,8 @@ const styles = StyleSheet.create({
     fontWeight: '700',
     pointerEvents: 'none',
   },
+  inputLine: {paddingVertical: 0},
+  inputDot: {top: INPUT_PADDING},
   checkbox: {
     position: 'absolute',
     top: 0,

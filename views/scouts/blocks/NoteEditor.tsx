@@ -56,7 +56,7 @@ export function NoteEditor({block, host, onToggle}: NoteEditorProps) {
   }
 
   return segments.map((segment, index) => (
-    <LineFrame key={index} line={segment} onToggle={onToggle}>
+    <LineFrame key={index} line={segment} hasInput onToggle={onToggle}>
       <SegmentInput
         segment={segment}
         label={formatMessage(messages.noteField, {number: index + 1})}

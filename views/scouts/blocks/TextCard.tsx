@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {useMemo, type ReactNode} from 'react';
 import {useIntl} from 'react-intl';
 import {Pressable, StyleSheet, View} from 'react-native';
 import {listStrokes} from '../../../domain/scout/markup/drawList';
@@ -14,7 +14,7 @@ import {
 import {useLayoutSize} from '../../../helpers/useLayoutSize';
 import {useAppDispatch} from '../../../store/hooks';
 import {setBlockBody} from '../../../store/scouts/blockThunks';
-import {GrowingInput} from '../GrowingInput';
+import {GrowingInput, INPUT_PADDING} from '../GrowingInput';
 import {DrawingArea} from '../markup/DrawingArea';
 import {StrokeLayer} from '../markup/StrokeLayer';
 import {useDrawing} from '../markup/useDrawing';
@@ -49,7 +49,10 @@ export function TextCard({
   const dispatch = useAppDispatch();
   const styles = useThemedStyles();
   const {width, onLayout} = useLayoutSize();
-  const lines = block.body === '' ? [] : getBlockLines(block);
+  const lines = useMemo(
+    () => (block.body === '' ? [] : getBlockLines(block)),
+    [block],
+  );
   const isMeasured = isMarkingUp || listStrokes(block.markup).length > 0;
   const {surface, measurer} = useTextSurface(lines, isMeasured);
   const {markup, drawHandlers} = useDrawing(block, surface, drawing);
@@ -88,7 +91,7 @@ export function TextCard({
         <View style={[styles.text, styles.besideActions]}>{header}</View>
       )}
       {isTyping && (
-        <View style={textStyle}>
+        <View style={[textStyle, !header && styles.inputs]}>
           {isMemo ? (
             <GrowingInput
               autoFocus
@@ -151,6 +154,7 @@ const useThemedStyles = createThemedStyles(colors => ({
     overflow: 'hidden',
   },
   typingCard: {borderColor: colors.accent},
+  inputs: {marginVertical: -INPUT_PADDING},
   pressed: {backgroundColor: colors.surfaceRaised},
   text: {pointerEvents: 'box-none'},
   // A measured word includes the space after it, which must not make it wrap sooner.

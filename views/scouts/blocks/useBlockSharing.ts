@@ -8,7 +8,6 @@ import {getMimeType} from '../../../domain/files/fileKinds';
 import {getExtension} from '../../../domain/files/paths';
 import type {MediaBlock, ScoutBlock} from '../../../domain/scout/records';
 import {writeMarkedPhotoPdf} from '../../../formats/scout-pdf/writeMarkedPhotoPdf';
-import {describeSaveError} from '../../../helpers/describeSaveError';
 import {useServices} from '../../../services/useServices';
 import {describeBlock} from './describeBlock';
 
@@ -18,7 +17,7 @@ type FileBlock = Extract<ScoutBlock, {filePath: string}>;
 export function useBlockSharing() {
   const services = useServices();
   const {shareFile} = useFileDelivery();
-  const {runExport, sheets} = useExport(describeSaveError);
+  const {runExport, sheets} = useExport();
 
   function shareOriginal(block: FileBlock) {
     const name =

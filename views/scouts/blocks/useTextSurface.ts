@@ -1,5 +1,5 @@
 import minBy from 'lodash-es/minBy';
-import {useMemo, useReducer, useState} from 'react';
+import {useMemo, useState} from 'react';
 import type {LayoutChangeEvent} from 'react-native';
 import type {Box} from '../../../domain/scout/markup/Mark';
 import {
@@ -20,15 +20,32 @@ export interface TextMeasurer {
   measureWord(word: TextSpan): (event: LayoutChangeEvent) => void;
 }
 
+function listWordBoxes(line: Line, boxes: Map<string, Box>): WordBox[] {
+  const textBox = boxes.get('text');
+  const lineBox = boxes.get(`line ${line.start}`);
+  return splitWords(line).flatMap(word => {
+    const box = boxes.get(`word ${word.start}`);
+    return textBox && lineBox && box
+      ? {
+          ...word,
+          ...box,
+          x: textBox.x + lineBox.x + box.x,
+          y: textBox.y + lineBox.y + box.y,
+        }
+      : [];
+  });
+}
+
 /** Collects where each word of lines is drawn, relative to the parent of the text. */
 export function useTextSurface(lines: Line[], isMeasured: boolean) {
-  const [boxes] = useState(() => new Map<string, Box>());
-  const [, requestRender] = useReducer(count => count + 1, 0);
+  // The map is mutable. Each new wrapper signals a change without copying it.
+  const [layout, setLayout] = useState({boxes: new Map<string, Box>()});
+  const {boxes} = layout;
 
   const measurer = useMemo((): TextMeasurer => {
     const createHandler = (key: string) => (event: LayoutChangeEvent) => {
       boxes.set(key, event.nativeEvent.layout);
-      requestRender();
+      setLayout({boxes});
     };
     return {
       measureText: () => createHandler('text'),
@@ -37,27 +54,14 @@ export function useTextSurface(lines: Line[], isMeasured: boolean) {
     };
   }, [boxes]);
 
-  function listWordBoxes(line: Line): WordBox[] {
-    const textBox = boxes.get('text');
-    const lineBox = boxes.get(`line ${line.start}`);
-    return splitWords(line).flatMap(word => {
-      const box = boxes.get(`word ${word.start}`);
-      return textBox && lineBox && box
-        ? {
-            ...word,
-            ...box,
-            x: textBox.x + lineBox.x + box.x,
-            y: textBox.y + lineBox.y + box.y,
-          }
-        : [];
-    });
-  }
+  const surface = useMemo(() => {
+    const words = isMeasured
+      ? lines.flatMap(line => listWordBoxes(line, layout.boxes))
+      : [];
+    // A word is one line tall at the user's text size, unless it is long enough to wrap.
+    const lineHeight = minBy(words, 'height')?.height ?? TEXT_LINE_HEIGHT;
+    return createTextSurface(words, lineHeight);
+  }, [isMeasured, layout, lines]);
 
-  const words = isMeasured ? lines.flatMap(listWordBoxes) : [];
-  // A word is one line tall at the user's text size, unless it is long enough to wrap.
-  const lineHeight = minBy(words, 'height')?.height ?? TEXT_LINE_HEIGHT;
-  return {
-    surface: createTextSurface(words, lineHeight),
-    measurer: isMeasured ? measurer : undefined,
-  };
+  return {surface, measurer: isMeasured ? measurer : undefined};
 }

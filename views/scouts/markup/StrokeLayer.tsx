@@ -1,8 +1,35 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
-import {createStrokePaths} from '../../../domain/scout/markup/drawList';
-import type {Mark} from '../../../domain/scout/markup/Mark';
+import {
+  createStrokePath,
+  listStrokes,
+} from '../../../domain/scout/markup/drawList';
+import type {Mark, Stroke} from '../../../domain/scout/markup/Mark';
 import type {MarkupSurface} from '../../../domain/scout/markup/surface';
+
+/** Memoized, so that a touch move renders only the stroke in progress. */
+const StrokeView = memo(function StrokeViewContent({
+  stroke,
+  surface,
+}: {
+  stroke: Stroke;
+  surface: MarkupSurface;
+}) {
+  const {pathData, color, width, opacity} = createStrokePath(stroke, surface);
+  return (
+    <Path
+      testID="stroke"
+      d={pathData}
+      fill="none"
+      stroke={color}
+      strokeWidth={width}
+      strokeOpacity={opacity}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+    />
+  );
+});
 
 /** Draws strokes over the whole of its parent. */
 export function StrokeLayer({
@@ -12,25 +39,15 @@ export function StrokeLayer({
   markup: Mark[];
   surface: MarkupSurface;
 }) {
-  const paths = createStrokePaths(markup, surface);
-  if (paths.length === 0) {
+  const strokes = listStrokes(markup);
+  if (strokes.length === 0) {
     return null;
   }
   return (
     <View aria-hidden style={styles.layer}>
       <Svg width="100%" height="100%">
-        {paths.map(({pathData, color, width, opacity}, index) => (
-          <Path
-            key={index}
-            testID="stroke"
-            d={pathData}
-            fill="none"
-            stroke={color}
-            strokeWidth={width}
-            strokeOpacity={opacity}
-            strokeLinecap="round"
-            strokeLinejoin="round"
-          />
+        {strokes.map((stroke, index) => (
+          <StrokeView key={index} stroke={stroke} surface={surface} />
         ))}
       </Svg>
     </View>

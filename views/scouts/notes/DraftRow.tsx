@@ -9,7 +9,7 @@ import {Touchable} from '../../../components/Touchable';
 import {NOTE_GROUPS} from '../../../domain/scout/notes/groups';
 import type {Note} from '../../../domain/scout/notes/makeNotes';
 import {createThemedStyles} from '../../../helpers/theme';
-import {CONTROL_HEIGHT, spacing} from '../../../helpers/tokens';
+import {CONTROL_HEIGHT} from '../../../helpers/tokens';
 import {GrowingInput} from '../GrowingInput';
 import {messages} from './messages';
 
@@ -83,6 +83,6 @@ const useThemedStyles = createThemedStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  text: {flex: 1, paddingVertical: spacing.md},
+  text: {flex: 1, paddingVertical: 2},
   excluded: {color: colors.textMuted, textDecorationLine: 'line-through'},
 }));

@@ -1,3 +1,4 @@
+import {useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {ZoomableImage} from '../../../components/media/ZoomableImage';
 import {createPictureSurface} from '../../../domain/scout/markup/surface';
@@ -23,7 +24,7 @@ export function MarkedPhoto({
 }: MarkedPhotoProps) {
   const {fileStore} = useServices();
   const {width, onLayout} = useLayoutSize();
-  const surface = createPictureSurface(width);
+  const surface = useMemo(() => createPictureSurface(width), [width]);
   const {markup, drawHandlers} = useDrawing(photo, surface, drawing);
   return (
     <ZoomableImage
