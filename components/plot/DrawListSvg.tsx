@@ -40,6 +40,10 @@ interface DrawListSvgProps {
   ref?: Ref<Svg>;
 }
 
+// An edit changes few paths and lines, and react-native-svg is slow to process the props of each.
+const MemoizedPath = memo(Path);
+const MemoizedTSpan = memo(TSpan);
+
 function PathGroup({group, palette}: {group: BatchGroup; palette: Palette}) {
   const {offsetX, offsetY, zoom} = group.viewport;
   return (
@@ -49,13 +53,13 @@ function PathGroup({group, palette}: {group: BatchGroup; palette: Palette}) {
       {group.batches.map((batch, index) => {
         const paint = getPaint(batch, group, palette);
         return (
-          <Path
+          <MemoizedPath
             key={`${index} ${batch.pen}`}
             d={formatBatch(batch, group)}
             fill={paint.fillColor ?? 'none'}
             stroke={paint.strokeColor ?? 'none'}
             strokeWidth={paint.strokeWidth}
-            strokeDasharray={paint.dashes.length > 0 ? paint.dashes : undefined}
+            strokeDasharray={paint.dashes.join() || undefined}
           />
         );
       })}
@@ -72,10 +76,10 @@ function TextGroup({texts, palette}: {texts: DrawText[]; palette: Palette}) {
       textAnchor={align}
       fontFamily={FONT_FAMILY}
       fontWeight={isBold ? 'bold' : 'normal'}>
-      {texts.map(({text, x, y, fontSize}, index) => (
-        <TSpan key={index} x={x} y={y} fontSize={fontSize}>
+      {texts.map(({id, text, x, y, fontSize}, index) => (
+        <MemoizedTSpan key={id ?? index} x={x} y={y} fontSize={fontSize}>
           {text}
-        </TSpan>
+        </MemoizedTSpan>
       ))}
     </Text>
   );

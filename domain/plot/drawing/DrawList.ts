@@ -42,6 +42,8 @@ export interface BatchGroup {
 
 /** One line of upright text, in output points. y is its baseline. */
 export interface DrawText extends Point {
+  /** Lets a renderer match a line with its previous version. */
+  id?: string;
   text: string;
   fontSize: number;
   ink: Ink;
@@ -66,9 +68,9 @@ export interface DrawList {
 /** Merges shapes of one style, and orders the styles. */
 export function batchShapes(shapes: readonly Shape[]): Batch[] {
   const batches = new Array<Batch | null>(STYLE_COUNT).fill(null);
-  for (const {pen, ink, styleIndex, path} of shapes) {
+  shapes.forEach(({pen, ink, styleIndex, path}) => {
     (batches[styleIndex] ??= {pen, ink, paths: []}).paths.push(path);
-  }
+  });
   return batches.filter(batch => batch !== null);
 }
 

@@ -14,6 +14,8 @@ export interface LabelLine {
 /** The upright text of a symbol, run or cable, or free text. */
 export interface Label {
   elementId: string;
+  /** Distinguishes the further labels of a fixture from its main one. */
+  part?: 'front' | 'body';
   lines: LabelLine[];
   /** In plot units. */
   anchor: Point;

@@ -71,13 +71,11 @@ export function drawFigures(
   const shapesByLayerId = new Map<string, Shape[]>(
     plot.layers.map(layer => [layer.id, []]),
   );
-  for (const figure of figures) {
+  figures.forEach(figure => {
     const isCoarse = isScreen && isTooSmallForDetail(figure, viewport.zoom);
     const layerShapes = shapesByLayerId.get(figure.element.layerId)!;
-    for (const shape of getShapes(figure, isCoarse)) {
-      layerShapes.push(shape);
-    }
-  }
+    getShapes(figure, isCoarse).forEach(shape => layerShapes.push(shape));
+  });
   const shapeLists = [...shapesByLayerId.values()];
   const batchLists = shapeLists.map(batchShapes);
   const hasTooManyBatches =

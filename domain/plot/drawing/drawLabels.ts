@@ -49,9 +49,17 @@ function createBacking({container, box}: PlacedLine): Shape {
 const getBacking = memoize(createBacking);
 getBacking.cache = new WeakMap();
 
-function createText({text, box, fontSize, ink, isBold}: PlacedLine): DrawText {
+function createText({
+  id,
+  text,
+  box,
+  fontSize,
+  ink,
+  isBold,
+}: PlacedLine): DrawText {
   const {x, y} = getCenter(box);
   return {
+    id,
     text,
     x,
     y: y + fontSize * BASELINE_OFFSET,

@@ -1,7 +1,7 @@
 import partition from 'lodash-es/partition';
 import {getUnrotatedBounds} from '../elementGeometry';
 import {isSymbol, type PlotElement} from '../elements';
-import {expandBounds, mergeBounds} from '../geometry/bounds';
+import {expandBounds, mergeBounds, type Bounds} from '../geometry/bounds';
 import {
   createCircle,
   createPolyline,
@@ -35,7 +35,7 @@ import {
   type Shape,
 } from './DrawList';
 import {getBackgroundImage} from './drawScene';
-import {getScreenStyle, placeScreenLabels} from './drawScreen';
+import {cullScene, getScreenStyle, placeScreenLabels} from './drawScreen';
 import type {PlacedLabel} from './layoutLabels';
 
 // In screen points.
@@ -51,6 +51,8 @@ export interface Overlay {
   selectedIds: readonly string[];
   hasHandles: boolean;
   viewport: Viewport;
+  /** In plot units. Elements outside it are not drawn. */
+  area: Bounds;
   /** The labels of the stored plot, as drawn under the overlay. */
   labels: readonly PlacedLabel[];
 }
@@ -178,7 +180,7 @@ export function drawOverlay(visibleScene: Scene, overlay: Overlay): DrawList {
     overlay.preview;
   const style = getScreenStyle(visibleScene, overlay.viewport);
   const createPartScene = (elements: PlotElement[]) =>
-    createScene(plot, visibleScene.context, elements);
+    cullScene(createScene(plot, visibleScene.context, elements), overlay.area);
   const changedElements = listChangedElements(visibleScene.plot, plot);
   const drawnElements = [
     ...new Set([...changedElements, ...listWithAttachments(plot, selectedIds)]),

@@ -57,7 +57,11 @@ export function placeLabels(
   labels: readonly Label[],
   style: SceneStyle,
 ): PlacedLabel[] {
-  const placeLabel = createLabelPlacer(getLabelLayout(scene, style));
+  const placeLabel = createLabelPlacer(
+    labels.every(label => label.placement === 'fixed')
+      ? {...style, obstacles: []}
+      : getLabelLayout(scene, style),
+  );
   return compact(sortLabels(labels).map(placeLabel));
 }
 

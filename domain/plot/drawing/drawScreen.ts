@@ -3,6 +3,7 @@ import range from 'lodash-es/range';
 import sumBy from 'lodash-es/sumBy';
 import takeWhile from 'lodash-es/takeWhile';
 import {chooseRoundLength} from '../../units/roundLength';
+import type {PlotElement} from '../elements';
 import {expandBounds, type Bounds} from '../geometry/bounds';
 import {createPolyline} from '../geometry/path';
 import {toOutputBounds, type Viewport} from '../geometry/viewport';
@@ -11,7 +12,7 @@ import {findAttachedRun} from '../plotIndex';
 import type {LabelField} from '../records';
 import type {Figure, Scene} from '../Scene';
 import {getSymbolProperties} from '../symbolProperties';
-import {getSymbolDefinition} from '../symbols/catalog';
+import {isPowerSource} from '../symbols/catalog';
 import {
   createDrawList,
   createShape,
@@ -73,28 +74,35 @@ function createScreenLabels(
   ).filter(label => label.bodyWidth || label.lines[0].container);
 }
 
-const getFixtureLabels = createItemCache<Figure, Label[]>();
+const getFullLabels = createItemCache<Figure, Label[]>();
+const getCompactLabels = createItemCache<Figure, Label[]>();
 
-/** The labels of runs and power sources depend on other elements, so only those of fixtures are cached. */
+/** Lists what the labels of element show besides its own fields. */
+function listLabelDependencies(
+  {plot, context}: Scene,
+  element: PlotElement,
+): unknown[] {
+  if (element.type === 'label') {
+    return [];
+  }
+  return element.type === 'symbol' && !isPowerSource(element.symbolId)
+    ? [
+        context.patchEntries[element.patchEntryId ?? ''],
+        context.devices[element.deviceId ?? ''],
+        context.fixtureTypes,
+        plot.labelFields,
+        findAttachedRun(plot, element)?.profileId,
+      ]
+    : [plot, context];
+}
+
 function createLabels(scene: Scene, isCompact: boolean): Label[] {
-  const {plot, context} = scene;
-  return scene.figures.flatMap(figure => {
-    const {element} = figure;
-    const computeLabels = () => createScreenLabels(scene, figure, isCompact);
-    return element.type === 'symbol' &&
-      getSymbolDefinition(element.symbolId).isFixture
-      ? getFixtureLabels(
-          figure,
-          [
-            context,
-            plot.labelFields,
-            isCompact,
-            findAttachedRun(plot, element)?.profileId,
-          ],
-          computeLabels,
-        )
-      : computeLabels();
-  });
+  const getLabels = isCompact ? getCompactLabels : getFullLabels;
+  return scene.figures.flatMap(figure =>
+    getLabels(figure, listLabelDependencies(scene, figure.element), () =>
+      createScreenLabels(scene, figure, isCompact),
+    ),
+  );
 }
 
 /** Shows less text as the view zooms out or fills up, and never more than maxLineCount lines. */

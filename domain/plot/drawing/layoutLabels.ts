@@ -20,7 +20,7 @@ import {
 } from '../geometry/viewport';
 import {createItemCache} from './itemCache';
 import type {Label, LabelLine} from './Label';
-import {createOccupancyGrid, type OccupancyGrid} from './occupancyGrid';
+import {createOccupancyGrid} from './occupancyGrid';
 import {estimateTextWidth} from './text';
 
 // Distances in this file's constants are multiples of the font size.
@@ -38,6 +38,8 @@ const MIN_SCREEN_FONT_SIZE = 7;
 
 /** In output points. */
 export interface PlacedLine extends LabelLine {
+  /** Unique within a plot, and stable across edits. */
+  id?: string;
   box: Bounds;
   fontSize: number;
 }
@@ -46,6 +48,8 @@ export interface PlacedLabel {
   elementId: string;
   lines: PlacedLine[];
   isInsideBody: boolean;
+  /** True when no position was free. */
+  isOverlapping?: boolean;
   leader?: [Point, Point];
 }
 
@@ -104,7 +108,7 @@ function stackLines(
       ? -getExtent(measureLine(label.lines[0], fontSize)) / 2
       : (ANCHOR_GAP + shiftCount * SHIFT_STEP) * fontSize;
 
-  return label.lines.map(line => {
+  return label.lines.map((line, index) => {
     const size = measureLine(line, fontSize);
     const center = addPoints(
       anchor,
@@ -112,7 +116,12 @@ function stackLines(
     );
     center.x += label.isLeftAligned ? size.width / 2 : 0;
     distance += getExtent(size) + LINE_GAP * fontSize;
-    return {...line, fontSize, box: createCenteredBounds(center, size)};
+    return {
+      ...line,
+      id: `${label.elementId} ${label.part} ${index}`,
+      fontSize,
+      box: createCenteredBounds(center, size),
+    };
   });
 }
 
@@ -124,30 +133,6 @@ export function measureLabel(label: Label): Bounds {
     0,
   );
   return mergeBounds(lines.map(line => line.box));
-}
-
-const getCachedStack = createItemCache<Label, PlacedLine[]>();
-
-function findFreeStack(
-  label: Label,
-  layout: LabelLayout,
-  grid: OccupancyGrid,
-): PlacedLine[] | undefined {
-  const maxShiftCount = MAX_SHIFT_COUNTS[layout.medium][label.placement];
-  for (let shiftCount = 0; shiftCount <= maxShiftCount; shiftCount++) {
-    const lines = getCachedStack(
-      label,
-      [layout.viewport, layout.fontSize, shiftCount],
-      () => stackLines(label, layout, shiftCount),
-    );
-    if (
-      label.placement === 'fixed' ||
-      lines.every(line => grid.isFree(line.box))
-    ) {
-      return lines;
-    }
-  }
-  return undefined;
 }
 
 function createLeader(
@@ -167,30 +152,58 @@ export function sortLabels(labels: readonly Label[]): Label[] {
   return sortBy(labels, label => PLACEMENT_ORDER[label.placement]);
 }
 
+function shiftLabel(
+  label: Label,
+  layout: TextScale,
+  shiftCount: number,
+): PlacedLabel {
+  const lines = stackLines(label, layout, shiftCount);
+  return {
+    elementId: label.elementId,
+    lines,
+    isInsideBody: label.part === 'body',
+    leader: createLeader(label, lines[0], layout.viewport),
+  };
+}
+
+/** Holds the positions tried so far, by shift count. An edit then reuses those of the labels that it leaves alone. */
+const getCandidates = createItemCache<Label, PlacedLabel[]>();
+
 /**
  * The returned function positions one label clear of the obstacles and of the
  * labels before it. It returns undefined for a label that a screen leaves out.
  */
 export function createLabelPlacer(layout: LabelLayout) {
   const isScreen = layout.medium === 'screen';
+  const dependencies = [layout.viewport, layout.fontSize];
   const grid = createOccupancyGrid();
+  const isLineFree = (line: PlacedLine) => grid.isFree(line.box);
+  const occupyLine = (line: PlacedLine) => grid.occupy(line.box);
   layout.obstacles.forEach(grid.occupy);
 
-  return function placeLabel(label: Label): PlacedLabel | undefined {
-    if (isScreen && getFontSize(label, layout) < MIN_SCREEN_FONT_SIZE) {
+  function findPosition(label: Label): PlacedLabel | undefined {
+    const candidates = getCandidates(label, dependencies, () => [
+      shiftLabel(label, layout, 0),
+    ]);
+    if (isScreen && candidates[0].lines[0].fontSize < MIN_SCREEN_FONT_SIZE) {
       return undefined;
     }
-    const lines =
-      findFreeStack(label, layout, grid) ??
-      (isScreen ? undefined : stackLines(label, layout, 0));
-    lines?.forEach(line => grid.occupy(line.box));
-    return (
-      lines && {
-        elementId: label.elementId,
-        lines,
-        isInsideBody: label.bodyWidth !== undefined,
-        leader: createLeader(label, lines[0], layout.viewport),
+    const maxShiftCount = MAX_SHIFT_COUNTS[layout.medium][label.placement];
+    for (let shiftCount = 0; shiftCount <= maxShiftCount; shiftCount++) {
+      candidates[shiftCount] ??= shiftLabel(label, layout, shiftCount);
+      if (
+        label.placement === 'fixed' ||
+        candidates[shiftCount].lines.every(isLineFree)
+      ) {
+        return candidates[shiftCount];
       }
-    );
+    }
+    return isScreen ? undefined : {...candidates[0], isOverlapping: true};
+  }
+
+  return function placeLabel(label: Label): PlacedLabel | undefined {
+    const placedLabel = findPosition(label);
+    placedLabel?.lines.forEach(occupyLine);
+    return placedLabel;
   };
 }

@@ -10,38 +10,42 @@ export interface OccupancyGrid {
   occupy(bounds: Bounds): void;
 }
 
-function listCellKeys({left, top, right, bottom}: Bounds): number[] {
-  const keys: number[] = [];
-  for (
-    let column = Math.floor(left / CELL_SIZE);
-    column * CELL_SIZE <= right;
-    column++
-  ) {
-    for (
-      let row = Math.floor(top / CELL_SIZE);
-      row * CELL_SIZE <= bottom;
-      row++
-    ) {
-      keys.push(column * COLUMN_STRIDE + row);
+/** Calls visitCell for each cell under bounds until it returns false, and returns whether it never did. */
+function visitCells(
+  {left, top, right, bottom}: Bounds,
+  visitCell: (key: number) => boolean,
+): boolean {
+  const firstColumn = Math.floor(left / CELL_SIZE);
+  const firstRow = Math.floor(top / CELL_SIZE);
+  for (let column = firstColumn; column * CELL_SIZE <= right; column++) {
+    for (let row = firstRow; row * CELL_SIZE <= bottom; row++) {
+      if (!visitCell(column * COLUMN_STRIDE + row)) {
+        return false;
+      }
     }
   }
-  return keys;
+  return true;
 }
 
-/** Tracks the taken areas of a page, so that a collision test reads only the neighbors. */
+/** Tracks the occupied areas of a page, so that a collision test reads only the neighbors. */
 export function createOccupancyGrid(): OccupancyGrid {
   const cells = new Map<number, Bounds[]>();
   return {
-    isFree: bounds =>
-      !listCellKeys(bounds).some(key =>
-        cells.get(key)?.some(other => intersectsBounds(bounds, other)),
-      ),
+    isFree(bounds) {
+      const intersectsTarget = (other: Bounds) =>
+        intersectsBounds(bounds, other);
+      return visitCells(bounds, key => !cells.get(key)?.some(intersectsTarget));
+    },
     occupy(bounds) {
-      for (const key of listCellKeys(bounds)) {
-        const cell = cells.get(key) ?? [];
-        cell.push(bounds);
-        cells.set(key, cell);
-      }
+      visitCells(bounds, key => {
+        const cell = cells.get(key);
+        if (cell) {
+          cell.push(bounds);
+        } else {
+          cells.set(key, [bounds]);
+        }
+        return true;
+      });
     },
   };
 }

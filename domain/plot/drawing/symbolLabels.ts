@@ -157,13 +157,17 @@ export function createSymbolLabels(
   const front = getAxisDirection(symbol.rotationDeg + 90);
   const rearStack = createStack(rear, createLines(scene, REAR_FIELDS, texts));
   if (unitNumberY === undefined) {
-    return [rearStack, createStack(front, [...unitLines, ...frontLines])];
+    return [
+      rearStack,
+      {...createStack(front, [...unitLines, ...frontLines]), part: 'front'},
+    ];
   }
   return [
     rearStack,
-    createStack(front, frontLines),
+    {...createStack(front, frontLines), part: 'front'},
     {
       ...createStack(DOWN, unitLines),
+      part: 'body',
       anchor: createSymbolTransform(
         symbol,
         metersPerUnit,

@@ -40,9 +40,19 @@ export function mergeBounds(boundsList: readonly Bounds[]): Bounds {
 
 /** points must not be empty. */
 export function getPointsBounds(points: readonly Point[]): Bounds {
-  return mergeBounds(
-    points.map(({x, y}) => ({left: x, top: y, right: x, bottom: y})),
-  );
+  const bounds = {
+    left: Infinity,
+    top: Infinity,
+    right: -Infinity,
+    bottom: -Infinity,
+  };
+  points.forEach(({x, y}) => {
+    bounds.left = Math.min(bounds.left, x);
+    bounds.top = Math.min(bounds.top, y);
+    bounds.right = Math.max(bounds.right, x);
+    bounds.bottom = Math.max(bounds.bottom, y);
+  });
+  return bounds;
 }
 
 export function expandBounds(bounds: Bounds, margin: number): Bounds {

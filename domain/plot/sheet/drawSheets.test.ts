@@ -122,6 +122,33 @@ test('staggers labels that would overlap', async () => {
   expect(second.y - first.y).toBeGreaterThan(first.fontSize);
 });
 
+test.each([
+  [300, 1.8],
+  [40, 0.9],
+])(
+  'fixtures %d cm apart at 1:200 have labels %d mm high',
+  async (spacing, expectedHeightMm) => {
+    const scene = buildScene(
+      times(400, index =>
+        createSymbol({
+          symbolId: 'par',
+          text: 'Wash',
+          x: (index % 20) * spacing,
+          y: Math.floor(index / 20) * spacing,
+        }),
+      ),
+    );
+
+    const [sheet] = await drawSheets(
+      scene,
+      {...A3, denominator: 200},
+      createTask(),
+    );
+
+    expect((sheet.texts[0].fontSize / 72) * 25.4).toBeCloseTo(expectedHeightMm);
+  },
+);
+
 test('reports progress during layout, and stops there when canceled', async () => {
   const scene = buildScene(
     times(100, x => createSymbol({symbolId: 'par', x, y: 0})),

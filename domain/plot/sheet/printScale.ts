@@ -2,7 +2,9 @@ import type {LengthUnit} from '../../units/length';
 import {POINTS_PER_MILLIMETER} from '../drawing/pens';
 import {MILLIMETERS_PER_METER} from '../elementGeometry';
 
-const METRIC_DENOMINATORS = [10, 20, 25, 50, 100, 200, 250, 500, 1000, 2000];
+const METRIC_DENOMINATORS = [
+  10, 20, 25, 50, 75, 100, 125, 200, 250, 500, 1000, 2000,
+];
 /** Inches on paper for one foot, by denominator. */
 const IMPERIAL_SCALES = new Map([
   [12, '1'],

@@ -33,6 +33,8 @@ const SCALE_BAR_HEIGHT = 20;
 const LABEL_FONT_SIZE = 7.1;
 const FULL_SIZE_DENOMINATOR = 50;
 const MIN_LABEL_FACTOR = 0.72;
+/** For a plot whose labels would overlap at that size. */
+const DENSE_LABEL_FACTORS = [0.52, 0.36];
 /** Device names print 3.5 mm high. */
 const DIAGRAM_LABEL_FACTOR = 1.4;
 /** Limits how far a small drawing that is not to scale is enlarged. */
@@ -48,28 +50,34 @@ export interface SheetLayout {
   frame: Bounds;
 }
 
-export function getPaperStyle(
+/** From largest to smallest. Relative to the symbols, no label is smaller than at 1:50. */
+export function listPaperStyles(
   {plot, metersPerUnit}: Scene,
   viewport: Viewport,
-): SceneStyle {
-  const factor = clamp(
-    viewport.zoom / getPrintZoom(FULL_SIZE_DENOMINATOR, metersPerUnit),
+): SceneStyle[] {
+  const scaleFactor =
+    viewport.zoom / getPrintZoom(FULL_SIZE_DENOMINATOR, metersPerUnit);
+  const preferredFactor = clamp(
+    scaleFactor,
     MIN_LABEL_FACTOR,
     plot.kind === 'network' ? DIAGRAM_LABEL_FACTOR : 1,
   );
-  return {
+  return [
+    preferredFactor,
+    ...DENSE_LABEL_FACTORS.filter(factor => factor >= scaleFactor),
+  ].map(factor => ({
     viewport,
     medium: 'paper',
     penScale: factor,
     fontSize: LABEL_FONT_SIZE * factor,
-  };
+  }));
 }
 
 function insetForLabels(
   {scene, bounds, labelGroups}: Plan,
   area: Bounds,
 ): Bounds {
-  const {viewport, fontSize} = getPaperStyle(
+  const [{viewport, fontSize}] = listPaperStyles(
     scene,
     centerViewport(bounds, area),
   );

@@ -62,6 +62,7 @@ export function Drawing({editor, dragPreview}: DrawingProps) {
     preview,
     selectedIds,
     viewport,
+    area: expandBounds(visibleArea, OVERSCAN / viewport.zoom),
     labels,
     hasHandles: editor.toolName === 'select' || editor.toolName === 'symbol',
   });
