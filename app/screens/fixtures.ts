@@ -4,6 +4,7 @@ import {FixtureDetail} from '../../views/fixtures/detail/FixtureDetail';
 import {Fixtures} from '../../views/fixtures/Fixtures';
 import {GdtfAccount} from '../../views/fixtures/share/GdtfAccount';
 import {ShareFixture} from '../../views/fixtures/share/ShareFixture';
+import {ShareSearch} from '../../views/fixtures/share/ShareSearch';
 import type {ScreenList} from './ScreenList';
 
 export const fixturesScreens: ScreenList<FixturesScreenProps> = {
@@ -11,5 +12,6 @@ export const fixturesScreens: ScreenList<FixturesScreenProps> = {
   FixtureDetail: {getComponent: () => FixtureDetail},
   GdtfAccount: {getComponent: () => GdtfAccount},
   ShareFixture: {getComponent: () => ShareFixture},
+  ShareSearch: {getComponent: () => ShareSearch},
   CustomFixture: {getComponent: () => CustomFixture, isModal: true},
 };

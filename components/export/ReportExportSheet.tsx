@@ -1,5 +1,6 @@
 import truncate from 'lodash-es/truncate';
-import type {Report} from '../../domain/report/Report';
+import type {DeferredReport, Report} from '../../domain/report/Report';
+import type {Task} from '../../domain/tasks/Task';
 import {writeReportCsv} from '../../formats/csv/writeCsv';
 import {writeReportPdf} from '../../formats/pdf/writeReportPdf';
 import {writeReportXlsx} from '../../formats/xlsx/writeReportXlsx';
@@ -15,7 +16,7 @@ import {PaperControl} from './PaperControl';
 /** Leaves room for the report's title in the file name. */
 const MAX_SUBJECT_LENGTH = 36;
 
-function useReportFormats(report: Report): ExportFormat[] {
+function useReportFormats(report: Report | DeferredReport): ExportFormat[] {
   const {clock, fileStore} = useServices();
   const paperName = useAppSelector(selectPaperName);
   const subject = truncate(report.subject, {
@@ -23,6 +24,9 @@ function useReportFormats(report: Report): ExportFormat[] {
     omission: '',
   }).trim();
   const fileStem = [subject, report.title].filter(Boolean).join(' - ');
+
+  const loadReport = async (task: Task) =>
+    'createReport' in report ? report.createReport(task) : report;
 
   function createFormat(
     extension: 'pdf' | 'xlsx' | 'csv',
@@ -39,7 +43,7 @@ function useReportFormats(report: Report): ExportFormat[] {
 
   return [
     createFormat('pdf', async (path, task) => {
-      const pdfFile = await writeReportPdf(report, {
+      const pdfFile = await writeReportPdf(await loadReport(task), {
         paperName,
         timeMs: clock.getTimeMs(),
         task,
@@ -47,11 +51,14 @@ function useReportFormats(report: Report): ExportFormat[] {
       await fileStore.writeFile(path, pdfFile.bytes);
       return pdfFile;
     }),
-    createFormat('xlsx', (path, task) =>
-      writeReportXlsx(fileStore, path, report, task),
+    createFormat('xlsx', async (path, task) =>
+      writeReportXlsx(fileStore, path, await loadReport(task), task),
     ),
-    createFormat('csv', path =>
-      fileStore.writeText(path, writeReportCsv(report)),
+    createFormat('csv', async (path, task) =>
+      fileStore.writeText(
+        path,
+        await writeReportCsv(await loadReport(task), task),
+      ),
     ),
   ];
 }
@@ -60,7 +67,10 @@ function useReportFormats(report: Report): ExportFormat[] {
 export function ReportExportSheet({
   report,
   ...props
-}: {report: Report} & Omit<ExportSheetProps, 'formats' | 'children'>) {
+}: {report: Report | DeferredReport} & Omit<
+  ExportSheetProps,
+  'formats' | 'children'
+>) {
   return (
     <ExportSheet {...props} formats={useReportFormats(report)}>
       {format => format.mimeType === MIME_TYPES.pdf && <PaperControl />}

@@ -1,5 +1,5 @@
 import {useIntl, type MessageDescriptor} from 'react-intl';
-import {getErrorMessage} from '../../domain/text/getErrorMessage';
+import {describeSaveError} from '../../helpers/describeSaveError';
 import {useShowToast} from '../../helpers/toast';
 import type {NamedFile} from '../../services/FileStore';
 import {useServices} from '../../services/useServices';
@@ -16,7 +16,7 @@ export function useFileDelivery() {
 
   function showFailure(message: MessageDescriptor, error: unknown) {
     showToast({
-      message: formatMessage(message, {reason: getErrorMessage(error)}),
+      message: formatMessage(message, {reason: describeSaveError(error)}),
       isError: true,
     });
   }

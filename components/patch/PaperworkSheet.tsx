@@ -6,6 +6,8 @@ import ToolOutlined from '@ant-design/icons-svg/es/asn/ToolOutlined';
 import {useState, type PropsWithChildren} from 'react';
 import {useIntl} from 'react-intl';
 import {createFaultList} from '../../domain/console/createFaultList';
+import {createPlottedPatch} from '../../domain/imports/createPlottedPatch';
+import type {ShowContents} from '../../domain/imports/ShowContents';
 import type {Patch} from '../../domain/patch/Patch';
 import type {Show} from '../../domain/patch/records';
 import {createEquipmentCount} from '../../domain/report/patch/equipmentCount';
@@ -14,10 +16,10 @@ import {
   createInstrumentSchedule,
   createPatchSheet,
 } from '../../domain/report/patch/fixtureReports';
-import type {Report} from '../../domain/report/Report';
+import type {PatchReportSource} from '../../domain/report/patch/summaries';
+import type {Task} from '../../domain/tasks/Task';
 import {commonMessages} from '../../helpers/messages';
-import {useAppDispatch, useAppSelector} from '../../store/hooks';
-import {getPlottedPatch} from '../../store/plots/thunks';
+import {useAppSelector} from '../../store/hooks';
 import {selectSettings} from '../../store/settings';
 import {RowGroup} from '../Card';
 import {ReportExportSheet} from '../export/ReportExportSheet';
@@ -43,11 +45,27 @@ const REPORT_KINDS = [
     icon: CalculatorOutlined,
     createReport: createEquipmentCount,
   },
+  {
+    name: 'faultList',
+    icon: ToolOutlined,
+    createReport: ({show, patch}: PatchReportSource) =>
+      createFaultList(show, patch.fixtures),
+  },
 ] as const;
+
+type ReportKind = (typeof REPORT_KINDS)[number];
+
+/** The patch sheet keeps the patched types, so that it can be imported again. */
+const PLOTTED_REPORT_NAMES: ReportKind['name'][] = [
+  'channelHookup',
+  'instrumentSchedule',
+  'equipmentCount',
+];
 
 interface PaperworkSheetProps extends PropsWithChildren {
   show: Show;
   patch: Patch;
+  getContents: () => ShowContents;
   onClose: () => void;
 }
 
@@ -55,59 +73,61 @@ interface PaperworkSheetProps extends PropsWithChildren {
 export function PaperworkSheet({
   show,
   patch,
+  getContents,
   onClose,
   children,
 }: PaperworkSheetProps) {
   const {formatMessage} = useIntl();
-  const dispatch = useAppDispatch();
   const {lengthUnit} = useAppSelector(selectSettings);
-  const [report, setReport] = useState<Report | null>(null);
+  const [chosenKind, setChosenKind] = useState<ReportKind | null>(null);
 
-  const weightUnit = lengthUnit === 'feet' ? 'lb' : 'kg';
+  async function buildReport({name, createReport}: ReportKind, task: Task) {
+    const reportPatch = PLOTTED_REPORT_NAMES.includes(name)
+      ? await createPlottedPatch(patch, getContents(), task)
+      : patch;
+    const weightUnit = lengthUnit === 'feet' ? 'lb' : 'kg';
+    await task.yieldIfDue();
+    return createReport({show, patch: reportPatch, weightUnit}, task);
+  }
 
-  /** The patch sheet keeps the patched types, so that it can be imported again. */
-  const getReportPatch = (name: (typeof REPORT_KINDS)[number]['name']) =>
-    name === 'patchSheet' ? patch : dispatch(getPlottedPatch(patch));
-
-  if (report) {
+  if (chosenKind) {
+    const title = formatMessage(patchMessages[chosenKind.name]);
     return (
       <ReportExportSheet
-        title={report.title}
-        report={report}
+        title={title}
+        report={{
+          title,
+          subject: show.name,
+          createReport: task => buildReport(chosenKind, task),
+        }}
         category={formatMessage(patchMessages.paperworkCategory)}
         onClose={onClose}
       />
     );
   }
+
+  const hasFaults = patch.fixtures.some(
+    ({entry}) => entry.fixtureCheckStatus === 'fault',
+  );
+  const kinds = REPORT_KINDS.filter(
+    ({name}) => hasFaults || name !== 'faultList',
+  );
   return (
     <Sheet title={formatMessage(commonMessages.export)} onClose={onClose}>
       <Section title={formatMessage(patchMessages.paperwork)}>
         <RowGroup>
-          {REPORT_KINDS.map(({name, icon, createReport}) => (
+          {kinds.map(kind => (
             <Row
-              key={name}
+              key={kind.name}
               hasChevron
-              icon={icon}
-              title={formatMessage(patchMessages[name])}
-              subtitle={formatMessage(patchMessages[`${name}.description`])}
-              onPress={() =>
-                setReport(
-                  createReport({show, patch: getReportPatch(name), weightUnit}),
-                )
-              }
+              icon={kind.icon}
+              title={formatMessage(patchMessages[kind.name])}
+              subtitle={formatMessage(
+                patchMessages[`${kind.name}.description`],
+              )}
+              onPress={() => setChosenKind(kind)}
             />
           ))}
-          {patch.fixtures.some(
-            ({entry}) => entry.fixtureCheckStatus === 'fault',
-          ) && (
-            <Row
-              hasChevron
-              icon={ToolOutlined}
-              title={formatMessage(patchMessages.faultList)}
-              subtitle={formatMessage(patchMessages['faultList.description'])}
-              onPress={() => setReport(createFaultList(show, patch.fixtures))}
-            />
-          )}
         </RowGroup>
       </Section>
       {children}

@@ -10,5 +10,7 @@ export const showMessages = defineScopedMessages('showActions', {
   designer: 'Designer',
   revision: 'Revision',
   copyName: '{name} copy',
+  duplicating: 'Duplicating the show',
+  duplicateFailed: 'Couldn’t duplicate the show',
   duplicated: 'Created “{name}”',
 });

@@ -6,17 +6,20 @@ import InfoCircleOutlined from '@ant-design/icons-svg/es/asn/InfoCircleOutlined'
 import compact from 'lodash-es/compact';
 import {useState} from 'react';
 import {useIntl} from 'react-intl';
+import {createUniqueName} from '../../domain/files/uniqueNames';
 import type {Show} from '../../domain/patch/records';
 import {commonMessages} from '../../helpers/messages';
 import {useShowToast} from '../../helpers/toast';
 import {useEntitlementGuard} from '../../helpers/useEntitlementGuard';
+import {useTask} from '../../helpers/useTask';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {duplicateShow} from '../../store/imports/duplicateShow';
-import {selectCurrentShow} from '../../store/records/selectors';
+import {selectCurrentShow, selectRecords} from '../../store/records/selectors';
 import {deleteRecords, updateRecord} from '../../store/records/thunks';
 import {settingsChanged} from '../../store/settings';
 import {NameSheet} from '../forms/NameSheet';
 import type {Action} from '../sheets/ActionSheet';
+import {TaskSheet} from '../sheets/TaskSheet';
 import {ShowDetailsSheet} from './ShowDetailsSheet';
 import {showMessages} from './showMessages';
 
@@ -27,6 +30,8 @@ export function useShowActions(onDeleted?: () => void) {
   const showToast = useShowToast();
   const guardAction = useEntitlementGuard();
   const currentShow = useAppSelector(selectCurrentShow);
+  const shows = useAppSelector(state => selectRecords(state, 'shows'));
+  const runner = useTask();
   const [form, setForm] = useState<{
     kind: 'name' | 'details';
     show: Show;
@@ -38,10 +43,16 @@ export function useShowActions(onDeleted?: () => void) {
     showToast({message: formatMessage(showMessages.madeCurrent, {name})});
   }
 
-  function copyShow(show: Show) {
-    const name = formatMessage(showMessages.copyName, {name: show.name});
-    dispatch(duplicateShow(show.id, name));
-    showToast({message: formatMessage(showMessages.duplicated, {name})});
+  async function saveDuplicate(show: Show) {
+    const name = createUniqueName(
+      formatMessage(showMessages.copyName, {name: show.name}),
+      shows,
+    );
+    if (
+      await runner.run(task => dispatch(duplicateShow(show.id, name, task)))
+    ) {
+      showToast({message: formatMessage(showMessages.duplicated, {name})});
+    }
   }
 
   function deleteShow(show: Show) {
@@ -75,7 +86,7 @@ export function useShowActions(onDeleted?: () => void) {
       {
         label: formatMessage(commonMessages.duplicate),
         icon: CopyOutlined,
-        onPress: guardAction(() => copyShow(show)),
+        onPress: guardAction(() => saveDuplicate(show)),
       },
       {
         label: formatMessage(commonMessages.delete),
@@ -85,16 +96,28 @@ export function useShowActions(onDeleted?: () => void) {
       },
     ]);
 
-  const sheet =
-    form?.kind === 'name' ? (
-      <NameSheet
-        title={formatMessage(commonMessages.rename)}
-        initialName={form.show.name}
-        onSubmit={name => dispatch(updateRecord('shows', form.show.id, {name}))}
-        onClose={closeForm}
+  const sheet = (
+    <>
+      {form?.kind === 'name' && (
+        <NameSheet
+          title={formatMessage(commonMessages.rename)}
+          initialName={form.show.name}
+          onSubmit={name =>
+            dispatch(updateRecord('shows', form.show.id, {name}))
+          }
+          onClose={closeForm}
+        />
+      )}
+      {form?.kind === 'details' && (
+        <ShowDetailsSheet show={form.show} onClose={closeForm} />
+      )}
+      <TaskSheet
+        runner={runner}
+        title={formatMessage(showMessages.duplicating)}
+        failureTitle={formatMessage(showMessages.duplicateFailed)}
       />
-    ) : (
-      form && <ShowDetailsSheet show={form.show} onClose={closeForm} />
-    );
+    </>
+  );
+
   return {listActions, sheet};
 }

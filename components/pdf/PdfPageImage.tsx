@@ -22,7 +22,7 @@ interface PdfPageImageProps {
 
 function createScript(pageNumber: number, maxSidePx: number): string {
   return `
-async function showDocument(pdf) {
+async function sendPageImage(pdf) {
   const page = await pdf.getPage(${pageNumber});
   const size = page.getViewport({scale: 1});
   const canvas = await renderCanvas(page, ${maxSidePx} / Math.max(size.width, size.height));
@@ -33,6 +33,7 @@ async function showDocument(pdf) {
     result: {base64: dataUrl.split(',')[1], width: canvas.width, height: canvas.height, pageCount: pdf.numPages},
   });
 }
+loadDocument(sendPageImage);
 `;
 }
 

@@ -20,8 +20,8 @@ export type AppReply =
 export interface PageContent {
   css: string;
   /**
-   * Runs in the web view. It defines `async function showDocument(pdf)`, and may
-   * call renderCanvas, sendMessage and reportFailure.
+   * Runs in the web view. It passes the function that shows the document to
+   * loadDocument, and may call renderCanvas, sendMessage and reportFailure.
    */
   script: string;
 }
@@ -65,16 +65,18 @@ async function openDocument(sizeBytes) {
   }).promise;
 }
 
-addEventListener('message', ({data}) => {
-  const reply = JSON.parse(data);
-  if (reply.kind === 'size') {
-    openDocument(reply.sizeBytes).then(showDocument).catch(reportFailure);
-  } else {
-    const bytes = Uint8Array.from(atob(reply.base64), text => text.charCodeAt(0));
-    transport.onDataRange(reply.offset, bytes);
-  }
-});
-sendMessage({kind: 'getSize'});
+function loadDocument(onDocument) {
+  addEventListener('message', ({data}) => {
+    const reply = JSON.parse(data);
+    if (reply.kind === 'size') {
+      openDocument(reply.sizeBytes).then(onDocument).catch(reportFailure);
+    } else {
+      const bytes = Uint8Array.from(atob(reply.base64), text => text.charCodeAt(0));
+      transport.onDataRange(reply.offset, bytes);
+    }
+  });
+  sendMessage({kind: 'getSize'});
+}
 `;
 
 /**
@@ -94,6 +96,6 @@ export function createPdfJsPage(
 <script>${BRIDGE_SCRIPT}</script>
 <script type="module">${pdfJs.worker}</script>
 <script type="module">${pdfJs.library}</script>
-<script type="module">${script}${LOADER_SCRIPT}</script>
+<script type="module">${LOADER_SCRIPT}${script}</script>
 </body></html>`;
 }

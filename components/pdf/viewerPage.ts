@@ -39,7 +39,7 @@ function getFirstVisiblePageNumber() {
   return index === -1 ? sections.length : index + 1;
 }
 
-async function showDocument(pdf) {
+async function showPages(pdf) {
   const startRendering = section => renderSection(pdf, section).catch(reportFailure);
   const observer = new IntersectionObserver(entries => {
     for (const {target, isIntersecting} of entries) {
@@ -72,5 +72,6 @@ async function showDocument(pdf) {
     zoomTimer = setTimeout(() => nearbySections.forEach(startRendering), ZOOM_DEBOUNCE_MS);
   });
 }
+loadDocument(showPages);
 `,
 };

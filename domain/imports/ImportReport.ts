@@ -11,7 +11,11 @@ import type {Task} from '../tasks/Task';
 import type {ImportedShow} from './ShowContents';
 
 export type FindingKind =
-  PatchWarning['kind'] | TypeIssue | 'partlyPatched' | 'unpatched';
+  | PatchWarning['kind']
+  | TypeIssue
+  | 'ambiguousFootprint'
+  | 'partlyPatched'
+  | 'unpatched';
 
 /** One reason why imported fixtures need attention. */
 export interface Finding {
@@ -28,6 +32,7 @@ const FINDING_KINDS: FindingKind[] = [
   'missingType',
   'unmatchedMode',
   'placeholder',
+  'ambiguousFootprint',
   'partlyPatched',
   'unpatched',
 ];
@@ -46,6 +51,8 @@ function hasFinding(
           .get(entry.id)
           ?.some(warning => warning.kind === kind) ?? false
       );
+    case 'ambiguousFootprint':
+      return mode?.strictFootprint !== undefined;
     case 'partlyPatched':
       return (
         entry.addresses.length > 0 &&
@@ -63,7 +70,9 @@ function createFinding(patch: Patch, kind: FindingKind): Finding {
     hasFinding(patch, fixture, kind),
   );
   const names = fixtures.map(fixture =>
-    fixture.typeIssue === kind ? getTypeName(fixture) : getShortName(fixture),
+    fixture.typeIssue === kind || kind === 'ambiguousFootprint'
+      ? getTypeName(fixture)
+      : getShortName(fixture),
   );
   return {
     kind,

@@ -1,5 +1,4 @@
 import {copyConsoleRecords} from '../console/copyConsoleRecords';
-import type {PatchEntry} from '../patch/records';
 import {copyPlots, type PlotIdMaps} from '../plot/copyPlots';
 import {createRecordFields} from '../records/StoredRecord';
 import {mapInSteps} from '../tasks/mapInSteps';
@@ -9,11 +8,15 @@ import type {OwnedRecords} from './ShowContents';
 /** Replacement ids of shared records. An id that a map lacks is kept. */
 type SharedIdMaps = Pick<PlotIdMaps, 'fixtureTypeIds' | 'customSymbolIds'>;
 
-function createShowCopier(records: OwnedRecords, sharedIdMaps: SharedIdMaps) {
+/** Gives a show and its records new ids, and remaps every reference between them. */
+export async function copyShow(
+  records: OwnedRecords,
+  task: Task,
+  sharedIdMaps: SharedIdMaps = {},
+): Promise<OwnedRecords> {
   const show = {...records.show, ...createRecordFields()};
   const patchEntryIds = new Map<string, string>();
-
-  function copyEntry(entry: PatchEntry): PatchEntry {
+  const patchEntries = await mapInSteps(records.patchEntries, task, entry => {
     const copy = {
       ...entry,
       ...createRecordFields(),
@@ -24,39 +27,14 @@ function createShowCopier(records: OwnedRecords, sharedIdMaps: SharedIdMaps) {
     };
     patchEntryIds.set(entry.id, copy.id);
     return copy;
-  }
-
-  /** Copies the records that refer to patchEntries, the results of copyEntry. */
-  function finishCopy(patchEntries: PatchEntry[]): OwnedRecords {
-    return {
-      show,
-      patchEntries,
-      ...copyConsoleRecords(records, show.id, patchEntryIds),
-      plots: copyPlots(records.plots, {
-        ...sharedIdMaps,
-        showId: show.id,
-        patchEntryIds,
-      }),
-    };
-  }
-
-  return {copyEntry, finishCopy};
-}
-
-/** Gives a show and its records new ids, and remaps every reference between them. */
-export function copyShow(records: OwnedRecords): OwnedRecords {
-  const {copyEntry, finishCopy} = createShowCopier(records, {});
-  return finishCopy(records.patchEntries.map(copyEntry));
-}
-
-/** As copyShow, and also remaps the references to shared records. */
-export async function copyShowInSteps(
-  records: OwnedRecords,
-  sharedIdMaps: SharedIdMaps,
-  task: Task,
-): Promise<OwnedRecords> {
-  const {copyEntry, finishCopy} = createShowCopier(records, sharedIdMaps);
-  const patchEntries = await mapInSteps(records.patchEntries, task, copyEntry);
+  });
   await task.yieldIfDue();
-  return finishCopy(patchEntries);
+  const consoleRecords = copyConsoleRecords(records, show.id, patchEntryIds);
+  await task.yieldIfDue();
+  const plots = copyPlots(records.plots, {
+    ...sharedIdMaps,
+    showId: show.id,
+    patchEntryIds,
+  });
+  return {show, patchEntries, ...consoleRecords, plots};
 }

@@ -3,7 +3,7 @@ import {searchFixtures} from './filterFixtures';
 import type {PatchFixture} from './PatchFixture';
 import {sortFixtures} from './sortFixtures';
 
-const listNumbers = (fixtures: PatchFixture[]) =>
+const listNumbers = (fixtures: readonly PatchFixture[]) =>
   fixtures.map(({entry}) => entry.fixtureNumber);
 
 test.each([
@@ -53,3 +53,16 @@ test('keeps unpatched fixtures last in descending order of address', () => {
     listNumbers(sortFixtures(fixtures, {key: 'address', isDescending: true})),
   ).toEqual(['3', '2', '4', '1']);
 });
+
+test.each(['2-3, 5', '2 thru 3 + 5'])(
+  '%p finds a list of fixture numbers',
+  query => {
+    const patch = buildPatch('', '', '', '', '', ['', {fixtureNumber: '235'}]);
+
+    expect(
+      searchFixtures(patch.fixtures, query).map(
+        ({entry}) => entry.fixtureNumber,
+      ),
+    ).toEqual(['2', '3', '5']);
+  },
+);

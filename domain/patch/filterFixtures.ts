@@ -1,4 +1,5 @@
 import partition from 'lodash-es/partition';
+import {parseNumberRanges} from '../text/parseNumberRanges';
 import {createSearchKey, splitSearchTerms} from '../text/search';
 import {parseAddress} from './address';
 import type {Patch} from './Patch';
@@ -6,7 +7,7 @@ import {getTypeName, type PatchFixture} from './PatchFixture';
 import type {FixtureCheckStatus} from './records';
 import {findSlotOwners} from './slotOwners';
 
-const INTEGER_PATTERN = /^\s*\d+\s*$/;
+const INTEGER_PATTERN = /^\d+$/;
 
 /** A number is a universe. */
 export type PatchScope = 'all' | 'warnings' | 'unpatched' | number;
@@ -76,35 +77,61 @@ function getSearchKey(fixture: PatchFixture): string {
   return searchKey;
 }
 
-/**
- * A query such as 2/40 finds the fixtures on that slot. Any other query matches
- * words in any order, and lists the fixtures with exactly that number first.
- */
-export function searchFixtures(
+/** Returns a test for a query that is an address or a list of fixture numbers, or else null. */
+function createNumericMatcher(
   fixtures: readonly PatchFixture[],
   query: string,
-): PatchFixture[] {
-  const address = INTEGER_PATTERN.test(query) ? null : parseAddress(query);
+): ((fixture: PatchFixture) => boolean) | null {
+  if (INTEGER_PATTERN.test(query)) {
+    return null;
+  }
+  const address = parseAddress(query);
   if (address) {
     const owners = new Set(
       findSlotOwners(fixtures, address).map(({fixture}) => fixture),
     );
-    // A fixture number or a circuit can look like an address.
+    return fixture => owners.has(fixture);
+  }
+  const ranges = parseNumberRanges(query);
+  return (
+    ranges &&
+    (({entry}) => {
+      const number = parseInt(entry.fixtureNumber, 10);
+      return ranges.some(([min, max]) => min <= number && number <= max);
+    })
+  );
+}
+
+/**
+ * 2/40 finds the fixtures on that slot, and 1-12 those with these numbers. Any other
+ * query matches words in any order, and lists the fixtures with exactly that number first.
+ */
+export function searchFixtures(
+  fixtures: readonly PatchFixture[],
+  query: string,
+): readonly PatchFixture[] {
+  const text = query.trim();
+  if (text === '') {
+    return fixtures;
+  }
+  const matchesNumbers = createNumericMatcher(fixtures, text);
+  if (matchesNumbers) {
+    // A fixture number or a circuit can look like an address or a range.
     return fixtures.filter(
       fixture =>
-        owners.has(fixture) ||
-        [fixture.entry.fixtureNumber, fixture.entry.circuit].includes(
-          query.trim(),
-        ),
+        matchesNumbers(fixture) ||
+        fixture.entry.fixtureNumber === text ||
+        fixture.entry.circuit === text,
     );
   }
-  const terms = splitSearchTerms(query);
-  const matches = fixtures.filter(fixture =>
-    terms.every(term => getSearchKey(fixture).includes(term)),
+  const matches = splitSearchTerms(text).reduce(
+    (candidates, term) =>
+      candidates.filter(fixture => getSearchKey(fixture).includes(term)),
+    fixtures,
   );
-  const number = query.trim();
-  return partition(
+  const [exactMatches, otherMatches] = partition(
     matches,
-    ({entry}) => number !== '' && entry.fixtureNumber === number,
-  ).flat();
+    ({entry}) => entry.fixtureNumber === text,
+  );
+  return exactMatches.concat(otherMatches);
 }

@@ -12,9 +12,9 @@ export function sumFixtures(
   fixtures: readonly PatchFixture[],
   field: 'weightKg' | 'powerWatts',
 ): Total {
-  const values = fixtures.flatMap(
-    ({fixtureType}) => fixtureType?.[field] ?? [],
-  );
+  const values = fixtures
+    .map(({fixtureType}) => fixtureType?.[field] ?? null)
+    .filter(value => value !== null);
   return {
     value: values.length > 0 ? sum(values) : null,
     unknownCount: fixtures.length - values.length,

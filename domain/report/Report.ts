@@ -1,3 +1,6 @@
+import {mapInSteps} from '../tasks/mapInSteps';
+import type {Task} from '../tasks/Task';
+
 /** Null is an unknown or absent value, and stays an empty cell. */
 export type ReportCell = string | number | null;
 
@@ -42,22 +45,32 @@ export interface Report {
   notes?: string[];
 }
 
+/** A report that is too long to build in one step. */
+export interface DeferredReport extends Pick<Report, 'title' | 'subject'> {
+  createReport(task: Task): Promise<Report>;
+}
+
 /** Returns report with only the columns that satisfy predicate. */
-export function filterColumns(
+export async function filterColumns(
   report: Report,
+  task: Task,
   predicate: (column: ReportColumn, index: number) => boolean,
-): Report {
-  const isKept = report.columns.map(predicate);
+): Promise<Report> {
+  const indexes = report.columns.flatMap((column, index) =>
+    predicate(column, index) ? index : [],
+  );
+  const sections: ReportSection[] = [];
+  for (const section of report.sections) {
+    const rows = await mapInSteps(section.rows, task, ({cells, warning}) => ({
+      cells: indexes.map(index => cells[index]),
+      warning,
+    }));
+    sections.push({...section, rows});
+  }
   return {
     ...report,
-    columns: report.columns.filter((_, index) => isKept[index]),
-    sections: report.sections.map(section => ({
-      ...section,
-      rows: section.rows.map(row => ({
-        ...row,
-        cells: row.cells.filter((_, index) => isKept[index]),
-      })),
-    })),
+    columns: indexes.map(index => report.columns[index]),
+    sections,
   };
 }
 
@@ -66,8 +79,15 @@ export function listRows(report: Report): ReportRow[] {
 }
 
 /** Returns one heading row and the data rows, with no group or total rows. */
-export function getSpreadsheetRows(report: Report): ReportCell[][] {
-  const table = filterColumns(report, column => column.medium !== 'print');
+export async function getSpreadsheetRows(
+  report: Report,
+  task: Task,
+): Promise<ReportCell[][]> {
+  const table = await filterColumns(
+    report,
+    task,
+    column => column.medium !== 'print',
+  );
   return [
     table.columns.map(column => column.heading),
     ...listRows(table).map(row => row.cells),

@@ -13,6 +13,8 @@ export interface ChannelInstance {
   dmxBreak: number;
   offsets: number[];
   cell: string;
+  /** Set when the channel names a geometry outside the mode's tree. */
+  isOutsideTree?: true;
 }
 
 function parsePositiveInteger(text: string | undefined): number | null {
@@ -121,6 +123,9 @@ export function instantiateChannels(
   );
   return [
     ...instances,
-    ...outsideChannels.map(channel => createInstance(channel, [])),
+    ...outsideChannels.map(channel => ({
+      ...createInstance(channel, []),
+      isOutsideTree: true as const,
+    })),
   ];
 }

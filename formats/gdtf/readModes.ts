@@ -1,4 +1,5 @@
 import sortBy from 'lodash-es/sortBy';
+import sumBy from 'lodash-es/sumBy';
 import type {
   ChannelDefinition,
   FixtureMode,
@@ -46,6 +47,21 @@ function computeBreaks(instances: ChannelInstance[]): ModeBreak[] {
     }
   }
   return sortBy([...breaks.values()], ({dmxBreak}) => dmxBreak);
+}
+
+function computeFootprints(
+  instances: ChannelInstance[],
+): Pick<FixtureMode, 'breaks' | 'strictFootprint'> {
+  const breaks = computeBreaks(instances);
+  const treeInstances = instances.filter(({isOutsideTree}) => !isOutsideTree);
+  const treeBreaks =
+    treeInstances.length < instances.length
+      ? computeBreaks(treeInstances)
+      : breaks;
+  const strictFootprint = sumBy(treeBreaks, 'footprint');
+  return strictFootprint < sumBy(breaks, 'footprint')
+    ? {breaks, strictFootprint}
+    : {breaks};
 }
 
 /** Orders channels by slot, with the virtual ones that control something at the end. */
@@ -104,7 +120,7 @@ export async function readModes(
     }
     modes.push({
       name: modeElement.attributes.Name ?? '',
-      breaks: computeBreaks(instances),
+      ...computeFootprints(instances),
       channels,
     });
     task.reportProgress(modes.length / modeElements.length);

@@ -1,5 +1,5 @@
 import type {FixturePlacement} from '../../domain/patch/records';
-import type {Matrix} from './matrix';
+import {composeMatrices, IDENTITY_MATRIX, type Matrix} from './matrix';
 import type {SceneFixture} from './readScene';
 
 const MILLIMETERS_PER_METER = 1000;
@@ -11,6 +11,10 @@ function roundValue(value: number): number {
   return Math.round(value * ROUNDING_FACTOR) / ROUNDING_FACTOR || 0;
 }
 
+function getRotationDeg([xAxis]: Matrix['axes']): number {
+  return roundValue(Math.atan2(xAxis[1], xAxis[0]) / RADIANS_PER_DEGREE);
+}
+
 export function createPlacement({
   uuid,
   matrix,
@@ -20,10 +24,7 @@ export function createPlacement({
     roundValue(value / MILLIMETERS_PER_METER),
   );
   const axes = matrix.axes.map(axis => axis.map(roundValue));
-  const [xAxis] = axes;
-  const rotationDeg = roundValue(
-    Math.atan2(xAxis[1], xAxis[0]) / RADIANS_PER_DEGREE,
-  );
+  const rotationDeg = getRotationDeg(axes);
   return {
     xMeters,
     yMeters,
@@ -34,12 +35,15 @@ export function createPlacement({
   };
 }
 
+/** An imported fixture keeps its tilt, and turns about Z to placement.rotationDeg. */
 export function createPlacementMatrix(placement: FixturePlacement): Matrix {
   const {xMeters, yMeters, zMeters, rotationDeg, source} = placement;
-  const cosine = Math.cos(rotationDeg * RADIANS_PER_DEGREE);
-  const sine = Math.sin(rotationDeg * RADIANS_PER_DEGREE);
-  return {
-    axes: source?.axes ?? [
+  const axes = source?.axes ?? IDENTITY_MATRIX.axes;
+  const angleRad = (rotationDeg - getRotationDeg(axes)) * RADIANS_PER_DEGREE;
+  const cosine = roundValue(Math.cos(angleRad));
+  const sine = roundValue(Math.sin(angleRad));
+  const transform = {
+    axes: [
       [cosine, sine, 0],
       [-sine, cosine, 0],
       [0, 0, 1],
@@ -48,4 +52,5 @@ export function createPlacementMatrix(placement: FixturePlacement): Matrix {
       value => value * MILLIMETERS_PER_METER,
     ),
   };
+  return composeMatrices(transform, {axes, origin: IDENTITY_MATRIX.origin});
 }

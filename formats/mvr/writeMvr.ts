@@ -8,6 +8,7 @@ import {writeArchive, type ArchiveSource} from '../archive/writeArchive';
 import {getGdtfStem} from '../gdtf/getGdtfStem';
 import {writeGdtf} from '../gdtf/writeGdtf';
 import {formatXmlInSteps} from '../xml/writeXml';
+import {createPlacementFinder} from './plotPlacements';
 import {SCENE_ENTRY_NAME} from './readScene';
 import {createSceneElement} from './writeScene';
 
@@ -31,7 +32,7 @@ export async function writeMvr(
   {contents, appVersion}: {contents: ShowContents; appVersion: string},
   task: Task,
 ): Promise<void> {
-  const {show, patchEntries, fixtureTypes} = contents;
+  const {show, patchEntries, fixtureTypes, plots} = contents;
   const patchedTypeIds = new Set(
     patchEntries.map(entry => entry.fixtureTypeId),
   );
@@ -50,6 +51,7 @@ export async function writeMvr(
       showId: show.id,
       patchEntries,
       providerVersion: appVersion,
+      getPlacement: createPlacementFinder(plots, patchEntries),
       getGdtfSpec: ({fixtureTypeId, missingTypeName}) =>
         sourcesByTypeId.get(fixtureTypeId)?.name ??
         (missingTypeName && `${missingTypeName}.gdtf`),

@@ -1,7 +1,7 @@
 import groupBy from 'lodash-es/groupBy';
 import uniq from 'lodash-es/uniq';
 import {getAbsoluteAddress} from '../../domain/patch/address';
-import type {PatchEntry} from '../../domain/patch/records';
+import type {FixturePlacement, PatchEntry} from '../../domain/patch/records';
 import {deriveId} from '../../domain/records/deriveId';
 import {mapInSteps} from '../../domain/tasks/mapInSteps';
 import type {Task} from '../../domain/tasks/Task';
@@ -9,9 +9,10 @@ import {createElement} from '../xml/writeXml';
 import type {XmlElement} from '../xml/XmlElement';
 import {formatMatrix, IDENTITY_MATRIX} from './matrix';
 import {createPlacementMatrix} from './placement';
+import {DEFAULT_LAYER_NAME} from './plotPlacements';
 
 const PROVIDER_NAME = 'Trimheight';
-const DEFAULT_LAYER_NAME = 'Fixtures';
+
 /** MVR forbids the UUID of all zeros. */
 const UUID_PATTERN = /^(?![0-]+$)[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
 
@@ -20,6 +21,7 @@ interface Scene {
   patchEntries: readonly PatchEntry[];
   providerVersion: string;
   getGdtfSpec(entry: PatchEntry): string;
+  getPlacement(entry: PatchEntry): FixturePlacement | null;
 }
 
 /** The schema allows only an integer, where 0 means none. */
@@ -44,9 +46,9 @@ function createUuidAssigner() {
 
 function createFixtureElement(
   entry: PatchEntry,
+  placement: FixturePlacement | null,
   links: {uuid: string; gdtfSpec: string; positionUuid: string | undefined},
 ): XmlElement {
-  const {placement} = entry;
   const texts = {
     Matrix: formatMatrix(
       placement ? createPlacementMatrix(placement) : IDENTITY_MATRIX,
@@ -89,7 +91,7 @@ export async function createSceneElement(
   const assignUuid = createUuidAssigner();
   const fixtures = await mapInSteps(patchEntries, task, entry => ({
     layerName: entry.placement?.layerName ?? DEFAULT_LAYER_NAME,
-    element: createFixtureElement(entry, {
+    element: createFixtureElement(entry, scene.getPlacement(entry), {
       uuid: assignUuid(entry),
       gdtfSpec: scene.getGdtfSpec(entry),
       positionUuid: positionUuids.get(entry.positionName),

@@ -288,9 +288,9 @@ test('reads the app’s own patch sheet back to an equal patch', async () => {
     [GENERIC_FIXTURES.rgbw.id]: GENERIC_FIXTURES.rgbw,
   });
 
-  const contents = await importList(
-    writeReportCsv(createPatchSheet({show, patch, weightUnit: 'kg'})),
-  );
+  const task = createTask();
+  const report = await createPatchSheet({show, patch, weightUnit: 'kg'}, task);
+  const contents = await importList(await writeReportCsv(report, task));
 
   expect(contents.patchEntries).toMatchObject(fields);
 });

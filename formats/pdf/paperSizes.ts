@@ -1,6 +1,3 @@
-export const POINTS_PER_INCH = 72;
-export const POINTS_PER_MILLIMETER = POINTS_PER_INCH / 25.4;
-
 /** Portrait width and height, in points. */
 const PAPER_SIZES = {
   A4: [595.28, 841.89],

@@ -13,15 +13,18 @@ import {writeReportPdf} from './writeReportPdf';
 
 const PRINT_TIME_MS = new Date(2026, 2, 5, 19, 30).getTime();
 
-function writePdf(
+async function writePdf(
   specs: EntrySpec[],
   {createReport = createPatchSheet, task = createTask()} = {},
 ) {
-  const report = createReport({
-    show: TEST_SHOW,
-    patch: buildPatch(...specs),
-    weightUnit: 'kg',
-  });
+  const report = await createReport(
+    {
+      show: TEST_SHOW,
+      patch: buildPatch(...specs),
+      weightUnit: 'kg',
+    },
+    task,
+  );
   return writeReportPdf(report, {
     paperName: 'Letter',
     timeMs: PRINT_TIME_MS,

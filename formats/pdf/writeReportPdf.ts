@@ -17,10 +17,11 @@ interface ReportPdfOptions {
 }
 
 /** Leaves out the columns that are empty in every row. */
-function keepPrintedColumns(report: Report): Report {
+function keepPrintedColumns(report: Report, task: Task): Promise<Report> {
   const rows = listRows(report);
   return filterColumns(
     report,
+    task,
     (column, index) =>
       column.medium !== 'spreadsheet' &&
       (rows.length === 0 ||
@@ -32,7 +33,7 @@ export async function writeReportPdf(
   fullReport: Report,
   {paperName, timeMs, task}: ReportPdfOptions,
 ): Promise<PdfFile> {
-  const report = keepPrintedColumns(fullReport);
+  const report = await keepPrintedColumns(fullReport, task);
   const caption = [report.subject, report.title].filter(Boolean).join(' · ');
   const pdf = await createPdf(caption);
   const layout = await layOutTable(report, {pdf, paperName, task});

@@ -59,6 +59,7 @@ const modeSchema: v.GenericSchema<FixtureMode> = v.object({
       followerIndexes: v.optional(v.array(indexSchema)),
     }),
   ),
+  strictFootprint: v.optional(indexSchema),
 });
 
 const fieldsSchema: v.GenericSchema<FixtureType> = v.object({

@@ -41,7 +41,7 @@ export async function writeReportXlsx(
   report: Report,
   task: Task,
 ): Promise<void> {
-  const rows = getSpreadsheetRows(report);
+  const rows = await getSpreadsheetRows(report, task);
   const {sheetXml, stringsXml} = await formatSheetParts(
     rows,
     createSubtask(task, 0, CELL_FRACTION),

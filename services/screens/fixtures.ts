@@ -4,7 +4,10 @@ export interface FixturesScreenProps {
   Fixtures: NoProps;
   FixtureDetail: {fixtureTypeId: string};
   GdtfAccount: NoProps;
-  ShareFixture: {libraryFixtureId: string};
+  /** With isPicking, a download closes the screen instead of opening the new type. */
+  ShareFixture: {libraryFixtureId: string; isPicking?: boolean};
+  /** Opened from the fixture picker, to which it returns after a download. */
+  ShareSearch: {initialQuery: string};
   /** Creates a type, or edits or copies one mode of fixtureTypeId. */
   CustomFixture: {fixtureTypeId?: string; modeIndex?: number; isCopy?: boolean};
 }

@@ -1,5 +1,5 @@
 import {createStoredPath, getExtension} from '../../domain/files/paths';
-import {copyShowInSteps} from '../../domain/imports/copyShow';
+import {copyShow} from '../../domain/imports/copyShow';
 import {mergeSharedRecords} from '../../domain/imports/mergeSharedRecords';
 import type {ShowContents} from '../../domain/imports/ShowContents';
 import type {Show} from '../../domain/patch/records';
@@ -40,10 +40,10 @@ export function addImportedShow(
 ): AppThunk<Promise<Show>> {
   return async (dispatch, getState, {clock, fileStore}) => {
     const shared = mergeSharedRecords(contents, getState().records.tables);
-    const {show, plots, ...ownedTables} = await copyShowInSteps(
+    const {show, plots, ...ownedTables} = await copyShow(
       contents,
-      shared.idMaps,
       task,
+      shared.idMaps,
     );
     const {fixtureTypes} = shared.records;
 

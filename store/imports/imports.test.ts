@@ -91,7 +91,9 @@ describe('duplicating a show', () => {
     const {store, getContents} = await openDeviceWithShow();
     const original = getContents(SHOW_ID);
 
-    const copy = store.dispatch(duplicateShow(SHOW_ID, 'Hamlet copy'));
+    const copy = await store.dispatch(
+      duplicateShow(SHOW_ID, 'Hamlet copy', createTask()),
+    );
 
     expect(normalizeContents(getContents(copy.id))).toEqual(
       normalizeContents({
@@ -108,7 +110,10 @@ describe('duplicating a show', () => {
   test('editing the copy leaves the original unchanged', async () => {
     const {store, getContents} = await openDeviceWithShow();
     const original = getContents(SHOW_ID);
-    const copy = getContents(store.dispatch(duplicateShow(SHOW_ID, 'Copy')).id);
+    const {id} = await store.dispatch(
+      duplicateShow(SHOW_ID, 'Copy', createTask()),
+    );
+    const copy = getContents(id);
 
     store.dispatch(
       updateRecord('patchEntries', copy.patchEntries[0].id, {label: 'Edited'}),

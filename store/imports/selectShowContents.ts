@@ -1,8 +1,9 @@
-import sortBy from 'lodash-es/sortBy';
+import compact from 'lodash-es/compact';
 import type {
   OwnedRecords,
   ShowContents,
 } from '../../domain/imports/ShowContents';
+import {sortByInteger} from '../../domain/patch/sortByInteger';
 import {listPlotDependencies} from '../../domain/plot/copyPlots';
 import type {RecordTypes, TableName} from '../../domain/records/tables';
 import {selectShowRecords, selectTable} from '../records/selectors';
@@ -20,9 +21,9 @@ export function selectOwnedRecords(
   }
   return {
     show,
-    patchEntries: sortBy(
+    patchEntries: sortByInteger(
       selectShowRecords(state, 'patchEntries', showId),
-      'sortIndex',
+      entry => entry.sortIndex,
     ),
     palettes: selectShowRecords(state, 'palettes', showId),
     presets: selectShowRecords(state, 'presets', showId),
@@ -55,7 +56,7 @@ export function selectShowContents(
   return {
     ...owned,
     fixtureTypes: selectReferenced(state, 'fixtureTypes', [
-      ...owned.patchEntries.flatMap(entry => entry.fixtureTypeId ?? []),
+      ...compact(owned.patchEntries.map(entry => entry.fixtureTypeId)),
       ...fixtureTypeIds,
     ]),
     customSymbols: selectReferenced(state, 'customSymbols', customSymbolIds),

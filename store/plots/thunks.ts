@@ -1,7 +1,5 @@
-import sortBy from 'lodash-es/sortBy';
 import type {Patch} from '../../domain/patch/Patch';
 import {createShow, type PatchEntry} from '../../domain/patch/records';
-import {applyPlotProperties} from '../../domain/plot/applyPlotProperties';
 import {listPlotDependencies} from '../../domain/plot/copyPlots';
 import {
   listRepositionedEntries,
@@ -84,19 +82,4 @@ export function deleteUnusedSymbol(
     ).customSymbolIds.has(symbol.id)
       ? undefined
       : dispatch(deleteRecords({customSymbols: [symbol]}));
-}
-
-/** Returns patch as its show's plots draw it. Where two plots show one fixture, the one changed last wins. */
-export function getPlottedPatch(patch: Patch): AppThunk<Patch> {
-  return (_dispatch, getState) => {
-    const showId = patch.fixtures[0]?.entry.showId;
-    const plots = selectRecords(getState(), 'plots').filter(
-      plot => plot.showId === showId,
-    );
-    return applyPlotProperties(
-      patch,
-      sortBy(plots, plot => plot.updatedAt),
-      selectPlotContext(getState()),
-    );
-  };
 }

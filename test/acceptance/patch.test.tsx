@@ -1,3 +1,4 @@
+import {waitFor} from '@testing-library/react-native';
 import Papa from 'papaparse';
 import {fillField, getVisibleScreen, launchApp, press} from '../launchApp';
 import {buildShowRecords} from '../patchBuilders';
@@ -34,6 +35,7 @@ test('acceptance 11: the CSV has one row per patch entry, with universe and addr
   await press('CSV');
   await press('Share');
 
+  await waitFor(() => expect(services.sharing.sharedFiles).toHaveLength(1));
   const [file] = services.sharing.sharedFiles;
   const {data} = Papa.parse(Buffer.from(file.bytes).toString(), {
     header: true,

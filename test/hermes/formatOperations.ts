@@ -68,7 +68,10 @@ async function openShow() {
     fileStore,
     store,
     contents,
-    report: createPatchSheet({show: shows[0], patch, weightUnit: 'kg'}),
+    report: await createPatchSheet(
+      {show: shows[0], patch, weightUnit: 'kg'},
+      task,
+    ),
   };
 }
 
@@ -101,7 +104,7 @@ export const formatOperations = {
 
   async 'CSV and patch list'() {
     const table = await parseTable(
-      writeReportCsv((await openShow()).report),
+      await writeReportCsv((await openShow()).report, task),
       task,
     );
     return readListRows(table, recognizeColumns(table), task);

@@ -111,6 +111,7 @@ export const SCREEN_PROPS: ScreenProps = {
   ScoutViewer: {blockId: blocks[0].id},
   Settings: {},
   ShareFixture: {libraryFixtureId: 'unlisted'},
+  ShareSearch: {initialQuery: ''},
   Show: {showId},
   Shows: {},
   Subscription: {},

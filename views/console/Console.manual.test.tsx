@@ -1,3 +1,4 @@
+import {waitFor} from '@testing-library/react-native';
 import {strFromU8} from 'fflate';
 import {CONFIRM_DELAY_MS} from '../../components/output/DelayedSheetButtons';
 import {
@@ -162,6 +163,7 @@ describe('fixture check', () => {
 
     await pressEach('Export fault list', 'CSV', 'Share');
 
+    await waitFor(() => expect(services.sharing.sharedFiles).toHaveLength(1));
     const rows = strFromU8(services.sharing.sharedFiles[0].bytes)
       .trim()
       .split('\r\n');

@@ -33,7 +33,7 @@ export function FixtureDetails({
   const isInCurrentShow =
     useAppSelector(selectCurrentShow)?.id === entry.showId;
   const universe = isInCurrentShow ? entry.addresses[0]?.universe : undefined;
-  const facts = [
+  const properties = [
     {message: patchMessages.circuit, value: entry.circuit},
     {message: patchMessages.color, value: entry.color},
     {message: patchMessages.notes, value: entry.notes},
@@ -61,9 +61,9 @@ export function FixtureDetails({
 
   return (
     <>
-      {facts.length > 0 && (
+      {properties.length > 0 && (
         <RowGroup>
-          {facts.map(({message, value}) => (
+          {properties.map(({message, value}) => (
             <ValueRow
               key={message.id}
               label={formatMessage(message)}

@@ -12,7 +12,11 @@ export function EquipmentList({usages}: {usages: TypeUsage[]}) {
   const {formatMessage} = useIntl();
   const hiddenCount = usages.length - MAX_ROW_COUNT;
 
-  function describeType({entry, fixtureType, footprint}: PatchFixture): string {
+  function describeMakeAndMode({
+    entry,
+    fixtureType,
+    footprint,
+  }: PatchFixture): string {
     const footprintText =
       footprint === null
         ? formatMessage(messages.unknownFootprint)
@@ -38,7 +42,7 @@ export function EquipmentList({usages}: {usages: TypeUsage[]}) {
           <Row
             key={fixture.entry.id}
             title={getTypeName(fixture) || formatMessage(messages.noType)}
-            subtitle={describeType(fixture)}
+            subtitle={describeMakeAndMode(fixture)}
             value={formatMessage(messages.quantity, {count: fixtureCount})}
           />
         ))}

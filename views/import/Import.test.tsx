@@ -1,6 +1,12 @@
 import {waitFor} from '@testing-library/react-native';
 import {strFromU8, strToU8} from 'fflate';
+import {createMemoryFileStore} from '../../dev/stand-ins/core/MemoryFileStore';
+import {createShowContents} from '../../domain/imports/ShowContents';
 import {createShow} from '../../domain/patch/records';
+import {createSymbol} from '../../domain/plot/elements';
+import {createPlot} from '../../domain/plot/records';
+import {createTask} from '../../domain/tasks/Task';
+import {writeShowfile} from '../../formats/showfile/writeShowfile';
 import {selectCurrentShow, selectRecords} from '../../store/records/selectors';
 import {
   buildFixtureXml,
@@ -14,6 +20,7 @@ import {
   press,
   pressBack,
 } from '../../test/launchApp';
+import {buildEntries, TEST_SHOW, TEST_TYPES} from '../../test/patchBuilders';
 
 const RIG = buildMvr([
   buildFixtureXml({fixtureId: 101, addresses: [1]}),
@@ -195,4 +202,35 @@ describe('a patch list', () => {
 
     expect(await findText('2/6')).toBeVisible();
   });
+});
+
+test('the paperwork of a showfile follows the plots in that file', async () => {
+  const fileStore = createMemoryFileStore();
+  const symbol = createSymbol({
+    symbolId: 'fresnel',
+    patchEntryId: '1',
+    x: 0,
+    y: 0,
+    powerWatts: 1234,
+  });
+  const plot = createPlot({name: 'Stage', showId: TEST_SHOW.id});
+  const contents = createShowContents({
+    show: TEST_SHOW,
+    patchEntries: buildEntries(['1/1']),
+    fixtureTypes: [TEST_TYPES.spot],
+    plots: [{...plot, elements: [{...symbol, layerId: plot.layers[0].id}]}],
+  });
+  await writeShowfile(fileStore, 'tmp/show', contents, createTask());
+  const {services} = await openFile(
+    'Gala.stshow',
+    await fileStore.readFile('tmp/show'),
+  );
+
+  await press('Patch sheet only');
+  await press(/^Channel hookup/);
+  await press(/^CSV/);
+  await press('Share');
+
+  await waitFor(() => expect(services.sharing.sharedFiles).toHaveLength(1));
+  expect(strFromU8(services.sharing.sharedFiles[0].bytes)).toContain(',1234,');
 });

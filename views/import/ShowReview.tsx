@@ -86,6 +86,7 @@ export function ShowReview({fileName, report, onBack}: ShowReviewProps) {
         <PaperworkSheet
           show={show}
           patch={patch}
+          getContents={() => contents}
           onClose={() => setIsExporting(false)}
         />
       )}

@@ -105,6 +105,7 @@ export function TypeMatcher({groups, matches, onChange}: TypeMatcherProps) {
       />
       {editedKey !== null && (
         <FixturePicker
+          canAddTypes
           onPick={(fixtureType, mode) =>
             onChange(editedKey, {fixtureType, modeName: mode.name})
           }

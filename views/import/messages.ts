@@ -88,6 +88,8 @@ export const findingTitles = defineScopedMessages<FindingKind>(
       '{count, plural, one {# fixture has} other {# fixtures have}} an unknown mode',
     placeholder:
       '{count, plural, one {# fixture uses a placeholder} other {# fixtures use placeholders}}',
+    ambiguousFootprint:
+      '{count, plural, one {# fixture has} other {# fixtures have}} an uncertain footprint',
     partlyPatched:
       '{count, plural, one {# fixture is} other {# fixtures are}} partly patched',
     unpatched:
@@ -100,6 +102,8 @@ export const findingAdvice = defineScopedMessages<FindingKind>(
   {
     overlap: 'Readdress in the patch, unless it’s intended.',
     overflow: 'The patch offers an address that fits.',
+    ambiguousFootprint:
+      'Consoles disagree about this fixture file. Check the footprint in the manual.',
     partlyPatched:
       'The mode needs an address for each DMX break. Add the rest in the patch.',
     missingType: 'Replace the type to get footprints.',

@@ -12,8 +12,6 @@ import {
   type FixtureType,
 } from '../../domain/fixtures/FixtureType';
 import type {PatchEntry} from '../../domain/patch/records';
-import {useNavigation} from '../../helpers/navigation';
-import {useEntitlementGuard} from '../../helpers/useEntitlementGuard';
 import {useAppSelector} from '../../store/hooks';
 import {selectTable} from '../../store/records/selectors';
 import {messages} from './messages';
@@ -33,8 +31,6 @@ export function TypeFields({
   onPick,
 }: TypeFieldsProps) {
   const {formatMessage} = useIntl();
-  const {openScreen} = useNavigation();
-  const guardAction = useEntitlementGuard();
   const {values, errors, submitCount} = useFormikContext<TypeValues>();
   const {fixtureTypeId, modeName} = values;
   const type = useAppSelector(state =>
@@ -74,7 +70,7 @@ export function TypeFields({
       {isPickerOpen && (
         <FixturePicker
           onPick={onPick}
-          onCreateType={guardAction(() => openScreen('CustomFixture'))}
+          canAddTypes
           onClose={() => setIsPickerOpen(false)}
         />
       )}

@@ -1,3 +1,6 @@
+import {waitFor} from '@testing-library/react-native';
+import {TEST_LOGIN} from '../../dev/stand-ins/fixture-library/sampleShareApi';
+import {createTask} from '../../domain/tasks/Task';
 import {fillField, getVisibleScreen, press} from '../../test/launchApp';
 import {openShow} from '../../test/openShow';
 
@@ -146,4 +149,21 @@ test('opens the paywall instead of the form after expiry', async () => {
   await press('Patch fixtures');
 
   expect(services.navigator.visibleScreenId.getValue()).toMatch('Paywall');
+});
+
+test('patches a fixture that is downloaded from inside the picker', async () => {
+  const {services, listAddresses} = await openShow([]);
+  await services.fixtureLibrary.signIn(TEST_LOGIN, createTask());
+  await press('Patch fixtures');
+  await fillField('Search fixtures', 'profile 1200');
+
+  await press('Find on GDTF Share');
+  await press(/^Profile 1200/);
+  await press('Download');
+  await waitFor(() => getVisibleScreen().getByText('Choose a fixture'));
+  await press(/^Profile 1200/);
+  await press(/^Basic/);
+  await press('Save');
+
+  expect(listAddresses()).toEqual(['1/1']);
 });

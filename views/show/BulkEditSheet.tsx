@@ -125,7 +125,9 @@ export function BulkEditSheet({
         />
       );
     case 'type':
-      return <FixturePicker onPick={setMode} onClose={closeSheet} />;
+      return (
+        <FixturePicker canAddTypes onPick={setMode} onClose={closeSheet} />
+      );
     case 'mode':
       return (
         commonType && (

@@ -1,10 +1,11 @@
 import {useIntl} from 'react-intl';
 import {object, string} from 'yup';
-import {FormTextField} from '../../components/forms/formFields';
+import {RowGroup} from '../../components/Card';
+import {FormSwitchRow, FormTextField} from '../../components/forms/formFields';
 import {FormSheet} from '../../components/forms/FormSheet';
 import {createNumberSchema} from '../../components/forms/schemas';
 import {usePatchEdits} from '../../components/patch/usePatchEdits';
-import {incrementText, MAX_FIXTURE_NUMBER} from '../../domain/patch/numbering';
+import {createLabels, MAX_FIXTURE_NUMBER} from '../../domain/patch/numbering';
 import type {PatchEntry} from '../../domain/patch/records';
 import {messages} from './messages';
 
@@ -22,19 +23,19 @@ interface BulkFieldSheetProps {
   onClose: () => void;
 }
 
-/** Gives every entry the same text, or consecutive fixture or unit numbers. */
+/** Gives every entry the same text, or texts that count up. */
 export function BulkFieldSheet({entries, field, onClose}: BulkFieldSheetProps) {
   const {formatMessage} = useIntl();
   const {changeEntries} = usePatchEdits();
   const isSequence = field === 'fixtureNumber' || field === 'unitNumber';
   const firstText = entries[0][field];
 
-  function saveText(text: string) {
+  function saveText(text: string, countsUp: boolean) {
+    const texts = countsUp
+      ? createLabels(text, entries.length)
+      : entries.map(() => text);
     changeEntries(
-      entries.map((entry, index) => ({
-        ...entry,
-        [field]: isSequence ? incrementText(text, index) : text,
-      })),
+      entries.map((entry, index) => ({...entry, [field]: texts[index]})),
     );
     onClose();
   }
@@ -47,6 +48,7 @@ export function BulkFieldSheet({entries, field, onClose}: BulkFieldSheetProps) {
           isSequence || entries.every(entry => entry[field] === firstText)
             ? firstText
             : '',
+        countsUp: isSequence,
       }}
       schema={object({
         text: isSequence
@@ -57,7 +59,7 @@ export function BulkFieldSheet({entries, field, onClose}: BulkFieldSheetProps) {
             })
           : string(),
       })}
-      onSubmit={({text}) => saveText(text.trim())}
+      onSubmit={({text, countsUp}) => saveText(text.trim(), countsUp)}
       onClose={onClose}>
       <FormTextField
         name="text"
@@ -69,6 +71,15 @@ export function BulkFieldSheet({entries, field, onClose}: BulkFieldSheetProps) {
         autoFocus
         selectTextOnFocus
       />
+      {(field === 'label' || field === 'circuit') && entries.length > 1 && (
+        <RowGroup>
+          <FormSwitchRow
+            name="countsUp"
+            label={formatMessage(messages.countsUp)}
+            description={formatMessage(messages.countsUpHint)}
+          />
+        </RowGroup>
+      )}
     </FormSheet>
   );
 }

@@ -69,7 +69,7 @@ describe('the list', () => {
     await press('U2');
 
     await press('Search');
-    await fillField('Number, name, position or 2/40', '1/20');
+    await fillField('Name, position, 1-12 or 2/40', '1/20');
 
     expect(listVisibleLabels()).toEqual(['Light 2']);
   });
@@ -239,4 +239,19 @@ describe('the fixture card', () => {
 
     expect(listAddresses()).toEqual(['1/33', '1/49']);
   });
+});
+
+test('gives selected fixtures circuits that count up', async () => {
+  const {listEntries} = await openShow(['1/1', '1/17']);
+  await press('More');
+  await press(/^Select fixtures/);
+  await press('Select all');
+  await press('Edit selected');
+
+  await press('Set circuit');
+  await fillField('Circuit', 'A9');
+  await press('Count up');
+  await press('Save');
+
+  expect(listEntries().map(entry => entry.circuit)).toEqual(['A9', 'A10']);
 });

@@ -2,6 +2,7 @@ import DeploymentUnitOutlined from '@ant-design/icons-svg/es/asn/DeploymentUnitO
 import FileZipOutlined from '@ant-design/icons-svg/es/asn/FileZipOutlined';
 import {useState} from 'react';
 import {useIntl} from 'react-intl';
+import {useStore} from 'react-redux';
 import {RowGroup} from '../../components/Card';
 import {
   MIME_TYPES,
@@ -17,6 +18,8 @@ import {SHOWFILE_EXTENSION} from '../../formats/showfile/layout';
 import {describeImportError} from '../../helpers/describeImportError';
 import {useAppDispatch} from '../../store/hooks';
 import {exportMvr, exportShowfile} from '../../store/imports/exportShow';
+import {selectShowContents} from '../../store/imports/selectShowContents';
+import type {RootState} from '../../store/rootReducer';
 import {messages} from './messages';
 
 const ARCHIVE_KINDS = [
@@ -41,6 +44,7 @@ export function ShowExportSheet(props: {
 }) {
   const {formatMessage} = useIntl();
   const dispatch = useAppDispatch();
+  const store = useStore<RootState>();
   const [format, setFormat] = useState<ExportFormat | null>(null);
 
   function renderKind({
@@ -78,7 +82,9 @@ export function ShowExportSheet(props: {
       onClose={props.onClose}
     />
   ) : (
-    <PaperworkSheet {...props}>
+    <PaperworkSheet
+      {...props}
+      getContents={() => selectShowContents(store.getState(), props.show.id)}>
       <Section title={formatMessage(messages.wholeShow)}>
         <RowGroup>{ARCHIVE_KINDS.map(renderKind)}</RowGroup>
       </Section>

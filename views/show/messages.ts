@@ -11,7 +11,7 @@ export const messages = defineScopedMessages('show', {
   emptyTitle: 'Nothing patched yet',
   emptyMessage:
     'Patch one fixture or a whole truss at once. Generic fixtures work without an account.',
-  search: 'Number, name, position or 2/40',
+  search: 'Name, position, 1-12 or 2/40',
   closeSearch: 'Close search',
   scope: 'Fixtures to list',
   all: 'All',
@@ -54,6 +54,8 @@ export const messages = defineScopedMessages('show', {
   'color.action': 'Set colour',
   'color.field': 'Colour',
   renumberHint: 'Counts up in the order of the list',
+  countsUp: 'Count up',
+  countsUpHint: 'In the order of the list: A1, A2, A3',
   clearHint: 'Leave it empty to clear it',
   resetCheck: 'Reset fixture check',
   undoEdit: 'Undo last patch change',

@@ -48,8 +48,21 @@ test('lists a duplicate with its patch', async () => {
   await press('Duplicate');
 
   expect(
-    getVisibleScreen().getByRole('button', {name: /^Gala copy/}),
+    await getVisibleScreen().findByRole('button', {name: /^Gala copy/}),
   ).toHaveTextContent(/1 fixture/);
+});
+
+test('gives a second duplicate its own name', async () => {
+  await openShows();
+  await press('Actions for Gala');
+  await press('Duplicate');
+
+  await press('Actions for Gala');
+  await press('Duplicate');
+
+  expect(
+    await getVisibleScreen().findByText('Gala copy (2)'),
+  ).toBeOnTheScreen();
 });
 
 test('asks for a choice after the current show is deleted', async () => {

@@ -1,15 +1,15 @@
-import type {Scene} from '../Scene';
+import {createScene, type Scene} from '../Scene';
 
 export const scenes: Scene[] = [
-  {name: 'toolbox'},
-  {name: 'toolbox-first-launch', query: {data: 'empty', network: 'none'}},
-  {name: 'settings', prepare: ({tap}) => tap('Settings')},
-  {
-    name: 'about',
-    async prepare({tap}) {
-      await tap('Settings');
-      await tap('About Trimheight');
-    },
-  },
-  {name: 'recovery', query: {storage: 'unreadable'}},
+  createScene('toolbox', []),
+  createScene('toolbox-first-launch', [], {data: 'empty', network: 'none'}),
+  createScene('toolbox-no-current-show', [
+    'All shows',
+    /^Actions for Winter/,
+    'Delete',
+    'Back',
+  ]),
+  createScene('settings', ['Settings']),
+  createScene('about', ['Settings', 'About Trimheight']),
+  createScene('recovery', [], {storage: 'unreadable'}),
 ];

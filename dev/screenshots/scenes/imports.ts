@@ -8,7 +8,7 @@ import {
 } from '../../../test/builders/mvr';
 import type {Preview} from '../../browser/openPreview';
 import {SAMPLE_FIXTURE_TYPES} from '../../samples/sampleFixtureTypes';
-import type {Scene} from '../Scene';
+import {createScene, type Scene, type Step} from '../Scene';
 
 type PickedFile = Parameters<Preview['pickFile']>[1];
 
@@ -65,35 +65,34 @@ const HOOKUP = {
     901,Deck,,Hazer,,Haze,,`),
 };
 
-function createScene(
-  name: string,
-  file: PickedFile,
-  controlNames: (string | RegExp)[] = [],
-): Scene {
-  return {
-    name: `import-${name}`,
-    query: {data: 'empty'},
-    async prepare({pickFile, page, tap}) {
-      await pickFile('Import', file);
-      await page
-        .getByRole('button', {
-          name: /^(Add to Shows|Open fixture|Continue with [1-9]|Choose another)/,
-        })
-        .waitFor();
-      for (const controlName of controlNames) {
-        await tap(controlName);
-      }
-    },
+const EMPTY = {data: 'empty'};
+
+function importFile(file: PickedFile): Step {
+  return async ({pickFile, page}) => {
+    await pickFile('Import', file);
+    await page
+      .getByRole('button', {
+        name: /^(Add to Shows|Open fixture|Continue with [1-9]|Choose another)/,
+      })
+      .waitFor();
   };
 }
 
 export const scenes: Scene[] = [
-  createScene('mvr', CLEAN_RIG),
-  createScene('mvr-attention', FAULTY_RIG),
-  createScene('error', {...CLEAN_RIG, bytes: CLEAN_RIG.bytes.subarray(0, 900)}),
-  createScene('gdtf', {name: 'Profile 700.gdtf', bytes: writeGdtf(profile)}),
-  createScene('list', HOOKUP),
-  createScene('list-column', HOOKUP, [/^Address/]),
-  createScene('list-types', HOOKUP, ['Types']),
-  createScene('list-preview', HOOKUP, ['Preview']),
+  createScene('import-mvr', [importFile(CLEAN_RIG)], EMPTY),
+  createScene('import-mvr-attention', [importFile(FAULTY_RIG)], EMPTY),
+  createScene(
+    'import-error',
+    [importFile({...CLEAN_RIG, bytes: CLEAN_RIG.bytes.subarray(0, 900)})],
+    EMPTY,
+  ),
+  createScene(
+    'import-gdtf',
+    [importFile({name: 'Profile 700.gdtf', bytes: writeGdtf(profile)})],
+    EMPTY,
+  ),
+  createScene('import-list', [importFile(HOOKUP)], EMPTY),
+  createScene('import-list-column', [importFile(HOOKUP), /^Address/], EMPTY),
+  createScene('import-list-types', [importFile(HOOKUP), 'Types'], EMPTY),
+  createScene('import-list-preview', [importFile(HOOKUP), 'Preview'], EMPTY),
 ];

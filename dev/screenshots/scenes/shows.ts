@@ -1,96 +1,88 @@
-import type {Preview} from '../../browser/openPreview';
-import type {Scene} from '../Scene';
+import {createScene, fillField, type Scene, type Step} from '../Scene';
 
-type ControlName = string | RegExp;
+const EMPTY = {data: 'empty'};
+const OPEN_SHOW = /^Current show/;
+const OPEN_FAULTY_SHOW = ['All shows', /^Harbour Festival/];
+const SELECT_SPOTS = [
+  OPEN_SHOW,
+  'U1',
+  'More',
+  /^Select fixtures/,
+  /^101/,
+  /^102/,
+  /^103/,
+];
+const EDIT_SPOTS = [...SELECT_SPOTS, 'Edit selected'];
+const PATCH_BEAMS = [
+  OPEN_SHOW,
+  'U3',
+  'Patch fixtures',
+  fillField('Search fixtures', 'needle'),
+  /Needle 200/,
+];
+const EXPORT_PATCH_SHEET = [OPEN_SHOW, 'Export', /^Patch sheet/];
 
-/** Returns a step that opens the sample show and taps each control in turn. */
-function tapInShow(...names: ControlName[]) {
-  return async ({tap}: Preview) => {
-    for (const name of [/^Current show/, ...names]) {
-      await tap(name);
-    }
-  };
+function searchPatch(query: string): Step[] {
+  return ['Search', fillField('Name, position, 1-12 or 2/40', query)];
 }
 
-const SELECT_SPOTS = ['U1', 'More', /^Select fixtures/, /^101/, /^102/, /^103/];
+const waitForPdfPage: Step = ({screen}) =>
+  screen.frameLocator('iframe').locator('canvas').first().waitFor();
 
 export const scenes: Scene[] = [
-  {name: 'shows', prepare: ({tap}) => tap('All shows')},
-  {
-    name: 'shows-empty',
-    query: {data: 'empty'},
-    prepare: ({tap}) => tap('Shows'),
-  },
-  {
-    name: 'show-empty',
-    query: {data: 'empty'},
-    async prepare({tap, fillField}) {
-      await tap('Create show');
-      await fillField(
-        'Name',
-        'Spring Gala at the Old Corn Exchange, second week',
-      );
-      await tap('Create');
-    },
-  },
-  {name: 'show-patch', prepare: tapInShow('U1')},
-  {
-    name: 'show-problems',
-    async prepare({tap}) {
-      await tap('All shows');
-      await tap(/^Harbour Festival/);
-    },
-  },
-  {
-    name: 'show-search',
-    async prepare(preview) {
-      await tapInShow('Search')(preview);
-      await preview.screen.getByRole('textbox').fill('2/40');
-    },
-  },
-  {name: 'show-segment-cues', prepare: tapInShow('Cues')},
-  {name: 'show-segment-plots', prepare: tapInShow('Plots')},
-  {name: 'show-menu', prepare: tapInShow('More')},
-  {name: 'show-filter', prepare: tapInShow('More', 'Sort and filter')},
-  {name: 'show-selection', prepare: tapInShow(...SELECT_SPOTS)},
-  {
-    name: 'show-bulk-edit',
-    prepare: tapInShow(...SELECT_SPOTS, 'Edit selected'),
-  },
-  {
-    name: 'patch-readdress',
-    prepare: tapInShow(...SELECT_SPOTS, 'Edit selected', 'Readdress'),
-  },
-  {
-    name: 'patch-fixtures',
-    async prepare(preview) {
-      await tapInShow('U3', 'Patch fixtures')(preview);
-      await preview.screen
-        .getByRole('dialog')
-        .getByRole('textbox')
-        .fill('needle');
-      await preview.tap(/Needle 200/);
-      await preview.fillField('Quantity', '8');
-      await preview.fillField('Label', 'Beam');
-    },
-  },
-  {name: 'patch-edit', prepare: tapInShow(/^104/, 'Edit')},
-  {name: 'patch-card', prepare: tapInShow(/^104/)},
-  {
-    name: 'patch-card-fault',
-    prepare: tapInShow(/^101/, 'Fault', 'No data', 'Save'),
-  },
-  {name: 'paperwork-list', prepare: tapInShow('Export')},
-  {name: 'paperwork-export', prepare: tapInShow('Export', /^Patch sheet/)},
-  {
-    name: 'paperwork-preview',
-    async prepare(preview) {
-      await tapInShow('Export', /^Patch sheet/, 'Preview')(preview);
-      await preview.screen
-        .frameLocator('iframe')
-        .locator('canvas')
-        .first()
-        .waitFor();
-    },
-  },
+  createScene('shows', ['All shows']),
+  createScene('shows-empty', ['Shows'], EMPTY),
+  createScene(
+    'show-empty',
+    [
+      'Create show',
+      fillField('Name', 'Spring Gala at the Old Corn Exchange, second week'),
+      'Create',
+    ],
+    EMPTY,
+  ),
+  createScene('show-patch', [OPEN_SHOW, 'U1']),
+  createScene('show-problems', OPEN_FAULTY_SHOW),
+  createScene('show-search', [OPEN_SHOW, ...searchPatch('2/40')]),
+  createScene('show-search-no-results', [OPEN_SHOW, ...searchPatch('zebra')]),
+  createScene('show-segment-cues', [OPEN_SHOW, 'Cues']),
+  createScene('show-segment-plots', [OPEN_SHOW, 'Plots']),
+  createScene('show-menu', [OPEN_SHOW, 'More']),
+  createScene('show-details', [OPEN_SHOW, 'More', /^Show details/]),
+  createScene('show-filter', [OPEN_SHOW, 'More', 'Sort and filter']),
+  createScene('show-selection', SELECT_SPOTS),
+  createScene('show-bulk-edit', EDIT_SPOTS),
+  createScene('show-bulk-circuit', [...EDIT_SPOTS, 'Set circuit']),
+  createScene('patch-readdress', [...EDIT_SPOTS, 'Readdress']),
+  createScene('patch-fixtures', [
+    ...PATCH_BEAMS,
+    fillField('Quantity', '8'),
+    fillField('Label', 'Beam'),
+  ]),
+  createScene('patch-overflow', [
+    ...PATCH_BEAMS,
+    fillField('Start address', '1/505'),
+  ]),
+  createScene('patch-edit', [OPEN_SHOW, /^104/, 'Edit']),
+  createScene('patch-card', [OPEN_SHOW, /^104/]),
+  createScene('patch-card-unknown-type', [
+    ...OPEN_FAULTY_SHOW,
+    /^Unpatched ·/,
+    /Unpatched$/,
+  ]),
+  createScene('patch-card-fault-note', [OPEN_SHOW, /^101/, 'Fault', 'No data']),
+  createScene('patch-card-fault', [
+    OPEN_SHOW,
+    /^101/,
+    'Fault',
+    'No data',
+    'Save',
+  ]),
+  createScene('paperwork-list', [OPEN_SHOW, 'Export']),
+  createScene('paperwork-export', EXPORT_PATCH_SHEET),
+  createScene('paperwork-preview', [
+    ...EXPORT_PATCH_SHEET,
+    'Preview',
+    waitForPdfPage,
+  ]),
 ];

@@ -26,7 +26,7 @@ export interface FixtureColumn extends ReportColumn {
   getCell(fixture: PatchFixture, patch: Patch): ReportCell;
 }
 
-function describeWarning(warning: PatchWarning, patch: Patch): string {
+function describeConflict(warning: PatchWarning, patch: Patch): string {
   if (warning.kind === 'overflow') {
     return `Ends at ${warning.endAddress}, past the 512 limit`;
   }
@@ -44,7 +44,7 @@ export function describeConflicts({entry}: PatchFixture, patch: Patch): string {
   const warnings = patch.warningsByEntryId.get(entry.id) ?? [];
   const texts = warnings
     .slice(0, MAX_LISTED_WARNING_COUNT)
-    .map(warning => describeWarning(warning, patch));
+    .map(warning => describeConflict(warning, patch));
   return (
     texts.join('; ') + (warnings.length > texts.length ? '; and more' : '')
   );

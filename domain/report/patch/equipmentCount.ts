@@ -2,6 +2,8 @@ import round from 'lodash-es/round';
 import uniq from 'lodash-es/uniq';
 import type {PatchFixture} from '../../patch/PatchFixture';
 import {sumFixtures} from '../../patch/totals';
+import {mapInSteps} from '../../tasks/mapInSteps';
+import type {Task} from '../../tasks/Task';
 import type {Report, ReportCell, ReportSection} from '../Report';
 import {describeType} from './columns';
 import {
@@ -42,16 +44,20 @@ function createCells(
 }
 
 /** Quantity, weight and power of the whole rig, and by type, position and circuit. */
-export function createEquipmentCount(source: PatchReportSource): Report {
+export async function createEquipmentCount(
+  source: PatchReportSource,
+  task: Task,
+): Promise<Report> {
   const {patch, weightUnit} = source;
 
-  function createSections(
+  async function createSections(
     title: string,
     unnamedLabel: string,
     getName: (fixture: PatchFixture) => string,
-  ): ReportSection[] {
+  ): Promise<ReportSection[]> {
+    await task.yieldIfDue();
     const groups = groupFixtures(patch.fixtures, getName);
-    const rows = groups.map(group => ({
+    const rows = await mapInSteps(groups, task, group => ({
       cells: [
         title,
         ...createCells(
@@ -75,14 +81,18 @@ export function createEquipmentCount(source: PatchReportSource): Report {
       {heading: 'Totals leave out'},
     ],
     sections: [
-      ...createSections('Total', '', () => 'All fixtures'),
-      ...createSections('By type', 'No type', describeType),
-      ...createSections(
+      ...(await createSections('Total', '', () => 'All fixtures')),
+      ...(await createSections('By type', 'No type', describeType)),
+      ...(await createSections(
         'By position',
         'No position',
         ({entry}) => entry.positionName,
-      ),
-      ...createSections('By circuit', 'No circuit', ({entry}) => entry.circuit),
+      )),
+      ...(await createSections(
+        'By circuit',
+        'No circuit',
+        ({entry}) => entry.circuit,
+      )),
     ],
     notes: [
       'Weight and power are the figures of each fixture type, or those typed on a plot. They leave out clamps, cable, accessories and truss, and are not a rigging or electrical calculation.',

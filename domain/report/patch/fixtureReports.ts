@@ -5,6 +5,8 @@ import type {Patch} from '../../patch/Patch';
 import type {PatchFixture} from '../../patch/PatchFixture';
 import {countSlots, listUniverseSpans} from '../../patch/slotSpans';
 import {sortFixtures} from '../../patch/sortFixtures';
+import {mapInSteps} from '../../tasks/mapInSteps';
+import type {Task} from '../../tasks/Task';
 import type {Report, ReportSection} from '../Report';
 import {
   COLUMNS,
@@ -30,23 +32,28 @@ function limitToSpreadsheet(column: FixtureColumn): FixtureColumn {
   return {...column, medium: 'spreadsheet'};
 }
 
-function createTable(
-  patch: Patch,
-  sections: FixtureSection[],
+async function createTable(
+  {
+    patch,
+    sections,
+    task,
+  }: {patch: Patch; sections: FixtureSection[]; task: Task},
   columns: FixtureColumn[],
-): Pick<Report, 'columns' | 'sections' | 'notes'> {
+): Promise<Pick<Report, 'columns' | 'sections' | 'notes'>> {
+  const reportSections: ReportSection[] = [];
+  for (const {fixtures, ...section} of sections) {
+    const rows = await mapInSteps(fixtures, task, fixture => ({
+      cells: columns.map(column => column.getCell(fixture, patch)),
+      warning: describeConflicts(fixture, patch),
+    }));
+    reportSections.push({...section, rows});
+  }
   const unknownCount = patch.fixtures.filter(
     fixture => fixture.footprint === null,
   ).length;
   return {
     columns,
-    sections: sections.map(({fixtures, ...section}) => ({
-      ...section,
-      rows: fixtures.map(fixture => ({
-        cells: columns.map(column => column.getCell(fixture, patch)),
-        warning: describeConflicts(fixture, patch),
-      })),
-    })),
+    sections: reportSections,
     notes:
       unknownCount > 0
         ? [
@@ -57,13 +64,16 @@ function createTable(
 }
 
 /** By universe and address, with unpatched fixtures last. */
-export function createPatchSheet(source: PatchReportSource): Report {
+export async function createPatchSheet(
+  source: PatchReportSource,
+  task: Task,
+): Promise<Report> {
   const {patch} = source;
   const groups = groupFixtures(
     sortFixtures(patch.fixtures, {key: 'address'}),
     ({entry}) => String(entry.addresses[0]?.universe ?? ''),
   );
-  const sections = groups.map(({name, fixtures}) => {
+  const sections = await mapInSteps(groups, task, ({name, fixtures}) => {
     const count = describeCount(fixtures.length, 'fixture');
     const freeCount = sumBy(
       listFreeRanges(listUniverseSpans(patch.fixturesByUniverse, Number(name))),
@@ -81,7 +91,7 @@ export function createPatchSheet(source: PatchReportSource): Report {
   });
   return {
     ...createHeading('Patch sheet', source),
-    ...createTable(patch, sections, [
+    ...(await createTable({patch, sections, task}, [
       COLUMNS.fixtureNumber,
       COLUMNS.printedNumber,
       ...createAddressColumns(patch),
@@ -99,17 +109,20 @@ export function createPatchSheet(source: PatchReportSource): Report {
         limitToSpreadsheet,
       ),
       COLUMNS.warnings,
-    ]),
+    ])),
   };
 }
 
 /** By channel, which is the fixture number. */
-export function createChannelHookup(source: PatchReportSource): Report {
+export async function createChannelHookup(
+  source: PatchReportSource,
+  task: Task,
+): Promise<Report> {
   const {patch} = source;
   const sections = [{fixtures: sortFixtures(patch.fixtures, {key: 'number'})}];
   return {
     ...createHeading('Channel hookup', source),
-    ...createTable(patch, sections, [
+    ...(await createTable({patch, sections, task}, [
       COLUMNS.channel,
       ...createAddressColumns(patch),
       COLUMNS.position,
@@ -120,25 +133,28 @@ export function createChannelHookup(source: PatchReportSource): Report {
       COLUMNS.color,
       COLUMNS.circuit,
       COLUMNS.warnings,
-    ]),
+    ])),
   };
 }
 
 /** By position and unit. */
-export function createInstrumentSchedule(source: PatchReportSource): Report {
+export async function createInstrumentSchedule(
+  source: PatchReportSource,
+  task: Task,
+): Promise<Report> {
   const {patch, weightUnit} = source;
   const groups = groupFixtures(
     sortFixtures(patch.fixtures, {key: 'position'}),
     ({entry}) => entry.positionName,
   );
-  const sections = groups.map(({name, fixtures}) => ({
+  const sections = await mapInSteps(groups, task, ({name, fixtures}) => ({
     fixtures,
     title: name || 'No position',
     summary: describeLoad(fixtures, weightUnit),
   }));
   return {
     ...createHeading('Instrument schedule', source),
-    ...createTable(patch, sections, [
+    ...(await createTable({patch, sections, task}, [
       limitToSpreadsheet(COLUMNS.position),
       {...COLUMNS.unit, isKey: true},
       ...TYPE_COLUMNS,
@@ -153,6 +169,6 @@ export function createInstrumentSchedule(source: PatchReportSource): Report {
       COLUMNS.check,
       COLUMNS.notes,
       COLUMNS.warnings,
-    ]),
+    ])),
   };
 }

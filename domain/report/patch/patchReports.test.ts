@@ -4,7 +4,8 @@ import {
   TEST_SHOW,
   type EntrySpec,
 } from '../../../test/patchBuilders';
-import {getSpreadsheetRows, type Report} from '../Report';
+import {createTask} from '../../tasks/Task';
+import {getSpreadsheetRows} from '../Report';
 import {createEquipmentCount} from './equipmentCount';
 import {
   createChannelHookup,
@@ -13,18 +14,29 @@ import {
 } from './fixtureReports';
 import type {PatchReportSource} from './summaries';
 
+const task = createTask();
+
 function createSource(...specs: EntrySpec[]): PatchReportSource {
   return {show: TEST_SHOW, patch: buildPatch(...specs), weightUnit: 'kg'};
 }
 
-function listRecords(report: Report) {
-  const [headings, ...rows] = getSpreadsheetRows(report);
+async function listRecords(
+  createReport: typeof createPatchSheet,
+  source: PatchReportSource,
+) {
+  const [headings, ...rows] = await getSpreadsheetRows(
+    await createReport(source, task),
+    task,
+  );
   return rows.map(row => zipObject(headings as string[], row));
 }
 
 describe('patch sheet', () => {
-  test('groups by universe, with unpatched fixtures last', () => {
-    const {sections} = createPatchSheet(createSource('', '10/1', '2/1'));
+  test('groups by universe, with unpatched fixtures last', async () => {
+    const {sections} = await createPatchSheet(
+      createSource('', '10/1', '2/1'),
+      task,
+    );
 
     expect(sections.map(({title}) => title)).toEqual([
       'Universe 2',
@@ -33,28 +45,32 @@ describe('patch sheet', () => {
     ]);
   });
 
-  test('gives universe, address, end and footprint as separate numbers', () => {
-    expect(listRecords(createPatchSheet(createSource('2/17')))).toMatchObject([
+  test('gives universe, address, end and footprint as separate numbers', async () => {
+    expect(
+      await listRecords(createPatchSheet, createSource('2/17')),
+    ).toMatchObject([
       {Universe: 2, Address: 17, 'End address': 32, Footprint: 16},
     ]);
   });
 
-  test('keeps a fixture with two breaks on one row', () => {
-    const report = createPatchSheet(
+  test('keeps a fixture with two breaks on one row', async () => {
+    const records = await listRecords(
+      createPatchSheet,
       createSource(['1/1 3/5', {fixtureTypeId: 'twoBreak'}]),
     );
 
-    expect(listRecords(report)).toMatchObject([
+    expect(records).toMatchObject([
       {Universe: 1, 'Break 2 universe': 3, 'Break 2 address': 5},
     ]);
   });
 
-  test('omits the footprint of a placeholder', () => {
-    const report = createPatchSheet(
+  test('omits the footprint of a placeholder', async () => {
+    const records = await listRecords(
+      createPatchSheet,
       createSource(['1/1', {fixtureTypeId: 'placeholder'}]),
     );
 
-    expect(listRecords(report)).toMatchObject([
+    expect(records).toMatchObject([
       {
         Footprint: null,
         'End address': null,
@@ -63,9 +79,10 @@ describe('patch sheet', () => {
     ]);
   });
 
-  test('describes conflicts in words', () => {
-    const records = listRecords(
-      createPatchSheet(createSource('1/490', '1/500')),
+  test('describes conflicts in words', async () => {
+    const records = await listRecords(
+      createPatchSheet,
+      createSource('1/490', '1/500'),
     );
 
     expect(records[1].Warnings).toBe(
@@ -73,24 +90,23 @@ describe('patch sheet', () => {
     );
   });
 
-  test('describes an overlap between the breaks of one fixture', () => {
-    const [record] = listRecords(
-      createPatchSheet(createSource(['1/5 1/1', {fixtureTypeId: 'twoBreak'}])),
+  test('describes an overlap between the breaks of one fixture', async () => {
+    const [record] = await listRecords(
+      createPatchSheet,
+      createSource(['1/5 1/1', {fixtureTypeId: 'twoBreak'}]),
     );
 
     expect(record.Warnings).toBe('Its breaks overlap on 1/11–14');
   });
 });
 
-test('the channel hookup is ordered by fixture number', () => {
-  const report = createChannelHookup(
+test('the channel hookup is ordered by fixture number', async () => {
+  const records = await listRecords(
+    createChannelHookup,
     createSource(['1/1', {fixtureNumber: '10'}], '1/17'),
   );
 
-  expect(listRecords(report).map(record => record.Channel)).toEqual([
-    '2',
-    '10',
-  ]);
+  expect(records.map(record => record.Channel)).toEqual(['2', '10']);
 });
 
 describe('load reports', () => {
@@ -108,19 +124,28 @@ describe('load reports', () => {
     ],
     ['1/49', {circuit: 'A'}],
   );
-  const findItem = (report: Report, name: string) =>
-    listRecords(report).find(record => record.Item === name);
 
-  test('the schedule is ordered by position and unit', () => {
-    expect(
-      listRecords(createInstrumentSchedule(source)).map(
-        record => record.Channel,
-      ),
-    ).toEqual(['2', '1', '3', '4']);
+  async function findEquipmentItem(
+    name: string,
+    weightUnit = source.weightUnit,
+  ) {
+    const records = await listRecords(createEquipmentCount, {
+      ...source,
+      weightUnit,
+    });
+    return records.find(record => record.Item === name);
+  }
+
+  test('the schedule is ordered by position and unit', async () => {
+    const records = await listRecords(createInstrumentSchedule, source);
+
+    expect(records.map(record => record.Channel)).toEqual(['2', '1', '3', '4']);
   });
 
-  test('a position total says how many fixtures it leaves out', () => {
-    expect(createInstrumentSchedule(source).sections[0].summary).toBe(
+  test('a position total says how many fixtures it leaves out', async () => {
+    const {sections} = await createInstrumentSchedule(source, task);
+
+    expect(sections[0].summary).toBe(
       '3 fixtures · 40 kg (leaves out 1) · 1000 W (leaves out 1)',
     );
   });
@@ -133,8 +158,8 @@ describe('load reports', () => {
     ['A', 2, 40, 1000, ''],
   ])(
     'the equipment count totals %p',
-    (name, quantity, weightKg, powerWatts, omissions) => {
-      expect(findItem(createEquipmentCount(source), name)).toMatchObject({
+    async (name, quantity, weightKg, powerWatts, omissions) => {
+      expect(await findEquipmentItem(name)).toMatchObject({
         Quantity: quantity,
         'Weight (kg)': weightKg,
         'Power (W)': powerWatts,
@@ -143,9 +168,10 @@ describe('load reports', () => {
     },
   );
 
-  test('the equipment count converts weights to pounds', () => {
-    expect(
-      findItem(createEquipmentCount({...source, weightUnit: 'lb'}), 'A'),
-    ).toMatchObject({'Each (lb)': 44.1, 'Weight (lb)': 88.2});
+  test('the equipment count converts weights to pounds', async () => {
+    expect(await findEquipmentItem('A', 'lb')).toMatchObject({
+      'Each (lb)': 44.1,
+      'Weight (lb)': 88.2,
+    });
   });
 });

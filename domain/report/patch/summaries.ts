@@ -10,7 +10,7 @@ import type {Report} from '../Report';
 export type WeightUnit = 'kg' | 'lb';
 
 export interface PatchReportSource {
-  show: Pick<Show, 'name' | 'venue' | 'designer' | 'revision'>;
+  show: Show;
   patch: Patch;
   weightUnit: WeightUnit;
 }
