@@ -40,21 +40,21 @@ export async function sendRequest(
     bodyPath ? ReactNativeBlobUtil.wrap(getAbsolutePath(bodyPath)) : bodyText,
   );
 
-  let sentBytes = 0;
-  let receivedBytes = 0;
+  // Android reports 0 bytes throughout a response of unknown length, so events are counted.
+  let progressEventCount = 0;
   transfer
-    .uploadProgress(byteCount => {
-      sentBytes = byteCount;
+    .uploadProgress(() => {
+      progressEventCount++;
     })
     .progress((byteCount, totalBytes) => {
-      receivedBytes = byteCount;
+      progressEventCount++;
       request.onDownloadProgress?.(byteCount, totalBytes);
     });
   const response = await superviseRequest(
     {
       response: transfer,
       abort: () => transfer.cancel(),
-      getTransferredBytes: () => sentBytes + receivedBytes,
+      getProgressEventCount: () => progressEventCount,
     },
     options,
   );

@@ -8,7 +8,8 @@ export const STALL_TIMEOUT_MS = 60_000;
 interface PendingRequest<Response> {
   response: Promise<Response>;
   abort: () => void;
-  getTransferredBytes?: () => number;
+  /** The request has stalled while this stays the same. */
+  getProgressEventCount?: () => number;
 }
 
 export interface SupervisionOptions {
@@ -24,7 +25,7 @@ export function superviseRequest<Response>(
 ): Promise<Response> {
   let timer: ReturnType<typeof setInterval>;
   return new Promise<Response>((resolve, reject) => {
-    let previousBytes = 0;
+    let previousEventCount = 0;
     let stalledMs = 0;
 
     function abortRequest(reason: unknown) {
@@ -34,10 +35,10 @@ export function superviseRequest<Response>(
 
     timer = setInterval(() => {
       task?.yieldIfDue().catch(abortRequest);
-      const transferredBytes = request.getTransferredBytes?.() ?? 0;
+      const eventCount = request.getProgressEventCount?.() ?? 0;
       stalledMs =
-        transferredBytes === previousBytes ? stalledMs + POLL_INTERVAL_MS : 0;
-      previousBytes = transferredBytes;
+        eventCount === previousEventCount ? stalledMs + POLL_INTERVAL_MS : 0;
+      previousEventCount = eventCount;
       if (stalledMs >= STALL_TIMEOUT_MS) {
         abortRequest(
           createConnectionError(
