@@ -1,7 +1,11 @@
-import {useRef, useState, type PropsWithChildren} from 'react';
-import {KeyboardAvoidingView, Platform, View} from 'react-native';
+import {useState, type PropsWithChildren} from 'react';
+import {KeyboardAvoidingView, Platform} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
-import {SafeAreaProvider, SafeAreaView} from 'react-native-safe-area-context';
+import {
+  SafeAreaListener,
+  SafeAreaProvider,
+  SafeAreaView,
+} from 'react-native-safe-area-context';
 import {PortalHost} from '../components/sheets/Portal';
 import {ErrorBoundary} from '../components/states/ErrorBoundary';
 import {ToastHost} from '../components/ToastHost';
@@ -13,15 +17,15 @@ export function ScreenFrame({
   children,
 }: PropsWithChildren<{isModal: boolean}>) {
   const styles = useThemedStyles();
-  const frameRef = useRef<View>(null);
   // The keyboard is measured from the window, and the screen starts below the native top bar.
+  // The listener's frame, unlike measureInWindow, does not depend on a transition in progress.
   const [windowOffsetY, setWindowOffsetY] = useState(0);
-  const measureFrame = () =>
-    frameRef.current?.measureInWindow((_x, y) => setWindowOffsetY(y));
 
   return (
     <GestureHandlerRootView>
-      <View ref={frameRef} onLayout={measureFrame} style={styles.frame}>
+      <SafeAreaListener
+        onChange={({frame}) => setWindowOffsetY(frame.y)}
+        style={styles.frame}>
         {/* On Android the navigation library pads the screen for the keyboard. */}
         <KeyboardAvoidingView
           enabled={Platform.OS === 'ios'}
@@ -37,7 +41,7 @@ export function ScreenFrame({
             <ToastHost />
           </SafeAreaProvider>
         </KeyboardAvoidingView>
-      </View>
+      </SafeAreaListener>
     </GestureHandlerRootView>
   );
 }

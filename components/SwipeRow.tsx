@@ -16,6 +16,8 @@ import {Text} from './Text';
 import {Touchable} from './Touchable';
 
 const MAX_SWIPE_ACTION_COUNT = 2;
+/** Lets the back swipe of iOS start first. */
+const MIN_RIGHTWARD_DRAG = 30;
 
 interface SwipeRowProps extends Omit<RowProps, 'onLongPress'> {
   /** The row's button lists them all; a swipe reveals the last two. */
@@ -63,6 +65,7 @@ export function SwipeRow({actions, accessory, ...rowProps}: SwipeRowProps) {
   return (
     <Swipeable
       ref={swipeableRef}
+      dragOffsetFromLeftEdge={MIN_RIGHTWARD_DRAG}
       overshootRight={false}
       onSwipeableWillOpen={() => (isSwipedRef.current = true)}
       onSwipeableWillClose={() => (isSwipedRef.current = false)}

@@ -22,7 +22,6 @@ import StarFilled from '@ant-design/icons-svg/es/asn/StarFilled';
 import StarOutlined from '@ant-design/icons-svg/es/asn/StarOutlined';
 import ToolOutlined from '@ant-design/icons-svg/es/asn/ToolOutlined';
 import UndoOutlined from '@ant-design/icons-svg/es/asn/UndoOutlined';
-import UnorderedListOutlined from '@ant-design/icons-svg/es/asn/UnorderedListOutlined';
 
 /** Native bars take image files: run `npm run icons` after changing this list. */
 export const BAR_ICONS = {
@@ -37,7 +36,6 @@ export const BAR_ICONS = {
   fixtures: BulbOutlined,
   fullscreen: FullscreenOutlined,
   layers: BlockOutlined,
-  list: UnorderedListOutlined,
   markup: HighlightOutlined,
   more: MoreOutlined,
   number: NumberOutlined,

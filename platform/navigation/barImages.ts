@@ -12,7 +12,6 @@ export const BAR_IMAGES: Record<BarIconName, number> = {
   fixtures: require('./icons/fixtures.png'),
   fullscreen: require('./icons/fullscreen.png'),
   layers: require('./icons/layers.png'),
-  list: require('./icons/list.png'),
   markup: require('./icons/markup.png'),
   more: require('./icons/more.png'),
   number: require('./icons/number.png'),
