@@ -7,6 +7,8 @@ export const networkMessages = defineScopedMessages('network', {
   sacnUniverse: 'sACN universe {universe}',
   artnetUniverse:
     'Art-Net {universe}{showUniverse, plural, =0 {} other { (universe {showUniverse})}}',
+  activeUniverses: 'Active universes',
+  announcedBy: 'Announced by {senders}',
   'failure.bind': 'Can’t listen on port {port}',
   'failure.join': 'Can’t join multicast',
   'failure.closed': 'The connection dropped',

@@ -29,11 +29,12 @@ function listUnpluggedNode(
   name: string,
   hostNumber: number,
   ageMinutes: number,
+  mac: string | null,
 ) {
   const node = {
     name,
     address: `10.101.50.${hostNumber}`,
-    mac: `02:54:48:00:02:${hostNumber}`,
+    mac,
     portAddresses: [5, 5],
   };
   return listScannedDevices({consoles: [], nodes: [node]}, ageMinutes);
@@ -41,8 +42,8 @@ function listUnpluggedNode(
 
 export const SAMPLE_DEVICES = [
   ...listScannedDevices(SCENARIOS.healthy, 14),
-  ...listUnpluggedNode('Dimmer Beach', 30, 14),
-  ...listUnpluggedNode('Spare Node', 40, 25 * 60),
+  ...listUnpluggedNode('Dimmer Beach', 30, 14, '02:54:48:00:02:30'),
+  ...listUnpluggedNode('Spare Node', 40, 25 * 60, null),
   createDevice({
     id: 'sample-device-switch',
     name: 'FOH Switch',

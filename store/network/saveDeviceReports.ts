@@ -1,4 +1,3 @@
-import isEqual from 'lodash-es/isEqual';
 import {
   LAST_SEEN_RESOLUTION_MS,
   type Device,
@@ -15,7 +14,9 @@ import type {AppThunk} from '../rootReducer';
 function isUnchanged(stored: Device, seen: Device, timeMs: number): boolean {
   return (
     timeMs - (stored.lastSeen ?? 0) < LAST_SEEN_RESOLUTION_MS &&
-    isEqual(stored, {...seen, lastSeen: stored.lastSeen})
+    // Several times faster than a deep comparison, and it runs twice a second per device.
+    JSON.stringify(stored) ===
+      JSON.stringify({...seen, lastSeen: stored.lastSeen})
   );
 }
 

@@ -1,8 +1,6 @@
 import type {NetworkUniverse} from '../../domain/network/universes';
-import {
-  createViewer,
-  PAINT_INTERVAL_MS,
-} from '../../domain/network/viewer/Viewer';
+import {PAINT_INTERVAL_MS} from '../../domain/network/viewer/PaintThrottle';
+import {createViewer} from '../../domain/network/viewer/Viewer';
 import type {SacnDataFields} from '../../domain/sacn/encode';
 import {systemClock} from '../../services/systemClock';
 import {createNetworkFakes} from '../fakes/network';

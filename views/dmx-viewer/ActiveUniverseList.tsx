@@ -1,15 +1,12 @@
 import {useCallback, useState, type ReactElement} from 'react';
 import {useIntl} from 'react-intl';
-import {StatusDot} from '../../components/Badge';
 import {List} from '../../components/List';
-import {useDescribeUniverse} from '../../components/network/networkText';
+import {ActiveUniverseRow} from '../../components/network/ActiveUniverseRow';
+import {networkMessages} from '../../components/network/messages';
 import {Row} from '../../components/Row';
 import {ListHeader} from '../../components/Section';
 import {Text} from '../../components/Text';
-import {
-  listActiveUniverses,
-  type ActiveUniverse,
-} from '../../domain/network/survey/activeUniverses';
+import {listActiveUniverses} from '../../domain/network/survey/activeUniverses';
 import {
   startSurvey,
   type SurveyUpdate,
@@ -24,40 +21,17 @@ import {useCurrentPatch} from '../../helpers/useCurrentPatch';
 import {useServices} from '../../services/useServices';
 import {messages} from './messages';
 
-interface ChoiceProps {
+interface ActiveUniverseListProps {
   target: NetworkUniverse;
+  header: ReactElement;
   onChoose: (target: NetworkUniverse) => void;
 }
 
-export function ActiveUniverseRow({
-  activeUniverse,
-  target,
-  onChoose,
-}: ChoiceProps & {activeUniverse: ActiveUniverse}) {
-  const {formatMessage} = useIntl();
-  const describeUniverse = useDescribeUniverse();
-  const {hasLevels, senderTitles} = activeUniverse;
-  const senders = senderTitles.join(', ');
-  const isSelected = isSameUniverse(activeUniverse, target);
-  return (
-    <Row
-      leading={<StatusDot color={hasLevels ? 'success' : 'textMuted'} />}
-      title={describeUniverse(activeUniverse)}
-      titleColor={isSelected ? 'accent' : undefined}
-      subtitle={
-        hasLevels ? senders : formatMessage(messages.announcedBy, {senders})
-      }
-      isSelected={isSelected}
-      hasChevron
-      onPress={() => onChoose(activeUniverse)}
-    />
-  );
-}
-
 export function ActiveUniverseList({
+  target,
   header,
-  ...choice
-}: ChoiceProps & {header: ReactElement}) {
+  onChoose,
+}: ActiveUniverseListProps) {
   const {formatMessage} = useIntl();
   const services = useServices();
   const {universes} = useCurrentPatch().patch;
@@ -75,13 +49,17 @@ export function ActiveUniverseList({
       data={update ? listActiveUniverses(update) : []}
       keyExtractor={item => String(getUniverseKey(item))}
       renderItem={({item}) => (
-        <ActiveUniverseRow {...choice} activeUniverse={item} />
+        <ActiveUniverseRow
+          activeUniverse={item}
+          isSelected={isSameUniverse(item, target)}
+          onChoose={onChoose}
+        />
       )}
       ListHeaderComponent={
         <>
           {header}
           <ListHeader
-            title={formatMessage(messages.activeUniverses)}
+            title={formatMessage(networkMessages.activeUniverses)}
             trailing={
               isSearching && (
                 <Text variant="caption" color="textMuted">

@@ -70,8 +70,10 @@ export function DmxViewer(props: ScreenProps['DmxViewer']) {
     onBack: hasFlickerLog ? () => setIsConfirmingExit(true) : undefined,
   });
 
-  function changeUniverse(chosen: NetworkUniverse) {
-    const target = {protocol: chosen.protocol, universe: chosen.universe};
+  function changeUniverse(target: NetworkUniverse) {
+    if (mode === 'flicker') {
+      setMode('channels');
+    }
     setTarget(target);
     dispatch(universeViewed(target));
   }

@@ -10,14 +10,13 @@ import {useNavigation} from '../../helpers/navigation';
 import {FixtureValues} from './FixtureValues';
 import {messages} from './messages';
 import {useUniversePatch} from './useUniversePatch';
-import {useViewerState} from './useViewerState';
+import {LIVE_DRAW_DISTANCE} from './useViewerLayout';
 import type {SlotSelection} from './ViewerControls';
 
-export function FixtureList({viewer, ...selection}: SlotSelection) {
+export function FixtureList(selection: SlotSelection) {
   const {formatMessage} = useIntl();
   const {openScreen} = useNavigation();
-  const {levels} = useViewerState(viewer, 'grid');
-  const {show, universe, fixtures} = useUniversePatch(viewer.target);
+  const {show, universe, fixtures} = useUniversePatch(selection.viewer.target);
   const [expandedId, setExpandedId] = useState<string | null>(null);
   const items = useMemo(
     () =>
@@ -58,11 +57,11 @@ export function FixtureList({viewer, ...selection}: SlotSelection) {
         <FixtureValues
           {...item}
           {...selection}
-          levels={levels}
           isExpanded={item.fixture.entry.id === expandedId}
           onExpand={setExpandedId}
         />
       )}
+      drawDistance={LIVE_DRAW_DISTANCE}
       ItemSeparatorComponent={null}
     />
   );

@@ -3,10 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {Text} from '../../components/Text';
-import {
-  readChannelValue,
-  type LabeledChannel,
-} from '../../domain/network/viewer/fixtureValues';
+import type {LabeledChannel} from '../../domain/network/viewer/fixtureValues';
 import {
   formatAddresses,
   getFixtureTitle,
@@ -16,20 +13,18 @@ import {spacing} from '../../helpers/tokens';
 import {useAppSelector} from '../../store/hooks';
 import {selectSettings} from '../../store/settings';
 import {AttributeCell} from './AttributeCell';
-import {getDisplayPercent, NO_VALUE} from './levelText';
 import {messages} from './messages';
 import {useViewerLayout} from './useViewerLayout';
 import type {SlotSelection} from './ViewerControls';
 
 /** A pixel fixture can have hundreds of channels. */
 const COLLAPSED_CHANNEL_COUNT = 24;
-/** An attribute is as wide as this many cells of the channel grid. */
-const CELLS_PER_ATTRIBUTE = 2.5;
+/** An attribute is about as wide as this many cells of the channel grid. */
+const CELLS_PER_ATTRIBUTE = 3;
 
-interface FixtureValuesProps extends Omit<SlotSelection, 'viewer'> {
+interface FixtureValuesProps extends SlotSelection {
   fixture: PatchFixture;
   channels: LabeledChannel[];
-  levels: Int16Array;
   isExpanded: boolean;
   onExpand: (patchEntryId: string) => void;
 }
@@ -37,7 +32,7 @@ interface FixtureValuesProps extends Omit<SlotSelection, 'viewer'> {
 export function FixtureValues({
   fixture,
   channels,
-  levels,
+  viewer,
   isExpanded,
   onExpand,
   selectedIndex,
@@ -45,33 +40,24 @@ export function FixtureValues({
 }: FixtureValuesProps) {
   const {formatMessage} = useIntl();
   const isPercent = useAppSelector(selectSettings).levelDisplay === 'percent';
-  const columnCount = Math.floor(
+  const columnCount = Math.round(
     useViewerLayout().columnCount / CELLS_PER_ATTRIBUTE,
   );
   const shownChannels = isExpanded
     ? channels
     : channels.slice(0, COLLAPSED_CHANNEL_COUNT);
 
-  function renderChannel(channel: LabeledChannel, position: number) {
-    const reading = readChannelValue(channel, levels);
-    const number =
-      reading &&
-      (isPercent
-        ? `${getDisplayPercent(reading.fraction)}%`
-        : String(reading.value));
-    return (
-      <AttributeCell
-        key={position}
-        label={channel.label}
-        value={reading?.rangeName ?? number ?? NO_VALUE}
-        fraction={reading?.fraction ?? 0}
-        columnCount={columnCount}
-        slotIndex={channel.slotIndexes[0]}
-        isSelected={channel.slotIndexes[0] === selectedIndex}
-        onPress={onSelectSlot}
-      />
-    );
-  }
+  const renderChannel = (channel: LabeledChannel, index: number) => (
+    <AttributeCell
+      key={index}
+      viewer={viewer}
+      channel={channel}
+      isPercent={isPercent}
+      columnCount={columnCount}
+      isSelected={channel.slotIndexes.includes(selectedIndex ?? -1)}
+      onPress={onSelectSlot}
+    />
+  );
 
   return (
     <Card style={styles.card}>

@@ -6,15 +6,12 @@ import {RowGroup} from '../../components/Card';
 import {IconButton} from '../../components/IconButton';
 import {useDescribeUniverse} from '../../components/network/networkText';
 import {Row} from '../../components/Row';
-import {SegmentedControl} from '../../components/SegmentedControl';
-import type {FlickerSummary} from '../../domain/network/viewer/FlickerFinder';
 import {DiscardLogSheet, type DiscardAction} from './DiscardLogSheet';
 import {messages} from './messages';
 import {formatTimeWithSeconds} from './timeText';
 import {useViewerState} from './useViewerState';
 import type {ViewerControls} from './ViewerControls';
 
-const MODES = ['flicker', 'channels', 'fixtures'] as const;
 const BUTTONS = [
   {action: 'restart', icon: ReloadOutlined},
   {action: 'close', icon: CloseOutlined},
@@ -23,10 +20,9 @@ const BUTTONS = [
 /** Replaces the universe selector while the flicker finder runs. */
 export function FlickerHeader({
   viewer,
-  flicker,
-  mode,
+  startedAtMs,
   onChangeMode,
-}: ViewerControls & {flicker: FlickerSummary}) {
+}: ViewerControls & {startedAtMs: number}) {
   const {formatMessage} = useIntl();
   const describeUniverse = useDescribeUniverse();
   const hasFlickerLog = useViewerState(viewer, 'hasFlickerLog');
@@ -49,7 +45,7 @@ export function FlickerHeader({
           title={formatMessage(messages.flickerFinder)}
           subtitle={formatMessage(messages.watchingSince, {
             universe: describeUniverse(viewer.target),
-            time: formatTimeWithSeconds(flicker.startedAtMs),
+            time: formatTimeWithSeconds(startedAtMs),
           })}
           accessory={BUTTONS.map(({action, icon}) => (
             <IconButton
@@ -63,15 +59,6 @@ export function FlickerHeader({
           ))}
         />
       </RowGroup>
-      <SegmentedControl
-        label={formatMessage(messages.view)}
-        options={MODES.map(value => ({
-          value,
-          label: formatMessage(messages[value]),
-        }))}
-        value={mode}
-        onChange={onChangeMode}
-      />
       {pendingAction && (
         <DiscardLogSheet
           action={pendingAction}

@@ -1,6 +1,8 @@
 import CheckCircleOutlined from '@ant-design/icons-svg/es/asn/CheckCircleOutlined';
 import {useIntl} from 'react-intl';
+import {StyleSheet, View} from 'react-native';
 import {Badge, StatusDot} from '../../components/Badge';
+import {Separator} from '../../components/Card';
 import {List} from '../../components/List';
 import {Row} from '../../components/Row';
 import {ListHeader} from '../../components/Section';
@@ -8,73 +10,77 @@ import {StateView} from '../../components/states/StateView';
 import {
   hasFindings,
   type FlickerSlot,
-  type FlickerSummary,
   type SourceEvent,
 } from '../../domain/network/viewer/FlickerFinder';
+import {spacing} from '../../helpers/tokens';
 import {messages} from './messages';
 import {formatTimeWithSeconds} from './timeText';
 import {useUniversePatch} from './useUniversePatch';
+import {LIVE_DRAW_DISTANCE, useViewerLayout} from './useViewerLayout';
+import {useViewerState} from './useViewerState';
 import type {SlotSelection} from './ViewerControls';
 
 /** A string is a heading. */
 type FlickerItem = string | FlickerSlot | SourceEvent;
 
+function SourceEventRow({event}: {event: SourceEvent}) {
+  const {formatMessage} = useIntl();
+  const {kind, sourceTitle, timeMs} = event;
+  const isRecovery = kind === 'live' || kind === 'resumed';
+  return (
+    <Row
+      leading={<StatusDot color={isRecovery ? 'success' : 'warning'} />}
+      title={formatMessage(messages[`event.${kind}`], {source: sourceTitle})}
+      subtitle={formatTimeWithSeconds(timeMs)}
+    />
+  );
+}
+
 export function FlickerList({
   viewer,
-  flicker,
   selectedIndex,
   onSelectSlot,
-}: SlotSelection & {flicker: FlickerSummary}) {
+}: SlotSelection) {
   const {formatMessage} = useIntl();
+  const {hasInspector} = useViewerLayout();
   const {formatSlot, describeSlot} = useUniversePatch(viewer.target);
-  const {slots, sourceEvents} = flicker;
+  const flicker = useViewerState(viewer, 'flicker');
+
+  // Always 0..255, because a percentage would hide a flicker of one step.
+  const renderSlot = (slot: FlickerSlot) => (
+    <Row
+      title={[formatSlot(slot.slotIndex), describeSlot(slot.slotIndex)]
+        .filter(Boolean)
+        .join(' · ')}
+      titleColor={slot.slotIndex === selectedIndex ? 'accent' : undefined}
+      subtitle={formatMessage(messages.flickerLevels, {
+        ...slot,
+        time: formatTimeWithSeconds(slot.lastChangeMs),
+      })}
+      trailing={
+        <Badge
+          tone="warning"
+          label={formatMessage(messages.flickerCount, {count: slot.count})}
+        />
+      }
+      isSelected={slot.slotIndex === selectedIndex}
+      onPress={() => onSelectSlot(slot.slotIndex)}
+    />
+  );
 
   function renderItem({item}: {item: FlickerItem}) {
     if (typeof item === 'string') {
       return <ListHeader title={item} />;
     }
-    if ('kind' in item) {
-      return (
-        <Row
-          leading={
-            <StatusDot
-              color={
-                item.kind === 'live' || item.kind === 'resumed'
-                  ? 'success'
-                  : 'warning'
-              }
-            />
-          }
-          title={formatMessage(messages[`event.${item.kind}`], {
-            source: item.sourceTitle,
-          })}
-          value={formatTimeWithSeconds(item.timeMs)}
-        />
-      );
-    }
-    // Always 0..255, because a percentage would hide a flicker of one step.
     return (
-      <Row
-        title={[formatSlot(item.slotIndex), describeSlot(item.slotIndex)]
-          .filter(Boolean)
-          .join(' · ')}
-        subtitle={formatMessage(messages.flickerLevels, {
-          ...item,
-          time: formatTimeWithSeconds(item.lastChangeMs),
-        })}
-        trailing={
-          <Badge
-            tone="warning"
-            label={formatMessage(messages.flickerCount, {count: item.count})}
-          />
-        }
-        isSelected={item.slotIndex === selectedIndex}
-        onPress={() => onSelectSlot(item.slotIndex)}
-      />
+      <View style={hasInspector && styles.besideInspector}>
+        {'kind' in item ? <SourceEventRow event={item} /> : renderSlot(item)}
+        <Separator />
+      </View>
     );
   }
 
-  if (!hasFindings(flicker)) {
+  if (!flicker || !hasFindings(flicker)) {
     return (
       <StateView
         icon={CheckCircleOutlined}
@@ -84,6 +90,7 @@ export function FlickerList({
       />
     );
   }
+  const {slots, sourceEvents} = flicker;
   const items: FlickerItem[] = [
     formatMessage(messages.movedChannels, {count: slots.length}),
     ...slots,
@@ -99,6 +106,10 @@ export function FlickerList({
       data={items}
       getItemType={item => typeof item}
       renderItem={renderItem}
+      drawDistance={LIVE_DRAW_DISTANCE}
+      ItemSeparatorComponent={null}
     />
   );
 }
+
+const styles = StyleSheet.create({besideInspector: {marginRight: spacing.lg}});

@@ -5,6 +5,7 @@ import {useActiveEffect} from '../../helpers/navigation';
 import {spacing} from '../../helpers/tokens';
 import {useKeepAwake} from '../../helpers/useKeepAwake';
 import {FlickerHeader} from './FlickerHeader';
+import {ModeSelector} from './ModeSelector';
 import {SlotCard} from './SlotCard';
 import {SlotInspector} from './SlotDetail';
 import {SourceCard} from './SourceCard';
@@ -17,11 +18,12 @@ import type {ViewerControls} from './ViewerControls';
 
 export function LiveViewer(controls: ViewerControls) {
   const {viewer, onChangeUniverse, onOpenSheet} = controls;
-  const {hasInspector} = useViewerLayout();
+  const {hasInspector, isShort} = useViewerLayout();
   const failure = useViewerState(viewer, 'failure');
   const isLimitReached = useViewerState(viewer, 'isLimitReached');
   const hasNoSource = useViewerState(viewer, 'hasNoSource');
-  const flicker = useViewerState(viewer, 'flicker');
+  const finderStartedAtMs = useViewerState(viewer, 'finderStartedAtMs');
+  const isFinderRunning = finderStartedAtMs !== null;
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const toggleSlot = useCallback(
     (slotIndex: number) =>
@@ -33,8 +35,8 @@ export function LiveViewer(controls: ViewerControls) {
 
   const header = (
     <>
-      {flicker ? (
-        <FlickerHeader {...controls} flicker={flicker} />
+      {isFinderRunning ? (
+        <FlickerHeader {...controls} startedAtMs={finderStartedAtMs} />
       ) : (
         <UniverseSelector
           target={viewer.target}
@@ -42,8 +44,11 @@ export function LiveViewer(controls: ViewerControls) {
           onChoose={() => onOpenSheet('universes')}
         />
       )}
+      {(isFinderRunning || (hasInspector && !hasNoSource)) && (
+        <ModeSelector {...controls} />
+      )}
       <NetworkBanners failure={failure} isLimitReached={isLimitReached} />
-      {!hasNoSource && (
+      {!hasNoSource && !(isFinderRunning && isShort) && (
         <SourceCard viewer={viewer} onPress={() => onOpenSheet('sources')} />
       )}
     </>

@@ -2,6 +2,7 @@ import sortBy from 'lodash-es/sortBy';
 import {useIntl} from 'react-intl';
 import {Banner} from '../../components/Banner';
 import {RowGroup} from '../../components/Card';
+import {ActiveUniverseRow} from '../../components/network/ActiveUniverseRow';
 import {
   describeInterface,
   useDescribeUniverse,
@@ -16,7 +17,6 @@ import {getUniverseKey, PROTOCOL_NAMES} from '../../domain/network/universes';
 import {getMulticastGroup, SACN_PORT} from '../../domain/sacn/layout';
 import {useObservable} from '../../helpers/useObservable';
 import {useServices} from '../../services/useServices';
-import {ActiveUniverseRow} from './ActiveUniverseList';
 import {messages} from './messages';
 import {useViewerState} from './useViewerState';
 import type {ViewerControls} from './ViewerControls';
@@ -29,7 +29,7 @@ function Suggestions({viewer, onChangeUniverse}: NoSourceHelpProps) {
   const {formatMessage} = useIntl();
   const sources = useViewerState(viewer, 'otherSources');
   const nearest = sortBy(
-    listActiveUniverses({sources, announcedUniverses: []}),
+    listActiveUniverses({sources, announcedUniverses: [], devices: []}),
     ({universe}) => Math.abs(universe - viewer.target.universe),
   ).slice(0, MAX_SUGGESTION_COUNT);
   if (nearest.length === 0) {
@@ -42,7 +42,6 @@ function Suggestions({viewer, onChangeUniverse}: NoSourceHelpProps) {
           <ActiveUniverseRow
             key={getUniverseKey(activeUniverse)}
             activeUniverse={activeUniverse}
-            target={viewer.target}
             onChoose={onChangeUniverse}
           />
         ))}

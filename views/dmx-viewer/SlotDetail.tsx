@@ -7,6 +7,7 @@ import {RECENT_TIME_AXIS} from '../../components/network/networkText';
 import {Row} from '../../components/Row';
 import {Text} from '../../components/Text';
 import {NOT_DRIVEN} from '../../domain/network/merge';
+import {readChannelValue} from '../../domain/network/viewer/fixtureValues';
 import {
   HISTORY_DURATION_MS,
   HISTORY_INTERVAL_MS,
@@ -33,8 +34,13 @@ export interface SlotProps {
 
 export function SlotSummary({viewer, slotIndex}: SlotProps) {
   const {formatMessage} = useIntl();
-  const level = useViewerState(viewer, 'grid').levels[slotIndex];
-  const {show, formatSlot, describeSlot} = useUniversePatch(viewer.target);
+  const {show, findChannel, formatSlot, describeSlot} = useUniversePatch(
+    viewer.target,
+  );
+  const {levels} = useViewerState(viewer, 'grid');
+  const level = levels[slotIndex];
+  const channel = findChannel(slotIndex);
+  const rangeName = channel && readChannelValue(channel, levels)?.rangeName;
   return (
     <View>
       <Text variant="rowTitle">
@@ -53,6 +59,7 @@ export function SlotSummary({viewer, slotIndex}: SlotProps) {
             show: show?.name,
           })}
       </Text>
+      {rangeName ? <Text variant="label">{rangeName}</Text> : null}
     </View>
   );
 }

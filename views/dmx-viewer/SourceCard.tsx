@@ -9,7 +9,7 @@ import type {Viewer} from '../../domain/network/viewer/Viewer';
 import {createThemedStyles} from '../../helpers/theme';
 import {CORNER_RADIUS, MIN_TOUCH_SIZE, spacing} from '../../helpers/tokens';
 import {messages} from './messages';
-import {listSourceStatuses} from './sourceStatus';
+import {haveSameStatuses, listSourceStatuses} from './sourceStatus';
 import {MAX_CELL_FONT_SCALE} from './useViewerLayout';
 import {useViewerState} from './useViewerState';
 
@@ -26,7 +26,8 @@ export function SourceCard({
   const styles = useThemedStyles();
   const describeUniverse = useDescribeUniverse();
   const selectedId = useViewerState(viewer, 'selectedSourceId');
-  const statuses = listSourceStatuses(useViewerState(viewer, 'sources')).filter(
+  const sources = useViewerState(viewer, 'sources', haveSameStatuses);
+  const statuses = listSourceStatuses(sources).filter(
     ({source}) => selectedId === null || source.id === selectedId,
   );
 

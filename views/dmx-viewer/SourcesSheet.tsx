@@ -10,7 +10,7 @@ import type {Viewer} from '../../domain/network/viewer/Viewer';
 import {intl} from '../../helpers/intl';
 import {messages} from './messages';
 import {listSourceStatuses, type SourceStatus} from './sourceStatus';
-import {useViewerState} from './useViewerState';
+import {useIsFinderRunning, useViewerState} from './useViewerState';
 
 function describeSource({source, rate}: SourceStatus): string {
   const packetCounts = intl.formatMessage(messages.packetCounts, {
@@ -31,7 +31,7 @@ export function SourcesSheet({
   const statuses = listSourceStatuses(useViewerState(viewer, 'sources'));
   const selectedId = useViewerState(viewer, 'selectedSourceId');
   // A change of source would read as flicker.
-  const isLocked = useViewerState(viewer, 'flicker') !== null;
+  const isLocked = useIsFinderRunning(viewer);
 
   function getChoiceProps(sourceId: string | null): Partial<RowProps> {
     const isSelected = sourceId === selectedId;

@@ -6,7 +6,7 @@ import {useIntl} from 'react-intl';
 import {BottomBar} from '../../components/BottomBar';
 import {Button} from '../../components/Button';
 import {messages} from './messages';
-import {useViewerState} from './useViewerState';
+import {useIsFinderRunning, useViewerState} from './useViewerState';
 import type {ViewerControls} from './ViewerControls';
 
 export function ViewerActions({
@@ -15,7 +15,7 @@ export function ViewerActions({
   onOpenSheet,
 }: ViewerControls) {
   const {formatMessage} = useIntl();
-  const isFinderRunning = useViewerState(viewer, 'flicker') !== null;
+  const isFinderRunning = useIsFinderRunning(viewer);
   const isPaused = useViewerState(viewer, 'isPaused');
   const hasNoSource = useViewerState(viewer, 'hasNoSource');
 

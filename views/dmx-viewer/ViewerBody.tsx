@@ -12,13 +12,12 @@ export function ViewerBody({
   selectedIndex,
   onSelectSlot,
 }: ViewerControls & SlotSelection) {
-  const flicker = useViewerState(viewer, 'flicker');
   const hasNoSource = useViewerState(viewer, 'hasNoSource');
   const failure = useViewerState(viewer, 'failure');
   const selection = {viewer, selectedIndex, onSelectSlot};
 
-  if (mode === 'flicker' && flicker && !hasNoSource) {
-    return <FlickerList {...selection} flicker={flicker} />;
+  if (mode === 'flicker' && !hasNoSource) {
+    return <FlickerList {...selection} />;
   }
   // The socket failure's banner already gives the cause.
   if (hasNoSource && !failure) {

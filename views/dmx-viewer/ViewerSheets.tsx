@@ -3,12 +3,13 @@ import BulbOutlined from '@ant-design/icons-svg/es/asn/BulbOutlined';
 import TableOutlined from '@ant-design/icons-svg/es/asn/TableOutlined';
 import UnorderedListOutlined from '@ant-design/icons-svg/es/asn/UnorderedListOutlined';
 import {useIntl} from 'react-intl';
+import {networkMessages} from '../../components/network/messages';
 import {ActionSheet, type Action} from '../../components/sheets/ActionSheet';
 import {FlickerLogSheet} from './FlickerLogSheet';
 import {messages} from './messages';
 import {SourcesSheet} from './SourcesSheet';
 import {UniverseSheet} from './UniverseSheet';
-import {useViewerState} from './useViewerState';
+import {useIsFinderRunning} from './useViewerState';
 import type {SheetName, ViewerControls} from './ViewerControls';
 
 interface ViewerSheetProps extends ViewerControls {
@@ -23,7 +24,7 @@ function MenuSheet({
   onClose,
 }: ViewerSheetProps) {
   const {formatMessage} = useIntl();
-  const isFinderRunning = useViewerState(viewer, 'flicker') !== null;
+  const isFinderRunning = useIsFinderRunning(viewer);
   const otherView = mode === 'fixtures' ? 'channelView' : 'fixtureView';
   const actions: Action[] = [
     {
@@ -44,7 +45,7 @@ function MenuSheet({
   if (!isFinderRunning) {
     actions.push({
       icon: UnorderedListOutlined,
-      label: formatMessage(messages.activeUniverses),
+      label: formatMessage(networkMessages.activeUniverses),
       description: formatMessage(messages.activeUniversesHint),
       onPress: () => onOpenSheet('universes'),
     });

@@ -29,11 +29,9 @@ export const messages = defineScopedMessages('dmxViewer', {
   subnet: 'Subnet',
   universe: 'Universe',
   go: 'View',
-  activeUniverses: 'Active universes',
   activeUniversesHint: 'Everything heard on this network',
   searching: 'Listening…',
   noActiveUniverses: 'No sACN or Art-Net has been heard.',
-  announcedBy: 'Announced by {senders}',
 
   sources: 'Sources',
   sourcesHint: 'Rates, lost packets, and one source alone',
@@ -115,7 +113,8 @@ export const messages = defineScopedMessages('dmxViewer', {
   steadyTitle: 'Steady so far',
   steadyMessage:
     'Hold one look on the console. Any channel that leaves its level, even for one packet, stays listed here.',
-  movedChannels: '{count, plural, one {# channel} other {# channels}} moved',
+  movedChannels:
+    '{count, plural, =0 {No channel} one {# channel} other {# channels}} moved',
   flickerLevels: 'Was {startLevel} · min {minimum} · max {maximum} · {time}',
   flickerCount: '{count, number}×',
   sourceEvents: 'Sources',

@@ -9,6 +9,17 @@ import {intl} from '../../helpers/intl';
 import type {Tone} from '../../helpers/tokens';
 import {messages} from './messages';
 
+const STATUS_FIELDS = [
+  'id',
+  'name',
+  'address',
+  'status',
+  'priority',
+  'slotPriorities',
+  'isPreview',
+  'packetsPerSecond',
+] as const;
+
 interface StatusBadge {
   label: string;
   tone?: Tone;
@@ -45,6 +56,21 @@ function getIdleBadge({status}: SourceSummary): StatusBadge {
   return status === 'live'
     ? {label: intl.formatMessage(messages.preview), tone: 'data'}
     : {label: intl.formatMessage(messages[status]), tone: 'warning'};
+}
+
+/** Ignores levels and packet counts, which change on every paint. */
+export function haveSameStatuses(
+  previous: readonly SourceSummary[],
+  next: readonly SourceSummary[],
+): boolean {
+  return (
+    previous.length === next.length &&
+    previous.every(
+      (source, index) =>
+        source.levels.length === next[index].levels.length &&
+        STATUS_FIELDS.every(field => source[field] === next[index][field]),
+    )
+  );
 }
 
 /** Sources in the merge come first, from the highest priority. */

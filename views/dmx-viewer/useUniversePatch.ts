@@ -1,9 +1,11 @@
+import memoize from 'lodash-es/memoize';
 import {useMemo} from 'react';
 import {getAttributeLabel} from '../../domain/fixtures/attributes';
 import {
   getShowUniverse,
   type NetworkUniverse,
 } from '../../domain/network/universes';
+import {listLabeledChannels} from '../../domain/network/viewer/fixtureValues';
 import {formatAddress} from '../../domain/patch/address';
 import {getFixtureTitle} from '../../domain/patch/PatchFixture';
 import {findSlotOwners, type SlotOwner} from '../../domain/patch/slotOwners';
@@ -31,13 +33,19 @@ export function useUniversePatch(target: NetworkUniverse) {
 
   return useMemo(() => {
     const fixtures = patch.fixturesByUniverse.get(universe) ?? [];
-    const findOwners = (slotIndex: number) =>
-      findSlotOwners(fixtures, {universe, address: slotIndex + 1});
+    const findOwners = memoize((slotIndex: number) =>
+      findSlotOwners(fixtures, {universe, address: slotIndex + 1}),
+    );
     return {
       show,
       universe,
       fixtures,
       findOwners,
+      findChannel: memoize((slotIndex: number) =>
+        findOwners(slotIndex)
+          .flatMap(({fixture}) => listLabeledChannels(fixture, universe))
+          .find(({slotIndexes}) => slotIndexes.includes(slotIndex)),
+      ),
       formatSlot: (slotIndex: number) =>
         formatAddress({universe, address: slotIndex + 1}),
       /** Returns "102 Spot SL · Dimmer". Empty for an unpatched slot. */

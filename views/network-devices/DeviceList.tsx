@@ -5,7 +5,7 @@ import {List} from '../../components/List';
 import {ListHeader} from '../../components/Section';
 import {Text} from '../../components/Text';
 import type {Device} from '../../domain/network/records';
-import {groupDevices, type GroupName} from './deviceGroups';
+import {findAddressWarning, groupDevices, type GroupName} from './deviceGroups';
 import {DeviceRow} from './DeviceRow';
 import {messages} from './messages';
 import type {TimedScan} from './useScan';
@@ -40,7 +40,11 @@ export function DeviceList({
     if (item.kind === 'device') {
       return (
         <>
-          <DeviceRow device={item.device} scan={onlineScan} />
+          <DeviceRow
+            device={item.device}
+            isOnline={onlineScan !== null}
+            warning={onlineScan && findAddressWarning(item.device, onlineScan)}
+          />
           <Separator />
         </>
       );
@@ -51,7 +55,7 @@ export function DeviceList({
           count: item.count,
         })}
         trailing={
-          onlineScan && (
+          onlineScan?.isComplete && (
             <Text variant="caption" color="textMuted">
               {formatMessage(messages.scannedAt, {time: onlineScan.timeMs})}
             </Text>

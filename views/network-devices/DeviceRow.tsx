@@ -1,18 +1,18 @@
 import truncate from 'lodash-es/truncate';
 import uniqBy from 'lodash-es/uniqBy';
+import {memo} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {Badge} from '../../components/Badge';
 import {SwipeRow} from '../../components/SwipeRow';
 import {Text} from '../../components/Text';
-import {isInSubnet} from '../../domain/network/ipv4';
 import type {Device} from '../../domain/network/records';
-import type {Scan} from '../../domain/network/survey/startScan';
 import {intl} from '../../helpers/intl';
 import {useNavigation} from '../../helpers/navigation';
 import {useIsWideLayout} from '../../helpers/theme';
 import {spacing} from '../../helpers/tokens';
 import {useServices} from '../../services/useServices';
+import type {AddressWarning} from './deviceGroups';
 import {
   describeAge,
   describeUniverses,
@@ -26,8 +26,8 @@ const MAX_TRAFFIC_LENGTH = 60;
 
 interface DeviceRowProps {
   device: Device;
-  /** The scan in which the device answered. Null when it is not online. */
-  scan: Scan | null;
+  isOnline: boolean;
+  warning: AddressWarning | null;
 }
 
 function describeTraffic({protocols, report}: Device): string {
@@ -43,32 +43,20 @@ function describeTraffic({protocols, report}: Device): string {
   });
 }
 
-function findWarning({ip}: Device, {conflicts, networkInterface}: Scan) {
-  if (
-    conflicts.some(
-      conflict => conflict.kind === 'duplicateAddress' && conflict.ip === ip,
-    )
-  ) {
-    return messages.addressClash;
-  }
-  return isInSubnet(ip, networkInterface) ? null : messages.otherSubnet;
-}
-
-export function DeviceRow({device, scan}: DeviceRowProps) {
+export const DeviceRow = memo(({device, isOnline, warning}: DeviceRowProps) => {
   const {formatMessage} = useIntl();
   const {openScreen} = useNavigation();
   const {clock} = useServices();
   const isWide = useIsWideLayout();
-  const actions = useDeviceActions(device, scan !== null);
-  const warning = scan && findWarning(device, scan);
+  const actions = useDeviceActions(device, isOnline);
   const detail =
-    scan || device.lastSeen === null
+    isOnline || device.lastSeen === null
       ? describeTraffic(device)
       : formatMessage(messages.lastSeenAgo, {
           age: describeAge(device.lastSeen, clock.getTimeMs()),
         });
   const badge = warning ? (
-    <Badge tone="warning" label={formatMessage(warning)} />
+    <Badge tone="warning" label={formatMessage(messages[warning])} />
   ) : (
     <Badge label={getTypeLabel(device.type)} />
   );
@@ -76,7 +64,7 @@ export function DeviceRow({device, scan}: DeviceRowProps) {
   return (
     <SwipeRow
       icon={DEVICE_ICONS[device.type]}
-      iconColor={scan ? 'data' : 'textMuted'}
+      iconColor={isOnline ? 'data' : 'textMuted'}
       title={device.name}
       subtitle={
         isWide ? undefined : [device.ip, detail].filter(Boolean).join(' · ')
@@ -101,7 +89,7 @@ export function DeviceRow({device, scan}: DeviceRowProps) {
       onPress={() => openScreen('NetworkDevice', {deviceId: device.id})}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   cells: {

@@ -68,6 +68,16 @@ describe('Network Devices', () => {
     expectText('0:0:4 · Universe 5');
   });
 
+  test('opens an active universe of a healthy rig in the viewer', async () => {
+    const {scanRig} = await openTool('NetworkDevices');
+    await scanRig(SCENARIOS.healthyUnicast);
+
+    await press(/^No problems found/);
+    await press(/^sACN universe 2/);
+
+    expectText('Universe 2');
+  });
+
   test('checks again when a universe is patched after the scan', async () => {
     const {scanRig, store} = await openTool('NetworkDevices');
     await scanRig(SCENARIOS.healthyUnicast);

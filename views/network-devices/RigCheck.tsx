@@ -1,27 +1,18 @@
 import SyncOutlined from '@ant-design/icons-svg/es/asn/SyncOutlined';
 import {useIntl} from 'react-intl';
-import {StyleSheet, View} from 'react-native';
-import {Banner} from '../../components/Banner';
 import {BottomBar} from '../../components/BottomBar';
 import {Button} from '../../components/Button';
-import {List} from '../../components/List';
 import {LoadingState} from '../../components/states/LoadingState';
 import {NetworkGuard} from '../../components/states/NetworkGuard';
-import {useNavigation} from '../../helpers/navigation';
-import {READABLE_WIDTH, spacing} from '../../helpers/tokens';
 import {useCurrentPatch} from '../../helpers/useCurrentPatch';
 import {useKeepAwake} from '../../helpers/useKeepAwake';
 import {useTopBar} from '../../helpers/useTopBar';
-import {FindingRow} from './FindingRow';
 import {rigCheckMessages as messages} from './messages';
-import {RigCheckSummary} from './RigCheckSummary';
-import {ScanBanners} from './ScanBanners';
+import {RigCheckResult} from './RigCheckResult';
 import {useScan} from './useScan';
 
-function RigCheckResult() {
+function LiveRigCheck() {
   const {formatMessage} = useIntl();
-  const {openScreen} = useNavigation();
-  const {patch} = useCurrentPatch();
   const {scan, findings, progress, setScanning} = useScan({
     startsIfMissing: true,
   });
@@ -37,28 +28,7 @@ function RigCheckResult() {
   }
   return (
     <>
-      <View style={styles.content}>
-        <List
-          data={findings}
-          renderItem={({item}) => <FindingRow finding={item} scan={scan} />}
-          ListHeaderComponent={
-            <View style={styles.header}>
-              <RigCheckSummary scan={scan} findings={findings} />
-              <ScanBanners scan={scan} />
-              {patch.universes.length === 0 && (
-                <Banner
-                  tone="data"
-                  message={formatMessage(messages.noShow)}
-                  action={{
-                    label: formatMessage(messages.chooseShow),
-                    onPress: () => openScreen('Shows'),
-                  }}
-                />
-              )}
-            </View>
-          }
-        />
-      </View>
+      <RigCheckResult scan={scan} findings={findings} />
       <BottomBar>
         <Button
           variant="primary"
@@ -79,21 +49,7 @@ export function RigCheck() {
   });
   return (
     <NetworkGuard outcome={formatMessage(messages.offlineOutcome)}>
-      <RigCheckResult />
+      <LiveRigCheck />
     </NetworkGuard>
   );
 }
-
-const styles = StyleSheet.create({
-  content: {
-    flex: 1,
-    width: '100%',
-    maxWidth: READABLE_WIDTH + 2 * spacing.lg,
-    alignSelf: 'center',
-  },
-  header: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-  },
-});

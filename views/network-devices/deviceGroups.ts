@@ -1,6 +1,6 @@
 import groupBy from 'lodash-es/groupBy';
 import sortBy from 'lodash-es/sortBy';
-import {getAddressNumber} from '../../domain/network/ipv4';
+import {getAddressNumber, isInSubnet} from '../../domain/network/ipv4';
 import {
   DEVICE_TYPES,
   type Device,
@@ -13,6 +13,8 @@ import {filterByQuery} from '../../domain/text/search';
 const GROUP_NAMES = ['online', 'offline', 'unscanned', 'manual'] as const;
 
 export type GroupName = (typeof GROUP_NAMES)[number];
+
+export type AddressWarning = 'duplicateAddress' | 'otherSubnet';
 
 export interface DeviceFilter {
   query: string;
@@ -66,4 +68,17 @@ export function groupDevices(
     name,
     devices: groups[name],
   }));
+}
+
+export function findAddressWarning(
+  {ip}: Device,
+  {conflicts, networkInterface}: Scan,
+): AddressWarning | null {
+  const isDuplicate = conflicts.some(
+    conflict => conflict.kind === 'duplicateAddress' && conflict.ip === ip,
+  );
+  if (isDuplicate) {
+    return 'duplicateAddress';
+  }
+  return isInSubnet(ip, networkInterface) ? null : 'otherSubnet';
 }

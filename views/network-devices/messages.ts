@@ -39,7 +39,7 @@ export const messages = defineScopedMessages('networkDevices', {
   hoursAgo: '{count} h ago',
   daysAgo: '{count, plural, one {yesterday} other {# days ago}}',
   otherSubnet: 'Other subnet',
-  addressClash: 'IP clash',
+  duplicateAddress: 'IP clash',
   forget: 'Forget',
   forgotten: 'Forgot “{name}”',
   'type.console': 'Console',

@@ -1,17 +1,42 @@
 import sortBy from 'lodash-es/sortBy';
 import {useIntl} from 'react-intl';
 import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
 import {Card, RowGroup} from '../../components/Card';
 import {NetworkBanners} from '../../components/network/NetworkBanners';
 import {ValueRow} from '../../components/Row';
 import {Section} from '../../components/Section';
 import {Sheet} from '../../components/sheets/Sheet';
 import type {ProtocolActivity} from '../../domain/network/detector/Detector';
+import {
+  getNetworkUniverse,
+  type DmxProtocol,
+} from '../../domain/network/universes';
+import {useNavigation} from '../../helpers/navigation';
+import {useAppSelector} from '../../store/hooks';
+import {selectSettings} from '../../store/settings';
 import {formatIdleTime} from './activityText';
 import {messages} from './messages';
 import {RateChart} from './RateChart';
 
 const MAX_SENDER_ROW_COUNT = 50;
+
+function ViewLevelsButton({protocol}: {protocol: DmxProtocol}) {
+  const {formatMessage} = useIntl();
+  const {openScreen} = useNavigation();
+  const {firstArtNetUniverse} = useAppSelector(selectSettings);
+  return (
+    <Button
+      label={formatMessage(messages.viewLevels)}
+      onPress={() =>
+        openScreen(
+          'DmxViewer',
+          getNetworkUniverse(protocol, 1, firstArtNetUniverse),
+        )
+      }
+    />
+  );
+}
 
 export function ProtocolSheet({
   activity,
@@ -31,7 +56,14 @@ export function ProtocolSheet({
   const omittedCount = senders.length - listedSenders.length;
 
   return (
-    <Sheet title={protocol.name} onClose={onClose}>
+    <Sheet
+      title={protocol.name}
+      footer={
+        (protocol.id === 'sacn' || protocol.id === 'artnet') && (
+          <ViewLevelsButton protocol={protocol.id} />
+        )
+      }
+      onClose={onClose}>
       <NetworkBanners failure={failure} />
       {match && (
         <>

@@ -23,6 +23,7 @@ export const messages = defineScopedMessages('protocolDetector', {
     'Something uses this protocol’s port, but the packets don’t prove what it is.',
   failed: 'Can’t listen',
   unicastOnly: 'only heard if sent to this phone',
+  viewLevels: 'View levels',
   use: 'Used for',
   ports: 'UDP ports',
   groups: 'Multicast groups',

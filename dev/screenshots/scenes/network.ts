@@ -1,100 +1,153 @@
-import type {Preview} from '../../browser/openPreview';
-import type {Scene} from '../Scene';
+import {
+  createScene,
+  fillField,
+  setControl,
+  waitForText,
+  type Scene,
+  type Step,
+} from '../Scene';
 
-/** A control to tap, a wait in milliseconds, or a text to wait for. */
-type Step = string | RegExp | number | {text: RegExp};
+function waitForTimeout(timeoutMs: number): Step {
+  return ({page}) => page.waitForTimeout(timeoutMs);
+}
 
-const SCAN_TIMEOUT_MS = 30_000;
 const VIEWER = /^DMX Viewer/;
 const DEVICES = /^Network Devices/;
 const DETECTOR = /^Protocol Detector/;
-const SCAN: Step[] = [
+const SCAN_STEPS = [
   DEVICES,
   'Scan',
-  {text: /to check$|^No problems|^Nothing answered/},
+  waitForText(/to check$|^No problems|^Nothing answered/),
 ];
-const RIG_CHECK: Step[] = [DEVICES, /^Rig Check/, {text: /^Check again$/}];
-const SELECT_CHANNEL: Step[] = [VIEWER, /^Channel 24,/, 6000];
-
-async function runSteps({page, tap}: Preview, steps: Step[]) {
-  for (const step of steps) {
-    if (typeof step === 'number') {
-      await page.waitForTimeout(step);
-    } else if (typeof step === 'string' || step instanceof RegExp) {
-      await tap(step);
-    } else {
-      await page
-        .getByText(step.text)
-        .first()
-        .waitFor({timeout: SCAN_TIMEOUT_MS});
-    }
-  }
-}
-
-function createScene(
-  name: string,
-  steps: Step[],
-  query?: Scene['query'],
-): Scene {
-  return {name, query, prepare: preview => runSteps(preview, steps)};
-}
+const RIG_CHECK_STEPS = [DEVICES, /^Rig Check/, waitForText(/^Check again$/)];
+const CHANNEL_STEPS = [VIEWER, /^Channel 24,/, waitForTimeout(3000)];
+const FLICKER_STEPS = [VIEWER, waitForText(/^Priority/), 'Find flicker'];
+const FLICKER_LOG_STEPS = [...FLICKER_STEPS, waitForText(/^3 channels moved/)];
 
 export const scenes: Scene[] = [
-  createScene('viewer', SELECT_CHANNEL),
+  createScene('viewer', CHANNEL_STEPS),
   createScene('viewer-artnet', [
     VIEWER,
     'Art-Net',
     'Show percent',
-    2500,
+    waitForTimeout(2500),
     'Pause',
   ]),
-  {
-    name: 'viewer-channel',
-    query: {rig: 'tie'},
-    async prepare(preview) {
-      await runSteps(preview, SELECT_CHANNEL);
-      // A wide screen already shows the detail.
-      await preview.screen.getByText(/^1\/24 · /).tap();
-    },
-  },
-  createScene('viewer-sources', [VIEWER, 2000, 'More', /^Sources/], {
-    rig: 'packetLoss',
+  createScene(
+    'viewer-channel',
+    [...CHANNEL_STEPS, ({screen}) => screen.getByText(/^1\/24 · /).tap()],
+    {rig: 'tie'},
+  ),
+  createScene('viewer-menu', [VIEWER, 'More']),
+  createScene(
+    'viewer-sources',
+    [VIEWER, waitForTimeout(2000), 'More', /^Sources/],
+    {rig: 'packetLoss'},
+  ),
+  createScene('viewer-universes', [
+    VIEWER,
+    'Art-Net',
+    /^Art-Net 0/,
+    waitForText(/^sACN universe 1$/),
+  ]),
+  createScene('viewer-universe-error', [
+    VIEWER,
+    /^Universe 1/,
+    fillField('Universe', '64000'),
+  ]),
+  createScene('viewer-fixtures', [
+    VIEWER,
+    'More',
+    /^Fixture view/,
+    waitForText(/ Hz$/),
+  ]),
+  createScene('viewer-fixtures-no-show', [VIEWER, 'More', /^Fixture view/], {
+    data: 'empty',
   }),
-  createScene('viewer-universes', [VIEWER, 'Art-Net', /^Art-Net 0/, 1500]),
-  createScene('viewer-fixtures', [VIEWER, 'More', /^Fixture view/, 1200]),
-  createScene('viewer-flicker', [VIEWER, 500, 'Find flicker', 5000], {
+  createScene('viewer-flicker', FLICKER_LOG_STEPS, {rig: 'flicker'}),
+  createScene(
+    'viewer-flicker-steady',
+    [VIEWER, 'Next universe', ...FLICKER_STEPS.slice(1)],
+    {rig: 'flicker'},
+  ),
+  createScene('viewer-flicker-export', [...FLICKER_LOG_STEPS, 'Export log'], {
     rig: 'flicker',
   }),
   createScene(
-    'viewer-silent',
-    [VIEWER, ...Array(4).fill('Next universe'), {text: /^Heard instead/}],
+    'viewer-flicker-source-lost',
+    [...FLICKER_STEPS, setControl('rig', 'silent'), waitForText(/was lost$/)],
+    {rig: 'flicker'},
+  ),
+  createScene('viewer-source-lost', [
+    VIEWER,
+    waitForText(/^Priority/),
+    setControl('rig', 'silent'),
+    waitForText(/^Lost$/),
+  ]),
+  createScene('viewer-flicker-close', [...FLICKER_LOG_STEPS, 'Back'], {
+    rig: 'flicker',
+  }),
+  createScene(
+    'viewer-no-source',
+    [VIEWER, ...Array(4).fill('Next universe'), waitForText(/^Heard instead/)],
     {rig: 'noData'},
   ),
-  createScene('viewer-failure', [VIEWER, 2500], {sockets: 'failing'}),
+  createScene('viewer-failure', [VIEWER, waitForTimeout(2500)], {
+    sockets: 'failing',
+  }),
   createScene('viewer-offline', [VIEWER], {network: 'none'}),
   createScene('viewer-denied', [VIEWER], {permissions: 'denied'}),
-  createScene('devices', SCAN, {rig: 'loadIn'}),
+  createScene('devices', SCAN_STEPS, {rig: 'loadIn'}),
   createScene('devices-empty', [DEVICES], {data: 'empty'}),
-  createScene('devices-scanning', [DEVICES, 'Scan', 2500], {rig: 'large'}),
-  createScene('devices-nothing', SCAN, {data: 'empty', rig: 'silent'}),
+  createScene('devices-scanning', [DEVICES, 'Scan', waitForText(/^Online/)], {
+    rig: 'large',
+  }),
+  createScene('devices-nothing', SCAN_STEPS, {data: 'empty', rig: 'silent'}),
   createScene('devices-offline', [DEVICES], {network: 'none'}),
+  createScene('devices-menu', [DEVICES, 'More']),
   createScene('devices-filter', [DEVICES, 'Filter', 'Node']),
+  createScene('devices-no-matches', [DEVICES, 'Filter', 'Other', 'Done']),
   createScene('devices-interface', [DEVICES, 'More', /^This phone/], {
     network: 'both',
   }),
   createScene(
     'devices-detail',
-    [DEVICES, 'Scan', {text: /^Online/}, /^Truss 2 SL/],
+    [DEVICES, 'Scan', waitForText(/^Online/), /^Truss 2 SL/],
     {rig: 'loadIn'},
   ),
+  createScene(
+    'devices-duplicate',
+    [DEVICES, 'Scan', waitForText(/^Online/), /^Spare Node/],
+    {rig: 'changedAddress'},
+  ),
   createScene('devices-form', [DEVICES, 'More', /^Add device/]),
-  createScene('rig-check', RIG_CHECK, {rig: 'loadIn'}),
-  createScene('rig-check-healthy', RIG_CHECK),
-  createScene('rig-check-off-by-one', RIG_CHECK, {rig: 'offByOne'}),
-  createScene('rig-check-partial', RIG_CHECK, {rig: 'idleNodes'}),
-  createScene('detector', [DETECTOR, 8000]),
-  createScene('detector-detail', [DETECTOR, 4000, /^Art-Net/]),
-  createScene('detector-silent', [DETECTOR, 1200], {
+  createScene('devices-form-errors', [
+    DEVICES,
+    'More',
+    /^Add device/,
+    fillField('IP address', '10.101.1'),
+    'Save',
+  ]),
+  createScene('rig-check', RIG_CHECK_STEPS, {rig: 'loadIn'}),
+  createScene('rig-check-running', [
+    DEVICES,
+    /^Rig Check/,
+    waitForTimeout(2000),
+  ]),
+  createScene('rig-check-healthy', RIG_CHECK_STEPS),
+  createScene('rig-check-off-by-one', RIG_CHECK_STEPS, {rig: 'offByOne'}),
+  createScene('rig-check-partial', RIG_CHECK_STEPS, {rig: 'idleNodes'}),
+  createScene('rig-check-no-show', RIG_CHECK_STEPS, {
+    data: 'empty',
+    rig: 'tie',
+  }),
+  createScene('detector', [DETECTOR, waitForText(/^5 protocols/)]),
+  createScene('detector-detail', [
+    DETECTOR,
+    waitForText(/^5 protocols/),
+    /^Art-Net/,
+  ]),
+  createScene('detector-failure', [DETECTOR, waitForTimeout(1200)], {
     rig: 'silent',
     sockets: 'failing',
   }),

@@ -1,5 +1,6 @@
 import sortBy from 'lodash-es/sortBy';
 import {isInSubnet} from '../ipv4';
+import {listNamedSources} from '../survey/listNamedSources';
 import {isWarning, type Finding, type RigCheckInput} from './Finding';
 import {compareWithPatch} from './patchFindings';
 import {findPacketLoss, findTies} from './sourceFindings';
@@ -12,15 +13,6 @@ function findOtherSubnets({
   return outside.length > 1 && outside.length === devices.length
     ? [{kind: 'phoneSubnet', devices}]
     : outside.map(device => ({kind: 'otherSubnet', device}));
-}
-
-/** ArtDmx carries no name, so such a source takes the name of its device. */
-function listNamedSources({sources, devices}: RigCheckInput) {
-  const namesByAddress = new Map(devices.map(({ip, name}) => [ip, name]));
-  return sources.map(source => ({
-    ...source,
-    name: source.name || (namesByAddress.get(source.address) ?? ''),
-  }));
 }
 
 /** Compares a scan with the show. Warnings come first, the most disruptive at the top. */

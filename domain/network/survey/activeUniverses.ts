@@ -3,6 +3,7 @@ import sortBy from 'lodash-es/sortBy';
 import uniq from 'lodash-es/uniq';
 import {getSourceTitle} from '../Source';
 import {getUniverseKey, type NetworkUniverse} from '../universes';
+import {listNamedSources} from './listNamedSources';
 import type {SurveyResult} from './Survey';
 
 export interface ActiveUniverse extends NetworkUniverse {
@@ -11,13 +12,14 @@ export interface ActiveUniverse extends NetworkUniverse {
   hasLevels: boolean;
 }
 
-export function listActiveUniverses({
-  sources,
-  announcedUniverses,
-}: Pick<SurveyResult, 'sources' | 'announcedUniverses'>): ActiveUniverse[] {
-  const liveSources = sources.filter(({status}) => status === 'live');
+export function listActiveUniverses(
+  result: Pick<SurveyResult, 'sources' | 'devices' | 'announcedUniverses'>,
+): ActiveUniverse[] {
+  const liveSources = listNamedSources(result).filter(
+    ({status}) => status === 'live',
+  );
   const groups = groupBy(
-    [...liveSources, ...announcedUniverses],
+    [...liveSources, ...result.announcedUniverses],
     getUniverseKey,
   );
   return sortBy(

@@ -70,9 +70,7 @@ export function createLevelTracker(initialSources: readonly SourceSummary[]) {
       return grid;
     },
     resumeHistory: (timeMs: number) => history.skipTo(timeMs, levels),
-    getHistory(timeMs: number) {
-      history.advanceTo(timeMs, levels);
-      return history.getFrames();
-    },
+    advanceHistory: (timeMs: number) => history.advanceTo(timeMs, levels),
+    getHistory: history.getFrames,
   };
 }

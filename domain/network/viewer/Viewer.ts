@@ -12,10 +12,9 @@ import {
   type FlickerSummary,
 } from './FlickerFinder';
 import {createLevelTracker, type LevelGrid} from './LevelTracker';
+import {createPaintThrottle, PAINT_INTERVAL_MS} from './PaintThrottle';
 import {openViewerSockets} from './ViewerSockets';
 
-/** Just under 15 paints a second. */
-export const PAINT_INTERVAL_MS = 67;
 /** Longer than the keep-alive interval of an idle sACN source. */
 const NO_SOURCE_TIMEOUT_MS = 2000;
 /** After an outage, the time in which every source and its priorities are received again. */
@@ -29,6 +28,8 @@ export interface ViewerSnapshot {
   /** Null for the merge. */
   selectedSourceId: string | null;
   flicker: FlickerSummary | null;
+  /** Null unless the flicker finder runs. Unlike flicker, it does not change with each level. */
+  finderStartedAtMs: number | null;
   /** Closing the viewer would discard entries of the flicker log. It is current even while paused. */
   hasFlickerLog: boolean;
   isPaused: boolean;
@@ -61,10 +62,11 @@ export function createViewer(services: LiveServices, target: NetworkUniverse) {
     const flicker = flickerFinder?.getSummary() ?? null;
     return {
       grid: tracker.getGrid(timeMs),
-      history: tracker.getHistory(timeMs),
+      history: tracker.getHistory(),
       sources: table.getSources(target).map(source => ({...source})),
       selectedSourceId,
       flicker,
+      finderStartedAtMs: flicker?.startedAtMs ?? null,
       hasFlickerLog: flicker !== null && hasFindings(flicker),
       isPaused,
       hasNoSource,
@@ -107,6 +109,14 @@ export function createViewer(services: LiveServices, target: NetworkUniverse) {
     snapshot.setValue(createSnapshot());
   }
 
+  function publishSnapshot() {
+    const nextSnapshot = createSnapshot();
+    const {hasFlickerLog} = nextSnapshot;
+    snapshot.setValue(
+      isPaused ? {...snapshot.getValue(), hasFlickerLog} : nextSnapshot,
+    );
+  }
+
   function startListening() {
     const startedMs = clock.getMonotonicTimeMs();
     receiver.resumeUniverse(target, startedMs);
@@ -114,6 +124,7 @@ export function createViewer(services: LiveServices, target: NetworkUniverse) {
     flickerFinder?.recordEvent('resumed', clock.getTimeMs());
     const sockets = openViewerSockets(services, receiver, target);
     sockets.setSearching(hasNoSource);
+    const throttle = createPaintThrottle();
     let previousTickMs = startedMs;
 
     const timer = setInterval(() => {
@@ -132,12 +143,10 @@ export function createViewer(services: LiveServices, target: NetworkUniverse) {
       );
       previousTickMs = timeMs;
       failure = sockets.failure.getValue();
-      // The history advances even while the display is frozen.
-      const nextSnapshot = createSnapshot();
-      const {hasFlickerLog} = nextSnapshot;
-      snapshot.setValue(
-        isPaused ? {...snapshot.getValue(), hasFlickerLog} : nextSnapshot,
-      );
+      tracker.advanceHistory(timeMs);
+      if (throttle.shouldPaint(timeMs)) {
+        publishSnapshot();
+      }
     }, PAINT_INTERVAL_MS);
 
     return function stopListening() {

@@ -29,7 +29,7 @@ const DISCOVERY_INTERVAL_SECONDS = 10;
 const FLICKER_FRAME_INTERVAL = 60;
 const BROADCAST_ADDRESS = '10.101.255.255';
 
-/** The other departments on the network. Each packet is only its protocol's header. */
+/** Traffic of other protocols. Each packet is only its protocol's header. */
 const OTHER_TRAFFIC: (UdpPacket & {frameInterval: number})[] = [
   {
     frameInterval: 2,
@@ -59,21 +59,21 @@ function getIdentity({name, cidByte}: SimulatedConsole) {
 }
 
 function getLevels(
-  {flickerSlots}: SimulatedConsole,
+  {flickerSlots, effectSlotCount = 0}: SimulatedConsole,
   universe: number,
   frame: number,
 ) {
-  // A flicker is hunted on a held look.
+  // The flicker finder needs static levels.
   const levels = getSampleLevels(
     universe,
     flickerSlots ? 0 : (frame * 1000) / FRAMES_PER_SECOND,
   );
   for (const slot of flickerSlots ?? []) {
-    if (frame % (FLICKER_FRAME_INTERVAL + slot) === 0) {
+    if (universe === 1 && frame % (FLICKER_FRAME_INTERVAL + slot) === 0) {
       levels[slot - 1] ^= 0x40;
     }
   }
-  return levels;
+  return levels.fill(frame % 256, 0, effectSlotCount);
 }
 
 function createLevelPacket(

@@ -15,14 +15,16 @@ export interface SimulatedConsole {
   omitsDiscovery?: boolean;
   /** Every frame whose number is a multiple of this is lost. */
   lossInterval?: number;
-  /** Slots that jump for a single frame now and then. */
+  /** Slots of universe 1 that change for a single frame at intervals. */
   flickerSlots?: number[];
+  /** The first slots of each universe change on every frame. */
+  effectSlotCount?: number;
 }
 
 export interface SimulatedNode {
   name: string;
   address: string;
-  mac: string;
+  mac: string | null;
   /** The Art-Net Port-Address of each output. */
   portAddresses: number[];
 }
@@ -71,6 +73,31 @@ const changeConsoles = (changes: Partial<SimulatedConsole>) =>
   HEALTHY.consoles.map(sender => ({...sender, ...changes}));
 const WITHOUT_UNIVERSE_5 = changeConsoles({universes: [1, 2, 3, 4, 6]});
 
+function createFestivalRig(nodeCount: number, universeCount: number): Scenario {
+  return {
+    consoles: [
+      {
+        ...MAIN,
+        name: 'Festival main stage lighting console, front of house tower',
+        universes: range(1, universeCount + 1),
+      },
+      BACKUP,
+    ],
+    nodes: range(20, 20 + nodeCount).map(number =>
+      createNode(
+        `Upstage video wall surround, ladder ${number}, four-port node`,
+        number,
+        [0, 1, 2, number % universeCount],
+      ),
+    ),
+  };
+}
+
+const createEffectRig = (effectSlotCount: number): Scenario => ({
+  ...HEALTHY,
+  consoles: changeConsoles({effectSlotCount}),
+});
+
 /** The rig of the sample show. Each Rig Check finding has the scenario of its name. */
 export const SCENARIOS = {
   healthy: HEALTHY,
@@ -113,23 +140,15 @@ export const SCENARIOS = {
     nodes: [FLOOR_ON_OTHER_SUBNET],
   },
   packetLoss: {...HEALTHY, consoles: [{...MAIN, lossInterval: 12}, BACKUP]},
-  large: {
-    consoles: [
-      {
-        ...MAIN,
-        name: 'Festival main stage lighting console, front of house tower',
-        universes: range(1, 17),
-      },
-      BACKUP,
-    ],
-    nodes: range(20, 250).map(number =>
-      createNode(
-        `Upstage video wall surround, ladder ${number}, four-port node`,
-        number,
-        [0, 1, 2, 3],
-      ),
-    ),
+  changedAddress: {
+    ...HEALTHY,
+    nodes: [{...createNode('Spare Node', 41, [5, 5]), mac: null}],
   },
+  smallEffect: createEffectRig(48),
+  largeEffect: createEffectRig(480),
+  manyUniverses: {...HEALTHY, consoles: [{...MAIN, universes: range(1, 61)}]},
+  medium: createFestivalRig(23, 8),
+  large: createFestivalRig(230, 16),
   silent: {consoles: [], nodes: []},
 } satisfies Record<string, Scenario>;
 
