@@ -4,7 +4,10 @@ import {
   emitSystemEvent,
   resetAudioDevice,
 } from '../../test/fakes/libraries/audioDevice';
-import {becomingNoisy} from '../../test/fakes/libraries/audioRoute';
+import {
+  becomingNoisy,
+  devicesChanged,
+} from '../../test/fakes/libraries/audioRoute';
 import {getRoute} from './audioRoute';
 import {openInput} from './openInput';
 import {openOutput} from './openOutput';
@@ -107,6 +110,34 @@ describe('input', () => {
       isSessionActive: true,
       sessionOptions: {iosMode: 'measurement'},
     });
+  });
+});
+
+describe('input on Android', () => {
+  const listRecordingStates = () =>
+    audioDevice.recorders.map(recorder => recorder.isRecording());
+
+  beforeEach(() => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+  });
+
+  test('replaces its recorder when a device is plugged in', async () => {
+    await startInput();
+
+    devicesChanged.emit();
+    await flushPromises();
+
+    expect(listRecordingStates()).toEqual([false, true]);
+  });
+
+  test('stays off after an interruption when a device is plugged in', async () => {
+    await startInput();
+    emitSystemEvent('interruption', {type: 'began'});
+
+    devicesChanged.emit();
+    await flushPromises();
+
+    expect(listRecordingStates()).toEqual([false]);
   });
 });
 

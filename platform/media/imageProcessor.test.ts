@@ -1,7 +1,10 @@
 import {Platform} from 'react-native';
 import {readOrientation} from '../../formats/exif/orientation';
 import {resetFileSystem} from '../../test/fakes/libraries/blobUtil';
-import {savedSizes} from '../../test/fakes/libraries/nitroImage';
+import {
+  savedBackgrounds,
+  savedSizes,
+} from '../../test/fakes/libraries/nitroImage';
 import {writePhoto} from '../../test/fakes/media/images';
 import {createTestPhoto} from '../../test/fakes/media/testPhoto';
 import {fileStore} from '../files/fileStore';
@@ -49,6 +52,12 @@ describe.each(['ios', 'android'] as const)('image processor on %s', os => {
         ? {width: 1080, height: 1440, orientation: 1}
         : {width: 1440, height: 1080, orientation: 6},
     );
+  });
+
+  test('turns transparent pixels white', async () => {
+    await resizePortraitPhoto();
+
+    expect(savedBackgrounds.at(-1)).toEqual({r: 1, g: 1, b: 1});
   });
 
   test('stores the first frame of a video', async () => {

@@ -1,7 +1,8 @@
 import {PixelRatio, Platform} from 'react-native';
 import {createThumbnail} from 'react-native-create-thumbnail';
-import {Images} from 'react-native-nitro-image';
+import {Images, type Image} from 'react-native-nitro-image';
 import {createTemporaryPath} from '../../domain/files/paths';
+import type {Size} from '../../domain/plot/geometry/bounds';
 import {limitPixelSize} from '../../domain/scout/fitSize';
 import {
   insertOrientation,
@@ -18,6 +19,33 @@ import {getAbsolutePath} from '../files/absolutePaths';
 
 const FRAME_MAX_SIDE_PX = 1920;
 const FIRST_TRANSPOSED_ORIENTATION = 5;
+const WHITE = {r: 1, g: 1, b: 1};
+
+/** Android's JPEG encoder turns transparent pixels black, which hides the lines of a drawing. */
+async function flattenOntoWhite(image: Image): Promise<Image> {
+  const {width, height} = image;
+  // Without an alpha channel the bitmap would have only 16-bit color.
+  const background = await Images.createBlankImageAsync(
+    width,
+    height,
+    true,
+    WHITE,
+  );
+  try {
+    return await background.renderIntoAsync(image, 0, 0, width, height);
+  } finally {
+    background.dispose();
+  }
+}
+
+async function resizeForJpeg(source: Image, {width, height}: Size) {
+  if (Platform.OS === 'ios') {
+    // iOS takes the size in points and renders it at the screen's scale.
+    const scale = PixelRatio.get();
+    return source.resizeAsync(width / scale, height / scale);
+  }
+  return flattenOntoWhite(await source.resizeAsync(width, height));
+}
 
 export function createImageProcessor(fileStore: FileStore): ImageProcessor {
   async function writeResizedJpeg(
@@ -26,16 +54,14 @@ export function createImageProcessor(fileStore: FileStore): ImageProcessor {
   ): Promise<ImageFile> {
     const source = await Images.loadFromFileAsync(getAbsolutePath(sourcePath));
     try {
-      const {width, height} = limitPixelSize(source, maxSidePx);
-      // iOS takes the size in points and renders it at the screen's scale.
-      const scale = Platform.OS === 'ios' ? PixelRatio.get() : 1;
-      const resized = await source.resizeAsync(width / scale, height / scale);
+      const size = limitPixelSize(source, maxSidePx);
+      const resized = await resizeForJpeg(source, size);
       const path = createTemporaryPath('jpg');
       await fileStore.moveExternalFile(
         await resized.saveToTemporaryFileAsync('jpg', quality),
         path,
       );
-      return {path, width, height};
+      return {path, ...size};
     } finally {
       // A decoded photo takes about 50 MB, too much to leave to the garbage collector.
       source.dispose();

@@ -14,7 +14,7 @@ export interface ResizeOptions {
 }
 
 export interface ImageProcessor {
-  /** Reads any format that the system decodes, and leaves the source unchanged. */
+  /** Reads any format that the system decodes, and leaves the source unchanged. Transparency becomes white. */
   resizeImage(sourcePath: string, options: ResizeOptions): Promise<ImageFile>;
   /** Resolves to the temporary path of the video's first frame. */
   extractVideoFrame(videoPath: string): Promise<string>;

@@ -8,14 +8,29 @@ const STORED_WIDTH = 4032;
 const STORED_HEIGHT = 3024;
 const JPEG_WITHOUT_EXIF = Buffer.of(0xff, 0xd8, 0xff, 0xd9);
 
+type Color = Record<'r' | 'g' | 'b', number>;
+
 /** The pixel size of each saved file. */
 export const savedSizes: {width: number; height: number}[] = [];
+/** What a transparent pixel of the source became in each saved file. */
+export const savedBackgrounds: Color[] = [];
 
-function createImage(width: number, height: number, scale = 1) {
+/** The JPEG encoder of each platform blends with its own color. */
+function getEncoderBackground(): Color {
+  return Platform.OS === 'ios' ? {r: 1, g: 1, b: 1} : {r: 0, g: 0, b: 0};
+}
+
+function createImage(
+  width: number,
+  height: number,
+  scale = 1,
+  background = getEncoderBackground(),
+) {
   return {
     width,
     height,
     dispose() {},
+    renderIntoAsync: async () => createImage(width, height, scale, background),
     resizeAsync: async (newWidth: number, newHeight: number) =>
       createImage(
         newWidth,
@@ -27,6 +42,7 @@ function createImage(width: number, height: number, scale = 1) {
         width: Math.round(width * scale),
         height: Math.round(height * scale),
       });
+      savedBackgrounds.push(background);
       const path = `/container/tmp/nitro-${savedSizes.length}.jpg`;
       files.set(path, JPEG_WITHOUT_EXIF);
       return path;
@@ -35,6 +51,13 @@ function createImage(width: number, height: number, scale = 1) {
 }
 
 export const Images = {
+  createBlankImageAsync: async (
+    width: number,
+    height: number,
+    _hasAlpha: boolean,
+    fill?: Color,
+  ) => createImage(width, height, 1, fill),
+
   /** Only iOS applies the EXIF orientation. */
   async loadFromFileAsync(path: string) {
     const content = files.get(path);
