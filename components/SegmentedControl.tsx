@@ -1,4 +1,4 @@
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {createThemedStyles} from '../helpers/theme';
 import {CORNER_RADIUS, MIN_TOUCH_SIZE, spacing} from '../helpers/tokens';
 import type {ChoiceProps} from './Option';
@@ -47,6 +47,9 @@ const useThemedStyles = createThemedStyles(colors => ({
     flexDirection: 'row',
     borderRadius: CORNER_RADIUS,
     backgroundColor: colors.surface,
+    // The track also sits on cards and panels of its own color.
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
   },
   segment: {
     flexGrow: 1,

@@ -1,3 +1,4 @@
+import {Dimensions} from 'react-native';
 import {defineControl} from './controls';
 
 const textScaleControl = defineControl({
@@ -41,6 +42,11 @@ export function startTextScaling(): void {
   if (textScale === 1) {
     return;
   }
+  // react-native-web resets fontScale to 1 whenever the window is resized.
+  const setFontScale = () => (Dimensions.get('window').fontScale = textScale);
+  setFontScale();
+  Dimensions.addEventListener('change', setFontScale);
+
   const scaledElements = new WeakSet<Element>();
   new MutationObserver(() => {
     for (const element of document.querySelectorAll<HTMLElement>(
