@@ -13,6 +13,8 @@ interface ZoomableImageProps {
   label: string;
   /** Upright width over height. With it, children cover exactly the image. */
   aspectRatio?: number;
+  /** Only for an image of at most 4096 px. Android otherwise halves it until it is at most 2048 px. */
+  isFullResolution?: boolean;
   /** Makes one finger draw, in the coordinates of children. Two fingers still zoom and pan. */
   drawHandlers?: DrawHandlers;
   /** Receives 1 for the next image and -1 for the previous one. */
@@ -26,6 +28,7 @@ export function ZoomableImage({
   uri,
   label,
   aspectRatio,
+  isFullResolution,
   drawHandlers,
   onSwipe,
   onError,
@@ -61,8 +64,8 @@ export function ZoomableImage({
             aria-label={label}
             source={{uri}}
             resizeMode="contain"
-            // Android would otherwise decode only enough pixels for the unzoomed view.
-            resizeMethod="scale"
+            // By default Android decodes only enough pixels for the unzoomed view.
+            resizeMethod={isFullResolution ? 'none' : 'scale'}
             onError={onError}
             style={styles.image}
           />

@@ -48,7 +48,7 @@ test('takes a scout from an empty app to a report in a bundle', async () => {
   await fillField('Search by name or number', '216');
   await tap(/^L216/);
   await screen.getByText('36% of the light gets through').waitFor();
-  await tap('Back', 'Export PDF', 'Save to Files');
+  await tap('Solver', 'Add to scout', 'Export PDF', 'Save to Files');
   await screen.getByRole('toolbar').waitFor();
   await tap('Back');
   const files = await shareReportAsBundle(preview);
@@ -58,7 +58,7 @@ test('takes a scout from an empty app to a report in a bundle', async () => {
     readPdfPages(report)
       .map(({text}) => text)
       .join(' '),
-  ).toMatch(/Stairs.*2 × 20 A circuits.*Plot · Loft overhead/);
+  ).toMatch(/Stairs.*2 × 20 A circuits.*Plot · Loft overhead.*L216/);
 });
 
 test('keeps a highlight on the words under the finger when the text reflows', async () => {

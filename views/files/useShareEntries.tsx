@@ -1,3 +1,4 @@
+import {useEffect, useEffectEvent, useState} from 'react';
 import {useIntl} from 'react-intl';
 import {TaskSheet} from '../../components/sheets/TaskSheet';
 import {getMimeType, getSharedFileName} from '../../domain/files/fileKinds';
@@ -16,8 +17,21 @@ import {exportBundle} from '../../store/files/thunks';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {messages} from './messages';
 
+interface ShareRequest {
+  entries: LibraryEntry[];
+}
+
 /** One file is shared as it is, and anything else as a bundle. The caller renders shareSheet. */
 export function useShareEntries() {
+  const [request, setRequest] = useState<ShareRequest>();
+  return {
+    shareEntries: (entries: LibraryEntry[]) => setRequest({entries}),
+    shareSheet: request && <ShareTaskSheet request={request} />,
+  };
+}
+
+/** Runs each new request. It holds the progress, so that the caller's list does not render for every percent. */
+function ShareTaskSheet({request}: {request: ShareRequest}) {
   const {formatMessage} = useIntl();
   const {sharing} = useServices();
   const dispatch = useAppDispatch();
@@ -50,15 +64,19 @@ export function useShareEntries() {
     );
   }
 
-  const shareEntries = (entries: LibraryEntry[]) =>
+  const shareEntries = useEffectEvent((entries: LibraryEntry[]) =>
     runner.run(async task => {
       const file = await prepareFile(entries, task);
       task.reportProgress(1);
       await task.yieldIfDue();
       await sharing.shareFile(file, getMimeType(file.name));
-    });
+    }),
+  );
+  useEffect(() => {
+    shareEntries(request.entries);
+  }, [request]);
 
-  const shareSheet = (
+  return (
     <TaskSheet
       runner={runner}
       title={formatMessage(messages.sharing)}
@@ -66,5 +84,4 @@ export function useShareEntries() {
       describeError={describeImportError}
     />
   );
-  return {shareEntries, shareSheet};
 }

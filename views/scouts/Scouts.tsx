@@ -8,11 +8,12 @@ import {BottomBar} from '../../components/BottomBar';
 import {Button, type ButtonProps} from '../../components/Button';
 import {List} from '../../components/List';
 import {usePictureColumnCount} from '../../components/PictureTile';
+import {useValueWhileVisible} from '../../components/plot/useValueWhileVisible';
 import {SearchBar} from '../../components/SearchField';
 import {NoResultsState} from '../../components/states/NoResultsState';
 import {StateView} from '../../components/states/StateView';
 import {createScout, createTab} from '../../domain/scout/scouts';
-import {useNavigation} from '../../helpers/navigation';
+import {useIsScreenVisible, useNavigation} from '../../helpers/navigation';
 import {spacing} from '../../helpers/tokens';
 import {useEntitlementGuard} from '../../helpers/useEntitlementGuard';
 import {useSettingsButton} from '../../helpers/useSettingsButton';
@@ -35,7 +36,14 @@ export function Scouts() {
   const [query, setQuery] = useState('');
   const [isCreating, setIsCreating] = useState(false);
   const hasScouts = useAppSelector(state => selectScouts(state).length > 0);
-  const matches = useAppSelector(state => searchScouts(state, query), isEqual);
+  const isVisible = useIsScreenVisible();
+  // A covered list must not search every block again for each keystroke in the editor.
+  const matches = useValueWhileVisible(
+    useAppSelector(
+      state => searchScouts(state, isVisible ? query : ''),
+      isEqual,
+    ),
+  );
   useTopBar({
     title: formatMessage(messages.title),
     rightButtons: [useSettingsButton()],

@@ -92,7 +92,7 @@ export function EditorTopBar({
       label: formatMessage(messages.photometrics),
       description: formatMessage(messages.photometricsDescription),
       icon: BulbOutlined,
-      onPress: () => openScreen('Photometrics', {}),
+      onPress: () => openScreen('Photometrics', {scoutTab: {scoutId, tabId}}),
     },
     {
       label: formatMessage(messages.arrange),

@@ -1,3 +1,5 @@
+import {weakMapMemoize} from '@reduxjs/toolkit';
+import uniqueId from 'lodash-es/uniqueId';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
@@ -7,6 +9,9 @@ import {
 } from '../../../domain/scout/markup/drawList';
 import type {Mark, Stroke} from '../../../domain/scout/markup/Mark';
 import type {MarkupSurface} from '../../../domain/scout/markup/surface';
+
+/** An index would change for every later stroke when one is erased. */
+const getStrokeKey = weakMapMemoize((_stroke: Stroke) => uniqueId());
 
 /** Memoized, so that a touch move renders only the stroke in progress. */
 const StrokeView = memo(function StrokeViewContent({
@@ -46,8 +51,12 @@ export function StrokeLayer({
   return (
     <View aria-hidden style={styles.layer}>
       <Svg width="100%" height="100%">
-        {strokes.map((stroke, index) => (
-          <StrokeView key={index} stroke={stroke} surface={surface} />
+        {strokes.map(stroke => (
+          <StrokeView
+            key={getStrokeKey(stroke)}
+            stroke={stroke}
+            surface={surface}
+          />
         ))}
       </Svg>
     </View>

@@ -1,5 +1,6 @@
 import SwapOutlined from '@ant-design/icons-svg/es/asn/SwapOutlined';
 import {useState} from 'react';
+import {memo} from 'react';
 import {useIntl} from 'react-intl';
 import {View} from 'react-native';
 import {CheckMark} from '../../../components/forms/CheckMark';
@@ -18,7 +19,8 @@ export interface DraftNote extends Note {
   isIncluded: boolean;
 }
 
-export function DraftRow({
+/** Memoized, so that a keystroke renders one row. */
+export const DraftRow = memo(function DraftRowContent({
   note,
   onChange,
 }: {
@@ -73,7 +75,7 @@ export function DraftRow({
       )}
     </View>
   );
-}
+});
 
 const useThemedStyles = createThemedStyles(colors => ({
   row: {flexDirection: 'row', alignItems: 'flex-start'},

@@ -1,6 +1,6 @@
 import AudioOutlined from '@ant-design/icons-svg/es/asn/AudioOutlined';
 import PlusOutlined from '@ant-design/icons-svg/es/asn/PlusOutlined';
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import {useIntl} from 'react-intl';
 import {BottomBar} from '../../../components/BottomBar';
 import {Button} from '../../../components/Button';
@@ -45,6 +45,13 @@ export function ScoutNotes({memoId}: ScoutsScreenProps['ScoutNotes']) {
   const [draft, setDraft] = useState(initialDraft);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const [isInserted, setIsInserted] = useState(false);
+  const changeNote = useCallback(
+    (changed: DraftNote) =>
+      setDraft(notes =>
+        notes.map(note => (note.index === changed.index ? changed : note)),
+      ),
+    [],
+  );
   const acceptedNotes = draft.filter(
     note => note.isIncluded && note.text.trim() !== '',
   );
@@ -88,10 +95,6 @@ export function ScoutNotes({memoId}: ScoutsScreenProps['ScoutNotes']) {
     closeScreen();
   }
 
-  const changeNote = (changed: DraftNote) =>
-    setDraft(
-      draft.map(note => (note.index === changed.index ? changed : note)),
-    );
   const addNote = () =>
     setDraft([
       ...draft,

@@ -28,6 +28,7 @@ export function MarkedPhoto({
   const {markup, drawHandlers} = useDrawing(photo, surface, drawing);
   return (
     <ZoomableImage
+      isFullResolution
       uri={fileStore.getUri(photo.filePath)}
       label={describeBlock(photo)}
       aspectRatio={photo.aspectRatio}
