@@ -4,6 +4,7 @@ import {useServices} from '../services/useServices';
 import {useAppSelector} from '../store/hooks';
 import {selectEntitlement} from '../store/subscription/slice';
 import {defineScopedMessages} from './intl';
+import {useObservable} from './useObservable';
 
 const messages = defineScopedMessages('entitlement', {
   trial:
@@ -14,7 +15,9 @@ const messages = defineScopedMessages('entitlement', {
 
 export function useEntitlementSummary() {
   const {formatMessage} = useIntl();
-  const {clock} = useServices();
+  const {clock, lifecycle} = useServices();
+  // The day count changes while the app is in the background.
+  useObservable(lifecycle.isForeground);
   const entitlement = useAppSelector(selectEntitlement);
   const trialDaysLeft = countTrialDaysLeft(entitlement, clock.getTimeMs());
   return {
