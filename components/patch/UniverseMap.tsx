@@ -26,8 +26,8 @@ const UNKNOWN_MARK_SLOT_COUNT = 4;
 interface UniverseMapProps {
   patch: Patch;
   universe: number;
-  /** Entries that are about to be saved. */
-  draftIds?: ReadonlySet<string>;
+  /** The entries that the screen is about. */
+  highlightedIds?: ReadonlySet<string>;
 }
 
 function getSpanPath(span: SlotSpan): string {
@@ -38,7 +38,11 @@ function getSpanPath(span: SlotSpan): string {
 }
 
 /** The 512 slots of a universe as a bar, with a block for each fixture. */
-export function UniverseMap({patch, universe, draftIds}: UniverseMapProps) {
+export function UniverseMap({
+  patch,
+  universe,
+  highlightedIds,
+}: UniverseMapProps) {
   const {formatMessage} = useIntl();
   const colors = useColors();
   const styles = useThemedStyles();
@@ -52,7 +56,7 @@ export function UniverseMap({patch, universe, draftIds}: UniverseMapProps) {
     if (patch.warningsByEntryId.has(entryId)) {
       return 'warning';
     }
-    if (draftIds?.has(entryId)) {
+    if (highlightedIds?.has(entryId)) {
       return 'success';
     }
     return footprint === null ? 'textMuted' : 'data';

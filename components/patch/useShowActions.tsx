@@ -1,6 +1,5 @@
 import CheckCircleOutlined from '@ant-design/icons-svg/es/asn/CheckCircleOutlined';
 import CopyOutlined from '@ant-design/icons-svg/es/asn/CopyOutlined';
-import DeleteOutlined from '@ant-design/icons-svg/es/asn/DeleteOutlined';
 import EditOutlined from '@ant-design/icons-svg/es/asn/EditOutlined';
 import InfoCircleOutlined from '@ant-design/icons-svg/es/asn/InfoCircleOutlined';
 import compact from 'lodash-es/compact';
@@ -15,11 +14,12 @@ import {useTask} from '../../helpers/useTask';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {duplicateShow} from '../../store/imports/duplicateShow';
 import {selectCurrentShow, selectRecords} from '../../store/records/selectors';
-import {deleteRecords, updateRecord} from '../../store/records/thunks';
+import {updateRecord} from '../../store/records/thunks';
 import {settingsChanged} from '../../store/settings';
 import {NameSheet} from '../forms/NameSheet';
 import type {Action} from '../sheets/ActionSheet';
 import {TaskSheet} from '../sheets/TaskSheet';
+import {useDeleteAction} from '../sheets/useDeleteAction';
 import {ShowDetailsSheet} from './ShowDetailsSheet';
 import {showMessages} from './showMessages';
 
@@ -31,6 +31,7 @@ export function useShowActions(onDeleted?: () => void) {
   const guardAction = useEntitlementGuard();
   const currentShow = useAppSelector(selectCurrentShow);
   const shows = useAppSelector(state => selectRecords(state, 'shows'));
+  const createDeleteAction = useDeleteAction('shows');
   const runner = useTask();
   const [form, setForm] = useState<{
     kind: 'name' | 'details';
@@ -55,13 +56,15 @@ export function useShowActions(onDeleted?: () => void) {
     }
   }
 
-  function deleteShow(show: Show) {
-    const onUndo = dispatch(deleteRecords({shows: [show]}));
-    showToast({
-      message: formatMessage(commonMessages.deleted, {name: show.name}),
-      onUndo,
-    });
-    onDeleted?.();
+  function createClosingDeleteAction(show: Show): Action {
+    const action = createDeleteAction(show);
+    return {
+      ...action,
+      onPress() {
+        action.onPress();
+        onDeleted?.();
+      },
+    };
   }
 
   const listActions = (show: Show): Action[] =>
@@ -88,12 +91,7 @@ export function useShowActions(onDeleted?: () => void) {
         icon: CopyOutlined,
         onPress: guardAction(() => saveDuplicate(show)),
       },
-      {
-        label: formatMessage(commonMessages.delete),
-        icon: DeleteOutlined,
-        isDestructive: true,
-        onPress: () => deleteShow(show),
-      },
+      createClosingDeleteAction(show),
     ]);
 
   const sheet = (

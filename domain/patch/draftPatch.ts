@@ -16,21 +16,27 @@ import type {BreakAddress, PatchEntry} from './records';
 import {listSpans} from './slotSpans';
 
 function excludeEntries(
-  patch: Patch,
+  fixtures: readonly PatchFixture[],
   entries: readonly PatchEntry[],
 ): PatchFixture[] {
   const ids = new Set(entries.map(entry => entry.id));
-  return patch.fixtures.filter(({entry}) => !ids.has(entry.id));
+  return fixtures.filter(({entry}) => !ids.has(entry.id));
 }
 
-/** Returns the patch as it would be after saving drafts, which add or replace entries. */
+/** Returns the universes of drafts as they would be after saving. A draft adds or replaces an entry. */
 export function applyDrafts(
   patch: Patch,
   drafts: readonly PatchEntry[],
   fixtureTypes: FixtureTypesById,
 ): Patch {
+  const universes = uniq(
+    drafts.flatMap(({addresses}) => addresses.map(({universe}) => universe)),
+  );
+  const neighbors = uniq(
+    universes.flatMap(universe => patch.fixturesByUniverse.get(universe) ?? []),
+  );
   return createPatch(
-    [...excludeEntries(patch, drafts).map(({entry}) => entry), ...drafts],
+    [...excludeEntries(neighbors, drafts).map(({entry}) => entry), ...drafts],
     fixtureTypes,
   );
 }
@@ -41,7 +47,9 @@ export function findRepeatedNumbers(
   drafts: readonly PatchEntry[],
 ): string[] {
   const usedNumbers = new Set(
-    excludeEntries(patch, drafts).map(({entry}) => entry.fixtureNumber),
+    excludeEntries(patch.fixtures, drafts).map(
+      ({entry}) => entry.fixtureNumber,
+    ),
   );
   return uniq(
     drafts
@@ -57,7 +65,7 @@ export function suggestRunStart(
   fixtureTypes: FixtureTypesById,
 ): DmxAddress | null {
   const otherFixtures = excludeEntries(
-    patch,
+    patch.fixtures,
     fixtures.map(({entry}) => entry),
   );
   const slotCount = countRunSlots(fixtures, rule.step);
@@ -77,7 +85,7 @@ export function suggestAddresses(
   draft: PatchEntry,
   fixtureTypes: FixtureTypesById,
 ): BreakAddress[] | null {
-  const otherFixtures = excludeEntries(patch, [draft]);
+  const otherFixtures = excludeEntries(patch.fixtures, [draft]);
   const addresses: BreakAddress[] = [];
   for (const span of listSpans(resolveFixture(draft, fixtureTypes))) {
     const placedBreaks = resolveFixture({...draft, addresses}, fixtureTypes);

@@ -1,10 +1,11 @@
 import partition from 'lodash-es/partition';
+import type {FixtureType} from '../fixtures/FixtureType';
 import {parseNumberRanges} from '../text/parseNumberRanges';
 import {createSearchKey, splitSearchTerms} from '../text/search';
 import {parseAddress} from './address';
 import type {Patch} from './Patch';
 import {getTypeName, type PatchFixture} from './PatchFixture';
-import type {FixtureCheckStatus} from './records';
+import type {FixtureCheckStatus, PatchEntry} from './records';
 import {findSlotOwners} from './slotOwners';
 
 const INTEGER_PATTERN = /^\d+$/;
@@ -53,28 +54,33 @@ export function matchesFields(
   );
 }
 
-const searchKeys = new WeakMap<PatchFixture, string>();
+/** By entry, since an edit replaces every PatchFixture of the show. */
+const searchKeys = new WeakMap<
+  PatchEntry,
+  {fixtureType: FixtureType | undefined; text: string}
+>();
 
 function getSearchKey(fixture: PatchFixture): string {
-  let searchKey = searchKeys.get(fixture);
-  if (searchKey === undefined) {
-    const {entry, fixtureType} = fixture;
-    const fields = [
-      entry.fixtureNumber,
-      entry.label,
-      fixtureType?.manufacturer,
-      getTypeName(fixture),
-      entry.modeName,
-      entry.positionName,
-      entry.circuit,
-      entry.color,
-      entry.notes,
-    ];
-    // The separator survives in the key, so a term cannot span two fields.
-    searchKey = createSearchKey(fields.join('\u0000'));
-    searchKeys.set(fixture, searchKey);
+  const {entry, fixtureType} = fixture;
+  const cached = searchKeys.get(entry);
+  if (cached && cached.fixtureType === fixtureType) {
+    return cached.text;
   }
-  return searchKey;
+  const fields = [
+    entry.fixtureNumber,
+    entry.label,
+    fixtureType?.manufacturer,
+    getTypeName(fixture),
+    entry.modeName,
+    entry.positionName,
+    entry.circuit,
+    entry.color,
+    entry.notes,
+  ];
+  // The separator survives in the key, so a term cannot span two fields.
+  const text = createSearchKey(fields.join('\u0000'));
+  searchKeys.set(entry, {fixtureType, text});
+  return text;
 }
 
 /** Returns a test for a query that is an address or a list of fixture numbers, or else null. */

@@ -1,6 +1,7 @@
 import {PDFDocument} from '@cantoo/pdf-lib';
 import fontkit from '@pdf-lib/fontkit';
 import memoize from 'lodash-es/memoize';
+import {createTask, type Task} from '../../domain/tasks/Task';
 import {decodeBase64} from '../base64';
 import fontFiles from './fonts.generated.json';
 import {createTypeface, type Typeface} from './Typeface';
@@ -45,7 +46,12 @@ const loadFontFile = memoize((weight: FontWeight) => {
   return {bytes, parsedFont: parseFont(bytes)};
 });
 
-export async function createPdf(title: string): Promise<Pdf> {
+/** The first call loads the library and the fonts, and lets task yield between them. */
+export async function createPdf(
+  title: string,
+  task: Task = createTask(),
+): Promise<Pdf> {
+  await task.yieldIfDue();
   const document = await PDFDocument.create();
   document.registerFontkit({create: parseFont});
   document.setTitle(title);
@@ -53,7 +59,9 @@ export async function createPdf(title: string): Promise<Pdf> {
   const missingCharacters = new Set<string>();
 
   async function embedTypeface(weight: FontWeight) {
+    await task.yieldIfDue();
     const {bytes, parsedFont} = loadFontFile(weight);
+    await task.yieldIfDue();
     return createTypeface(await document.embedFont(bytes, {subset: true}), {
       hasGlyph: codePoint => parsedFont.hasGlyphForCodePoint(codePoint),
       onMissingCharacter: character => missingCharacters.add(character),

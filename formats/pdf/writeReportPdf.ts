@@ -35,7 +35,7 @@ export async function writeReportPdf(
 ): Promise<PdfFile> {
   const report = await keepPrintedColumns(fullReport, task);
   const caption = [report.subject, report.title].filter(Boolean).join(' · ');
-  const pdf = await createPdf(caption);
+  const pdf = await createPdf(caption, task);
   const layout = await layOutTable(report, {pdf, paperName, task});
   const printer = new ReportPrinter(pdf, report, layout);
   const rowCount = listRows(report).length;
@@ -52,6 +52,8 @@ export async function writeReportPdf(
     }
   }
   report.notes?.forEach(note => printer.drawNote(note));
+  await task.yieldIfDue();
   drawFooters(pdf, {caption, timeMs});
+  await task.yieldIfDue();
   return savePdf(pdf);
 }

@@ -1,13 +1,30 @@
-import {createSelector} from '@reduxjs/toolkit';
+import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
 import {createPatch} from '../../domain/patch/Patch';
-import {selectShowRecords, selectTable} from '../records/selectors';
+import type {PatchEntry} from '../../domain/patch/records';
+import {selectRecords, selectTable} from '../records/selectors';
 import type {RootState} from '../rootReducer';
 
-/** The result is stable until a patch entry or a fixture type changes. */
+function areEntriesEqual(first: PatchEntry[], second: PatchEntry[]): boolean {
+  return (
+    first.length === second.length &&
+    first.every((entry, index) => entry === second[index])
+  );
+}
+
+// Each show has its own selector, so that an edit to one show rebuilds no other patch.
+const getEntrySelector = weakMapMemoize((showId: string | undefined) =>
+  createSelector(
+    [(state: RootState) => selectRecords(state, 'patchEntries')],
+    entries => entries.filter(entry => entry.showId === showId),
+    {memoizeOptions: {resultEqualityCheck: areEntriesEqual}},
+  ),
+);
+
+/** The result is stable until an entry of the show or a fixture type changes. */
 export const selectPatch = createSelector(
   [
     (state: RootState, showId: string | undefined) =>
-      selectShowRecords(state, 'patchEntries', showId),
+      getEntrySelector(showId)(state),
     (state: RootState) => selectTable(state, 'fixtureTypes'),
   ],
   createPatch,

@@ -1,8 +1,10 @@
+import uniqBy from 'lodash-es/uniqBy';
 import {useState} from 'react';
 import {useIntl} from 'react-intl';
 import {BottomBar} from '../../components/BottomBar';
 import {Button} from '../../components/Button';
 import {Columns} from '../../components/Columns';
+import {UniverseMap} from '../../components/patch/UniverseMap';
 import {ScrollContent} from '../../components/ScrollContent';
 import {MissingRecordState} from '../../components/states/MissingRecordState';
 import {getFixtureTitle} from '../../domain/patch/PatchFixture';
@@ -27,7 +29,7 @@ export function FixtureCard({
   orderedEntryIds,
 }: ScreenProps['FixtureCard']) {
   const {formatMessage} = useIntl();
-  const {openScreen} = useNavigation();
+  const {openScreen, closeScreen} = useNavigation();
   const {haptics} = useServices();
   const patch = useAppSelector(state =>
     selectPatch(
@@ -47,6 +49,7 @@ export function FixtureCard({
   const fixture = patch.fixturesById.get(entryId);
   const entryIds = allEntryIds.filter(id => patch.fixturesById.has(id));
   const index = entryIds.indexOf(entryId);
+  const isLast = index === entryIds.length - 1;
   const openEditor = () => openScreen('EditFixture', {patchEntryId: entryId});
 
   useTopBar({
@@ -92,6 +95,14 @@ export function FixtureCard({
           second={
             <>
               <FixtureCheck key={entryId} fixture={fixture} />
+              {uniqBy(fixture.entry.addresses, 'universe').map(({universe}) => (
+                <UniverseMap
+                  key={universe}
+                  patch={patch}
+                  universe={universe}
+                  highlightedIds={new Set([entryId])}
+                />
+              ))}
               <FixtureDetails fixture={fixture} />
             </>
           }
@@ -105,9 +116,8 @@ export function FixtureCard({
         />
         <Button
           variant="primary"
-          label={formatMessage(messages.next)}
-          isDisabled={index === entryIds.length - 1}
-          onPress={() => showFixtureAt(index + 1)}
+          label={formatMessage(isLast ? commonMessages.done : messages.next)}
+          onPress={isLast ? closeScreen : () => showFixtureAt(index + 1)}
         />
       </BottomBar>
     </>

@@ -3,12 +3,11 @@ import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {BottomBar} from '../../components/BottomBar';
 import {Button} from '../../components/Button';
+import {ModeBar} from '../../components/ModeBar';
 import {ScrollContent} from '../../components/ScrollContent';
-import {SegmentedControl} from '../../components/SegmentedControl';
 import type {Table} from '../../formats/patch-list/readTable';
 import {useNavigation} from '../../helpers/navigation';
 import {useIsWideLayout} from '../../helpers/theme';
-import {spacing} from '../../helpers/tokens';
 import {useTopBar} from '../../helpers/useTopBar';
 import type {NamedFile} from '../../services/FileStore';
 import {ColumnMapper} from './ColumnMapper';
@@ -68,17 +67,15 @@ export function PatchListEditor({
       <View style={styles.panes}>
         {isWide && <View style={styles.pane}>{columns}</View>}
         <View style={styles.pane}>
-          <View style={styles.sections}>
-            <SegmentedControl
-              label={formatMessage(messages.listSections)}
-              options={sections.map(value => ({
-                value,
-                label: formatMessage(messages[value]),
-              }))}
-              value={section}
-              onChange={setChosenSection}
-            />
-          </View>
+          <ModeBar
+            label={formatMessage(messages.listSections)}
+            options={sections.map(value => ({
+              value,
+              label: formatMessage(messages[value]),
+            }))}
+            value={section}
+            onChange={setChosenSection}
+          />
           {section === 'columns' && columns}
           {section === 'types' && (
             <TypeMatcher
@@ -106,9 +103,4 @@ export function PatchListEditor({
 const styles = StyleSheet.create({
   panes: {flex: 1, flexDirection: 'row'},
   pane: {flex: 1},
-  sections: {
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.md,
-    paddingBottom: spacing.xs,
-  },
 });

@@ -42,7 +42,7 @@ export function DraftPreview({
           key={universe}
           patch={patch}
           universe={universe}
-          draftIds={draftIds}
+          highlightedIds={draftIds}
         />
       ))}
       <RowGroup>

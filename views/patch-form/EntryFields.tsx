@@ -85,7 +85,7 @@ export function EntryFields({entry}: {entry: PatchEntry}) {
           key={universe}
           patch={draftPatch.patch}
           universe={universe}
-          draftIds={draftPatch.draftIds}
+          highlightedIds={draftPatch.draftIds}
         />
       ))}
     </Section>

@@ -18,7 +18,7 @@ export function useStoredPatch(showId: string) {
   };
 }
 
-/** The show's patch as it is stored, and as it would be with drafts saved. */
+/** The show's patch as it is stored, and the universes of drafts as they would be once saved. */
 export function useDraftPatch(showId: string, drafts: readonly PatchEntry[]) {
   const {storedPatch, fixtureTypes} = useStoredPatch(showId);
   return {

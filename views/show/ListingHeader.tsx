@@ -74,6 +74,6 @@ export function ListingHeader({
 }
 
 const styles = StyleSheet.create({
-  header: {gap: spacing.sm, paddingTop: spacing.sm, paddingBottom: spacing.xs},
+  header: {gap: spacing.sm, paddingVertical: spacing.xs},
   inset: {paddingHorizontal: spacing.lg},
 });

@@ -1,13 +1,11 @@
 import {useState} from 'react';
 import {useIntl} from 'react-intl';
-import {StyleSheet, View} from 'react-native';
 import {ShowCues} from '../../components/console/ShowCues';
 import {ShowLooks} from '../../components/console/ShowLooks';
+import {ModeBar} from '../../components/ModeBar';
 import {ShowPlots} from '../../components/plot/ShowPlots';
-import {SearchField} from '../../components/SearchField';
-import {SegmentedControl} from '../../components/SegmentedControl';
+import {SearchBar} from '../../components/SearchField';
 import {MissingRecordState} from '../../components/states/MissingRecordState';
-import {spacing} from '../../helpers/tokens';
 import type {ScreenProps} from '../../services/screens';
 import {useAppSelector} from '../../store/hooks';
 import {selectPatch} from '../../store/patch/selectors';
@@ -33,7 +31,6 @@ export function Show({showId}: ScreenProps['Show']) {
   const [sheetName, setSheetName] = useState<ShowSheetName | null>(null);
 
   const isListingFixtures = segment === 'patch' && patch.fixtures.length > 0;
-  const isSearching = listing.query !== null;
   const closeSheet = () => setSheetName(null);
   const openFilter = () => setSheetName('filter');
   useShowTopBar({
@@ -49,30 +46,27 @@ export function Show({showId}: ScreenProps['Show']) {
   }
   return (
     <>
-      <View style={styles.header}>
-        {listing.query !== null && (
-          <SearchField
-            autoFocus
-            label={formatMessage(messages.search)}
-            value={listing.query}
-            onChangeText={listing.setQuery}
-          />
-        )}
-        {!isSearching && (
-          <SegmentedControl
-            label={formatMessage(messages.segments)}
-            options={SEGMENTS.map(value => ({
-              value,
-              label: formatMessage(messages[value]),
-            }))}
-            value={segment}
-            onChange={value => {
-              selection.endSelection();
-              setSegment(value);
-            }}
-          />
-        )}
-      </View>
+      {listing.query === null ? (
+        <ModeBar
+          label={formatMessage(messages.segments)}
+          options={SEGMENTS.map(value => ({
+            value,
+            label: formatMessage(messages[value]),
+          }))}
+          value={segment}
+          onChange={value => {
+            selection.endSelection();
+            setSegment(value);
+          }}
+        />
+      ) : (
+        <SearchBar
+          autoFocus
+          label={formatMessage(messages.search)}
+          value={listing.query}
+          onChangeText={listing.setQuery}
+        />
+      )}
       {segment === 'patch' && (
         <PatchPanel showId={showId} listing={listing} selection={selection} />
       )}
@@ -98,7 +92,3 @@ export function Show({showId}: ScreenProps['Show']) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  header: {paddingHorizontal: spacing.lg, paddingTop: spacing.md},
-});

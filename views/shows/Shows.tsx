@@ -2,11 +2,14 @@ import ProfileOutlined from '@ant-design/icons-svg/es/asn/ProfileOutlined';
 import orderBy from 'lodash-es/orderBy';
 import {useState} from 'react';
 import {useIntl} from 'react-intl';
+import {StyleSheet, View} from 'react-native';
 import {Badge} from '../../components/Badge';
 import {BottomBar} from '../../components/BottomBar';
 import {Button} from '../../components/Button';
+import {IconTile} from '../../components/IconTile';
 import {List} from '../../components/List';
 import {patchMessages} from '../../components/patch/messages';
+import {PatchBadges} from '../../components/patch/PatchBadges';
 import {describePatchSize} from '../../components/patch/patchText';
 import {useCreateShow} from '../../components/patch/useCreateShow';
 import {useShowActions} from '../../components/patch/useShowActions';
@@ -19,6 +22,7 @@ import type {Show} from '../../domain/patch/records';
 import {filterByQuery} from '../../domain/text/search';
 import {commonMessages} from '../../helpers/messages';
 import {useNavigation} from '../../helpers/navigation';
+import {useIsWideLayout} from '../../helpers/theme';
 import {useImportFile} from '../../helpers/usePickFiles';
 import {useTopBar} from '../../helpers/useTopBar';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
@@ -91,6 +95,8 @@ function ShowRow({show, actions}: {show: Show; actions: Action[]}) {
   const dispatch = useAppDispatch();
   const currentShow = useAppSelector(selectCurrentShow);
   const patch = useAppSelector(state => selectPatch(state, show.id));
+  const isWide = useIsWideLayout();
+  const isCurrent = show.id === currentShow?.id;
 
   function openShow() {
     // Looking at another show must not repatch the console, so only the first choice is implicit.
@@ -103,16 +109,31 @@ function ShowRow({show, actions}: {show: Show; actions: Action[]}) {
   return (
     <SwipeRow
       title={show.name}
-      subtitle={[show.venue, describePatchSize(patch)]
+      subtitle={[show.venue, !isWide && describePatchSize(patch)]
         .filter(Boolean)
         .join('\n')}
+      leading={
+        <IconTile
+          icon={ProfileOutlined}
+          color={isCurrent ? 'accent' : 'textMuted'}
+        />
+      }
       trailing={
-        show.id === currentShow?.id && (
-          <Badge tone="accent" label={formatMessage(messages.current)} />
-        )
+        <>
+          {isCurrent && (
+            <Badge tone="accent" label={formatMessage(messages.current)} />
+          )}
+          {isWide && (
+            <View style={styles.badges}>
+              <PatchBadges patch={patch} />
+            </View>
+          )}
+        </>
       }
       actions={actions}
       onPress={openShow}
     />
   );
 }
+
+const styles = StyleSheet.create({badges: {maxWidth: '55%'}});

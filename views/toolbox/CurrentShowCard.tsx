@@ -9,17 +9,16 @@ import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {useNavigation} from '../../helpers/navigation';
 import {MIN_TOUCH_SIZE, spacing} from '../../helpers/tokens';
+import {useCurrentPatch} from '../../helpers/useCurrentPatch';
 import {useAppSelector} from '../../store/hooks';
-import {selectPatch} from '../../store/patch/selectors';
-import {selectCurrentShow, selectRecords} from '../../store/records/selectors';
+import {selectRecords} from '../../store/records/selectors';
 import {messages} from './messages';
 import {WelcomeCard} from './WelcomeCard';
 
 export function CurrentShowCard() {
   const {formatMessage} = useIntl();
   const {openScreen} = useNavigation();
-  const show = useAppSelector(selectCurrentShow);
-  const patch = useAppSelector(state => selectPatch(state, show?.id));
+  const {show, patch} = useCurrentPatch();
   const hasShows = useAppSelector(
     state => selectRecords(state, 'shows').length > 0,
   );

@@ -134,7 +134,10 @@ export const COLUMNS = {
   printedEnd: {
     heading: 'End',
     medium: 'print',
-    getCell: fixture => getEndAddresses(fixture).filter(Boolean).join(', '),
+    getCell(fixture) {
+      const addresses = getEndAddresses(fixture).filter(Boolean);
+      return addresses.length === 1 ? addresses[0] : addresses.join(', ');
+    },
   },
   footprint: {
     heading: 'Footprint',
