@@ -8,8 +8,9 @@ import {
   type SacnDataPacket,
 } from '../sacn/decode';
 import {LEVELS_START_CODE, PRIORITIES_START_CODE} from '../sacn/layout';
+import {createRateMeter} from './RateMeter';
 import {acceptArtNetSequence, acceptSacnSequence} from './sequence';
-import {createSource, updatePacketRate, type Source} from './Source';
+import {createSource, type Source} from './Source';
 import {findLostSources, SOURCE_TIMEOUTS_MS} from './sourceLoss';
 import {createSourceTable} from './SourceTable';
 import type {NetworkUniverse} from './universes';
@@ -37,7 +38,7 @@ export function createReceiver() {
     source.sequence = null;
     source.slotPriorities = null;
     source.packetsPerSecond = null;
-    source.rateWindowStartMs = null;
+    source.rateMeter = createRateMeter();
     statusEmitter.emit(source);
   }
 
@@ -103,7 +104,9 @@ export function createReceiver() {
     } else if (packet.startCode === LEVELS_START_CODE) {
       source.priority = packet.priority;
       source.isPreview = packet.isPreview;
-      if (updatePacketRate(source, timeMs)) {
+      const packetsPerSecond = source.rateMeter.countPacket(timeMs);
+      if (packetsPerSecond !== null) {
+        source.packetsPerSecond = packetsPerSecond;
         source.name = readSourceName(packet);
       }
       setLevels(source, packet.slots);
@@ -140,7 +143,8 @@ export function createReceiver() {
     hostPacketCounts.set(address, packetCount);
     if (acceptArtNetSequence(source, packet.sequence, packetCount, timeMs)) {
       source.lastReceivedMs = timeMs;
-      updatePacketRate(source, timeMs);
+      source.packetsPerSecond =
+        source.rateMeter.countPacket(timeMs) ?? source.packetsPerSecond;
       setLevels(source, packet.slots);
       updateEmitter.emit(source);
     }
@@ -183,7 +187,7 @@ export function createReceiver() {
     resumeUniverse(universe: NetworkUniverse, timeMs: number) {
       for (const source of table.getSources(universe)) {
         source.sequence = null;
-        source.rateWindowStartMs = null;
+        source.rateMeter = createRateMeter();
         source.lastReceivedMs = timeMs;
         source.slotPrioritiesReceivedMs = timeMs;
       }

@@ -1,4 +1,5 @@
 import {DEFAULT_PRIORITY} from '../sacn/layout';
+import {createRateMeter, type RateMeter} from './RateMeter';
 import type {NetworkUniverse} from './universes';
 
 /** What a screen shows about one sender on one universe. */
@@ -35,11 +36,9 @@ export interface Source extends SourceSummary {
   lastReceivedMs: number;
   lastAcceptedMs: number;
   slotPrioritiesReceivedMs: number;
-  rateWindowStartMs: number | null;
-  rateWindowCount: number;
+  rateMeter: RateMeter;
 }
 
-const RATE_WINDOW_MS = 1000;
 const NO_BYTES = new Uint8Array(0);
 
 export function createSource(
@@ -65,28 +64,9 @@ export function createSource(
     hostPacketCount: 0,
     lastAcceptedMs: timeMs,
     slotPrioritiesReceivedMs: timeMs,
-    rateWindowStartMs: null,
-    rateWindowCount: 0,
+    rateMeter: createRateMeter(),
     ...fields,
   };
-}
-
-/** Counts one level packet. Returns true when it completes a rate window. */
-export function updatePacketRate(source: Source, timeMs: number): boolean {
-  if (source.rateWindowStartMs === null) {
-    source.rateWindowStartMs = timeMs;
-    source.rateWindowCount = 0;
-    return false;
-  }
-  source.rateWindowCount += 1;
-  const elapsedMs = timeMs - source.rateWindowStartMs;
-  if (elapsedMs < RATE_WINDOW_MS) {
-    return false;
-  }
-  source.packetsPerSecond = (source.rateWindowCount * 1000) / elapsedMs;
-  source.rateWindowStartMs = timeMs;
-  source.rateWindowCount = 0;
-  return true;
 }
 
 /** True when the source takes part in the merge. */

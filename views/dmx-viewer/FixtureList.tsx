@@ -11,9 +11,12 @@ import {FixtureValues} from './FixtureValues';
 import {messages} from './messages';
 import {useUniversePatch} from './useUniversePatch';
 import {LIVE_DRAW_DISTANCE} from './useViewerLayout';
-import type {SlotSelection} from './ViewerControls';
+import type {SlotSelection, ViewerControls} from './ViewerControls';
 
-export function FixtureList(selection: SlotSelection) {
+export function FixtureList({
+  onChangeMode,
+  ...selection
+}: SlotSelection & Pick<ViewerControls, 'onChangeMode'>) {
   const {formatMessage} = useIntl();
   const {openScreen} = useNavigation();
   const {show, universe, fixtures} = useUniversePatch(selection.viewer.target);
@@ -44,6 +47,10 @@ export function FixtureList(selection: SlotSelection) {
           {
             label: formatMessage(messages.openShows),
             onPress: () => openScreen('Shows'),
+          },
+          {
+            label: formatMessage(messages.channelView),
+            onPress: () => onChangeMode('channels'),
           },
         ]}
       />

@@ -1,9 +1,11 @@
+import dropWhile from 'lodash-es/dropWhile';
 import {useState} from 'react';
 import {useIntl} from 'react-intl';
 import {View} from 'react-native';
 import {Sparkline} from '../../components/charts/Sparkline';
 import {Sheet} from '../../components/sheets/Sheet';
 import {Touchable} from '../../components/Touchable';
+import {NOT_DRIVEN} from '../../domain/network/merge';
 import {createThemedStyles} from '../../helpers/theme';
 import {CORNER_RADIUS, spacing} from '../../helpers/tokens';
 import {MAX_LEVEL} from './levelText';
@@ -12,7 +14,11 @@ import {SlotDetail, SlotSummary, type SlotProps} from './SlotDetail';
 import {useViewerState} from './useViewerState';
 
 function SlotSparkline({viewer, slotIndex}: SlotProps) {
-  const history = useViewerState(viewer, 'history');
+  // The time before the first packet would read as level 0.
+  const history = dropWhile(
+    useViewerState(viewer, 'history'),
+    frame => frame[slotIndex] === NOT_DRIVEN,
+  );
   return (
     <Sparkline
       values={history.map(frame => Math.max(0, frame[slotIndex]))}

@@ -17,7 +17,7 @@ function describeSource({source, rate}: SourceStatus): string {
     lostCount: source.lostPacketCount,
     outOfOrderCount: source.outOfOrderCount,
   });
-  return `${[source.address, rate].filter(Boolean).join(' · ')}\n${packetCounts}`;
+  return `${source.address}\n${[rate, packetCounts].filter(Boolean).join(' · ')}`;
 }
 
 export function SourcesSheet({

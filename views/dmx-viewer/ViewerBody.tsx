@@ -7,6 +7,7 @@ import type {SlotSelection, ViewerControls} from './ViewerControls';
 
 export function ViewerBody({
   mode,
+  onChangeMode,
   onChangeUniverse,
   viewer,
   selectedIndex,
@@ -24,7 +25,7 @@ export function ViewerBody({
     return <NoSourceHelp viewer={viewer} onChangeUniverse={onChangeUniverse} />;
   }
   return mode === 'fixtures' ? (
-    <FixtureList {...selection} />
+    <FixtureList {...selection} onChangeMode={onChangeMode} />
   ) : (
     <ChannelGrid {...selection} />
   );

@@ -24,7 +24,7 @@ function createRow(
 }
 
 export function createFlickerReport(
-  {startedAtMs, slots, entries, omittedCount}: FlickerLog,
+  {startedAtMs, endedAtMs, slots, entries, omittedCount}: FlickerLog,
   universeTitle: string,
   describeSlot: (slotIndex: number) => string,
 ): Report {
@@ -63,8 +63,9 @@ export function createFlickerReport(
     title: formatMessage(messages.flickerLog),
     subject: universeTitle,
     details: [
-      formatMessage(messages.logStarted, {
-        time: formatTimeWithSeconds(startedAtMs),
+      formatMessage(messages.logPeriod, {
+        start: formatTimeWithSeconds(startedAtMs),
+        end: formatTimeWithSeconds(endedAtMs),
       }),
     ],
     columns: COLUMN_NAMES.map(name => ({

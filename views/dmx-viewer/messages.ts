@@ -69,7 +69,7 @@ export const messages = defineScopedMessages('dmxViewer', {
 
   noFixturesTitle: 'No fixtures on this universe',
   noFixturesMessage:
-    '{show} has nothing patched here. Step to another universe, or look at the channels.',
+    '{show} has nothing patched here. Step to another universe, or choose another show.',
   noShowTitle: 'No current show',
   noShowMessage: 'Choose a show to see its fixtures with their live values.',
   openShows: 'Choose show',
@@ -137,7 +137,7 @@ export const messages = defineScopedMessages('dmxViewer', {
   logTotal: 'Channel total',
   logDeviation: 'Left its level',
   logTimeline: 'Timeline',
-  logStarted: 'Started {time}',
+  logPeriod: 'Watched from {start} to {end}',
   logOmitted:
     '{count, number} later changes are counted in the totals but not listed.',
 });

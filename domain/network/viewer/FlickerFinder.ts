@@ -41,6 +41,7 @@ export interface FlickerSummary {
 }
 
 export interface FlickerLog extends FlickerSummary {
+  endedAtMs: number;
   entries: (Deviation | SourceEvent)[];
   /** Deviations beyond the log's limit. slots still counts them. */
   omittedCount: number;
@@ -127,8 +128,9 @@ export function createFlickerFinder(levels: Int16Array, startedAtMs: number) {
     },
     /** The result is the same object until something is recorded. */
     getSummary,
-    getLog: (): FlickerLog => ({
+    getLog: (endedAtMs: number): FlickerLog => ({
       ...getSummary(),
+      endedAtMs,
       entries: sortBy([...sourceEvents, ...deviations], 'timeMs'),
       omittedCount,
     }),

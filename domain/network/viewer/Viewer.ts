@@ -188,6 +188,6 @@ export function createViewer(services: LiveServices, target: NetworkUniverse) {
       flickerFinder = null;
       setPaused(false);
     },
-    getFlickerLog: () => flickerFinder?.getLog() ?? null,
+    getFlickerLog: () => flickerFinder?.getLog(clock.getTimeMs()) ?? null,
   };
 }

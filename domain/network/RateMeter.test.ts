@@ -1,0 +1,18 @@
+import range from 'lodash-es/range';
+import {createRateMeter} from './RateMeter';
+
+/** 40 packets a second for 3 s. */
+const SEND_TIMES_MS = range(0, 3000, 25);
+
+test.each([
+  ['at the first packet', 0, 600],
+  ['across the end of a window', 800, 1400],
+])('measures 40 Hz with a stall %s', (_, stallStartMs, stallEndMs) => {
+  const {countPacket} = createRateMeter();
+
+  const rates = SEND_TIMES_MS.map(timeMs =>
+    countPacket(timeMs >= stallStartMs ? Math.max(timeMs, stallEndMs) : timeMs),
+  );
+
+  expect(rates.filter(rate => rate !== null)).toEqual([40, 40]);
+});
