@@ -14,6 +14,7 @@ import {
 } from '../../helpers/tokens';
 import {IconButton} from '../IconButton';
 import {Icon} from '../icons/Icon';
+import {MAX_CAPTION_SCALE, MAX_TITLE_SCALE} from '../output/textScale';
 import {Text} from '../Text';
 import {Touchable} from '../Touchable';
 import {describeEffect, describeLevels} from './lookText';
@@ -57,11 +58,19 @@ export function LookTile({
           {isActive && (
             <Icon icon={PlayCircleFilled} size={16} color="accent" />
           )}
-          <Text variant="rowTitle" numberOfLines={2} style={styles.fill}>
+          <Text
+            variant="rowTitle"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_TITLE_SCALE}
+            style={styles.fill}>
             {record.name}
           </Text>
         </View>
-        <Text variant="caption" color="textMuted" style={styles.summary}>
+        <Text
+          variant="caption"
+          color="textMuted"
+          maxFontSizeMultiplier={MAX_CAPTION_SCALE}
+          style={styles.summary}>
           {isEffect(record) ? describeEffect(record) : describeLevels(record)}
         </Text>
         <View style={styles.colors}>

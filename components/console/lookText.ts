@@ -7,10 +7,12 @@ const {formatMessage} = intl;
 /** Returns text such as "24 fixtures · 1 effect". */
 export function describeLevels(look: Look | Palette): string {
   const effectCount = 'effectIds' in look ? look.effectIds.length : 0;
+  const count = Object.keys(look.levels).length;
   return [
-    formatMessage(lookMessages.fixtureCount, {
-      count: Object.keys(look.levels).length,
-    }),
+    formatMessage(
+      count > 0 ? lookMessages.fixtureCount : lookMessages.noLevels,
+      {count},
+    ),
     effectCount > 0 &&
       formatMessage(lookMessages.effectCount, {count: effectCount}),
   ]

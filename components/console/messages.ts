@@ -13,6 +13,7 @@ export const lookMessages = defineScopedMessages('looks', {
   ramp: 'Ramp',
   step: 'Step',
   fixtureCount: '{count, plural, one {# fixture} other {# fixtures}}',
+  noLevels: 'All out',
   effectCount: '{count, plural, one {# effect} other {# effects}}',
   effectSummary: '{target} · {waveform} · {rate} BPM',
   actions: 'Actions for {name}',

@@ -1,7 +1,7 @@
 import {defineScopedMessages} from '../../helpers/intl';
 
 export const messages = defineScopedMessages('gels', {
-  search: 'Search by name or number',
+  search: 'Name or number',
   remove: 'Remove {name}',
   stops: '{stops, plural, one {# stop} other {# stops}}',
   miredShift: '{shift} mired',

@@ -19,6 +19,7 @@ import {messages} from './messages';
 import {OutputNotes} from './OutputNotes';
 import {OutputSettingsSheet} from './OutputSettingsSheet';
 import {describeOutput, describePhase} from './outputText';
+import {MAX_CAPTION_SCALE, MAX_TITLE_SCALE} from './textScale';
 import {useEngineValue} from './useEngineValue';
 import {useStartOutput} from './useStartOutput';
 
@@ -80,6 +81,7 @@ export function OutputBar({live}: {live: LiveConsole}) {
               aria-live="polite"
               variant="rowTitle"
               color={tone}
+              maxFontSizeMultiplier={MAX_TITLE_SCALE}
               style={styles.titleText}>
               {title}
             </Text>
@@ -87,7 +89,8 @@ export function OutputBar({live}: {live: LiveConsole}) {
           <Text
             variant="caption"
             color={isOn ? 'text' : 'textMuted'}
-            numberOfLines={2}>
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_CAPTION_SCALE}>
             {description}
           </Text>
         </Touchable>

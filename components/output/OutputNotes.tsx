@@ -9,6 +9,7 @@ import {Button, type ButtonProps} from '../Button';
 import {Text} from '../Text';
 import {messages} from './messages';
 import {describeUniverses, listStatusNotes} from './outputText';
+import {MAX_CAPTION_SCALE} from './textScale';
 import {useEngineValue} from './useEngineValue';
 
 export function OutputNotes({live: {engine, output}}: {live: LiveConsole}) {
@@ -52,6 +53,7 @@ function Note({text, action}: {text: string; action?: ButtonProps}) {
         variant="caption"
         color="warning"
         numberOfLines={3}
+        maxFontSizeMultiplier={MAX_CAPTION_SCALE}
         style={styles.text}>
         {text}
       </Text>

@@ -1,6 +1,12 @@
-import {createTestRig, fadeToLevels} from '../../test/console/testRig';
+import {
+  createTestEffect,
+  createTestRig,
+  fadeToLevels,
+} from '../../test/console/testRig';
 import {GENERIC_FIXTURES} from '../fixtures/genericFixtures';
 import {createConsoleEngine} from './ConsoleEngine';
+import {setEffectRunning} from './playbackActions';
+import {recordLook} from './recording';
 
 function createShow(address: string) {
   return {
@@ -34,4 +40,17 @@ test('renders again after a repatch', () => {
   expect([...engine.renderFrame().get(1)!.values.subarray(0, 2)]).toEqual([
     0, 255,
   ]);
+});
+
+test('does not record an effect that was deleted while it ran', () => {
+  const engine = createLitEngine();
+  const show = {...createShow('1/1'), effects: [createTestEffect({})]};
+  engine.setShow(show);
+  engine.apply(setEffectRunning(show.effects[0], true));
+
+  engine.setShow({...show, effects: []});
+
+  expect(
+    recordLook(engine.snapshot.getValue().state, show.rig).effectIds,
+  ).toEqual([]);
 });

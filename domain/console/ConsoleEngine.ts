@@ -1,3 +1,4 @@
+import differenceBy from 'lodash-es/differenceBy';
 import type {Clock} from '../../services/device';
 import {createObservable, type Observable} from '../events/Observable';
 import {splitAbsoluteAddress} from '../patch/address';
@@ -9,6 +10,7 @@ import {
 } from './ConsoleState';
 import type {Frame} from './Frame';
 import {getFadeProgress} from './levels';
+import {setEffectRunning} from './playbackActions';
 import {renderFrame} from './renderFrame';
 
 /** What a screen draws. */
@@ -72,7 +74,9 @@ export function createConsoleEngine(
     snapshot,
     apply,
     setShow(nextShow) {
+      const deletedEffects = differenceBy(show.effects, nextShow.effects, 'id');
       show = nextShow;
+      deletedEffects.forEach(effect => apply(setEffectRunning(effect, false)));
     },
     refreshSnapshot: () =>
       apply((state, {timeMs}) =>

@@ -34,6 +34,18 @@ export function listFaders(
   return uniqBy(faders, 'name');
 }
 
+/** Lists one fader for each of fixtures that has a dimmer. */
+export function listDimmerFaders(
+  fixtures: readonly RigFixture[],
+): AttributeFader[] {
+  return fixtures.flatMap(fixture => {
+    const [parameter] = findParameters(fixture.layout, DIMMER);
+    return parameter
+      ? {fixtures: [fixture], fixture, name: DIMMER, parameter, cellName: null}
+      : [];
+  });
+}
+
 export function getFaderLevel(
   {state, fadeProgress}: EngineSnapshot,
   {fixture, parameter}: AttributeFader,

@@ -2,30 +2,14 @@ import {strFromU8, unzipSync} from 'fflate';
 import countBy from 'lodash-es/countBy';
 import {readFileSync} from 'node:fs';
 import type {Locator} from 'playwright-core';
+import {dragControl} from '../../dev/browser/dragControl';
 import type {Preview} from '../../dev/browser/openPreview';
-import {dragFingers} from '../../dev/browser/touch';
 import {RECORDS_ENTRY_NAME} from '../../formats/showfile/layout';
 import {setUpBrowser} from './setUpBrowser';
 
 const CUE_COUNT = 10;
 
 const openPreview = setUpBrowser();
-
-/** Drags from the middle of control by fractions of its width and height. */
-async function dragControl(
-  control: Locator,
-  rightFraction: number,
-  upFraction: number,
-) {
-  // A trial tap waits until the control has stopped moving.
-  await control.tap({trial: true});
-  const {x, y, width, height} = (await control.boundingBox())!;
-  const start = {x: x + width / 2, y: y + height / 2};
-  await dragFingers(control.page(), [
-    start,
-    {x: start.x + rightFraction * width, y: start.y - upFraction * height},
-  ]);
-}
 
 function getFader({screen}: Preview, name: string): Locator {
   return screen.getByRole('slider', {name, exact: true});

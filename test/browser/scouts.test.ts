@@ -45,7 +45,7 @@ test('takes a scout from an empty app to a report in a bundle', async () => {
   await tap('Attach', /^Plot/, 'New overhead', 'Symbol', 'Fresnel');
   await getCanvas(preview).tap([200, 120]);
   await tap('Back', 'More', /^Photometrics/, 'Modifiers', 'Add modifier');
-  await fillField('Search by name or number', '216');
+  await fillField('Name or number', '216');
   await tap(/^L216/);
   await screen.getByText('36% of the light gets through').waitFor();
   await tap('Solver', 'Add to scout', 'Export PDF', 'Save to Files');

@@ -62,6 +62,15 @@ describe('fixtures', () => {
     expect(await readSlots(4)).toEqual([51, 51, 51, 51]);
   });
 
+  test('Intensity has a fader for each selected fixture', async () => {
+    const {readSlots} = await openLiveConsole();
+    await pressEach(/^1 Par/, 'All', 'Select 2', 'Intensity');
+
+    await typeLevel('2 Key', '20');
+
+    expect(await readSlots(4)).toEqual([255, 255, 255, 51]);
+  });
+
   test('a reset is sent only after it is confirmed', async () => {
     const {readSlots} = await openLiveConsole(SHOW_RECORDS, {
       patchEntryId: 'spot',

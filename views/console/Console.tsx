@@ -1,8 +1,5 @@
 import {useState} from 'react';
 import {useIntl} from 'react-intl';
-import {StyleSheet, View} from 'react-native';
-import {OutputBar} from '../../components/output/OutputBar';
-import {OutputButtons} from '../../components/output/OutputButtons';
 import {
   useIsOutputOn,
   useLeaveGuard,
@@ -12,15 +9,14 @@ import {OutputSettingsSheet} from '../../components/output/OutputSettingsSheet';
 import {useEngineValue} from '../../components/output/useEngineValue';
 import {setSoloFixture} from '../../domain/console/fixtureActions';
 import {commonMessages} from '../../helpers/messages';
-import {spacing} from '../../helpers/tokens';
 import {useTopBar} from '../../helpers/useTopBar';
 import type {ScreenProps} from '../../services/screens';
 import {CheckSummarySheet} from './check/CheckSummarySheet';
 import {FixtureCheck} from './check/FixtureCheck';
+import {ConsoleLayout} from './ConsoleLayout';
 import {ConsoleMenu} from './ConsoleMenu';
 import {TypedFixtureSheet} from './fixtures/TypedFixtureSheet';
 import {messages} from './messages';
-import {MinHeightArea} from './MinHeightArea';
 import {Panes} from './Panes';
 import {useWorkspace} from './useWorkspace';
 
@@ -63,10 +59,7 @@ export function Console(props: ScreenProps['Console']) {
   return (
     <>
       <OutputNetworkGuard output={live.output}>
-        <View style={styles.outputBar}>
-          <OutputBar live={live} />
-        </View>
-        <MinHeightArea>
+        <ConsoleLayout live={live}>
           {soloId ? (
             <FixtureCheck
               workspace={workspace}
@@ -81,8 +74,7 @@ export function Console(props: ScreenProps['Console']) {
               onEditTypedFixture={editTypedFixture}
             />
           )}
-        </MinHeightArea>
-        <OutputButtons live={live} />
+        </ConsoleLayout>
       </OutputNetworkGuard>
       {sheet === 'menu' && (
         <ConsoleMenu
@@ -108,11 +100,3 @@ export function Console(props: ScreenProps['Console']) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  outputBar: {
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.md,
-    paddingBottom: spacing.sm,
-  },
-});

@@ -1,19 +1,18 @@
 import type {PropsWithChildren} from 'react';
-import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {useLayoutSize} from '../../helpers/useLayoutSize';
 
-const MIN_HEIGHT = 380;
+const MIN_HEIGHT = 320;
 
-/** Gives children the free height. In landscape or with large text, it scrolls rather than crush the faders. */
+/** Gives children the free height. Below MIN_HEIGHT it scrolls rather than crush the faders. */
 export function MinHeightArea({children}: PropsWithChildren) {
   const {height, onLayout} = useLayoutSize();
-  const minHeight = MIN_HEIGHT * Math.sqrt(useWindowDimensions().fontScale);
   return (
     <ScrollView
       onLayout={onLayout}
-      scrollEnabled={height < minHeight}
+      scrollEnabled={height < MIN_HEIGHT}
       style={styles.area}>
-      <View style={{height: Math.max(height, minHeight)}}>{children}</View>
+      <View style={{height: Math.max(height, MIN_HEIGHT)}}>{children}</View>
     </ScrollView>
   );
 }

@@ -11,6 +11,7 @@ import {FixturesPane} from './fixtures/FixturesPane';
 import {messages} from './messages';
 import {CuesPane} from './playback/CuesPane';
 import {LooksPane} from './playback/LooksPane';
+import {useIsLandscapePhone} from './useIsLandscapePhone';
 import type {PaneName} from './usePaneChoices';
 import {usePatchActions} from './usePatchActions';
 import type {WorkspaceProps} from './useWorkspace';
@@ -24,7 +25,8 @@ interface PanesProps extends WorkspaceProps {
 
 /** One pane at a time on a phone. A tablet shows playback beside the faders. */
 export function Panes(props: PanesProps) {
-  const isWide = useIsWideLayout();
+  const isLandscapePhone = useIsLandscapePhone();
+  const isWide = useIsWideLayout() && !isLandscapePhone;
   return (
     <View style={styles.columns}>
       <PaneColumn

@@ -167,5 +167,6 @@ export const messages = defineScopedMessages('console', {
   goTo: 'Go {number}',
   goToCue: 'Go to this cue',
   onStage: 'On stage',
+  current: 'Current',
   fadeProgress: 'Fade',
 });

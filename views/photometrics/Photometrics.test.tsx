@@ -119,7 +119,7 @@ describe('Solver', () => {
     await openPhotometrics();
     await press('Modifiers');
     await press('Add modifier');
-    await fillField('Search by name or number', 'double scrim');
+    await fillField('Name or number', 'double scrim');
     await press(/^Double wire scrim/);
     await press('New custom');
     await fillField('Name', 'Silk');

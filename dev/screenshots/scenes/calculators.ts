@@ -1,9 +1,5 @@
 import {SAMPLE_IES_TEXT} from '../../samples/sampleIes';
-import {createScene, type Scene, type Step} from '../Scene';
-
-function fillField(label: string, text: string): Step {
-  return preview => preview.fillField(label, text);
-}
+import {createScene, fillField, type Scene, type Step} from '../Scene';
 
 function importIesText(text: string): Step[] {
   const file = {name: 'Fresnel 650.ies', bytes: Buffer.from(text)};
@@ -77,7 +73,7 @@ export const scenes: Scene[] = [
     'Add modifier',
     /^L202/,
     'Add modifier',
-    fillField('Search by name or number', '216'),
+    fillField('Name or number', '216'),
     /^L216/,
   ]),
   createScene('photometrics-invalid', [

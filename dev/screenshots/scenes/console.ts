@@ -1,9 +1,16 @@
-import {createScene, type Scene, type Step} from '../Scene';
+import {
+  createScene,
+  fillField,
+  setControl,
+  waitForText,
+  type Scene,
+  type Step,
+} from '../Scene';
 
 function typeLevel(name: string, percent: number): Step[] {
   return [
     `Type a level for ${name}`,
-    ({fillField}) => fillField('Level', String(percent)),
+    fillField('Level', String(percent)),
     'Set',
   ];
 }
@@ -12,7 +19,7 @@ const OPEN = /^Console/;
 const OPEN_SELECTION = /^101 /;
 const SELECT_WASH: Step[] = [
   OPEN_SELECTION,
-  ({fillField}) => fillField('Search fixtures', '201'),
+  fillField('Search fixtures', '201'),
   /^201 /,
   'Select 1',
 ];
@@ -25,7 +32,7 @@ const MIX_COLOR = Object.entries({
 
 const OPEN_NEW_SHOW: Step[] = [
   'Create show',
-  ({fillField}) => fillField('Name', 'Cabaret'),
+  fillField('Name', 'Cabaret'),
   'Create',
   'Patch fixtures',
   /^Moving Head/,
@@ -96,7 +103,7 @@ export const scenes: Scene[] = [
   createScene('console-level', [
     OPEN,
     'Type a level for Dimmer',
-    ({fillField}) => fillField('Level', '120'),
+    fillField('Level', '120'),
   ]),
   createScene('console-release', [OPEN, 'Locate', 'Release']),
   createScene('console-reset', [
@@ -139,12 +146,7 @@ export const scenes: Scene[] = [
   createScene('console-record-cue', [OPEN, 'Cues', 'Record cue']),
   createScene(
     'console-failed',
-    [
-      OPEN,
-      'Locate',
-      'Output',
-      ({screen}) => screen.getByText(/^Output stopped/).waitFor(),
-    ],
+    [OPEN, 'Locate', 'Output', waitForText(/^Output stopped/)],
     {sockets: 'failing'},
   ),
   createScene('console-denied', [OPEN], {permissions: 'denied'}),
@@ -158,7 +160,11 @@ export const scenes: Scene[] = [
     data: 'empty',
   }),
   createScene('console-no-show', [OPEN], {data: 'empty'}),
-  createScene('console-offline', [OPEN], {network: 'none'}),
+  createScene('console-offline', [
+    OPEN,
+    'Output',
+    setControl('network', 'none'),
+  ]),
   createScene('curves', [OPEN_CURVES]),
   createScene('curves-empty', [OPEN_CURVES], {data: 'empty'}),
   createScene('curve', OPEN_CURVE),
@@ -167,7 +173,7 @@ export const scenes: Scene[] = [
   createScene('curve-empty', [
     OPEN_CURVES,
     'New curve',
-    ({fillField}) => fillField('Name', 'Cyc dimmer'),
+    fillField('Name', 'Cyc dimmer'),
     'Save',
   ]),
   createScene('curve-reading', [...OPEN_CURVE, /^DMX 0 /]),
@@ -178,6 +184,6 @@ export const scenes: Scene[] = [
     'Output',
     'Next',
     'Next',
-    ({page}) => page.getByText('Output is live').waitFor(),
+    waitForText('Output is live'),
   ]),
 ];

@@ -1,10 +1,11 @@
 import clamp from 'lodash-es/clamp';
 import {useEffect, useState} from 'react';
 import {useIntl} from 'react-intl';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {Button} from '../../../components/Button';
 import {ButtonRow} from '../../../components/ButtonRow';
 import {Card} from '../../../components/Card';
+import {MAX_TITLE_SCALE} from '../../../components/output/textScale';
 import {useEngineValue} from '../../../components/output/useEngineValue';
 import {Text} from '../../../components/Text';
 import {MAX_SLOT_VALUE} from '../../../domain/console/ConsoleState';
@@ -20,6 +21,7 @@ import {
 } from '../../../domain/patch/address';
 import {getFixtureTitle} from '../../../domain/patch/PatchFixture';
 import {spacing} from '../../../helpers/tokens';
+import {FillingScrollView} from '../controls/FillingScrollView';
 import {Slider} from '../controls/Slider';
 import {messages} from '../messages';
 import type {WorkspaceProps} from '../useWorkspace';
@@ -53,7 +55,7 @@ export function ChannelCheck({workspace}: WorkspaceProps) {
   }
 
   return (
-    <View style={styles.container}>
+    <FillingScrollView contentStyle={styles.container}>
       <Card style={styles.card}>
         <Text
           variant="readout"
@@ -61,13 +63,17 @@ export function ChannelCheck({workspace}: WorkspaceProps) {
           maxFontSizeMultiplier={1}>
           {formatAddress(rawAddress)}
         </Text>
-        <Text color="textMuted" numberOfLines={1}>
+        <Text
+          color="textMuted"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_TITLE_SCALE}
+          style={styles.text}>
           {channel
             ? `${getFixtureTitle(channel.fixture)} · ${describeSlot(channel, rawAddress.address)}`
             : formatMessage(messages.notPatched)}
         </Text>
         {findProtectedChannel(rig, absoluteAddress) && (
-          <Text variant="caption" color="warning" style={styles.warning}>
+          <Text variant="caption" color="warning" style={styles.text}>
             {formatMessage(messages.protectedSlot)}
           </Text>
         )}
@@ -100,17 +106,17 @@ export function ChannelCheck({workspace}: WorkspaceProps) {
           onPress={() => engine.apply(checkSlot(absoluteAddress, value))}
         />
       )}
-    </View>
+    </FillingScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  container: {flex: 1, gap: spacing.sm, paddingHorizontal: spacing.lg},
+  container: {gap: spacing.sm, paddingHorizontal: spacing.lg},
   card: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
   },
-  warning: {textAlign: 'center'},
+  text: {textAlign: 'center'},
 });

@@ -1,7 +1,6 @@
 import range from 'lodash-es/range';
 import {memo} from 'react';
 import {useIntl} from 'react-intl';
-import {FlatList, StyleSheet, View} from 'react-native';
 import {useEngineValue} from '../../../components/output/useEngineValue';
 import type {ConsoleEngine} from '../../../domain/console/ConsoleEngine';
 import {MAX_SLOT_VALUE} from '../../../domain/console/ConsoleState';
@@ -15,38 +14,29 @@ import {
 } from '../../../domain/patch/address';
 import {getShortName} from '../../../domain/patch/PatchFixture';
 import {useColors} from '../../../helpers/theme';
-import {spacing} from '../../../helpers/tokens';
-import {Fader, MIN_FADER_WIDTH} from '../controls/Fader';
+import {Fader} from '../controls/Fader';
+import {FaderBank} from '../controls/FaderBank';
 import {getFaderColor} from '../controls/faderColors';
 import {messages} from '../messages';
 import type {WorkspaceProps} from '../useWorkspace';
 import {describeSlot} from './channelText';
 
 const ADDRESSES = range(1, SLOT_COUNT + 1);
-const ITEM_WIDTH = MIN_FADER_WIDTH + spacing.sm;
 
-// FlatList does not recycle rows, so a drag can never pass to another channel.
 export function ChannelFaders({
   workspace: {engine, rig, rawAddress},
 }: WorkspaceProps) {
   return (
-    <FlatList
-      horizontal
-      data={ADDRESSES}
-      initialScrollIndex={rawAddress.address - 1}
-      getItemLayout={(_data, index) => ({
-        index,
-        length: ITEM_WIDTH,
-        offset: index * ITEM_WIDTH,
-      })}
-      windowSize={5}
-      contentContainerStyle={styles.content}
-      renderItem={({item}) => (
+    <FaderBank
+      items={ADDRESSES}
+      initialIndex={rawAddress.address - 1}
+      getKey={String}
+      renderFader={address => (
         <ChannelFader
           engine={engine}
           rig={rig}
           universe={rawAddress.universe}
-          address={item}
+          address={address}
         />
       )}
     />
@@ -68,32 +58,25 @@ const ChannelFader = memo(
     );
     const parameter = channel?.parameter;
     return (
-      <View style={styles.item}>
-        <Fader
-          label={formatMessage(messages.channel, {address})}
-          captions={[
-            String(address),
-            channel ? describeSlot(channel, address) : '',
-            channel ? getShortName(channel.fixture) : '',
-          ]}
-          level={value / MAX_SLOT_VALUE}
-          maxValue={MAX_SLOT_VALUE}
-          color={getFaderColor(parameter, useColors())}
-          protectedSpans={
-            parameter?.offsets.length === 1 ? parameter.protectedSpans : []
-          }
-          onChange={level =>
-            engine.apply(
-              setRawValue(absoluteAddress, Math.round(level * MAX_SLOT_VALUE)),
-            )
-          }
-        />
-      </View>
+      <Fader
+        label={formatMessage(messages.channel, {address})}
+        captions={[
+          String(address),
+          channel ? describeSlot(channel, address) : '',
+          channel ? getShortName(channel.fixture) : '',
+        ]}
+        level={value / MAX_SLOT_VALUE}
+        maxValue={MAX_SLOT_VALUE}
+        color={getFaderColor(parameter, useColors())}
+        protectedSpans={
+          parameter?.offsets.length === 1 ? parameter.protectedSpans : []
+        }
+        onChange={level =>
+          engine.apply(
+            setRawValue(absoluteAddress, Math.round(level * MAX_SLOT_VALUE)),
+          )
+        }
+      />
     );
   },
 );
-
-const styles = StyleSheet.create({
-  content: {paddingHorizontal: spacing.lg},
-  item: {width: ITEM_WIDTH, flexDirection: 'row', paddingRight: spacing.sm},
-});

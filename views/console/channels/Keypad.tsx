@@ -1,10 +1,15 @@
 import {useIntl} from 'react-intl';
 import {View} from 'react-native';
+import {
+  MAX_CAPTION_SCALE,
+  MAX_TITLE_SCALE,
+} from '../../../components/output/textScale';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
 import {createThemedStyles} from '../../../helpers/theme';
 import {CORNER_RADIUS, MIN_TOUCH_SIZE, spacing} from '../../../helpers/tokens';
 import {useServices} from '../../../services/useServices';
+import {FillingScrollView} from '../controls/FillingScrollView';
 import {messages} from '../messages';
 import type {WorkspaceProps} from '../useWorkspace';
 import {useKeypad, type Key} from './useKeypad';
@@ -45,7 +50,7 @@ export function Keypad({workspace}: WorkspaceProps) {
           <Text
             variant={isDigit ? 'title' : 'rowTitle'}
             color={isEnter ? 'onAccentFill' : 'text'}
-            maxFontSizeMultiplier={1.3}>
+            maxFontSizeMultiplier={MAX_TITLE_SCALE}>
             {getLabel(key)}
           </Text>
         </View>
@@ -54,19 +59,21 @@ export function Keypad({workspace}: WorkspaceProps) {
   }
 
   return (
-    <View style={styles.keypad}>
+    <FillingScrollView contentStyle={styles.keypad}>
       <View style={styles.display}>
         <Text
           variant="title"
           color={line.length > 0 ? 'accent' : 'textMuted'}
           numberOfLines={1}
-          ellipsizeMode="head">
+          ellipsizeMode="head"
+          maxFontSizeMultiplier={MAX_TITLE_SCALE}>
           {line.map(getLabel).join(' ') ||
             formatMessage(messages.keypadPlaceholder)}
         </Text>
         <Text
           aria-live="polite"
           variant="caption"
+          maxFontSizeMultiplier={MAX_CAPTION_SCALE}
           color={feedback.isError ? 'danger' : 'textMuted'}>
           {feedback.text}
         </Text>
@@ -76,19 +83,19 @@ export function Keypad({workspace}: WorkspaceProps) {
           {keys.map(renderKey)}
         </View>
       ))}
-    </View>
+    </FillingScrollView>
   );
 }
 
 const useThemedStyles = createThemedStyles(colors => ({
-  keypad: {flex: 1, paddingHorizontal: spacing.lg - KEY_INSET},
+  keypad: {paddingHorizontal: spacing.lg - KEY_INSET},
   display: {
     flexGrow: 0.4,
     justifyContent: 'center',
     gap: 2,
     padding: spacing.xs,
   },
-  row: {flex: 1, minHeight: MIN_TOUCH_SIZE, flexDirection: 'row'},
+  row: {flexGrow: 1, minHeight: MIN_TOUCH_SIZE, flexDirection: 'row'},
   key: {width: '20%', padding: KEY_INSET},
   wideKey: {width: '40%'},
   keycap: {

@@ -1,18 +1,20 @@
 import {useIntl} from 'react-intl';
-import {ScrollView, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {Badge} from '../../../components/Badge';
 import {Card} from '../../../components/Card';
+import {MAX_CAPTION_SCALE} from '../../../components/output/textScale';
 import {
   describeFault,
   describeTypeAndMode,
 } from '../../../components/patch/patchText';
-import {Text} from '../../../components/Text';
+import {Text, type TextProps} from '../../../components/Text';
 import type {RigFixture} from '../../../domain/console/Rig';
 import {
   formatAddresses,
   getFixtureTitle,
 } from '../../../domain/patch/PatchFixture';
 import {spacing} from '../../../helpers/tokens';
+import {FillingScrollView} from '../controls/FillingScrollView';
 import {messages} from '../messages';
 import {CHECK_TONES} from './CheckTotals';
 
@@ -32,31 +34,19 @@ export function CheckedFixtureCard({
   ].filter(Boolean);
   return (
     <Card style={styles.card}>
-      <ScrollView
-        nestedScrollEnabled
-        alwaysBounceVertical={false}
-        contentContainerStyle={styles.content}>
-        <Text variant="title" numberOfLines={2} style={styles.text}>
+      <FillingScrollView contentStyle={styles.content}>
+        <CardText variant="title" numberOfLines={2}>
           {getFixtureTitle(fixture)}
-        </Text>
-        <Text
-          variant="readout"
-          color="accent"
-          maxFontSizeMultiplier={1}
-          style={styles.text}>
+        </CardText>
+        <CardText variant="readout" color="accent" maxFontSizeMultiplier={1}>
           {formatAddresses(fixture.entry)}
-        </Text>
+        </CardText>
         {location.length > 0 && (
-          <Text variant="rowTitle" style={styles.text}>
-            {location.join(' · ')}
-          </Text>
+          <CardText variant="rowTitle">{location.join(' · ')}</CardText>
         )}
-        <Text
-          variant="caption"
-          color="textMuted"
-          style={[styles.text, styles.type]}>
+        <CardText variant="caption" color="textMuted" style={styles.type}>
           {describeTypeAndMode(fixture)}
-        </Text>
+        </CardText>
         <Badge
           label={
             describeFault(fixture) ||
@@ -65,19 +55,28 @@ export function CheckedFixtureCard({
           tone={CHECK_TONES[fixtureCheckStatus]}
         />
         {!isOutputOn && (
-          <Text variant="caption" color="warning" style={styles.text}>
+          <CardText variant="caption" color="warning">
             {formatMessage(messages.checkNeedsOutput)}
-          </Text>
+          </CardText>
         )}
-      </ScrollView>
+      </FillingScrollView>
     </Card>
   );
 }
 
+function CardText({style, ...props}: TextProps) {
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_CAPTION_SCALE}
+      {...props}
+      style={[styles.text, style]}
+    />
+  );
+}
+
 const styles = StyleSheet.create({
-  card: {flex: 1},
+  card: {flex: 1, paddingVertical: spacing.xs},
   content: {
-    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,

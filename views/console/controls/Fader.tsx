@@ -1,5 +1,6 @@
 import {View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
+import {MAX_CAPTION_SCALE} from '../../../components/output/textScale';
 import {Text} from '../../../components/Text';
 import type {ValueSpan} from '../../../domain/console/protectedRanges';
 import {createThemedStyles} from '../../../helpers/theme';
@@ -22,17 +23,21 @@ const CAP_HEIGHT = 4;
 const VALUE_OVERLAP = 16;
 const CAPTION_GAP = 6;
 const CAPTION_LINE_HEIGHT = 17;
-const MAX_TEXT_SCALE = 1.15;
-/** Aligns another control with the tracks of the faders beside it. */
-export const TRACK_MARGINS = {
-  marginTop: MIN_TOUCH_SIZE - VALUE_OVERLAP,
-  marginBottom: CAPTION_GAP + 2 * CAPTION_LINE_HEIGHT,
-};
 
-interface FaderProps {
+/** Aligns another control with the tracks of the faders beside it. */
+export function getTrackMargins(labelLineCount: number) {
+  return {
+    marginTop: MIN_TOUCH_SIZE - VALUE_OVERLAP,
+    marginBottom: CAPTION_GAP + labelLineCount * CAPTION_LINE_HEIGHT,
+  };
+}
+
+export interface FaderProps {
   label: string;
   /** Shown below the track in place of label, one line each. */
   captions?: string[];
+  /** The lines that are reserved for label, so that the tracks of a bank are level. */
+  labelLineCount?: number;
   /** 0..1 */
   level: number;
   /** The DMX value at full. */
@@ -46,6 +51,7 @@ interface FaderProps {
 export function Fader({
   label,
   captions,
+  labelLineCount = 1,
   level,
   maxValue,
   color,
@@ -76,7 +82,7 @@ export function Fader({
             variant="rowTitle"
             numberOfLines={1}
             adjustsFontSizeToFit
-            maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+            maxFontSizeMultiplier={MAX_CAPTION_SCALE}>
             {formatScaleValue(level, scale)}
           </Text>
         </LevelButton>
@@ -95,17 +101,22 @@ export function Fader({
             />
           ))}
         </View>
-        {(captions ?? [label]).map((caption, index) => (
-          <Text
-            key={index}
-            variant="caption"
-            color="textMuted"
-            numberOfLines={!captions && caption.includes(' ') ? 2 : 1}
-            maxFontSizeMultiplier={MAX_TEXT_SCALE}
-            style={[styles.caption, !captions && styles.twoLineCaption]}>
-            {caption}
-          </Text>
-        ))}
+        <View style={styles.captions}>
+          {(captions ?? [label]).map((caption, index) => (
+            <Text
+              key={index}
+              variant="caption"
+              color="textMuted"
+              numberOfLines={caption.includes(' ') ? labelLineCount : 1}
+              maxFontSizeMultiplier={MAX_CAPTION_SCALE}
+              style={[
+                styles.caption,
+                {height: labelLineCount * CAPTION_LINE_HEIGHT},
+              ]}>
+              {caption}
+            </Text>
+          ))}
+        </View>
       </View>
     </GestureDetector>
   );
@@ -140,11 +151,6 @@ const useThemedStyles = createThemedStyles(colors => ({
     width: 6,
     backgroundColor: colors.danger,
   },
-  caption: {
-    height: CAPTION_LINE_HEIGHT,
-    marginHorizontal: -spacing.xs,
-    fontSize: 12,
-    textAlign: 'center',
-  },
-  twoLineCaption: {height: 2 * CAPTION_LINE_HEIGHT},
+  captions: {marginHorizontal: -spacing.xs},
+  caption: {fontSize: 12, textAlign: 'center'},
 }));

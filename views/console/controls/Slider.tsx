@@ -1,5 +1,9 @@
 import {View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
+import {
+  MAX_CAPTION_SCALE,
+  MAX_TITLE_SCALE,
+} from '../../../components/output/textScale';
 import {Text} from '../../../components/Text';
 import {createThemedStyles} from '../../../helpers/theme';
 import {
@@ -45,12 +49,17 @@ export function Slider({
       <View collapsable={false} onLayout={onLayout} style={styles.track}>
         <View style={[styles.fill, {width: level * width}]} />
         <View {...accessibilityProps} style={styles.label}>
-          <Text variant="control" numberOfLines={2}>
+          <Text
+            variant="control"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_CAPTION_SCALE}>
             {label}
           </Text>
         </View>
         <LevelButton control={control} style={styles.value}>
-          <Text variant="rowTitle">{formatScaleValue(level, scale)}</Text>
+          <Text variant="rowTitle" maxFontSizeMultiplier={MAX_TITLE_SCALE}>
+            {formatScaleValue(level, scale)}
+          </Text>
         </LevelButton>
       </View>
     </GestureDetector>
@@ -83,6 +92,6 @@ const useThemedStyles = createThemedStyles(colors => ({
   value: {
     minWidth: MIN_TOUCH_SIZE,
     justifyContent: 'center',
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
   },
 }));

@@ -2,6 +2,10 @@ import LeftOutlined from '@ant-design/icons-svg/es/asn/LeftOutlined';
 import RightOutlined from '@ant-design/icons-svg/es/asn/RightOutlined';
 import {View} from 'react-native';
 import {IconButton} from '../../../components/IconButton';
+import {
+  MAX_CAPTION_SCALE,
+  MAX_TITLE_SCALE,
+} from '../../../components/output/textScale';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
 import {createThemedStyles} from '../../../helpers/theme';
@@ -34,10 +38,17 @@ export function Stepper({
         onPress={() => onStep(-1)}
       />
       <Touchable onPress={() => onPress()} style={styles.texts}>
-        <Text variant="rowTitle" numberOfLines={1}>
+        <Text
+          variant="rowTitle"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_TITLE_SCALE}>
           {title}
         </Text>
-        <Text variant="caption" color="textMuted" numberOfLines={1}>
+        <Text
+          variant="caption"
+          color="textMuted"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_CAPTION_SCALE}>
           {subtitle}
         </Text>
       </Touchable>

@@ -6,9 +6,10 @@ import {StyleSheet, View} from 'react-native';
 import {Badge} from '../../../components/Badge';
 import {Button} from '../../../components/Button';
 import {CueList} from '../../../components/console/CueList';
+import {useIsOutputOn} from '../../../components/output/outputGuards';
 import {useEngineValue} from '../../../components/output/useEngineValue';
 import {ProgressBar} from '../../../components/ProgressBar';
-import type {ConsoleEngine} from '../../../domain/console/ConsoleEngine';
+import type {LiveConsole} from '../../../domain/console/LiveConsole';
 import {
   findAdjacentCues,
   runCue,
@@ -78,7 +79,7 @@ export function CuesPane({
     if (cue === standby) {
       return <Badge label={formatMessage(messages.next)} tone="data" />;
     }
-    return cue.id === lookId && <FadeStatus engine={engine} />;
+    return cue.id === lookId && <FadeStatus live={workspace.live} />;
   }
 
   return (
@@ -131,8 +132,9 @@ export function CuesPane({
   );
 }
 
-function FadeStatus({engine}: {engine: ConsoleEngine}) {
+function FadeStatus({live: {engine, output}}: {live: LiveConsole}) {
   const {formatMessage} = useIntl();
+  const status = useIsOutputOn(output) ? messages.onStage : messages.current;
   const progress = useEngineValue(engine, ({fadeProgress}) => fadeProgress);
   return progress < 1 ? (
     <View style={styles.progress}>
@@ -142,7 +144,7 @@ function FadeStatus({engine}: {engine: ConsoleEngine}) {
       />
     </View>
   ) : (
-    <Badge label={formatMessage(messages.onStage)} tone="accent" />
+    <Badge label={formatMessage(status)} tone="accent" />
   );
 }
 

@@ -115,24 +115,28 @@ export function EffectSheet({title, effect, rig, onClose}: EffectSheetProps) {
         label={formatMessage(messages.waveform)}
         options={WAVEFORMS.map(createOption)}
       />
+
+      <FormTextField
+        name="rate"
+        label={formatMessage(messages.rate)}
+        unit={formatMessage(messages.rateUnit)}
+        inputMode="decimal"
+        selectTextOnFocus
+      />
       <FieldRow>
-        <FormTextField
-          name="rate"
-          label={formatMessage(messages.rate)}
-          unit={formatMessage(messages.rateUnit)}
-          inputMode="decimal"
-        />
         <FormTextField
           name="sizePercent"
           label={formatMessage(messages.size)}
           unit="%"
           inputMode="decimal"
+          selectTextOnFocus
         />
         <FormTextField
           name="spreadPercent"
           label={formatMessage(messages.spread)}
           unit="%"
           inputMode="decimal"
+          selectTextOnFocus
         />
       </FieldRow>
       <Text variant="caption" color="textMuted">

@@ -7,9 +7,9 @@ import type {Profile} from '../../../domain/photometrics/profiles';
 import {useOpenUrl} from '../../../helpers/useOpenUrl';
 import {messages} from '../messages';
 
-const SITE_PATTERN = /^https?:\/\/(?:www\.)?(github\.com\/[^/]+\/[^/]+|[^/]+)/;
+const SITE_PATTERN = /^https?:\/\/(?:www\.)?([^/]+)/;
 
-/** Shortens a URL to its host or repository, and leaves a title unchanged. */
+/** Shortens a URL to its host, and leaves a title unchanged. */
 function shortenReference(reference: string): string {
   return SITE_PATTERN.exec(reference)?.[1] ?? reference;
 }

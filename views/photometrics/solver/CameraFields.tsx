@@ -7,32 +7,33 @@ import {useCalculatorState} from '../../../store/calculators/useCalculatorState'
 import {messages} from '../messages';
 import {useExposure} from '../useExposure';
 
-const CAMERA_FIELDS = [
-  {name: 'iso', unit: undefined},
-  {name: 'frameRate', unit: 'fps'},
-  {name: 'shutterAngle', unit: '°'},
-] as const;
 const METER_NAMES = ['flat', 'footCandleTable', 'dome'] as const;
 
 export function CameraFields() {
   const {formatMessage} = useIntl();
   const [inputs, changeInputs] = useCalculatorState('exposure');
   const {fields} = useExposure();
+
+  function renderField(name: keyof typeof fields, unit?: string) {
+    return (
+      <TextField
+        label={formatMessage(messages[name])}
+        unit={unit}
+        inputMode="decimal"
+        selectTextOnFocus
+        value={inputs[`${name}Text`]}
+        error={fields[name].error}
+        onChangeText={text => changeInputs({[`${name}Text`]: text})}
+      />
+    );
+  }
+
   return (
     <>
+      {renderField('iso')}
       <FieldRow>
-        {CAMERA_FIELDS.map(({name, unit}) => (
-          <TextField
-            key={name}
-            label={formatMessage(messages[name])}
-            unit={unit}
-            inputMode="decimal"
-            selectTextOnFocus
-            value={inputs[`${name}Text`]}
-            error={fields[name].error}
-            onChangeText={text => changeInputs({[`${name}Text`]: text})}
-          />
-        ))}
+        {renderField('frameRate', 'fps')}
+        {renderField('shutterAngle', '°')}
       </FieldRow>
       <Field
         label={formatMessage(messages.meter)}
