@@ -1,5 +1,4 @@
 import FileZipOutlined from '@ant-design/icons-svg/es/asn/FileZipOutlined';
-import FolderAddOutlined from '@ant-design/icons-svg/es/asn/FolderAddOutlined';
 import ImportOutlined from '@ant-design/icons-svg/es/asn/ImportOutlined';
 import LinkOutlined from '@ant-design/icons-svg/es/asn/LinkOutlined';
 import PlusOutlined from '@ant-design/icons-svg/es/asn/PlusOutlined';
@@ -46,7 +45,6 @@ export function AddBar({folderId, folderName, onAdded}: AddBarProps) {
     <>
       <BottomBar>
         <Button
-          icon={FolderAddOutlined}
           label={formatMessage(messages.newFolder)}
           onPress={guardAction(() => setSheet('folder'))}
         />

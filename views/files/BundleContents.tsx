@@ -16,7 +16,7 @@ import {
 } from '../../domain/files/listEntries';
 import type {Bundle} from '../../formats/bundle/readBundle';
 import {formatByteSize} from '../../helpers/formatByteSize';
-import {spacing} from '../../helpers/tokens';
+import {READABLE_WIDTH, spacing} from '../../helpers/tokens';
 import {
   describeContent,
   FOLDER_APPEARANCE,
@@ -67,32 +67,40 @@ export function BundleContents({bundle}: {bundle: Bundle}) {
   const rows = useMemo(() => createOutline(bundle), [bundle]);
   const fileCount = bundle.entriesByPath.size;
   return (
-    <List
-      data={rows}
-      keyExtractor={({entry}) => entry.id}
-      renderItem={renderRow}
-      ListHeaderComponent={
-        <View style={styles.header}>
-          <RowGroup>
-            <Row
-              title={bundle.rootFolder.name}
-              subtitle={formatMessage(messages.bundleSummary, {
-                fileCount,
-                linkCount: bundle.fileItems.length - fileCount,
-                size: formatByteSize(bundle.sizeBytes),
-              })}
-            />
-          </RowGroup>
-          <Text variant="caption" color="textMuted">
-            {formatMessage(messages.bundleHint)}
-          </Text>
-        </View>
-      }
-    />
+    <View style={styles.column}>
+      <List
+        data={rows}
+        keyExtractor={({entry}) => entry.id}
+        renderItem={renderRow}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <RowGroup>
+              <Row
+                title={bundle.rootFolder.name}
+                subtitle={formatMessage(messages.bundleSummary, {
+                  fileCount,
+                  linkCount: bundle.fileItems.length - fileCount,
+                  size: formatByteSize(bundle.sizeBytes),
+                })}
+              />
+            </RowGroup>
+            <Text variant="caption" color="textMuted">
+              {formatMessage(messages.bundleHint)}
+            </Text>
+          </View>
+        }
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: READABLE_WIDTH + 2 * spacing.lg,
+    alignSelf: 'center',
+  },
   header: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,

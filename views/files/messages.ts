@@ -50,7 +50,7 @@ export const messages = defineScopedMessages('files', {
   editLink: 'Edit link',
   renameFolder: 'Rename folder',
   url: 'Web address',
-  urlPlaceholder: 'example.com/manual or 10.101.0.5',
+  urlPlaceholder: 'example.com/manual',
   urlInvalid: 'Enter a web address, such as example.com or http://10.101.0.5',
   optional: 'Optional',
   category: 'Category',

@@ -2,14 +2,12 @@ import DeleteOutlined from '@ant-design/icons-svg/es/asn/DeleteOutlined';
 import UndoOutlined from '@ant-design/icons-svg/es/asn/UndoOutlined';
 import {useMemo, useState} from 'react';
 import {useIntl} from 'react-intl';
-import {IconTile} from '../../components/IconTile';
 import {List} from '../../components/List';
 import {SearchBar} from '../../components/SearchField';
 import {ActionSheet, type Action} from '../../components/sheets/ActionSheet';
 import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
 import {NoResultsState} from '../../components/states/NoResultsState';
 import {StateView} from '../../components/states/StateView';
-import {SwipeRow} from '../../components/SwipeRow';
 import {
   RETENTION_DAY_COUNT,
   type Deletion,
@@ -22,6 +20,7 @@ import {
   restoreDeletion,
 } from '../../store/files/recentlyDeleted';
 import {useAppDispatch} from '../../store/hooks';
+import {DeletionListRow} from './DeletionListRow';
 import {messages} from './messages';
 import {useDeletionRows, type DeletionRow} from './useDeletionRows';
 
@@ -113,13 +112,8 @@ export function RecentlyDeleted() {
           scrollResetKey={query}
           keyExtractor={row => row.key}
           renderItem={({item: row}) => (
-            <SwipeRow
-              title={row.title}
-              subtitle={formatMessage(messages.daysLeft, {
-                context: row.context,
-                dayCount: row.daysLeft,
-              })}
-              leading={<IconTile icon={row.icon} />}
+            <DeletionListRow
+              row={row}
               actions={listActions(row)}
               onPress={() => setPressedRow(row)}
             />

@@ -9,7 +9,7 @@ export const messages = defineScopedMessages('recentlyDeleted', {
     'Anything you delete waits here for {dayCount} days, with its photos and files, in case you need it back.',
   groupTitle: '{title} and {count, number} more',
   daysLeft:
-    '{context} · {dayCount, plural, =0 {Due to be erased} one {# day left} other {# days left}}',
+    '{dayCount, plural, =0 {Due to be erased} one {# day left} other {# days left}}',
   restore: 'Restore',
   restored: 'Restored “{name}”',
   erase: 'Erase now',

@@ -1,6 +1,6 @@
 import {readFileSync} from 'node:fs';
 import type {Preview} from '../../browser/openPreview';
-import {createScene, type Scene} from '../Scene';
+import {createScene, setControl, waitForText, type Scene} from '../Scene';
 
 const BUNDLE_BYTES = readFileSync('test/inputs/version-1.stbundle');
 const ENABLE_SYNC = ['Settings', /^Sync/, 'Sync with iCloud'];
@@ -75,8 +75,13 @@ export const scenes: Scene[] = [
   ]),
   createScene(
     'recovery-write-failed',
-    ['Settings', 'Feet', ({screen}) => screen.getByRole('alert').waitFor()],
-    {storage: 'full', data: 'empty'},
+    [
+      'Settings',
+      setControl('storage', 'full'),
+      'Feet',
+      waitForText('Your latest changes aren’t saved'),
+    ],
+    {data: 'empty'},
   ),
   createScene('settings-storage', [
     'Settings',

@@ -40,6 +40,9 @@ export function createCanvasImageProcessor(
       const bitmap = await createImageBitmap(new Blob([bytes.slice()]));
       const size = limitPixelSize(bitmap, maxSidePx);
       const context = createContext(size);
+      // A phone makes transparency white.
+      context.fillStyle = 'white';
+      context.fillRect(0, 0, size.width, size.height);
       context.drawImage(bitmap, 0, 0, size.width, size.height);
       return {
         ...size,
