@@ -1,7 +1,6 @@
 import {useIntl} from 'react-intl';
 import {Keyboard} from 'react-native';
 import {plotMessages} from '../../components/plot/messages';
-import {joinTexts} from '../../domain/plot/loadText';
 import {commonMessages} from '../../helpers/messages';
 import {useShowToast} from '../../helpers/toast';
 import {useObservable} from '../../helpers/useObservable';
@@ -57,10 +56,9 @@ export function useEditorTopBar(
   ];
   useTopBar({
     title: plot.name,
-    subtitle: joinTexts([
+    subtitle:
+      context.shows[plot.showId ?? '']?.name ??
       formatMessage(plotMessages[plot.kind]),
-      context.shows[plot.showId ?? '']?.name,
-    ]),
     rightButtons: buttons,
   });
 }

@@ -5,10 +5,7 @@ import {
   openSamplePlot,
   type Position,
 } from '../../browser/plotCanvas';
-import {
-  createNetworkDiagramPng,
-  createNotePdf,
-} from '../../samples/sampleFileContents';
+import {createNotePdf} from '../../samples/sampleFileContents';
 import {createScene, type Scene, type Step} from '../Scene';
 
 const EMPTY = {data: 'empty'};
@@ -64,6 +61,20 @@ function importSvg(text: string, expectedText: string | RegExp): Step[] {
 
 const drawLine = dragFinger([50, 140], [306, 140]);
 
+const PICK_PDF: Step[] = [
+  openNewPlot,
+  'Trace a plan',
+  async ({pickFile}) =>
+    pickFile('File or PDF', {
+      name: 'plan.pdf',
+      bytes: await createNotePdf('Ground plan', []),
+    }),
+  ({screen}) =>
+    screen
+      .getByRole('button', {name: 'Use this page', disabled: false})
+      .waitFor(),
+];
+
 export const scenes: Scene[] = [
   createScene('plot-empty', [openNewPlot], EMPTY),
   createPlotScene('plot-main-stage', MAIN_STAGE),
@@ -99,34 +110,13 @@ export const scenes: Scene[] = [
     ({fillField}) => fillField('Text', 'Keep clear'),
   ]),
   createPlotScene('plot-image-tool', STUDIO, ['Image']),
+  createScene('plot-image-page', PICK_PDF, EMPTY),
   createScene(
     'plot-image',
     [
-      openNewPlot,
-      'Image',
-      async ({pickFile}) =>
-        pickFile('File or PDF', {
-          name: 'plan.png',
-          bytes: await createNetworkDiagramPng(),
-        }),
+      ...PICK_PDF,
+      'Use this page',
       ({screen}) => screen.getByText('Opacity').waitFor(),
-    ],
-    EMPTY,
-  ),
-  createScene(
-    'plot-image-page',
-    [
-      openNewPlot,
-      'Image',
-      async ({pickFile}) =>
-        pickFile('File or PDF', {
-          name: 'plan.pdf',
-          bytes: await createNotePdf('Ground plan', []),
-        }),
-      ({screen}) =>
-        screen
-          .getByRole('button', {name: 'Use this page', disabled: false})
-          .waitFor(),
     ],
     EMPTY,
   ),

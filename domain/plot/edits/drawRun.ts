@@ -1,5 +1,7 @@
+import minBy from 'lodash-es/minBy';
 import {getCenterline} from '../elementGeometry';
 import {createRun, isRun, type RunElement} from '../elements';
+import {getCenter} from '../geometry/bounds';
 import {
   getDirectionDeg,
   getDistance,
@@ -40,6 +42,18 @@ function getChordUnits(
   return lengthMeters / scene.metersPerUnit / getCenterline(unitRun).length;
 }
 
+/** Moves a touch onto the vertical through the middle of a run within tolerance, so that pipes share a center line. */
+function snapToRunCenter(
+  {runFigures}: Scene,
+  {point, tolerance}: Touch,
+): Point {
+  const getGap = (x: number) => Math.abs(x - point.x);
+  const centerXs = runFigures
+    .map(({bounds}) => getCenter(bounds).x)
+    .filter(x => getGap(x) <= tolerance);
+  return {x: minBy(centerXs, getGap) ?? point.x, y: point.y};
+}
+
 /** Creates a run of a typed length across the page: centered on the touch, or from the run end under it. */
 export function createRunAt(
   scene: Scene,
@@ -48,7 +62,8 @@ export function createRunAt(
 ): RunElement {
   const chordUnits = getChordUnits(scene, style, style.lengthMeters);
   const start =
-    findRunEnd(scene, touch) ?? movePoint(touch.point, 0, -chordUnits / 2);
+    findRunEnd(scene, touch) ??
+    movePoint(snapToRunCenter(scene, touch), 0, -chordUnits / 2);
   return createRun({
     profileId: style.profileId,
     ...createGeometry([start, movePoint(start, 0, chordUnits)], style),

@@ -33,12 +33,15 @@ export function Canvas({editor}: EditorProps) {
     editorRef.current = editor;
   });
 
-  const revealSelection = useEffectEvent(() => {
-    if (selection.length > 0) {
+  const revealEditedPoint = useEffectEvent(() => {
+    const marker = editor.toolPreview.getValue().snap;
+    if (marker) {
+      camera.revealPoint(marker.point);
+    } else if (selection.length > 0) {
       camera.revealPoint(getPivot(selection));
     }
   });
-  useEffect(() => revealSelection(), [camera.size.height]);
+  useEffect(() => revealEditedPoint(), [camera.size.height]);
 
   return (
     <View style={[styles.canvas, {backgroundColor: useColors().background}]}>

@@ -87,6 +87,8 @@ const useThemedStyles = createThemedStyles(colors => ({
     right: spacing.md,
     bottom: spacing.md,
     borderRadius: PILL_RADIUS,
-    backgroundColor: colors.surfaceRaised,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
   },
 }));

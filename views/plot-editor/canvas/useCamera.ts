@@ -21,6 +21,8 @@ import {getSceneBounds, type Scene} from '../../../domain/plot/Scene';
 
 /** In screen points. It leaves room for labels. */
 const FIT_MARGIN = 28;
+/** Keeps a fitted plot above the scale bar and the fit button. */
+const CONTROLS_INSET = 40;
 const REVEAL_MARGIN = 90;
 // In points per meter. Network symbols are small, so their plots start closer.
 const EMPTY_PLOT_SCALES = {lighting: 32, power: 32, network: 96};
@@ -42,20 +44,25 @@ function getFitViewport(
 ): Viewport {
   const frame = getFrame(size);
   const {kind} = scene.plot;
-  return bounds
-    ? centerViewport(
-        bounds,
-        frame,
-        Math.min(
-          getFitZoom(bounds, frame),
-          MAX_FIT_SCALES[kind] * scene.metersPerUnit,
-        ),
-      )
-    : centerViewport(
-        getPointsBounds([ORIGIN]),
-        frame,
-        EMPTY_PLOT_SCALES[kind] * scene.metersPerUnit,
-      );
+  if (!bounds) {
+    return centerViewport(
+      getPointsBounds([ORIGIN]),
+      frame,
+      EMPTY_PLOT_SCALES[kind] * scene.metersPerUnit,
+    );
+  }
+  const unobscuredFrame = {
+    ...frame,
+    bottom: frame.bottom - Math.min(CONTROLS_INSET, size.height / 8),
+  };
+  return centerViewport(
+    bounds,
+    unobscuredFrame,
+    Math.min(
+      getFitZoom(bounds, unobscuredFrame),
+      MAX_FIT_SCALES[kind] * scene.metersPerUnit,
+    ),
+  );
 }
 
 /** Gestures move liveViewport on the UI thread. The canvas is drawn for viewport, which follows when they end. */

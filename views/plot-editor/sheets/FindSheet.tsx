@@ -51,6 +51,7 @@ export function FindSheet({editor, onClose}: EditorSheetProps) {
         )
       }>
       <SearchBar
+        autoFocus
         label={formatMessage(sheetMessages.findLabel)}
         value={query}
         onChangeText={setQuery}

@@ -60,6 +60,7 @@ function TypeFields() {
       )}
       {isChoosing && (
         <FixturePicker
+          canAddTypes
           onPick={(type, mode) =>
             setValues({...values, fixtureType: type, modeName: mode.name})
           }

@@ -8,24 +8,35 @@ import {
   createPointSnap,
   type Snap,
 } from '../../../domain/plot/edits/dragElements';
-import {createLabel} from '../../../domain/plot/elements';
+import {updateElements} from '../../../domain/plot/edits/replaceElements';
+import {createLabel, type LabelElement} from '../../../domain/plot/elements';
+import {commonMessages} from '../../../helpers/messages';
 import type {EditorProps} from '../Editor';
 import {inspectorMessages} from '../inspector/messages';
 import {LabelFieldsSheet} from '../sheets/LabelFieldsSheet';
 import {Hint} from './Hint';
 import {toolMessages} from './messages';
-import {createSelectionDrag} from './selectionDrags';
+import {createSelectionDrag, findTarget} from './selectionDrags';
 import {useToolPreview} from './useToolPreview';
 
 export function LabelTool({editor}: EditorProps) {
   const {formatMessage} = useIntl();
   const [marker, setMarker] = useState<Snap>();
+  const [editedLabel, setEditedLabel] = useState<LabelElement>();
   const [text, setText] = useState('');
   const [isChoosingFields, setIsChoosingFields] = useState(false);
 
   useToolPreview(editor, {snap: marker});
   useImperativeHandle(editor.toolRef, () => ({
-    onTap: ({point}) => setMarker(createPointSnap(point)),
+    onTap(touch) {
+      const element = findTarget(editor, touch)?.element;
+      const label = element?.type === 'label' ? element : undefined;
+      setMarker(createPointSnap(label ?? touch.point));
+      setEditedLabel(label);
+      if (label || editedLabel) {
+        setText(label?.text ?? '');
+      }
+    },
     createDrag: touch => createSelectionDrag(editor, touch),
   }));
 
@@ -34,26 +45,35 @@ export function LabelTool({editor}: EditorProps) {
     setText('');
   }
 
-  function addLabel() {
-    if (marker && text.trim() !== '') {
-      editor.add([createLabel({...marker.point, text: text.trim()})]);
-      clearDraft();
+  function saveLabel() {
+    const fields = {text: text.trim()};
+    if (!marker || fields.text === '') {
+      return;
     }
+    if (editedLabel) {
+      editor.edit(plot => updateElements(plot, [editedLabel], fields));
+    } else {
+      editor.add([createLabel({...marker.point, ...fields})]);
+    }
+    clearDraft();
   }
 
   return marker ? (
     <>
       <TextField
         autoFocus
+        multiline={editedLabel?.text.includes('\n')}
         label={formatMessage(inspectorMessages.text)}
         value={text}
         onChangeText={setText}
-        onSubmitEditing={addLabel}
+        onSubmitEditing={saveLabel}
       />
       <SheetButtons
-        label={formatMessage(toolMessages.add)}
+        label={formatMessage(
+          editedLabel ? commonMessages.save : toolMessages.add,
+        )}
         isDisabled={text.trim() === ''}
-        onPress={addLabel}
+        onPress={saveLabel}
         onCancel={clearDraft}
       />
     </>

@@ -73,14 +73,14 @@ export function PlotActions({
             onPress: guard(() => editor.setToolName('symbol')),
           },
           hasFigures && {
-            label: formatMessage(toolMessages.selectSeveral),
-            icon: GroupOutlined,
-            onPress: onSelectSeveral,
-          },
-          hasFigures && {
             label: formatMessage(toolMessages.find),
             icon: SearchOutlined,
             onPress: () => setSheet('find'),
+          },
+          hasFigures && {
+            label: formatMessage(toolMessages.selectSeveral),
+            icon: GroupOutlined,
+            onPress: onSelectSeveral,
           },
           !isEmpty && {
             label: formatMessage(toolMessages.labelFields),

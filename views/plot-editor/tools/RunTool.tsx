@@ -9,7 +9,9 @@ import {
 } from '../../../components/plot/lengthRule';
 import {SegmentedControl} from '../../../components/SegmentedControl';
 import {createRunAt, drawRun} from '../../../domain/plot/edits/drawRun';
+import {getElementBounds} from '../../../domain/plot/elementGeometry';
 import {isRun, RUN_SHAPES, type RunShape} from '../../../domain/plot/elements';
+import {getSize} from '../../../domain/plot/geometry/bounds';
 import type {Plot} from '../../../domain/plot/records';
 import {isRigging, type RunProfileId} from '../../../domain/plot/runProfiles';
 import {createId} from '../../../domain/records/StoredRecord';
@@ -50,10 +52,15 @@ export function RunTool({editor}: EditorProps) {
 
   useImperativeHandle(editor.toolRef, () => ({
     onTap(touch) {
-      if (lengthMeters !== null) {
-        editor.add([
-          createRunAt(editor.scene, {...createStyle(), lengthMeters}, touch),
-        ]);
+      if (lengthMeters === null) {
+        return;
+      }
+      const {scene, camera} = editor;
+      const run = createRunAt(scene, {...createStyle(), lengthMeters}, touch);
+      const bounds = getElementBounds(run, scene.metersPerUnit);
+      editor.add([run]);
+      if (getSize(bounds).width > getSize(camera.visibleArea).width) {
+        camera.fitBounds(bounds);
       }
     },
     createDrag(startTouch) {

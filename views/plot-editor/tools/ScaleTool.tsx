@@ -6,6 +6,7 @@ import {
   getLengthError,
   LENGTH_INPUT_PROPS,
 } from '../../../components/plot/lengthRule';
+import {createPointSnap} from '../../../domain/plot/edits/dragElements';
 import {setScale} from '../../../domain/plot/edits/setScale';
 import {
   addPoints,
@@ -14,6 +15,7 @@ import {
   subtractPoints,
   type Point,
 } from '../../../domain/plot/geometry/point';
+import {findRunEnd} from '../../../domain/plot/snapping';
 import {formatLength, parseLength} from '../../../domain/units/length';
 import {useServices} from '../../../services/useServices';
 import type {EditorProps} from '../Editor';
@@ -38,7 +40,8 @@ export function ScaleTool({editor}: EditorProps) {
 
   useToolPreview(editor, {referenceLine});
   useImperativeHandle(editor.toolRef, () => ({
-    createDrag({point: startPoint}) {
+    createDrag(startTouch) {
+      const startPoint = startTouch.point;
       const draggedEnd = referenceLine?.find(
         end =>
           getDistance(end, startPoint) <=
@@ -46,15 +49,22 @@ export function ScaleTool({editor}: EditorProps) {
       );
       const fixedEnd =
         (draggedEnd && referenceLine?.find(end => end !== draggedEnd)) ??
+        findRunEnd(scene, startTouch) ??
         startPoint;
       const handleOffset = draggedEnd
         ? subtractPoints(draggedEnd, startPoint)
         : ORIGIN;
       return {
         getPreview({point, tolerance}) {
-          const line: Line = [fixedEnd, addPoints(point, handleOffset)];
+          const freeEnd = addPoints(point, handleOffset);
+          const runEnd = findRunEnd(scene, {point: freeEnd, tolerance});
+          const line: Line = [fixedEnd, runEnd ?? freeEnd];
           return getDistance(...line) > tolerance
-            ? {referenceLine: line, readout: formatLine(line)}
+            ? {
+                referenceLine: line,
+                readout: formatLine(line),
+                snap: runEnd && createPointSnap(runEnd),
+              }
             : {referenceLine};
         },
         onFinish: preview => setReferenceLine(preview.referenceLine),

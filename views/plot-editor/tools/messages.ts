@@ -21,8 +21,7 @@ export const toolMessages = defineScopedMessages('plotTools', {
   chooseSymbol: 'Choose a symbol',
   changeSymbol: 'Change symbol',
   turnSymbol: 'Turn by 45°',
-  labelHint:
-    'Tap the plot to add text. To move any label, select its owner and drag the label.',
+  labelHint: 'Tap to add or edit text. Drag any label to move it.',
   add: 'Add',
   textRequired: 'Enter some text',
   labelFields: 'Label fields',

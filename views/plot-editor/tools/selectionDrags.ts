@@ -96,28 +96,38 @@ function isMovableUnselected(element: PlotElement): boolean {
   }
 }
 
+function createLabelOffsetDrag(
+  plot: Plot,
+  {element, labelCenter}: Required<Target>,
+  start: Touch,
+): Drag {
+  const startOffset = subtractPoints(labelCenter, getElementOrigin(element));
+  return {
+    getPreview: ({point}) => ({
+      plot: updateElements(plot, [element], {
+        labelOffset: addPoints(startOffset, subtractPoints(point, start.point)),
+      }),
+    }),
+  };
+}
+
 function createTargetDrag(
-  {scene, plot, selectedIds}: Editor,
+  {scene, plot, selectedIds, toolName}: Editor,
   {element, labelCenter}: Target,
   start: Touch,
 ): Drag | null {
   const isSelected = selectedIds.includes(element.id);
-  const getOffset = (touch: Touch) => subtractPoints(touch.point, start.point);
   if (labelCenter && element.type !== 'label') {
-    const startOffset = subtractPoints(labelCenter, getElementOrigin(element));
-    const getPreview = (touch: Touch) => ({
-      plot: updateElements(plot, [element], {
-        labelOffset: addPoints(startOffset, getOffset(touch)),
-      }),
-    });
-    return isSelected ? {getPreview} : null;
+    return isSelected || toolName === 'label'
+      ? createLabelOffsetDrag(plot, {element, labelCenter}, start)
+      : null;
   }
   const elementIds = isSelected ? selectedIds : [element.id];
   const getPreview = (touch: Touch) => ({
     ...dragElements(scene, {
       elementIds,
       anchorElement: element,
-      offset: getOffset(touch),
+      offset: subtractPoints(touch.point, start.point),
       tolerance: touch.tolerance,
     }),
     selectedIds: elementIds,

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useIntl} from 'react-intl';
+import {Platform} from 'react-native';
 import type {PageImage} from '../../../components/pdf/PdfPageImage';
 import {Sheet} from '../../../components/sheets/Sheet';
 import {TaskSheet} from '../../../components/sheets/TaskSheet';
@@ -21,8 +22,8 @@ import type {Editor} from '../Editor';
 import {PdfPageSheet} from '../sheets/PdfPageSheet';
 import {toolMessages} from './messages';
 
-/** Keeps the small print of a ground plan readable. */
-const MAX_SIDE_PX = 3000;
+/** Keeps the small text of a ground plan readable. Android halves an image until it is at most 2048 pixels. */
+const MAX_SIDE_PX = Platform.OS === 'android' ? 4096 : 3000;
 const JPEG_QUALITY = 85;
 
 /** Render sheets, which show the progress, a failure, a denied camera and the choice of PDF page. */
