@@ -51,7 +51,7 @@ test('180 dimmers are patched, hung, changed, printed and opened on another devi
   await tap('Select');
   await canvas.tap([195, 400]);
   await tap('Find');
-  await fillField('Channel, label, address or position', '1-12');
+  await fillField('Channel, address or name', '1-12');
   await tap('Select all 12');
   await tap('Show details');
   await fillField('Colour', 'L201');
@@ -70,10 +70,7 @@ test('180 dimmers are patched, hung, changed, printed and opened on another devi
   const otherDevice = await openPreview({query: {data: 'empty'}});
   await otherDevice.pickFile('Import', showfile);
   await otherDevice.tap('Add to Shows', 'Plots', /^Plot 1/, 'Find');
-  await otherDevice.fillField(
-    'Channel, label, address or position',
-    '12 Fresnel',
-  );
+  await otherDevice.fillField('Channel, address or name', '12 Fresnel');
   await otherDevice.tap(/^12 Fresnel/);
   expect(await otherDevice.screen.getByText(/ along/).textContent()).toBe(
     'LX1 · 21.44 m along · 1/12',

@@ -38,7 +38,7 @@ test('pdf.js turns the chosen page into a plot background', async () => {
     name: 'Ground plan.pdf',
     bytes: await pdf.save(),
   });
-  await preview.tap('Next page', 'Use this page');
+  await preview.tap('Next page', 'Use page');
 
   const {width, height} = (await preview.screen
     .locator('image')

@@ -96,7 +96,7 @@ test('deletes the fixtures of a channel range that Find selected', async () => {
     ),
   );
   await press('Find');
-  await fillField('Channel, label, address or position', '1-2');
+  await fillField('Channel, address or name', '1-2');
   await press('Select all 2');
 
   await press('Delete');

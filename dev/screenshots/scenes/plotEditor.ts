@@ -31,7 +31,7 @@ function dragFinger(start: Position, end: Position, canvasName?: string): Step {
 function searchElements(query: string): Step[] {
   return [
     'Find',
-    ({fillField}) => fillField('Channel, label, address or position', query),
+    ({fillField}) => fillField('Channel, address or name', query),
   ];
 }
 
@@ -70,9 +70,7 @@ const PICK_PDF: Step[] = [
       bytes: await createNotePdf('Ground plan', []),
     }),
   ({screen}) =>
-    screen
-      .getByRole('button', {name: 'Use this page', disabled: false})
-      .waitFor(),
+    screen.getByRole('button', {name: 'Use page', disabled: false}).waitFor(),
 ];
 
 export const scenes: Scene[] = [
@@ -115,7 +113,7 @@ export const scenes: Scene[] = [
     'plot-image',
     [
       ...PICK_PDF,
-      'Use this page',
+      'Use page',
       ({screen}) => screen.getByText('Opacity').waitFor(),
     ],
     EMPTY,

@@ -101,7 +101,7 @@ export function SketchField({name}: {name: string}) {
             collapsable={false}>
             <DrawListSvg
               drawList={createDrawList([
-                createShape('grid', 'grid', GRID_PATH),
+                createShape('lacing', 'venue', GRID_PATH),
                 ...shapes,
               ])}
               palette={palette}

@@ -2,7 +2,7 @@ import {defineScopedMessages} from '../../../helpers/intl';
 
 export const paletteMessages = defineScopedMessages('plotPalette', {
   title: 'Symbols',
-  search: 'Search symbols and fixtures',
+  search: 'Search symbols',
   category: 'Category',
   tray: 'To place · {count, number}',
   theatre: 'Theatre',

@@ -4,6 +4,7 @@ import {Button} from '../../../components/Button';
 import {List} from '../../../components/List';
 import {Row} from '../../../components/Row';
 import {SearchBar} from '../../../components/SearchField';
+import {ListHeader} from '../../../components/Section';
 import {Sheet} from '../../../components/sheets/Sheet';
 import {NoResultsState} from '../../../components/states/NoResultsState';
 import {mergeBounds} from '../../../domain/plot/geometry/bounds';
@@ -56,6 +57,9 @@ export function FindSheet({editor, onClose}: EditorSheetProps) {
         value={query}
         onChangeText={setQuery}
       />
+      {query === '' && (
+        <ListHeader title={formatMessage(sheetMessages.findHint)} />
+      )}
       {matches.length === 0 ? (
         <NoResultsState query={query} />
       ) : (

@@ -11,6 +11,7 @@ import {
 import {Sheet} from '../../../components/sheets/Sheet';
 import {SheetButtons} from '../../../components/sheets/SheetButtons';
 import {Text} from '../../../components/Text';
+import {spacing} from '../../../helpers/tokens';
 import {toolMessages} from '../tools/messages';
 
 interface PdfPageSheetProps {
@@ -57,12 +58,14 @@ export function PdfPageSheet({
           onCancel={onClose}
         />
       }>
-      <PdfPageImage
-        path={path}
-        pageNumber={pageNumber}
-        maxSidePx={maxSidePx}
-        onImage={pageImage => setRendered({pageNumber, image: pageImage})}
-      />
+      <View style={styles.page}>
+        <PdfPageImage
+          path={path}
+          pageNumber={pageNumber}
+          maxSidePx={maxSidePx}
+          onImage={pageImage => setRendered({pageNumber, image: pageImage})}
+        />
+      </View>
       {pageCount > 1 && (
         <View style={styles.pager}>
           <IconButton
@@ -87,5 +90,6 @@ export function PdfPageSheet({
 }
 
 const styles = StyleSheet.create({
+  page: {flex: 1, marginHorizontal: spacing.lg},
   pager: {flexDirection: 'row', alignItems: 'center', justifyContent: 'center'},
 });

@@ -1,7 +1,8 @@
 import {defineScopedMessages} from '../../../helpers/intl';
 
 export const sheetMessages = defineScopedMessages('plotSheets', {
-  findLabel: 'Channel, label, address or position',
+  findLabel: 'Channel, address or name',
+  findHint: 'Such as 1-12, 2/5, LX1 or L201',
   selectMatches: 'Select all {count, number}',
   presets: 'Presets',
   theatrePreset: 'Theatre',

@@ -38,7 +38,7 @@ export function SelectTool({editor}: EditorProps) {
     <>
       {isSelectingSeveral && (
         <View style={styles.modeRow}>
-          <View style={styles.fill}>
+          <View style={styles.hint}>
             <Hint text={formatMessage(toolMessages.selectSeveralHint)} />
           </View>
           <Button
@@ -74,7 +74,7 @@ export function SelectTool({editor}: EditorProps) {
 }
 
 const styles = StyleSheet.create({
-  fill: {flex: 1},
+  hint: {flex: 1, paddingVertical: spacing.sm},
   modeRow: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -55,5 +55,5 @@ export const toolMessages = defineScopedMessages('plotTools', {
   pageOf: 'Page {pageNumber} of {pageCount}',
   previousPage: 'Previous page',
   nextPage: 'Next page',
-  usePage: 'Use this page',
+  usePage: 'Use page',
 });

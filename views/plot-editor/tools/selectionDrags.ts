@@ -28,6 +28,7 @@ import {
   type Touch,
 } from '../../../domain/plot/hitTest';
 import {findElement} from '../../../domain/plot/plotIndex';
+import type {Plot} from '../../../domain/plot/records';
 import {isRigging} from '../../../domain/plot/runProfiles';
 import {getSymbolDefinition} from '../../../domain/plot/symbols/catalog';
 import type {Drag, Editor} from '../Editor';
