@@ -12,7 +12,7 @@ export type AppStore = ReturnType<typeof createAppStore>['store'];
 
 export function createAppStore(services: Services) {
   const status = createObservable<StorageStatus>({kind: 'loading'});
-  const adapter = createStorageAdapter(services.stateStorage, status);
+  const adapter = createStorageAdapter(services, status);
 
   // redux-persist reads deserialize, but its types omit it.
   const persistConfig: PersistConfig<RootState> & {deserialize: false} = {

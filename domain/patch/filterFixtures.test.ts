@@ -1,5 +1,5 @@
 import {buildPatch, type EntrySpec} from '../../test/patchBuilders';
-import {searchFixtures} from './filterFixtures';
+import {isInScope, searchFixtures} from './filterFixtures';
 import type {PatchFixture} from './PatchFixture';
 import {sortFixtures} from './sortFixtures';
 
@@ -66,3 +66,17 @@ test.each(['2-3, 5', '2 thru 3 + 5'])(
     ).toEqual(['2', '3', '5']);
   },
 );
+
+test('the faults scope holds only the fixtures that failed their check', () => {
+  const patch = buildPatch(
+    '1/1',
+    ['1/17', {fixtureCheckStatus: 'fault'}],
+    ['1/33', {fixtureCheckStatus: 'pass'}],
+  );
+
+  expect(
+    listNumbers(
+      patch.fixtures.filter(fixture => isInScope(patch, fixture, 'faults')),
+    ),
+  ).toEqual(['2']);
+});

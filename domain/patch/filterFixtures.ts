@@ -11,7 +11,7 @@ import {findSlotOwners} from './slotOwners';
 const INTEGER_PATTERN = /^\d+$/;
 
 /** A number is a universe. */
-export type PatchScope = 'all' | 'warnings' | 'unpatched' | number;
+export type PatchScope = 'all' | 'warnings' | 'faults' | 'unpatched' | number;
 
 /** A null field matches every fixture. */
 export interface FieldFilter {
@@ -36,6 +36,8 @@ export function isInScope(
       return true;
     case 'warnings':
       return typeIssue !== null || patch.warningsByEntryId.has(entry.id);
+    case 'faults':
+      return entry.fixtureCheckStatus === 'fault';
     case 'unpatched':
       return entry.addresses.length === 0;
     default:

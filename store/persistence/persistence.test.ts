@@ -54,7 +54,7 @@ async function launchAndEdit() {
 
 async function loadWithMigration(migrate: Migration) {
   const status = createObservable<StorageStatus>({kind: 'loading'});
-  createStorageAdapter(services.stateStorage, status, [migrate]).getItem();
+  createStorageAdapter(services, status, [migrate]).getItem();
   await jest.advanceTimersByTimeAsync(1);
   return status.getValue();
 }

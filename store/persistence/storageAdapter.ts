@@ -1,5 +1,6 @@
 import type {WritableObservable} from '../../domain/events/Observable';
-import type {StateStorage} from '../../services/StateStorage';
+import type {Services} from '../../services/Services';
+import {createWriteTask} from './createWriteTask';
 import {migrateValues, MIGRATIONS} from './migrations';
 import type {StorageStatus} from './Persistence';
 import {
@@ -18,11 +19,11 @@ export const WRITE_RETRY_DELAY_MS = 5000;
  * succeeds, and failures are reported through status.
  */
 export function createStorageAdapter(
-  storage: StateStorage,
+  {stateStorage, lifecycle}: Pick<Services, 'stateStorage' | 'lifecycle'>,
   status: WritableObservable<StorageStatus>,
   migrations = MIGRATIONS,
 ) {
-  const valueStore = createValueStore(storage);
+  const valueStore = createValueStore(stateStorage);
   let resolveLoad: (state: StoredState) => void;
   let writtenState: StoredState | undefined;
   let latestState: StoredState | undefined;
@@ -41,7 +42,10 @@ export function createStorageAdapter(
       if (
         values.get(FORMAT_VERSION_KEY) !== storedValues.get(FORMAT_VERSION_KEY)
       ) {
-        await valueStore.writeValues(values);
+        await valueStore.writeValues(
+          values,
+          createWriteTask(lifecycle.isForeground),
+        );
         await valueStore.removeValues(
           [...storedValues.keys()].filter(key => !values.has(key)),
         );
@@ -60,7 +64,11 @@ export function createStorageAdapter(
     }
     clearTimeout(retryTimer);
     try {
-      await valueStore.writeValues(findChangedValues(writtenState, state));
+      const task = createWriteTask(lifecycle.isForeground);
+      await valueStore.writeValues(
+        findChangedValues(writtenState, state),
+        task,
+      );
       writtenState = state;
       if (status.getValue().kind === 'writeFailed') {
         status.setValue({kind: 'ready'});

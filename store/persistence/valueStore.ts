@@ -1,4 +1,6 @@
 import chunk from 'lodash-es/chunk';
+import {mapInSteps} from '../../domain/tasks/mapInSteps';
+import type {Task} from '../../domain/tasks/Task';
 import {getErrorMessage} from '../../domain/text/getErrorMessage';
 import type {StateStorage} from '../../services/StateStorage';
 import {
@@ -85,19 +87,20 @@ export function createValueStore(storage: StateStorage) {
     },
 
     /** Writes values in one transaction, then drops the rows that they no longer use. */
-    async writeValues(values: StoredValues): Promise<void> {
+    async writeValues(values: StoredValues, task: Task): Promise<void> {
       if (values.size === 0) {
         return;
       }
       const rows: Rows = {};
       const surplusRowKeys: string[] = [];
-      values.forEach((value, key) => {
-        const parts = encodeValue(value);
+      await mapInSteps([...values.keys()], task, key => {
+        const parts = encodeValue(values.get(key));
         parts.forEach((part, index) => {
           rows[getRowKey(key, index)] = part;
         });
         surplusRowKeys.push(...listStoredRowKeys(key, parts.length));
       });
+      await task.yieldIfDue();
       await storage.setMany(rows);
       Object.keys(rows).forEach(rowKey => storedRowKeys.add(rowKey));
       await removeRows(surplusRowKeys);

@@ -24,14 +24,16 @@ export function ListingHeader({
   const {formatMessage} = useIntl();
   const {patch, fixtures, scope, filter} = listing;
 
-  const problemOptions = (['warnings', 'unpatched'] as const).flatMap(value => {
-    const count = patch.fixtures.filter(fixture =>
-      isInScope(patch, fixture, value),
-    ).length;
-    return count > 0
-      ? {value, label: formatMessage(messages[`${value}Chip`], {count})}
-      : [];
-  });
+  const problemOptions = (['warnings', 'faults', 'unpatched'] as const).flatMap(
+    value => {
+      const count = patch.fixtures.filter(fixture =>
+        isInScope(patch, fixture, value),
+      ).length;
+      return count > 0
+        ? {value, label: formatMessage(messages[`${value}Chip`], {count})}
+        : [];
+    },
+  );
   const options: Option<PatchScope>[] = [
     {value: 'all', label: formatMessage(messages.all)},
     ...problemOptions,

@@ -35,14 +35,23 @@ export function PatchPanel({
         <SelectionBar listing={listing} selection={selection} />
       ) : (
         <BottomBar>
-          <Button
-            variant="primary"
-            icon={PlusOutlined}
-            label={formatMessage(messages.patchFixtures)}
-            onPress={guardAction(() =>
-              openScreen('PatchFixtures', {showId, universe}),
-            )}
-          />
+          {listing.query && listing.fixtures.length > 0 ? (
+            <Button
+              label={formatMessage(messages.selectResults, {
+                count: listing.fixtures.length,
+              })}
+              onPress={() => selection.selectFixtures(listing.fixtures)}
+            />
+          ) : (
+            <Button
+              variant="primary"
+              icon={PlusOutlined}
+              label={formatMessage(messages.patchFixtures)}
+              onPress={guardAction(() =>
+                openScreen('PatchFixtures', {showId, universe}),
+              )}
+            />
+          )}
         </BottomBar>
       )}
     </>

@@ -255,3 +255,15 @@ test('gives selected fixtures circuits that count up', async () => {
 
   expect(listEntries().map(entry => entry.circuit)).toEqual(['A9', 'A10']);
 });
+
+test('edits the fixtures that a range of numbers finds', async () => {
+  const {listAddresses} = await openShow(['1/1', '1/17', '1/33']);
+  await press('Search');
+  await fillField('Name, position, 1-12 or 2/40', '2-3');
+
+  await press('Select these 2 fixtures');
+  await press('Edit selected');
+  await press('Unpatch');
+
+  expect(listAddresses()).toEqual(['1/1', '', '']);
+});

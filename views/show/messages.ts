@@ -17,6 +17,7 @@ export const messages = defineScopedMessages('show', {
   all: 'All',
   universeChip: 'U{universe}',
   warningsChip: 'Warnings · {count, number}',
+  faultsChip: 'Faults · {count, number}',
   unpatchedChip: 'Unpatched · {count, number}',
   sortAndFilter: 'Sort and filter',
   filterButton: 'Filter',
@@ -35,6 +36,8 @@ export const messages = defineScopedMessages('show', {
   selectHint: 'Readdress, change or delete many at once',
   selectedCount: '{count, number} selected',
   rangeHint: 'Hold another to select a range',
+  selectResults:
+    'Select {count, plural, one {this fixture} other {these # fixtures}}',
   selectAll: 'Select all',
   selectNone: 'Select none',
   editSelected: 'Edit selected',

@@ -1,6 +1,6 @@
 import chunk from 'lodash-es/chunk';
 import {useIntl} from 'react-intl';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {Badge} from '../../components/Badge';
 import {Icon} from '../../components/icons/Icon';
 import {Text} from '../../components/Text';
@@ -11,7 +11,8 @@ import {CORNER_RADIUS, spacing, type ColorName} from '../../helpers/tokens';
 import {messages} from './messages';
 import type {Tool} from './tools';
 
-const PHONE_COLUMN_COUNT = 2;
+/** From this text size, two tiles no longer fit side by side on a phone. */
+const SINGLE_COLUMN_FONT_SCALE = 1.3;
 
 interface ToolGridProps {
   tools: readonly Tool[];
@@ -24,45 +25,65 @@ interface ToolGridProps {
 export function ToolGrid({
   tools,
   wideColumnCount,
+  ...tileProps
+}: ToolGridProps) {
+  const styles = useThemedStyles();
+  const isWide = useIsWideLayout();
+  const {fontScale} = useWindowDimensions();
+  const phoneColumnCount = fontScale < SINGLE_COLUMN_FONT_SCALE ? 2 : 1;
+  const columnCount = isWide ? wideColumnCount : phoneColumnCount;
+
+  return chunk(tools, columnCount).map(rowTools => (
+    <View key={rowTools[0].screenName} style={styles.row}>
+      {rowTools.map(tool => (
+        <ToolTile
+          key={tool.screenName}
+          {...tileProps}
+          tool={tool}
+          isHorizontal={columnCount === 1}
+        />
+      ))}
+    </View>
+  ));
+}
+
+function ToolTile({
+  tool: {screenName, icon},
   iconColor,
   warning,
-}: ToolGridProps) {
+  isHorizontal,
+}: Pick<ToolGridProps, 'iconColor' | 'warning'> & {
+  tool: Tool;
+  isHorizontal: boolean;
+}) {
   const {formatMessage} = useIntl();
   const {openScreen} = useNavigation();
   const styles = useThemedStyles();
   const isWide = useIsWideLayout();
-
-  return chunk(tools, isWide ? wideColumnCount : PHONE_COLUMN_COUNT).map(
-    rowTools => (
-      <View key={rowTools[0].screenName} style={styles.row}>
-        {rowTools.map(({screenName, icon}) => {
-          const title = formatMessage(messages[`${screenName}.title`]);
-          const caption = formatMessage(messages[`${screenName}.caption`]);
-          return (
-            <Touchable
-              key={screenName}
-              aria-label={title}
-              accessibilityHint={warning ?? caption}
-              onPress={() => openScreen(screenName)}
-              style={[styles.tile, isWide && styles.wideTile]}>
-              <View style={[styles.icon, isWide && styles.wideIcon]}>
-                <Icon icon={icon} size={isWide ? 32 : 26} color={iconColor} />
-              </View>
-              <Text variant="rowTitle" maxFontSizeMultiplier={1.35}>
-                {title}
-              </Text>
-              {warning ? (
-                <Badge tone="warning" label={warning} />
-              ) : (
-                <Text variant="caption" color="textMuted">
-                  {caption}
-                </Text>
-              )}
-            </Touchable>
-          );
-        })}
+  const title = formatMessage(messages[`${screenName}.title`]);
+  const caption = formatMessage(messages[`${screenName}.caption`]);
+  return (
+    <Touchable
+      aria-label={title}
+      accessibilityHint={warning ?? caption}
+      onPress={() => openScreen(screenName)}
+      style={[
+        styles.tile,
+        isWide && styles.wideTile,
+        isHorizontal && styles.horizontalTile,
+      ]}>
+      <Icon icon={icon} size={isWide ? 32 : 26} color={iconColor} />
+      <View style={styles.texts}>
+        <Text variant="rowTitle">{title}</Text>
+        {warning ? (
+          <Badge tone="warning" label={warning} />
+        ) : (
+          <Text variant="caption" color="textMuted">
+            {caption}
+          </Text>
+        )}
       </View>
-    ),
+    </Touchable>
   );
 }
 
@@ -70,13 +91,12 @@ const useThemedStyles = createThemedStyles(colors => ({
   row: {flexDirection: 'row', gap: spacing.sm},
   tile: {
     flex: 1,
-    alignItems: 'flex-start',
-    gap: 3,
+    gap: spacing.md,
     padding: spacing.md,
     borderRadius: CORNER_RADIUS,
     backgroundColor: colors.surface,
   },
-  wideTile: {padding: spacing.lg},
-  icon: {marginBottom: spacing.sm},
-  wideIcon: {marginBottom: spacing.xl},
+  wideTile: {gap: spacing.xl, padding: spacing.lg},
+  horizontalTile: {flexDirection: 'row', alignItems: 'center'},
+  texts: {flexShrink: 1, alignItems: 'flex-start', gap: 3},
 }));
