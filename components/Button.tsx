@@ -4,7 +4,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import {useColors} from '../helpers/theme';
+import {useColors, useIsLargeText} from '../helpers/theme';
 import {
   CONTROL_HEIGHT,
   CORNER_RADIUS,
@@ -48,6 +48,7 @@ export function Button({
   style,
 }: ButtonProps) {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const {fill, content} = VARIANT_COLORS[variant];
   return (
     <Touchable
@@ -57,7 +58,9 @@ export function Button({
       onPress={() => onPress()}
       style={[styles.button, fill && {backgroundColor: colors[fill]}, style]}>
       {isBusy && <ActivityIndicator color={colors[content]} />}
-      {!isBusy && icon && <Icon icon={icon} size={18} color={content} />}
+      {!isBusy && !isLargeText && icon && (
+        <Icon icon={icon} size={18} color={content} />
+      )}
       <Text variant="rowTitle" color={content} style={styles.label}>
         {label}
       </Text>

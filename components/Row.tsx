@@ -10,6 +10,8 @@ import {Touchable} from './Touchable';
 export interface RowProps {
   title: string;
   titleColor?: ColorName;
+  /** The title is a sentence, and must not be truncated at two lines. */
+  hasFullTitle?: boolean;
   subtitle?: string;
   subtitleColor?: ColorName;
   icon?: IconDefinition;
@@ -30,6 +32,7 @@ export interface RowProps {
 export function Row({
   title,
   titleColor,
+  hasFullTitle,
   subtitle,
   subtitleColor = 'textMuted',
   icon,
@@ -52,7 +55,10 @@ export function Row({
       {leading}
       {icon && <Icon icon={icon} color={iconColor} />}
       <View style={styles.texts}>
-        <Text variant="rowTitle" color={titleColor} numberOfLines={2}>
+        <Text
+          variant="rowTitle"
+          color={titleColor}
+          numberOfLines={hasFullTitle ? undefined : 2}>
           {title}
         </Text>
         {subtitle ? (

@@ -4,6 +4,7 @@ import {StyleSheet, useWindowDimensions} from 'react-native';
 import {darkColors, type Colors} from './tokens';
 
 const WIDE_LAYOUT_MIN_WIDTH = 700;
+const MAX_REGULAR_FONT_SCALE = 1.2;
 
 export const ColorsContext = createContext(darkColors);
 
@@ -21,6 +22,11 @@ export function createThemedStyles<
   return function useThemedStyles() {
     return getStyles(useColors());
   };
+}
+
+/** True when the phone's text size leaves no width for decoration beside a label. */
+export function useIsLargeText(): boolean {
+  return useWindowDimensions().fontScale > MAX_REGULAR_FONT_SCALE;
 }
 
 /** True on a tablet, and on a large phone in landscape. */

@@ -76,6 +76,11 @@ export class TimecodeSession {
     this.dismissNotice();
   }
 
+  disarmJam(): void {
+    this.isJamArmed = false;
+    this.publishSnapshot();
+  }
+
   startGenerator({frameRate, userBits, start}: GeneratorSettings): void {
     this.localClock = null;
     this.openOutput((startTimeMs, delayMs) => {

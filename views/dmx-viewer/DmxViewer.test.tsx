@@ -140,6 +140,19 @@ describe('DMX Viewer', () => {
     expectText(/Add 10\.101\.50\.12 as a destination/);
   });
 
+  test("suggests the other protocol's number for the same show universe first", async () => {
+    const {replayPackets} = await openTool('DmxViewer');
+    await advanceTime(2100);
+
+    await replayPackets(
+      ...[1, 0].map(portAddress => createArtDmxPacket({portAddress})),
+    );
+
+    expect(getVisibleScreen().getAllByText(/^Art-Net \d/)[0]).toHaveTextContent(
+      'Art-Net 0 (universe 1)',
+    );
+  });
+
   test('offers Wi-Fi when nothing arrives on Ethernet', async () => {
     await openTool('DmxViewer', {
       prepare: ({showNetwork}) =>
@@ -209,6 +222,16 @@ describe('flicker finder', () => {
     await advanceTime(2100);
 
     expectText('Nothing heard on sACN universe 1');
+  });
+
+  test('reports no levels when it starts after the source is lost', async () => {
+    const {sendLevels} = await openTool('DmxViewer');
+    await sendLevels({1: 10});
+    await advanceTime(3000);
+
+    await press('Find flicker');
+
+    expectText('No levels to watch');
   });
 
   test('restarts from the present levels', async () => {

@@ -1,4 +1,5 @@
 import CheckCircleOutlined from '@ant-design/icons-svg/es/asn/CheckCircleOutlined';
+import DisconnectOutlined from '@ant-design/icons-svg/es/asn/DisconnectOutlined';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {Badge, StatusDot} from '../../components/Badge';
@@ -7,11 +8,13 @@ import {List} from '../../components/List';
 import {Row} from '../../components/Row';
 import {ListHeader} from '../../components/Section';
 import {StateView} from '../../components/states/StateView';
+import {NOT_DRIVEN} from '../../domain/network/merge';
 import {
   hasFindings,
   type FlickerSlot,
   type SourceEvent,
 } from '../../domain/network/viewer/FlickerFinder';
+import type {LevelGrid} from '../../domain/network/viewer/LevelTracker';
 import {spacing} from '../../helpers/tokens';
 import {messages} from './messages';
 import {formatTimeWithSeconds} from './timeText';
@@ -31,7 +34,26 @@ function SourceEventRow({event}: {event: SourceEvent}) {
     <Row
       leading={<StatusDot color={isRecovery ? 'success' : 'warning'} />}
       title={formatMessage(messages[`event.${kind}`], {source: sourceTitle})}
+      hasFullTitle
       subtitle={formatTimeWithSeconds(timeMs)}
+    />
+  );
+}
+
+function hasLevels({levels}: LevelGrid): boolean {
+  return levels.some(level => level !== NOT_DRIVEN);
+}
+
+function EmptyLog({viewer}: Pick<SlotSelection, 'viewer'>) {
+  const {formatMessage} = useIntl();
+  const isSteady = hasLevels(useViewerState(viewer, 'grid'));
+  const state = isSteady ? 'steady' : 'noLevels';
+  return (
+    <StateView
+      icon={isSteady ? CheckCircleOutlined : DisconnectOutlined}
+      iconColor={isSteady ? 'success' : 'warning'}
+      title={formatMessage(messages[`${state}Title`])}
+      message={formatMessage(messages[`${state}Message`])}
     />
   );
 }
@@ -52,6 +74,7 @@ export function FlickerList({
       title={[formatSlot(slot.slotIndex), describeSlot(slot.slotIndex)]
         .filter(Boolean)
         .join(' · ')}
+      hasFullTitle
       titleColor={slot.slotIndex === selectedIndex ? 'accent' : undefined}
       subtitle={formatMessage(messages.flickerLevels, {
         ...slot,
@@ -81,14 +104,7 @@ export function FlickerList({
   }
 
   if (!flicker || !hasFindings(flicker)) {
-    return (
-      <StateView
-        icon={CheckCircleOutlined}
-        iconColor="success"
-        title={formatMessage(messages.steadyTitle)}
-        message={formatMessage(messages.steadyMessage)}
-      />
-    );
+    return <EmptyLog viewer={viewer} />;
   }
   const {slots, sourceEvents} = flicker;
   const items: FlickerItem[] = [

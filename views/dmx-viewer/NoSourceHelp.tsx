@@ -13,10 +13,16 @@ import {Section} from '../../components/Section';
 import {ARTNET_PORT} from '../../domain/artnet/layout';
 import {getSubnetMask} from '../../domain/network/ipv4';
 import {listActiveUniverses} from '../../domain/network/survey/activeUniverses';
-import {getUniverseKey, PROTOCOL_NAMES} from '../../domain/network/universes';
+import {
+  getShowUniverse,
+  getUniverseKey,
+  PROTOCOL_NAMES,
+} from '../../domain/network/universes';
 import {getMulticastGroup, SACN_PORT} from '../../domain/sacn/layout';
 import {useObservable} from '../../helpers/useObservable';
 import {useServices} from '../../services/useServices';
+import {useAppSelector} from '../../store/hooks';
+import {selectSettings} from '../../store/settings';
 import {messages} from './messages';
 import {useViewerState} from './useViewerState';
 import type {ViewerControls} from './ViewerControls';
@@ -28,9 +34,12 @@ type NoSourceHelpProps = Pick<ViewerControls, 'viewer' | 'onChangeUniverse'>;
 function Suggestions({viewer, onChangeUniverse}: NoSourceHelpProps) {
   const {formatMessage} = useIntl();
   const sources = useViewerState(viewer, 'otherSources');
+  const {firstArtNetUniverse} = useAppSelector(selectSettings);
+  const showUniverse = getShowUniverse(viewer.target, firstArtNetUniverse);
   const nearest = sortBy(
     listActiveUniverses({sources, announcedUniverses: [], devices: []}),
-    ({universe}) => Math.abs(universe - viewer.target.universe),
+    candidate =>
+      Math.abs(getShowUniverse(candidate, firstArtNetUniverse) - showUniverse),
   ).slice(0, MAX_SUGGESTION_COUNT);
   if (nearest.length === 0) {
     return null;

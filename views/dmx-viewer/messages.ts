@@ -109,10 +109,13 @@ export const messages = defineScopedMessages('dmxViewer', {
   restartFinder: 'Restart from these levels',
   restartFinderTitle: 'Restart from these levels?',
   restartAndClear: 'Clear and restart',
-  watchingSince: '{universe} · since {time}',
+  watchingSince: '{universe} · since\u00a0{time}',
   steadyTitle: 'Steady so far',
   steadyMessage:
     'Hold one look on the console. Any channel that leaves its level, even for one packet, stays listed here.',
+  noLevelsTitle: 'No levels to watch',
+  noLevelsMessage:
+    'No source is driving this universe. The finder starts from the next levels that arrive.',
   movedChannels:
     '{count, plural, =0 {No channel} one {# channel} other {# channels}} moved',
   flickerLevels: 'Was {startLevel} · min {minimum} · max {maximum} · {time}',

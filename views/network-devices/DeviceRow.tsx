@@ -1,15 +1,17 @@
+import compact from 'lodash-es/compact';
 import truncate from 'lodash-es/truncate';
 import uniqBy from 'lodash-es/uniqBy';
 import {memo} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {Badge} from '../../components/Badge';
+import type {RowProps} from '../../components/Row';
 import {SwipeRow} from '../../components/SwipeRow';
 import {Text} from '../../components/Text';
 import type {Device} from '../../domain/network/records';
 import {intl} from '../../helpers/intl';
 import {useNavigation} from '../../helpers/navigation';
-import {useIsWideLayout} from '../../helpers/theme';
+import {useIsLargeText, useIsWideLayout} from '../../helpers/theme';
 import {spacing} from '../../helpers/tokens';
 import {useServices} from '../../services/useServices';
 import type {AddressWarning} from './deviceGroups';
@@ -23,6 +25,8 @@ import {messages} from './messages';
 import {useDeviceActions} from './useDeviceActions';
 
 const MAX_TRAFFIC_LENGTH = 60;
+/** A longer detail starts a line of its own, below the address. */
+const MAX_INLINE_LENGTH = 20;
 
 interface DeviceRowProps {
   device: Device;
@@ -36,11 +40,24 @@ function describeTraffic({protocols, report}: Device): string {
     describeUniverses(report?.sentUniverses ?? []) || protocols.join(', '),
     count > 0 && intl.formatMessage(messages.portCount, {count}),
   ];
-  return truncate(parts.filter(Boolean).join(' · '), {
+  return truncate(compact(parts).join(' · '), {
     length: MAX_TRAFFIC_LENGTH,
     separator: ',',
     omission: '…',
   });
+}
+
+function TableCell({text, detail}: {text: string; detail: string | null}) {
+  return (
+    <View style={styles.cell}>
+      <Text>{text}</Text>
+      {detail ? (
+        <Text variant="caption" color="textMuted">
+          {detail}
+        </Text>
+      ) : null}
+    </View>
+  );
 }
 
 export const DeviceRow = memo(({device, isOnline, warning}: DeviceRowProps) => {
@@ -48,43 +65,53 @@ export const DeviceRow = memo(({device, isOnline, warning}: DeviceRowProps) => {
   const {openScreen} = useNavigation();
   const {clock} = useServices();
   const isWide = useIsWideLayout();
+  const isLargeText = useIsLargeText();
   const actions = useDeviceActions(device, isOnline);
-  const detail =
-    isOnline || device.lastSeen === null
-      ? describeTraffic(device)
+  const {ip, mac, lastSeen} = device;
+  const traffic = describeTraffic(device);
+  const age =
+    isOnline || lastSeen === null
+      ? ''
       : formatMessage(messages.lastSeenAgo, {
-          age: describeAge(device.lastSeen, clock.getTimeMs()),
+          age: describeAge(lastSeen, clock.getTimeMs()),
         });
-  const badge = warning ? (
-    <Badge tone="warning" label={formatMessage(messages[warning])} />
-  ) : (
-    <Badge label={getTypeLabel(device.type)} />
-  );
+  const label = warning
+    ? formatMessage(messages[warning])
+    : getTypeLabel(device.type);
+  const tone = warning ? 'warning' : undefined;
+
+  function getLayoutProps(): Partial<RowProps> {
+    const badge = <Badge tone={tone} label={label} />;
+    if (isWide) {
+      return {
+        trailing: (
+          <View style={styles.cells}>
+            <TableCell text={ip} detail={mac} />
+            <TableCell text={traffic} detail={age} />
+            <View style={styles.badgeCell}>{badge}</View>
+          </View>
+        ),
+      };
+    }
+    const detail = age || traffic;
+    if (isLargeText) {
+      return {
+        subtitle: compact([compact([label, ip]).join(' · '), detail]).join(
+          '\n',
+        ),
+        subtitleColor: tone,
+      };
+    }
+    const separator = detail.length > MAX_INLINE_LENGTH ? '\n' : ' · ';
+    return {subtitle: compact([ip, detail]).join(separator), trailing: badge};
+  }
 
   return (
     <SwipeRow
+      {...getLayoutProps()}
       icon={DEVICE_ICONS[device.type]}
       iconColor={isOnline ? 'data' : 'textMuted'}
       title={device.name}
-      subtitle={
-        isWide ? undefined : [device.ip, detail].filter(Boolean).join(' · ')
-      }
-      trailing={
-        isWide ? (
-          <View style={styles.cells}>
-            <Text style={styles.cell}>{device.ip}</Text>
-            <Text color="textMuted" style={styles.wideCell}>
-              {device.mac}
-            </Text>
-            <Text color="textMuted" style={styles.wideCell}>
-              {detail}
-            </Text>
-            <View style={styles.badgeCell}>{badge}</View>
-          </View>
-        ) : (
-          badge
-        )
-      }
       actions={actions}
       onPress={() => openScreen('NetworkDevice', {deviceId: device.id})}
     />
@@ -93,12 +120,11 @@ export const DeviceRow = memo(({device, isOnline, warning}: DeviceRowProps) => {
 
 const styles = StyleSheet.create({
   cells: {
-    flex: 2.5,
+    flex: 2,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
   },
-  cell: {flex: 1},
-  wideCell: {flex: 1.3},
-  badgeCell: {flex: 0.8, alignItems: 'flex-end'},
+  cell: {flex: 1, gap: 2},
+  badgeCell: {flex: 0.7, alignItems: 'flex-end'},
 });

@@ -61,6 +61,7 @@ export function FindingRow({finding, scan}: {finding: Finding; scan: Scan}) {
       icon={isWarning(finding) ? WarningOutlined : QuestionCircleOutlined}
       iconColor={isWarning(finding) ? 'warning' : 'textMuted'}
       title={title}
+      hasFullTitle
       subtitle={hint}
       hasChevron
       onPress={openSubject}

@@ -1,9 +1,13 @@
+import SafetyOutlined from '@ant-design/icons-svg/es/asn/SafetyOutlined';
 import SyncOutlined from '@ant-design/icons-svg/es/asn/SyncOutlined';
 import {useIntl} from 'react-intl';
+import {StyleSheet, View} from 'react-native';
 import {BottomBar} from '../../components/BottomBar';
 import {Button} from '../../components/Button';
-import {LoadingState} from '../../components/states/LoadingState';
+import {ProgressBar} from '../../components/ProgressBar';
 import {NetworkGuard} from '../../components/states/NetworkGuard';
+import {StateView} from '../../components/states/StateView';
+import {spacing} from '../../helpers/tokens';
 import {useCurrentPatch} from '../../helpers/useCurrentPatch';
 import {useKeepAwake} from '../../helpers/useKeepAwake';
 import {useTopBar} from '../../helpers/useTopBar';
@@ -20,10 +24,18 @@ function LiveRigCheck() {
 
   if (!scan || !findings) {
     return (
-      <LoadingState
-        message={formatMessage(messages.checking)}
-        fraction={progress}
-      />
+      <StateView
+        icon={SafetyOutlined}
+        iconColor="data"
+        title={formatMessage(messages.checking)}
+        message={formatMessage(messages.checkingMessage)}>
+        <View style={styles.progress}>
+          <ProgressBar
+            label={formatMessage(messages.checking)}
+            fraction={progress}
+          />
+        </View>
+      </StateView>
     );
   }
   return (
@@ -53,3 +65,7 @@ export function RigCheck() {
     </NetworkGuard>
   );
 }
+
+const styles = StyleSheet.create({
+  progress: {alignSelf: 'stretch', marginTop: spacing.sm},
+});

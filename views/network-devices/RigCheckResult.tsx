@@ -102,7 +102,12 @@ export function RigCheckResult({
 }
 
 const styles = StyleSheet.create({
-  columns: {flex: 1, flexDirection: 'row', justifyContent: 'center'},
+  columns: {
+    flex: 1,
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: spacing.lg,
+  },
   column: {flex: 1, maxWidth: READABLE_WIDTH + 2 * spacing.lg},
   header: {
     gap: spacing.sm,

@@ -63,7 +63,7 @@ export const messages = defineScopedMessages('networkDevices', {
   scheduleCategory: 'Network diagrams',
   deviceCount: '{count, plural, one {# device} other {# devices}}',
   connection: 'This phone’s connection',
-  interfaceDetail: '{name} · {address} · mask {mask}',
+  interfaceDetail: '{name} · {address} · mask\u00a0{mask}',
   oneInterface: 'Connect both Wi-Fi and Ethernet to choose between them.',
   severalInterfaces: 'Every live tool uses the connection that you choose.',
 
@@ -109,7 +109,9 @@ export const rigCheckMessages = defineScopedMessages('rigCheck', {
   offlineOutcome: 'The check starts as soon as you’re on.',
   invitation: 'Compare {show} with what the network is doing',
   invitationNoShow: 'Look for clashes, ties and packet loss',
-  checking: 'Checking the rig. This takes at least ten seconds.',
+  checking: 'Checking the rig',
+  checkingMessage:
+    'Asking the nodes and listening to each universe. This takes at least ten seconds, and changes nothing on the rig.',
   checkAgain: 'Check again',
   warningCount: '{count, plural, one {# thing} other {# things}} to check',
   healthy: 'No problems found',

@@ -21,7 +21,7 @@ export function GeneratePanel() {
   const {formatMessage} = useIntl();
   const session = useSession();
   const isSending = useSessionValue(snapshot => snapshot.isOutputOpen);
-  const {generatorSettings, level} = useTimecodeFields();
+  const {generatorSettings, canGenerate} = useTimecodeFields();
   const {requestOutput, warningSheet} = useOutputGuard(
     () => generatorSettings && session.startGenerator(generatorSettings),
   );
@@ -72,7 +72,7 @@ export function GeneratePanel() {
           <Button
             variant="primary"
             label={formatMessage(messages.start)}
-            isDisabled={!generatorSettings || level.value === null}
+            isDisabled={!canGenerate}
             onPress={requestOutput}
           />
         )}

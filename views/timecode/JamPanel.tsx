@@ -7,6 +7,7 @@ import {Columns} from '../../components/Columns';
 import {FieldRow} from '../../components/forms/Field';
 import {SwitchRow} from '../../components/forms/SwitchRow';
 import {ScrollContent} from '../../components/ScrollContent';
+import {commonMessages} from '../../helpers/messages';
 import {useServices} from '../../services/useServices';
 import {LevelField, OffsetField} from './audioFields';
 import {InputCard} from './InputCard';
@@ -71,11 +72,18 @@ export function JamPanel() {
         />
       </ScrollContent>
       <BottomBar>
-        <Button
-          label={formatMessage(messages.stop)}
-          isDisabled={!isJammed && !isArmed}
-          onPress={() => session.stopClock()}
-        />
+        {isArmed ? (
+          <Button
+            label={formatMessage(commonMessages.cancel)}
+            onPress={() => session.disarmJam()}
+          />
+        ) : (
+          <Button
+            label={formatMessage(messages.stop)}
+            isDisabled={!isJammed}
+            onPress={() => session.stopClock()}
+          />
+        )}
         <Button
           variant="primary"
           label={formatMessage(isJammed ? messages.jamAgain : messages.jamNow)}

@@ -8,6 +8,7 @@ import {messages} from './messages';
 
 const STATUS_COLORS = {
   ready: 'textMuted',
+  invalid: 'warning',
   sending: 'danger',
   noSignal: 'textMuted',
   locked: 'success',

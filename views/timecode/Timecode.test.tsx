@@ -63,6 +63,9 @@ describe('Generate', () => {
       getVisibleScreen().getByText('Frames run from 00 to 24 at this rate'),
     ).toBeOnTheScreen();
     expect(
+      getVisibleScreen().getByText('Check the settings'),
+    ).toBeOnTheScreen();
+    expect(
       getVisibleScreen().getByRole('button', {name: 'Start'}),
     ).toBeDisabled();
   });
@@ -183,7 +186,21 @@ describe('Jam', () => {
     expect(getVisibleScreen().getByText(/at normal speed/)).toBeOnTheScreen();
   });
 
-  test('keeps counting after the source has gone', async () => {
+  test('keeps the jam when a second one is canceled', async () => {
+    const services = await openTimecode();
+    await press('Jam');
+    await press('Jam to input');
+    deliverTimecode(services);
+
+    await press('Jam again');
+    await press('Cancel');
+
+    expect(
+      getVisibleScreen().getByText('Jammed · running free'),
+    ).toBeOnTheScreen();
+  });
+
+  test('keeps counting after the source is lost', async () => {
     const services = await openTimecode();
     await press('Receive');
     await press('Jam');

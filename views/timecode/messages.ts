@@ -16,6 +16,7 @@ export const messages = defineScopedMessages('timecode', {
   dismiss: 'Dismiss',
 
   'status.ready': 'Ready · not sending',
+  'status.invalid': 'Check the settings',
   'status.sending': 'Sending',
   'status.noSignal': 'No signal',
   'status.locked': 'Locked',
@@ -29,7 +30,7 @@ export const messages = defineScopedMessages('timecode', {
   jamHint: 'Copies the incoming time, then keeps it unplugged',
   steadyHint: 'The source must run forward at normal speed',
   jamAge:
-    '{rate} · jammed {hours, plural, =0 {{minutes, plural, =0 {just now} other {# min ago}}} other {# h {minutes} min ago}}',
+    '{rate} · jammed {hours, plural, =0 {{minutes, plural, =0 {just\u00a0now} other {# min ago}}} other {# h {minutes} min ago}}',
 
   'rate.23.976': '23.976 fps',
   'rate.24': '24 fps',
@@ -64,7 +65,7 @@ export const messages = defineScopedMessages('timecode', {
   inputSilent: '{port} · silent',
   inputClipping: 'The input is clipping. Turn the source down.',
   output: 'Output',
-  outputSummary: '{port} · {level} dB',
+  outputSummary: '{port} · {level}\u00a0dB',
   outputOff: '{port} · off',
   'input.builtIn': 'Microphone',
   'input.wired': 'Headset jack',

@@ -65,8 +65,10 @@ function formatStart(
 export function useReadout(mode: Mode) {
   const {formatMessage} = useIntl();
   const {clock} = useServices();
-  const {inputs, generatorSettings} = useTimecodeFields();
-  const status = useSessionValue(STATUS_SELECTORS[mode]);
+  const {inputs, generatorSettings, canGenerate} = useTimecodeFields();
+  const sessionStatus = useSessionValue(STATUS_SELECTORS[mode]);
+  const status =
+    sessionStatus === 'ready' && !canGenerate ? 'invalid' : sessionStatus;
   const incomingRateName = useSessionValue(
     ({reception}) => reception?.frameRate.name,
   );

@@ -34,16 +34,18 @@ export function useTimecodeFields() {
   const userBits = parseUserBits(inputs.userBitsText);
   const generatorSettings: GeneratorSettings | null =
     start && userBits !== null ? {frameRate, start, userBits} : null;
+  const level = readNumberField(inputs.levelText, LEVEL_RULE);
   return {
     inputs,
     changeInputs,
     generatorSettings,
+    canGenerate: generatorSettings !== null && level.value !== null,
     startError: startField.error,
     userBitsError:
       userBits === null
         ? intl.formatMessage(messages.userBitsMalformed)
         : undefined,
-    level: readNumberField(inputs.levelText, LEVEL_RULE),
+    level,
     offset: readNumberField(inputs.offsetText, OFFSET_RULE),
   };
 }
