@@ -1,5 +1,4 @@
 import chunk from 'lodash-es/chunk';
-import {mapInSteps} from '../../domain/tasks/mapInSteps';
 import type {Task} from '../../domain/tasks/Task';
 import {getErrorMessage} from '../../domain/text/getErrorMessage';
 import type {StateStorage} from '../../services/StateStorage';
@@ -16,6 +15,8 @@ import {
 import {assertValidValue, type StoredValues} from './storedValues';
 
 const QUARANTINE_PREFIX = 'quarantine/';
+/** A smaller write reaches the storage without any await. */
+const VALUES_PER_STEP = 100;
 
 export class DamagedRowsError extends Error {
   constructor(
@@ -93,14 +94,18 @@ export function createValueStore(storage: StateStorage) {
       }
       const rows: Rows = {};
       const surplusRowKeys: string[] = [];
-      await mapInSteps([...values.keys()], task, key => {
-        const parts = encodeValue(values.get(key));
+      let encodedCount = 0;
+      for (const [key, value] of values) {
+        const parts = encodeValue(value);
         parts.forEach((part, index) => {
           rows[getRowKey(key, index)] = part;
         });
         surplusRowKeys.push(...listStoredRowKeys(key, parts.length));
-      });
-      await task.yieldIfDue();
+        encodedCount += 1;
+        if (encodedCount % VALUES_PER_STEP === 0) {
+          await task.yieldIfDue();
+        }
+      }
       await storage.setMany(rows);
       Object.keys(rows).forEach(rowKey => storedRowKeys.add(rowKey));
       await removeRows(surplusRowKeys);
