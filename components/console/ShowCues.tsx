@@ -11,7 +11,10 @@ export function ShowCues({showId}: {showId: string}) {
   return (
     <>
       <CueList cues={cues} />
-      <OpenConsoleBar showId={showId} initialPane="cues" />
+      <OpenConsoleBar
+        showId={showId}
+        initialPane={cues.length > 0 ? 'cues' : undefined}
+      />
     </>
   );
 }

@@ -20,7 +20,7 @@ export const lookMessages = defineScopedMessages('looks', {
   openConsole: 'Open Console',
   'presets.emptyTitle': 'No presets yet',
   'presets.emptyMessage':
-    'Set the stage in the console and record it. One tap brings the whole look back.',
+    'Set the stage in the console, then record it as a one-tap look.',
   'color.emptyTitle': 'No colour palettes yet',
   'color.emptyMessage':
     'Select fixtures in the console, mix a colour and record it.',
@@ -35,8 +35,7 @@ export const lookMessages = defineScopedMessages('looks', {
     'Select fixtures in the console and add an effect. It moves around the levels that are up.',
 
   noCuesTitle: 'No cues yet',
-  noCuesMessage:
-    'Set the stage in the console and record it as a cue. Go then runs the list in order.',
+  noCuesMessage: 'Set the stage in the console, then record it as a cue.',
   fade: '{seconds, plural, =0 {Snap} other {# s fade}}',
   editCue: 'Edit cue',
   fadeTime: 'Fade time',

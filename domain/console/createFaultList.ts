@@ -1,4 +1,8 @@
-import {getTypeName, type PatchFixture} from '../patch/PatchFixture';
+import {
+  formatAddresses,
+  getTypeName,
+  type PatchFixture,
+} from '../patch/PatchFixture';
 import type {FixtureCheckStatus, Show} from '../patch/records';
 import {sortFixtures} from '../patch/sortFixtures';
 import type {Report} from '../report/Report';
@@ -31,6 +35,7 @@ export function createFaultList(
         entry.unitNumber,
         entry.addresses[0]?.universe ?? null,
         entry.addresses[0]?.address ?? null,
+        formatAddresses(entry),
         entry.circuit,
         entry.fixtureCheckNote,
       ],
@@ -47,8 +52,9 @@ export function createFaultList(
       {heading: 'Type'},
       {heading: 'Position'},
       {heading: 'Unit'},
-      {heading: 'Universe'},
-      {heading: 'Address'},
+      {heading: 'Universe', medium: 'spreadsheet'},
+      {heading: 'Address', medium: 'spreadsheet'},
+      {heading: 'Address', medium: 'print', isKey: true},
       {heading: 'Circuit'},
       {heading: 'Fault', isKey: true},
     ],

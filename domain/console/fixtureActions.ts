@@ -59,6 +59,17 @@ function createLevelMerger() {
   };
 }
 
+/** Returns levels with the fixtures of changes moved to the end. On Hermes, deleting keys is slower than copying. */
+function appendLevels(levels: LookLevels, changes: LookLevels): LookLevels {
+  const result: Record<string, FixtureLevels> = {};
+  Object.keys(levels).forEach(id => {
+    if (changes[id] === undefined) {
+      result[id] = levels[id];
+    }
+  });
+  return Object.assign(result, changes);
+}
+
 /** Takes control of each fixture that getChanges has levels for. The raw values on its slots become its levels. */
 export function setFixtureLevels(
   fixtures: readonly RigFixture[],
@@ -66,7 +77,7 @@ export function setFixtureLevels(
 ): ConsoleAction {
   return (state, {timeMs}) => {
     const fadeProgress = getFadeProgress(state.playback, timeMs);
-    const manualLevels = {...state.manualLevels};
+    const changedLevels: Record<string, FixtureLevels> = {};
     const rawValues = new Map(state.rawValues);
     const mergeChanges = createLevelMerger();
     fixtures.forEach(fixture => {
@@ -75,7 +86,7 @@ export function setFixtureLevels(
       if (Object.keys(changes).length === 0) {
         return;
       }
-      let base = manualLevels[id] ?? NO_LEVELS;
+      let base = state.manualLevels[id] ?? NO_LEVELS;
       if (hasRawValue(fixture, state)) {
         base = mergeLevels(
           base,
@@ -85,9 +96,9 @@ export function setFixtureLevels(
           rawValues.delete(address),
         );
       }
-      delete manualLevels[id];
-      manualLevels[id] = mergeChanges(layout, base, changes);
+      changedLevels[id] = mergeChanges(layout, base, changes);
     });
+    const manualLevels = appendLevels(state.manualLevels, changedLevels);
     return {...state, manualLevels, rawValues};
   };
 }

@@ -76,7 +76,7 @@ async function patchSmallShow({tap, fillField}: Preview) {
 
 async function programSmallShow(preview: Preview) {
   const {tap} = preview;
-  await tap('Fixtures', /^1 /, 'All', 'Select 4');
+  await tap(/^1 /, 'All', 'Select 4');
   await dragControl(getFader(preview, 'Dimmer'), 0, 0.5);
   await tap('Pure blue', 'Looks', 'Record preset', 'Record');
   await tap('Effects', 'New effect', 'Save', 'Effect 1', 'Cues');

@@ -1,3 +1,4 @@
+import {act} from '@testing-library/react-native';
 import {waitFor} from '@testing-library/react-native';
 import {strFromU8} from 'fflate';
 import {CONFIRM_DELAY_MS} from '../../components/output/DelayedSheetButtons';
@@ -14,7 +15,7 @@ import {
   turnOutputOn,
   typeLevel,
 } from '../../test/console/screenActions';
-import {fillField, press} from '../../test/launchApp';
+import {fillField, getVisibleScreen, press} from '../../test/launchApp';
 import * as levelControl from './controls/useLevelControl';
 
 beforeEach(() => jest.useFakeTimers());
@@ -96,7 +97,7 @@ describe('fixtures', () => {
 
   test('controls a fixture at a typed address with no show', async () => {
     const {readSlots} = await openConsole({});
-    await pressEach('Fixture at an address', 'Fixture', /^Dimmer/, /^8-bit/);
+    await pressEach('Fixture at an address', /^Dimmer/, /^8-bit/);
     await fillField('Address', '1.3');
     await pressEach('Use fixture', 'Locate');
 
@@ -157,6 +158,16 @@ describe('fixture check', () => {
     await pressEach('Check', 'Start check', 'Pass');
 
     expect(await readSlots(4)).toEqual([0, 0, 0, 255]);
+  });
+
+  test('cannot be started without a network', async () => {
+    const {services} = await openConsole();
+    await act(async () => services.showNetwork.setInterfaces([]));
+
+    await press('Check');
+
+    expectText('Connect to the show network to check more fixtures.');
+    expect(getVisibleScreen().queryByText('Start check')).toBeNull();
   });
 
   test('exports a fault with its note', async () => {

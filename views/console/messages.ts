@@ -25,7 +25,7 @@ export const messages = defineScopedMessages('console', {
 
   noFixturesTitle: 'No fixtures to control',
   noFixturesMessage:
-    'Test any fixture by typing its address, or use Channels. Patched fixtures appear here once they have an address and a known mode.',
+    'Test one at a typed address, or patch some with a known mode.',
   typedFixture: 'Fixture at an address',
   typedFixtureHint: 'Test a fixture that isn’t in the show',
   fixtureType: 'Fixture',
@@ -123,6 +123,7 @@ export const messages = defineScopedMessages('console', {
   clearResults: 'Clear results',
   resultsCleared: 'Check results cleared',
   checkProgress: 'Fixture check · {number} of {count}',
+  checkNeedsNetwork: 'Connect to the show network to check more fixtures.',
   checkNeedsOutput: 'Turn output on to bring it up',
   unit: 'Unit {unit}',
   circuit: 'Circuit {circuit}',

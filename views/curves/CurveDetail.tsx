@@ -1,5 +1,5 @@
 import LineChartOutlined from '@ant-design/icons-svg/es/asn/LineChartOutlined';
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useIntl} from 'react-intl';
 import {BottomBar} from '../../components/BottomBar';
 import {Button} from '../../components/Button';
@@ -24,8 +24,9 @@ export function CurveDetail({curveId}: {curveId: string}) {
   const {curve, fixtureType} = useCurve(curveId);
   const [isExporting, setIsExporting] = useState(false);
   const [edit, setEdit] = useState<{point?: CurvePoint} | null>(null);
-  const editReading = guardEntitlement((point?: CurvePoint) =>
-    setEdit({point}),
+  const editReading = useMemo(
+    () => guardEntitlement((point?: CurvePoint) => setEdit({point})),
+    [guardEntitlement],
   );
 
   useTopBar({

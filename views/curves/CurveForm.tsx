@@ -158,6 +158,7 @@ function ChannelFields() {
       )}
       {isPicking && (
         <FixturePicker
+          canAddTypes
           onPick={pickFixture}
           onClose={() => setIsPicking(false)}
         />

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useIntl} from 'react-intl';
 import {Badge} from '../../components/Badge';
 import {RowGroup} from '../../components/Card';
@@ -21,6 +22,7 @@ import {messages} from './messages';
 
 interface CurveResultsProps {
   curve: Curve;
+  /** Memoize it, so that an edit renders only its own row. */
   onPressReading: (point: CurvePoint) => void;
 }
 
@@ -52,22 +54,12 @@ export function CurveResults({curve, onPressReading}: CurveResultsProps) {
     <Section title={formatMessage(messages.readings)}>
       <RowGroup>
         {curve.points.map(point => (
-          <Row
+          <ReadingRow
             key={point.dmx}
-            title={formatMessage(messages.level, {
-              dmx: point.dmx,
-              fraction: point.dmx / MAX_DMX,
-            })}
-            value={formatMessage(messages.readingValue, {
-              reading: point.reading,
-              unit,
-            })}
-            trailing={
-              analysis.wrongWayPoints.includes(point) && (
-                <Badge tone="danger" label={formatMessage(messages.wrongWay)} />
-              )
-            }
-            onPress={() => onPressReading(point)}
+            point={point}
+            unit={unit}
+            isWrongWay={analysis.wrongWayPoints.includes(point)}
+            onPress={onPressReading}
           />
         ))}
       </RowGroup>
@@ -79,3 +71,34 @@ export function CurveResults({curve, onPressReading}: CurveResultsProps) {
     </ScrollContent>
   );
 }
+
+interface ReadingRowProps {
+  point: CurvePoint;
+  unit: string;
+  isWrongWay: boolean;
+  onPress: (point: CurvePoint) => void;
+}
+
+const ReadingRow = memo(
+  ({point, unit, isWrongWay, onPress}: ReadingRowProps) => {
+    const {formatMessage} = useIntl();
+    return (
+      <Row
+        title={formatMessage(messages.level, {
+          dmx: point.dmx,
+          fraction: point.dmx / MAX_DMX,
+        })}
+        value={formatMessage(messages.readingValue, {
+          reading: point.reading,
+          unit,
+        })}
+        trailing={
+          isWrongWay && (
+            <Badge tone="danger" label={formatMessage(messages.wrongWay)} />
+          )
+        }
+        onPress={() => onPress(point)}
+      />
+    );
+  },
+);

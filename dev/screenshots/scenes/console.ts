@@ -38,6 +38,10 @@ const OPEN_NEW_SHOW: Step[] = [
   /^Moving Head/,
   /^Wash/,
   'Save',
+  'Looks',
+  'Open Console',
+  ({page}) =>
+    page.getByText('Added 1 fixture').last().waitFor({state: 'hidden'}),
 ];
 
 const OPEN_CURVES = /^Curve Builder/;
@@ -150,13 +154,17 @@ export const scenes: Scene[] = [
     {sockets: 'failing'},
   ),
   createScene('console-denied', [OPEN], {permissions: 'denied'}),
-  createScene('console-typed-fixture', [OPEN, 'Fixture at an address'], {
+  createScene(
+    'console-typed-fixture',
+    [OPEN, 'Fixture at an address', /^Moving Head/, /^Wash/],
+    {
+      data: 'empty',
+    },
+  ),
+  createScene('console-no-cues', [...OPEN_NEW_SHOW, 'Cues'], {
     data: 'empty',
   }),
-  createScene('console-no-cues', [...OPEN_NEW_SHOW, 'Cues', 'Open Console'], {
-    data: 'empty',
-  }),
-  createScene('console-no-looks', [...OPEN_NEW_SHOW, 'Looks', 'Open Console'], {
+  createScene('console-no-looks', [...OPEN_NEW_SHOW, 'Looks'], {
     data: 'empty',
   }),
   createScene('console-no-show', [OPEN], {data: 'empty'}),

@@ -13,6 +13,8 @@ import {createFaultList} from '../../../domain/console/createFaultList';
 import {setSoloFixture} from '../../../domain/console/fixtureActions';
 import type {RigFixture} from '../../../domain/console/Rig';
 import {useShowToast} from '../../../helpers/toast';
+import {useObservable} from '../../../helpers/useObservable';
+import {useServices} from '../../../services/useServices';
 import {clearFixtureChecks} from '../../../store/console/thunks';
 import {useAppDispatch, useAppSelector} from '../../../store/hooks';
 import {selectPatch} from '../../../store/patch/selectors';
@@ -38,6 +40,7 @@ export function CheckSummarySheet({
   const guardExport = useExportGuard(live.output);
   const {fixtures} = useAppSelector(state => selectPatch(state, show?.id));
   const [isExporting, setIsExporting] = useState(false);
+  const isOffline = !useObservable(useServices().showNetwork.activeInterface);
   const title = formatMessage(messages.fixtureCheck);
 
   if (!show || showFixtures.length === 0) {
@@ -94,10 +97,15 @@ export function CheckSummarySheet({
   );
 
   return (
-    <Sheet title={title} footer={footer} onClose={onClose}>
+    <Sheet
+      title={title}
+      footer={isOffline ? undefined : footer}
+      onClose={onClose}>
       <CheckTotals fixtures={fixtures} />
       <Text variant="paragraph" color="textMuted">
-        {formatMessage(messages.checkIntro)}
+        {formatMessage(
+          isOffline ? messages.checkNeedsNetwork : messages.checkIntro,
+        )}
       </Text>
       {unavailableCount > 0 && (
         <Text variant="caption" color="warning">

@@ -2,23 +2,6 @@ import type {PropsWithChildren} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {spacing} from '../../../helpers/tokens';
 
-/** A row of controls that scrolls to the screen's edges. */
-export function ScrollRow({
-  label,
-  children,
-}: PropsWithChildren<{label?: string}>) {
-  return (
-    <ScrollView
-      horizontal
-      aria-label={label}
-      showsHorizontalScrollIndicator={false}
-      style={styles.row}
-      contentContainerStyle={styles.content}>
-      {children}
-    </ScrollView>
-  );
-}
-
 const styles = StyleSheet.create({
   row: {flexGrow: 0, flexShrink: 0},
   content: {
@@ -27,3 +10,16 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
   },
 });
+
+export const SCROLL_ROW_PROPS = {
+  horizontal: true,
+  showsHorizontalScrollIndicator: false,
+  keyboardShouldPersistTaps: 'handled',
+  style: styles.row,
+  contentContainerStyle: styles.content,
+} as const;
+
+/** A row of controls that scrolls to the screen's edges. */
+export function ScrollRow({children}: PropsWithChildren) {
+  return <ScrollView {...SCROLL_ROW_PROPS}>{children}</ScrollView>;
+}

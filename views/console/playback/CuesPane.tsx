@@ -93,33 +93,35 @@ export function CuesPane({
         getActions={listActions}
         renderStatus={renderStatus}
       />
-      <View style={playbackStyles.row}>
-        <Button
-          label={formatMessage(messages.back)}
-          isDisabled={!previous}
-          onPress={() =>
-            previous &&
-            playCue(
-              previous,
-              Math.min(previous.fadeSeconds, MAX_BACK_FADE_SECONDS),
-            )
-          }
-          style={[playbackStyles.narrowCell, styles.transport]}
-        />
-        <Button
-          variant="primary"
-          label={
-            standby
-              ? formatMessage(messages.goTo, {
-                  number: cues.indexOf(standby) + 1,
-                })
-              : formatMessage(messages.go)
-          }
-          isDisabled={!standby}
-          onPress={() => standby && playCue(standby)}
-          style={[playbackStyles.wideCell, styles.transport]}
-        />
-      </View>
+      {cues.length > 0 && (
+        <View style={playbackStyles.row}>
+          <Button
+            label={formatMessage(messages.back)}
+            isDisabled={!previous}
+            onPress={() =>
+              previous &&
+              playCue(
+                previous,
+                Math.min(previous.fadeSeconds, MAX_BACK_FADE_SECONDS),
+              )
+            }
+            style={[playbackStyles.narrowCell, styles.transport]}
+          />
+          <Button
+            variant="primary"
+            label={
+              standby
+                ? formatMessage(messages.goTo, {
+                    number: cues.indexOf(standby) + 1,
+                  })
+                : formatMessage(messages.go)
+            }
+            isDisabled={!standby}
+            onPress={() => standby && playCue(standby)}
+            style={[playbackStyles.wideCell, styles.transport]}
+          />
+        </View>
+      )}
       <MasterRow engine={engine}>
         <RecordCueButton
           workspace={workspace}
