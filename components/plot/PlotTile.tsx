@@ -5,6 +5,7 @@ import EditOutlined from '@ant-design/icons-svg/es/asn/EditOutlined';
 import LinkOutlined from '@ant-design/icons-svg/es/asn/LinkOutlined';
 import {useState} from 'react';
 import {useIntl} from 'react-intl';
+import {useWindowDimensions} from 'react-native';
 import {isSymbol} from '../../domain/plot/elements';
 import {joinTexts} from '../../domain/plot/loadText';
 import {setPlotShow} from '../../domain/plot/patchLinks';
@@ -13,6 +14,7 @@ import {createRecordFields} from '../../domain/records/StoredRecord';
 import {commonMessages} from '../../helpers/messages';
 import {useNavigation} from '../../helpers/navigation';
 import {useShowToast} from '../../helpers/toast';
+import {spacing} from '../../helpers/tokens';
 import {useEntitlementGuard} from '../../helpers/useEntitlementGuard';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {selectPlotContext} from '../../store/plots/selectors';
@@ -24,11 +26,12 @@ import {plotMessages} from './messages';
 import {useKindOptions, useShowOptions} from './plotOptions';
 import {PlotThumbnail} from './PlotThumbnail';
 
-const CAPTION_HEIGHT = 52;
+const CAPTION_TEXT_HEIGHT = 36;
 
 export function PlotTile({plot}: {plot: Plot}) {
   const {formatMessage} = useIntl();
   const {openScreen} = useNavigation();
+  const {fontScale} = useWindowDimensions();
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
   const guard = useEntitlementGuard();
@@ -105,7 +108,10 @@ export function PlotTile({plot}: {plot: Plot}) {
             onPress: deletePlot,
           },
         ]}>
-        <PlotThumbnail plot={plot} bottomInset={CAPTION_HEIGHT} />
+        <PlotThumbnail
+          plot={plot}
+          bottomInset={CAPTION_TEXT_HEIGHT * fontScale + 2 * spacing.sm}
+        />
       </PictureTile>
       {sheet === 'rename' && (
         <NameSheet

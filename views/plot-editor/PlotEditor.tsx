@@ -15,6 +15,7 @@ import {PlotExportSheet} from './export/PlotExportSheet';
 import {LayerList} from './layers/LayerList';
 import {messages} from './messages';
 import {TOOLS} from './tools';
+import {Hint} from './tools/Hint';
 import {useEditor} from './useEditor';
 import {useEditorTopBar} from './useEditorTopBar';
 
@@ -60,6 +61,7 @@ function OpenPlot({plot}: {plot: Plot}) {
       {!isWide && <EditorToolBar editor={editor} />}
       {sheet === 'layers' && (
         <Sheet title={formatMessage(messages.layers)} onClose={closeSheet}>
+          <Hint text={formatMessage(messages.layersHint)} />
           <LayerList editor={editor} />
         </Sheet>
       )}

@@ -4,6 +4,7 @@ export const messages = defineScopedMessages('plotEditor', {
   plot: 'Plot',
   canvas: 'Plot canvas',
   layers: 'Layers',
+  layersHint: 'Tap a layer to rename or reorder it.',
   redo: 'Redo',
   historyCleared:
     'That was changed elsewhere since, so there is nothing more to undo.',

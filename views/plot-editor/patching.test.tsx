@@ -81,7 +81,7 @@ test('patches the fixtures added to a run at the next free numbers and addresses
   await press('Place');
 
   await press('Patch 2 fixtures');
-  await press('Add to patch');
+  await press('Patch');
 
   const entries = getPlot()
     .elements.filter(isSymbol)

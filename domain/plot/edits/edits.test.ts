@@ -230,6 +230,17 @@ test('removing a layer keeps its elements', () => {
   expect(removeLayer(plot, run.layerId).elements).toHaveLength(4);
 });
 
+test('removing a layer keeps its elements off a hidden neighbor', () => {
+  const [venueLayer, , cableLayer] = plot.layers;
+
+  const result = removeLayer(
+    updateLayer(plot, venueLayer.id, {isHidden: true}),
+    run.layerId,
+  );
+
+  expect(getCurrent(result, run).layerId).toBe(cableLayer.id);
+});
+
 test('adding to a hidden layer shows it', () => {
   const result = addElements(updateLayer(plot, run.layerId, {isHidden: true}), [
     createRun({points: pipe.points}),

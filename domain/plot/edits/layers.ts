@@ -1,4 +1,5 @@
 import clamp from 'lodash-es/clamp';
+import sortBy from 'lodash-es/sortBy';
 import {listElements} from '../plotIndex';
 import type {Layer, Plot} from '../records';
 import {replaceElements} from './replaceElements';
@@ -44,10 +45,16 @@ export function moveToLayer(
   );
 }
 
-/** The layer's elements move to the neighboring layer. The only layer cannot be removed. */
+/** The layer's elements move to the nearest visible layer, if there is one. The only layer cannot be removed. */
 export function removeLayer(plot: Plot, layerId: string): Plot {
   const index = plot.layers.findIndex(layer => layer.id === layerId);
-  const neighbor = plot.layers[index - 1] ?? plot.layers[index + 1];
+  const [neighbor] = sortBy(
+    plot.layers.filter(layer => layer.id !== layerId),
+    [
+      layer => layer.isHidden,
+      layer => Math.abs(plot.layers.indexOf(layer) - index),
+    ],
+  );
   if (!neighbor) {
     return plot;
   }

@@ -1,7 +1,7 @@
 import BulbOutlined from '@ant-design/icons-svg/es/asn/BulbOutlined';
 import {useMemo, useState} from 'react';
 import {useIntl} from 'react-intl';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {ChipRow} from '../../../components/Chip';
 import {List} from '../../../components/List';
 import {SearchBar} from '../../../components/SearchField';
@@ -69,7 +69,10 @@ export function PaletteSheet({
   onClose,
 }: PaletteSheetProps) {
   const {formatMessage} = useIntl();
-  const columnCount = useIsWideLayout() ? 4 : 3;
+  const {fontScale} = useWindowDimensions();
+  const columnCount = Math.round(
+    (useIsWideLayout() ? 4 : 3) / Math.max(fontScale, 1),
+  );
   const [categories] = useState(() =>
     listCategories(plot, unplacedEntries.length > 0),
   );

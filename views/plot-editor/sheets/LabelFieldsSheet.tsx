@@ -1,6 +1,7 @@
 import xor from 'lodash-es/xor';
 import {useIntl} from 'react-intl';
 import {RowGroup} from '../../../components/Card';
+import {Field} from '../../../components/forms/Field';
 import {SwitchRow} from '../../../components/forms/SwitchRow';
 import {SegmentedControl} from '../../../components/SegmentedControl';
 import {Sheet} from '../../../components/sheets/Sheet';
@@ -23,19 +24,21 @@ export function LabelFieldsSheet({editor, onClose}: EditorSheetProps) {
     editor.edit(plot => ({...plot, labelFields: fields}));
   return (
     <Sheet title={formatMessage(toolMessages.labelFields)} onClose={onClose}>
-      <SegmentedControl<LabelField[]>
-        label={formatMessage(sheetMessages.presets)}
-        options={PRESET_NAMES.map(name => ({
-          value: LABEL_PRESETS[name],
-          label: formatMessage(sheetMessages[`${name}Preset`]),
-        }))}
-        value={
-          Object.values(LABEL_PRESETS).find(
-            fields => xor(fields, labelFields).length === 0,
-          ) ?? labelFields
-        }
-        onChange={setFields}
-      />
+      <Field label={formatMessage(sheetMessages.presets)}>
+        <SegmentedControl<LabelField[]>
+          label={formatMessage(sheetMessages.presets)}
+          options={PRESET_NAMES.map(name => ({
+            value: LABEL_PRESETS[name],
+            label: formatMessage(sheetMessages[`${name}Preset`]),
+          }))}
+          value={
+            Object.values(LABEL_PRESETS).find(
+              fields => xor(fields, labelFields).length === 0,
+            ) ?? labelFields
+          }
+          onChange={setFields}
+        />
+      </Field>
       <Hint text={formatMessage(sheetMessages.zoomNote)} />
       <RowGroup>
         {LABEL_FIELDS.map(field => (

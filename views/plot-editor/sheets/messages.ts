@@ -48,7 +48,7 @@ export const sheetMessages = defineScopedMessages('plotSheets', {
   newShow: 'New show “{name}”',
   patchSummary:
     '{count, plural, one {Adds # fixture} other {Adds # fixtures}} to the patch, addressed in channel order.',
-  patch: 'Add to patch',
+  patch: 'Patch',
   patchTitle: 'Patch {count, plural, one {} other {# × }}{typeName}',
   patched:
     'Patched {count, plural, one {at} other {# fixtures from}} {address}',
