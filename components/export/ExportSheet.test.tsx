@@ -49,7 +49,7 @@ test('shows the cause of a failed write', async () => {
   await press('CSV');
   await press('Share');
 
-  expect(getVisibleScreen().getByText('No space left')).toBeOnTheScreen();
+  expect(getVisibleScreen().getByText(/out of storage/)).toBeOnTheScreen();
 });
 
 test('explains a PDF that the preview cannot open', async () => {

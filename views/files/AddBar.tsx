@@ -1,4 +1,5 @@
 import FileZipOutlined from '@ant-design/icons-svg/es/asn/FileZipOutlined';
+import FolderAddOutlined from '@ant-design/icons-svg/es/asn/FolderAddOutlined';
 import ImportOutlined from '@ant-design/icons-svg/es/asn/ImportOutlined';
 import LinkOutlined from '@ant-design/icons-svg/es/asn/LinkOutlined';
 import PlusOutlined from '@ant-design/icons-svg/es/asn/PlusOutlined';
@@ -45,6 +46,7 @@ export function AddBar({folderId, folderName, onAdded}: AddBarProps) {
     <>
       <BottomBar>
         <Button
+          icon={FolderAddOutlined}
           label={formatMessage(messages.newFolder)}
           onPress={guardAction(() => setSheet('folder'))}
         />

@@ -1,3 +1,4 @@
+import FolderAddOutlined from '@ant-design/icons-svg/es/asn/FolderAddOutlined';
 import FolderFilled from '@ant-design/icons-svg/es/asn/FolderFilled';
 import HomeOutlined from '@ant-design/icons-svg/es/asn/HomeOutlined';
 import {useState} from 'react';
@@ -64,6 +65,7 @@ export function FolderPicker({
       title={title}
       footer={
         <Button
+          icon={FolderAddOutlined}
           label={formatMessage(messages.newFolder)}
           onPress={guardAction(() => setIsCreating(true))}
         />

@@ -110,7 +110,7 @@ describe('an MVR file', () => {
 
     await press('Add to Shows');
 
-    expect(await findText('No space left')).toBeVisible();
+    expect(await findText(/out of storage/)).toBeVisible();
     expect(selectRecords(store.getState(), 'shows')).toEqual([]);
   });
 

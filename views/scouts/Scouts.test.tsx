@@ -27,7 +27,7 @@ test('opens a search result at the tab whose transcript matches', async () => {
   });
   await selectTab('Scouts');
 
-  await fillField('Search titles, notes and memos', 'basement');
+  await fillField('Search scouts', 'basement');
   await press(/^Mill Street Loft/);
 
   expect(

@@ -2,7 +2,7 @@ import {defineScopedMessages} from '../../helpers/intl';
 
 export const messages = defineScopedMessages('scouts', {
   title: 'Scouts',
-  search: 'Search titles, notes and memos',
+  search: 'Search scouts',
   newScout: 'New scout',
   emptyTitle: 'Scout your first location',
   emptyMessage:

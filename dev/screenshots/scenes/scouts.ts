@@ -28,7 +28,7 @@ async function recordVideo(preview: Preview) {
 
 async function searchScouts({tap, fillField}: Preview, query: string) {
   await tap('Scouts');
-  await fillField('Search titles, notes and memos', query);
+  await fillField('Search scouts', query);
 }
 
 export const scenes: Scene[] = [

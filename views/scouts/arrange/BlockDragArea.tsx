@@ -10,7 +10,6 @@ import {StyleSheet, View, type GestureResponderEvent} from 'react-native';
 import {Row} from '../../../components/Row';
 import {moveItem} from '../../../domain/scout/blocks';
 import type {TabReference} from '../../../domain/scout/scouts';
-import {createThemedStyles} from '../../../helpers/theme';
 import {useShowToast} from '../../../helpers/toast';
 import {useLayoutSize} from '../../../helpers/useLayoutSize';
 import {useServices} from '../../../services/useServices';
@@ -47,7 +46,6 @@ export function BlockDragArea({
   const {haptics} = useServices();
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
-  const styles = useThemedStyles();
   const rowHeight = useRowHeight();
   const {height: viewportHeight, onLayout} = useLayoutSize();
   const areaRef = useRef<View>(null);
@@ -127,7 +125,9 @@ export function BlockDragArea({
       onResponderRelease={() => finishDrag(true)}
       onResponderTerminate={() => finishDrag(false)}
       style={styles.area}>
-      {children}
+      <View collapsable={false} style={[styles.area, drag && styles.hidden]}>
+        {children}
+      </View>
       {drag && (
         <View testID="drag overlay" style={styles.overlay}>
           <View style={{top: firstIndex * rowHeight - scrollOffset}}>
@@ -162,12 +162,13 @@ function BlockRow({blockId}: {blockId: string}) {
   );
 }
 
-const useThemedStyles = createThemedStyles(colors => ({
+const styles = StyleSheet.create({
   area: {flex: 1},
+  // Unmounting the held block would end its touch.
+  hidden: {opacity: 0},
   overlay: {
     ...StyleSheet.absoluteFill,
-    backgroundColor: colors.background,
     overflow: 'hidden',
     pointerEvents: 'none',
   },
-}));
+});

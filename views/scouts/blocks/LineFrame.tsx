@@ -1,4 +1,9 @@
-import {StyleSheet, View, type ViewProps} from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewProps,
+} from 'react-native';
 import {CheckMark} from '../../../components/forms/CheckMark';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
@@ -27,11 +32,19 @@ export function LineFrame({
   onToggle,
   children,
 }: LineFrameProps) {
+  const {fontScale} = useWindowDimensions();
+  const checkboxTop = (TEXT_LINE_HEIGHT * (fontScale - 1)) / 2;
+  const isLaterHeading = line.style === 'heading' && line.prefixStart > 0;
   const isChecked = line.style === 'checked';
   return (
     <View
       onLayout={onLayout}
-      style={[styles.line, styles[line.style], hasInput && styles.inputLine]}>
+      style={[
+        styles.line,
+        styles[line.style],
+        isLaterHeading && !hasInput && styles.laterHeading,
+        hasInput && styles.inputLine,
+      ]}>
       {children}
       {line.style === 'bullet' && (
         <Text
@@ -47,7 +60,7 @@ export function LineFrame({
           aria-label={line.text || intl.formatMessage(messages.emptyItem)}
           aria-checked={isChecked}
           onPress={() => onToggle(line)}
-          style={styles.checkbox}>
+          style={[styles.checkbox, {top: checkboxTop}]}>
           <CheckMark isChecked={isChecked} />
         </Touchable>
       )}
@@ -71,6 +84,7 @@ const styles = StyleSheet.create({
   },
   paragraph: {},
   heading: {paddingVertical: spacing.xs},
+  laterHeading: {marginTop: spacing.sm},
   bullet: {paddingLeft: 18, paddingVertical: 2},
   unchecked: CHECKLIST_LINE,
   checked: CHECKLIST_LINE,
@@ -87,7 +101,6 @@ const styles = StyleSheet.create({
   inputDot: {top: INPUT_PADDING},
   checkbox: {
     position: 'absolute',
-    top: 0,
     left: CHECKLIST_INDENT - MIN_TOUCH_SIZE,
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,

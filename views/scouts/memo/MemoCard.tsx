@@ -26,7 +26,7 @@ export function MemoCard(props: MemoCardProps) {
       header={
         <MemoPlayerRow memo={props.block} playback={props.host.playback} />
       }
-      footer={<TranscriptActions {...props} />}
+      footer={!props.isMarkingUp && <TranscriptActions {...props} />}
     />
   );
 }
