@@ -16,9 +16,26 @@ const ES_MODULE_PACKAGES = [
   'uuid',
 ];
 
+// Reading a global inside Jest's sandbox is slow, and hot loops read these.
+const INJECTED_GLOBALS = [
+  'Array',
+  'Error',
+  'Infinity',
+  'JSON',
+  'Map',
+  'Math',
+  'Number',
+  'Object',
+  'Reflect',
+  'Set',
+  'String',
+  'Uint8Array',
+];
+
 const baseProject = {
+  sandboxInjectedGlobals: INJECTED_GLOBALS,
   modulePathIgnorePatterns: ['<rootDir>/build/'],
-  transform: {'\\.(m?js|tsx?)$': 'babel-jest'},
+  transform: {'\\.(m?js|tsx?)$': '<rootDir>/test/transformer.js'},
   transformIgnorePatterns: [
     `node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`,
   ],
@@ -33,6 +50,7 @@ module.exports = {
     {
       ...baseProject,
       displayName: 'unit',
+      setupFilesAfterEnv: ['<rootDir>/test/clearIntervals.ts'],
       testMatch: ['<rootDir>/(domain|formats|store|dev)/**/*.test.ts'],
     },
     {
@@ -46,7 +64,10 @@ module.exports = {
       },
       resolver: 'react-native-worklets/jest/resolver.js',
       setupFiles: ['react-native-gesture-handler/jestSetup.js'],
-      setupFilesAfterEnv: ['<rootDir>/test/setUpScreenTests.ts'],
+      setupFilesAfterEnv: [
+        '<rootDir>/test/clearIntervals.ts',
+        '<rootDir>/test/setUpScreenTests.ts',
+      ],
       testMatch: [
         '<rootDir>/(app|components|helpers|platform|views)/**/*.test.ts?(x)',
         '<rootDir>/test/(acceptance|phone)/**/*.test.ts?(x)',

@@ -30,3 +30,11 @@ jest.mock('remx', () => {
   const remx = jest.requireActual('remx');
   return {...remx, connect: () => remx.observer};
 });
+
+// Only the navigation mock uses it, for 25 tab buttons whose animation no test needs.
+jest.mock('react-native/Libraries/Components/Touchable/TouchableOpacity', () =>
+  jest.requireActual('react-native/Libraries/Components/Pressable/Pressable'),
+);
+
+// The preset's mock records every call, and React reads the clock for each component.
+performance.now = Date.now;

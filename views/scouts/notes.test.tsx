@@ -6,6 +6,12 @@ import {buildMemo, buildPhoto, buildText} from '../../test/scouts/buildScout';
 import {openEditor} from '../../test/scouts/openEditor';
 import * as drawingModule from './markup/useDrawing';
 
+// Compiled exports are read-only, and a spy needs a writable copy.
+jest.mock('./markup/useDrawing', () => ({
+  __esModule: true,
+  ...jest.requireActual('./markup/useDrawing'),
+}));
+
 afterEach(() => jest.restoreAllMocks());
 
 describe('a scout with 200 photos', () => {
