@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {spacing} from '../helpers/tokens';
+import {READABLE_WIDTH, spacing} from '../helpers/tokens';
 import type {ChoiceProps} from './Option';
 import {SegmentedControl} from './SegmentedControl';
 
@@ -14,6 +14,9 @@ export function ModeBar<Value>(props: ChoiceProps<Value>) {
 
 const styles = StyleSheet.create({
   bar: {
+    width: '100%',
+    maxWidth: READABLE_WIDTH,
+    alignSelf: 'center',
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,
     paddingBottom: spacing.xs,

@@ -17,7 +17,7 @@ startTextScaling();
 const navigator = createPreviewNavigator();
 const services = await createStandIns(navigator);
 const app = createApp(services);
-exposeAutomation(app.store);
+exposeAutomation(app);
 navigator.start(app);
 createRoot(document.getElementById('root')!).render(
   <PreviewApp app={app} navigator={navigator} />,

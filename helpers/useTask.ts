@@ -1,6 +1,9 @@
 import {useCallback, useEffect, useRef, useState} from 'react';
 import {CanceledError, createTask, type Task} from '../domain/tasks/Task';
 
+/** Each update renders the screen, and that time is taken from the work. */
+const PROGRESS_INTERVAL_MS = 200;
+
 export type TaskState =
   | {kind: 'idle'}
   | {kind: 'running'; fraction: number}
@@ -28,7 +31,7 @@ export function useTask(): TaskRunner {
       controllerRef.current?.abort();
       controllerRef.current = new AbortController();
       const {signal} = controllerRef.current;
-      let shownPercent = 0;
+      let progressTimeMs = 0;
 
       function publishState(nextState: TaskState) {
         if (!signal.aborted) {
@@ -37,9 +40,8 @@ export function useTask(): TaskRunner {
       }
 
       function onProgress(fraction: number) {
-        const percent = Math.floor(fraction * 100);
-        if (percent !== shownPercent) {
-          shownPercent = percent;
+        if (Date.now() - progressTimeMs >= PROGRESS_INTERVAL_MS) {
+          progressTimeMs = Date.now();
           publishState({kind: 'running', fraction});
         }
       }
