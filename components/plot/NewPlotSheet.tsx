@@ -4,7 +4,7 @@ import {
   createRectangularRoom,
   createRoomPlot,
 } from '../../domain/plot/createRoomPlot';
-import {createPlot, type Plot} from '../../domain/plot/records';
+import {createPlot, type Plot, type PlotKind} from '../../domain/plot/records';
 import {parseLength, type LengthUnit} from '../../domain/units/length';
 import {commonMessages} from '../../helpers/messages';
 import {useAppSelector} from '../../store/hooks';
@@ -44,13 +44,19 @@ function createSchema(unit: LengthUnit) {
   });
 }
 
+interface NewPlotSheetProps {
+  showId: string | null;
+  initialKind?: PlotKind;
+  focusesRoomSize?: boolean;
+  onClose: () => void;
+}
+
 export function NewPlotSheet({
   showId,
+  initialKind = 'lighting',
+  focusesRoomSize,
   onClose,
-}: {
-  showId: string | null;
-  onClose: () => void;
-}) {
+}: NewPlotSheetProps) {
   const {formatMessage} = useIntl();
   const {lengthUnit} = useAppSelector(selectSettings);
   const plotCount = useAppSelector(selectListedPlots).length;
@@ -76,7 +82,7 @@ export function NewPlotSheet({
       submitLabel={formatMessage(commonMessages.create)}
       initialValues={{
         name: formatMessage(plotMessages.defaultName, {number: plotCount + 1}),
-        kind: 'lighting',
+        kind: initialKind,
         showId,
         roomWidth: '',
         roomDepth: '',
@@ -107,6 +113,7 @@ export function NewPlotSheet({
           <FormTextField
             key={name}
             name={name}
+            autoFocus={focusesRoomSize && name === 'roomWidth'}
             label={formatMessage(plotMessages[name])}
             placeholder={formatMessage(plotMessages.optional)}
             {...LENGTH_INPUT_PROPS}

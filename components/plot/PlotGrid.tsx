@@ -13,10 +13,17 @@ function renderTile({item}: {item: Plot}) {
   );
 }
 
-export function PlotGrid({plots}: {plots: readonly Plot[]}) {
+export function PlotGrid({
+  plots,
+  scrollResetKey,
+}: {
+  plots: readonly Plot[];
+  scrollResetKey?: string;
+}) {
   return (
     <List
       data={plots}
+      scrollResetKey={scrollResetKey}
       numColumns={usePictureColumnCount()}
       keyExtractor={plot => plot.id}
       renderItem={renderTile}

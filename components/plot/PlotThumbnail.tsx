@@ -1,3 +1,4 @@
+import GatewayOutlined from '@ant-design/icons-svg/es/asn/GatewayOutlined';
 import {useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {
@@ -11,6 +12,7 @@ import {spacing} from '../../helpers/tokens';
 import {useLayoutSize} from '../../helpers/useLayoutSize';
 import {useAppSelector} from '../../store/hooks';
 import {selectPlotContext} from '../../store/plots/selectors';
+import {Icon} from '../icons/Icon';
 import {DrawListSvg} from './DrawListSvg';
 import {usePalette} from './usePalette';
 import {useValueWhileVisible} from './useValueWhileVisible';
@@ -30,7 +32,7 @@ export function PlotThumbnail({
 }: PlotThumbnailProps) {
   const plot = useValueWhileVisible(latestPlot);
   const context = useValueWhileVisible(useAppSelector(selectPlotContext));
-  const palette = usePalette('surface');
+  const palette = usePalette('surface', {hasImage: plot.background !== null});
   const {width, height, onLayout} = useLayoutSize();
 
   const thumbnail = useMemo(() => {
@@ -53,6 +55,20 @@ export function PlotThumbnail({
       onLayout={onLayout}
       style={[StyleSheet.absoluteFill, {backgroundColor: palette.paper}]}>
       {thumbnail && <DrawListSvg {...thumbnail} palette={palette} />}
+      {plot.elements.length === 0 && !plot.background && (
+        <View
+          style={[
+            StyleSheet.absoluteFill,
+            styles.placeholder,
+            {bottom: bottomInset},
+          ]}>
+          <Icon icon={GatewayOutlined} size={40} color="textMuted" />
+        </View>
+      )}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  placeholder: {alignItems: 'center', justifyContent: 'center'},
+});

@@ -62,9 +62,12 @@ export function PlotTile({plot}: {plot: Plot}) {
   }
 
   const duplicatePlot = guard(() =>
-    savePlot({
-      ...createRecordFields(),
-      name: formatMessage(plotMessages.copyName, {name}),
+    showToast({
+      message: formatMessage(plotMessages.duplicated, {name}),
+      onUndo: savePlot({
+        ...createRecordFields(),
+        name: formatMessage(plotMessages.copyName, {name}),
+      }),
     }),
   );
 

@@ -11,6 +11,7 @@ export const plotMessages = defineScopedMessages('plot', {
   newPlot: 'New plot',
   defaultName: 'Plot {number}',
   copyName: '{name} copy',
+  duplicated: 'Duplicated “{name}”',
   symbolCount:
     '{count, plural, =0 {No symbols} one {# symbol} other {# symbols}}',
   attach: 'Attach to a show',

@@ -14,13 +14,19 @@ import {useAppSelector} from '../../store/hooks';
 import {selectTable} from '../../store/records/selectors';
 import {messages} from './messages';
 
+interface PlotBrowserProps {
+  plots: Plot[];
+  /** Null lists every kind. */
+  kind: PlotKind | null;
+  onChangeKind: (kind: PlotKind | null) => void;
+}
+
 /** The plots, under a search field and a filter by kind. */
-export function PlotBrowser({plots}: {plots: Plot[]}) {
+export function PlotBrowser({plots, kind, onChangeKind}: PlotBrowserProps) {
   const {formatMessage} = useIntl();
   const shows = useAppSelector(state => selectTable(state, 'shows'));
   const kindOptions = useKindOptions();
   const [query, setQuery] = useState('');
-  const [kind, setKind] = useState<PlotKind | null>(null);
   const matches = filterByQuery(
     plots.filter(plot => kind === null || plot.kind === kind),
     query,
@@ -51,9 +57,13 @@ export function PlotBrowser({plots}: {plots: Plot[]}) {
           ...kindOptions,
         ]}
         value={kind}
-        onChange={setKind}
+        onChange={onChangeKind}
       />
-      {matches.length > 0 ? <PlotGrid plots={matches} /> : emptyState}
+      {matches.length > 0 ? (
+        <PlotGrid plots={matches} scrollResetKey={`${kind} ${query}`} />
+      ) : (
+        emptyState
+      )}
     </>
   );
 }

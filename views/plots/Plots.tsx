@@ -12,6 +12,7 @@ import {NewPlotSheet} from '../../components/plot/NewPlotSheet';
 import {useValueWhileVisible} from '../../components/plot/useValueWhileVisible';
 import {ActionSheet} from '../../components/sheets/ActionSheet';
 import {StateView} from '../../components/states/StateView';
+import type {PlotKind} from '../../domain/plot/records';
 import {useNavigation} from '../../helpers/navigation';
 import {useEntitlementGuard} from '../../helpers/useEntitlementGuard';
 import {useImportFile} from '../../helpers/usePickFiles';
@@ -65,7 +66,8 @@ export function Plots() {
   const guard = useEntitlementGuard();
   const plots = useValueWhileVisible(useAppSelector(selectListedPlots));
   const currentShow = useAppSelector(selectCurrentShow);
-  const [sheet, setSheet] = useState<'new' | 'room' | null>(null);
+  const [kind, setKind] = useState<PlotKind | null>(null);
+  const [sheet, setSheet] = useState<'new' | 'room' | 'roomSize' | null>(null);
   const closeSheet = () => setSheet(null);
   useTopBar({
     title: formatMessage(messages.title),
@@ -75,7 +77,7 @@ export function Plots() {
   return (
     <>
       {plots.length > 0 ? (
-        <PlotBrowser plots={plots} />
+        <PlotBrowser plots={plots} kind={kind} onChangeKind={setKind} />
       ) : (
         <StateView
           icon={GatewayOutlined}
@@ -97,10 +99,18 @@ export function Plots() {
         />
       </BottomBar>
       {sheet === 'room' && (
-        <RoomSheet onTypeSize={() => setSheet('new')} onClose={closeSheet} />
+        <RoomSheet
+          onTypeSize={() => setSheet('roomSize')}
+          onClose={closeSheet}
+        />
       )}
-      {sheet === 'new' && (
-        <NewPlotSheet showId={currentShow?.id ?? null} onClose={closeSheet} />
+      {(sheet === 'new' || sheet === 'roomSize') && (
+        <NewPlotSheet
+          showId={currentShow?.id ?? null}
+          initialKind={kind ?? undefined}
+          focusesRoomSize={sheet === 'roomSize'}
+          onClose={closeSheet}
+        />
       )}
     </>
   );

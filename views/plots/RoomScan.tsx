@@ -1,5 +1,6 @@
-import {useCallback} from 'react';
+import {useCallback, useState} from 'react';
 import {useIntl} from 'react-intl';
+import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
 import {ErrorState} from '../../components/states/ErrorState';
 import {LoadingState} from '../../components/states/LoadingState';
 import {PermissionGuard} from '../../components/states/PermissionGuard';
@@ -72,7 +73,12 @@ export function RoomCapture() {
   const {roomScanner} = useServices();
   const {closeScreen} = useNavigation();
   const name = formatMessage(messages.scannedRoom);
-  useTopBar({title: formatMessage(messages.roomScan)});
+  const [hasScan, setHasScan] = useState(false);
+  const [isDiscarding, setIsDiscarding] = useState(false);
+  useTopBar({
+    title: formatMessage(messages.roomScan),
+    onBack: hasScan ? () => setIsDiscarding(true) : undefined,
+  });
 
   const loadPlot = useCallback(async () => {
     const json = await roomScanner.captureRoom();
@@ -80,7 +86,9 @@ export function RoomCapture() {
       await closeScreen();
       return undefined;
     }
-    return createRoomPlot(readRoomScan(json), {name});
+    const room = readRoomScan(json);
+    setHasScan(true);
+    return createRoomPlot(room, {name});
   }, [closeScreen, name, roomScanner]);
 
   return (
@@ -90,6 +98,15 @@ export function RoomCapture() {
         failureTitle={formatMessage(messages.scanFailed)}
         canRetry
       />
+      {isDiscarding && (
+        <ConfirmSheet
+          title={formatMessage(messages.discardTitle)}
+          message={formatMessage(messages.discardMessage)}
+          confirmLabel={formatMessage(messages.discard)}
+          onConfirm={closeScreen}
+          onClose={() => setIsDiscarding(false)}
+        />
+      )}
     </PermissionGuard>
   );
 }

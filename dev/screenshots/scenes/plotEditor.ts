@@ -6,7 +6,13 @@ import {
   type Position,
 } from '../../browser/plotCanvas';
 import {createNotePdf} from '../../samples/sampleFileContents';
-import {createScene, type Scene, type Step} from '../Scene';
+import {
+  createScene,
+  fillField,
+  waitForText,
+  type Scene,
+  type Step,
+} from '../Scene';
 
 const EMPTY = {data: 'empty'};
 const MAIN_STAGE = 'Main Stage';
@@ -29,10 +35,7 @@ function dragFinger(start: Position, end: Position, canvasName?: string): Step {
 }
 
 function searchElements(query: string): Step[] {
-  return [
-    'Find',
-    ({fillField}) => fillField('Channel, address or name', query),
-  ];
+  return ['Find', fillField('Channel, address or name', query)];
 }
 
 function selectElement(title: string): Step[] {
@@ -55,7 +58,7 @@ function importSvg(text: string, expectedText: string | RegExp): Step[] {
     'Symbol',
     ({pickFile}) =>
       pickFile('Import SVG', {name: 'Fan.svg', bytes: strToU8(text)}),
-    ({screen}) => screen.getByText(expectedText).waitFor(),
+    waitForText(expectedText),
   ];
 }
 
@@ -105,16 +108,27 @@ export const scenes: Scene[] = [
   createPlotScene('plot-label-text', STUDIO, [
     'Label',
     preview => getCanvas(preview).tap([100, 100]),
-    ({fillField}) => fillField('Text', 'Keep clear'),
+    fillField('Text', 'Keep clear'),
   ]),
   createPlotScene('plot-image-tool', STUDIO, ['Image']),
   createScene('plot-image-page', PICK_PDF, EMPTY),
   createScene(
     'plot-image',
+    [...PICK_PDF, 'Use page', waitForText('Opacity')],
+    EMPTY,
+  ),
+  createScene(
+    'plot-tracing',
     [
       ...PICK_PDF,
       'Use page',
-      ({screen}) => screen.getByText('Opacity').waitFor(),
+      waitForText('Opacity'),
+      'Truss',
+      drawLine,
+      'Type',
+      'Wall',
+      dragFinger([50, 80], [306, 80]),
+      'Image',
     ],
     EMPTY,
   ),

@@ -1,5 +1,5 @@
 import {strToU8} from 'fflate';
-import {createScene, type Scene} from '../Scene';
+import {createScene, fillField, waitForText, type Scene} from '../Scene';
 
 const EMPTY = {data: 'empty'};
 const OPEN_ACTIONS = ['Plots', 'Actions for Main Stage'];
@@ -10,7 +10,7 @@ export const scenes: Scene[] = [
   createScene('plots-empty', ['Plots'], EMPTY),
   createScene('plots-no-results', [
     'Plots',
-    ({fillField}) => fillField('Search plots', 'arena'),
+    fillField('Search plots', 'arena'),
   ]),
   createScene(
     'plots-empty-kind',
@@ -20,11 +20,10 @@ export const scenes: Scene[] = [
   createScene('plots-long-name', [
     'Plots',
     'New plot',
-    ({fillField}) =>
-      fillField(
-        'Name',
-        'The Curious Incident of the Dog in the Night-Time, revision C',
-      ),
+    fillField(
+      'Name',
+      'The Curious Incident of the Dog in the Night-Time, revision C',
+    ),
     'Create',
     'Back',
   ]),
@@ -34,11 +33,16 @@ export const scenes: Scene[] = [
   createScene('plots-new-invalid', [
     'Plots',
     'New plot',
-    ({fillField}) => fillField('Room width', 'wide'),
+    fillField('Room width', 'wide'),
     'Create',
   ]),
   createScene('room-scan-routes', ['Plots', 'Room scan']),
   createScene('room-scan', SCAN_ROOM),
+  createScene('room-scan-discard', [
+    ...SCAN_ROOM,
+    waitForText('Create plot'),
+    'Back',
+  ]),
   createScene('room-scan-failed', SCAN_ROOM, {lidar: 'failing'}),
   createScene('room-scan-denied', SCAN_ROOM, {permissions: 'denied'}),
   createScene('room-scan-malformed', [
@@ -49,6 +53,6 @@ export const scenes: Scene[] = [
         name: 'Loft.json',
         bytes: strToU8('{"walls": [{"dimensions"'),
       }),
-    ({screen}) => screen.getByText(/complete RoomPlan scan/).waitFor(),
+    waitForText(/complete RoomPlan scan/),
   ]),
 ];

@@ -1,6 +1,6 @@
-import {buildContext, buildPlot} from '../../../test/plotBuilders';
+import {buildContext, buildPlot, buildScene} from '../../../test/plotBuilders';
 import {createPatchEntry} from '../../patch/records';
-import {createSymbol} from '../elements';
+import {createRun, createSymbol} from '../elements';
 import {IDENTITY_VIEWPORT} from '../geometry/viewport';
 import {createScene} from '../Scene';
 import {drawScreen} from './drawScreen';
@@ -39,4 +39,27 @@ describe('after a change to one patch entry', () => {
   test('the other label is reused', () => {
     expect(next.labels[1]).toBe(previous.labels[1]);
   });
+});
+
+test('the label of a run avoids fixtures that are too small to have labels', () => {
+  const scene = buildScene([
+    createRun({
+      text: 'LX1',
+      points: [
+        {x: 0, y: 0},
+        {x: 400, y: 0},
+      ],
+    }),
+    createSymbol({symbolId: 'profile26', x: 50, y: 0}),
+  ]);
+  const zoom = 0.2;
+
+  const [label] = drawScreen(scene, {
+    ...VIEW,
+    viewport: {...IDENTITY_VIEWPORT, zoom},
+  }).labels;
+
+  expect(label.lines[0].box.top).toBeGreaterThan(
+    scene.figures[1].bounds.bottom * zoom,
+  );
 });

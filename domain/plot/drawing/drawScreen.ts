@@ -133,7 +133,7 @@ export function placeScreenLabels(
     );
   }
   let lineCount = 0;
-  return takeWhile(placeLabels(labeledScene, labels, style), label => {
+  return takeWhile(placeLabels(scene, labels, style), label => {
     lineCount += label.lines.length;
     return lineCount <= maxLineCount;
   });
@@ -199,7 +199,10 @@ export function drawScreen(
   );
   return {
     drawList: mergeDrawLists([
-      drawGrid(scene, viewport, area),
+      // Grid lines would read as part of a background plan.
+      scene.plot.backgroundFilePath
+        ? createDrawList([])
+        : drawGrid(scene, viewport, area),
       drawScene(culledScene, labels, style),
     ]),
     labels,

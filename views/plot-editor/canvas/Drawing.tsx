@@ -41,7 +41,9 @@ function useStaticScene(scene: Scene, previewPlot: Plot = scene.plot): Scene {
 export function Drawing({editor, dragPreview}: DrawingProps) {
   const {scene, selectedIds, labelsRef} = editor;
   const {viewport, visibleArea, size} = editor.camera;
-  const palette = usePalette('background');
+  const palette = usePalette('background', {
+    hasImage: scene.plot.background !== null,
+  });
   const preview = {
     ...useObservable(editor.toolPreview),
     ...useObservable(dragPreview),

@@ -109,7 +109,7 @@ function BackgroundFields({
   return (
     <>
       <View style={styles.header}>
-        <View style={styles.fill}>
+        <View style={styles.hint}>
           <Hint
             text={formatMessage(
               isLocked
@@ -171,6 +171,6 @@ function BackgroundFields({
 }
 
 const styles = StyleSheet.create({
-  fill: {flex: 1},
+  hint: {flex: 1, paddingVertical: 6},
   header: {flexDirection: 'row', alignItems: 'center', marginVertical: -6},
 });
