@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {RowGroup} from '../../components/Card';
 import {IconTile} from '../../components/IconTile';
 import {List} from '../../components/List';
+import {ReadableColumn} from '../../components/ReadableColumn';
 import {Row} from '../../components/Row';
 import {Text} from '../../components/Text';
 import {createFolderTree} from '../../domain/files/FolderTree';
@@ -16,7 +17,7 @@ import {
 } from '../../domain/files/listEntries';
 import type {Bundle} from '../../formats/bundle/readBundle';
 import {formatByteSize} from '../../helpers/formatByteSize';
-import {READABLE_WIDTH, spacing} from '../../helpers/tokens';
+import {spacing} from '../../helpers/tokens';
 import {
   describeContent,
   FOLDER_APPEARANCE,
@@ -67,7 +68,7 @@ export function BundleContents({bundle}: {bundle: Bundle}) {
   const rows = useMemo(() => createOutline(bundle), [bundle]);
   const fileCount = bundle.entriesByPath.size;
   return (
-    <View style={styles.column}>
+    <ReadableColumn>
       <List
         data={rows}
         keyExtractor={({entry}) => entry.id}
@@ -90,17 +91,11 @@ export function BundleContents({bundle}: {bundle: Bundle}) {
           </View>
         }
       />
-    </View>
+    </ReadableColumn>
   );
 }
 
 const styles = StyleSheet.create({
-  column: {
-    flex: 1,
-    width: '100%',
-    maxWidth: READABLE_WIDTH + 2 * spacing.lg,
-    alignSelf: 'center',
-  },
   header: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,

@@ -126,7 +126,7 @@ export const scenes: Scene[] = [
       await holdAndDrag(
         screen.getByLabel('Open South wall'),
         screen.getByTestId('drag overlay'),
-        50,
+        90,
       );
     },
   },

@@ -5,6 +5,7 @@ import {useRef} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
+import {ReadableColumn} from '../../../components/ReadableColumn';
 import {Row, type RowProps} from '../../../components/Row';
 import type {Action} from '../../../components/sheets/ActionSheet';
 import {SwipeRow} from '../../../components/SwipeRow';
@@ -80,7 +81,7 @@ export function ReorderList({rows, onMove}: ReorderListProps) {
   }
 
   return (
-    <>
+    <ReadableColumn>
       <Text variant="caption" color="textMuted" style={styles.hint}>
         {formatMessage(messages.hint)}
       </Text>
@@ -114,7 +115,7 @@ export function ReorderList({rows, onMove}: ReorderListProps) {
           <View collapsable={false} style={styles.handles} />
         </GestureDetector>
       </View>
-    </>
+    </ReadableColumn>
   );
 }
 
