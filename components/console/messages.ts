@@ -15,7 +15,7 @@ export const lookMessages = defineScopedMessages('looks', {
   fixtureCount: '{count, plural, one {# fixture} other {# fixtures}}',
   noLevels: 'All out',
   effectCount: '{count, plural, one {# effect} other {# effects}}',
-  effectSummary: '{target} · {waveform} · {rate} BPM',
+  effectSummary: '{target} · {waveform} · {rate}\u00A0BPM',
   actions: 'Actions for {name}',
   openConsole: 'Open Console',
   'presets.emptyTitle': 'No presets yet',

@@ -132,7 +132,7 @@ const largeStyles = StyleSheet.create({
     borderRadius: 8,
     borderBottomWidth: 6,
   },
-  slot: {height: 68, padding: 2, borderRadius: 4},
+  slot: {aspectRatio: 0.38, padding: 2, borderRadius: 4},
   lever: {borderRadius: 3, borderBottomWidth: 5},
   print: {fontSize: 15, fontWeight: '700'},
 });

@@ -4,8 +4,8 @@ import {OutputBar} from '../../components/output/OutputBar';
 import {OutputButtons} from '../../components/output/OutputButtons';
 import type {LiveConsole} from '../../domain/console/LiveConsole';
 import {spacing} from '../../helpers/tokens';
+import {useIsLandscapePhone} from '../../helpers/useIsLandscapePhone';
 import {MinHeightArea} from './MinHeightArea';
-import {useIsLandscapePhone} from './useIsLandscapePhone';
 
 /** Keeps the output switch and Blackout in view: around children, or beside them on a phone in landscape. */
 export function ConsoleLayout({

@@ -6,6 +6,7 @@ import {useEffect, useRef, useState} from 'react';
 import {useIntl} from 'react-intl';
 import {BottomBar} from '../../components/BottomBar';
 import {Button} from '../../components/Button';
+import {Sparkline} from '../../components/charts/Sparkline';
 import {List} from '../../components/List';
 import {useDeleteAction} from '../../components/sheets/useDeleteAction';
 import {StateView} from '../../components/states/StateView';
@@ -14,6 +15,7 @@ import type {Curve} from '../../domain/curves/records';
 import {sortNaturally} from '../../domain/text/naturalOrder';
 import {commonMessages} from '../../helpers/messages';
 import {useIsScreenVisible, useNavigation} from '../../helpers/navigation';
+import {useIsWideLayout} from '../../helpers/theme';
 import {useEntitlementGuard} from '../../helpers/useEntitlementGuard';
 import {useTopBar} from '../../helpers/useTopBar';
 import {useAppSelector} from '../../store/hooks';
@@ -46,6 +48,7 @@ export function Curves() {
   const fixtureTypes = useAppSelector(state =>
     selectTable(state, 'fixtureTypes'),
   );
+  const isWide = useIsWideLayout();
   const [exportedCurve, setExportedCurve] = useState<Curve | null>(null);
   useTopBar({title: formatMessage(messages.title)});
   usePaywallOnOpen();
@@ -60,6 +63,11 @@ export function Curves() {
         iconColor="accent"
         title={curve.name}
         subtitle={`${describeChannel(curve, fixtureTypes[curve.fixtureTypeId ?? ''])} · ${readingCount}`}
+        trailing={
+          isWide && (
+            <Sparkline values={curve.points.map(point => point.reading)} />
+          )
+        }
         actions={compact([
           curve.points.length > 0 && {
             label: formatMessage(commonMessages.export),
@@ -83,6 +91,7 @@ export function Curves() {
         />
       ) : (
         <List
+          numColumns={isWide ? 2 : 1}
           data={sortNaturally(curves, curve => curve.name)}
           keyExtractor={curve => curve.id}
           renderItem={renderCurve}

@@ -15,6 +15,11 @@ function typeLevel(name: string, percent: number): Step[] {
   ];
 }
 
+const rotateScreen: Step = ({page}) => {
+  const {width, height} = page.viewportSize()!;
+  return page.setViewportSize({width: height, height: width});
+};
+
 const OPEN = /^Console/;
 const OPEN_SELECTION = /^101 /;
 const SELECT_WASH: Step[] = [
@@ -64,6 +69,7 @@ export const scenes: Scene[] = [
   ]),
   createScene('console-leave', [OPEN, 'Output', 'Blackout', 'Back']),
   createScene('console-position', [OPEN, 'Locate', 'Position']),
+  createScene('console-rotated', [OPEN, 'Locate', rotateScreen]),
   createScene('console-beam', [OPEN, 'Locate', 'Beam']),
   createScene('console-ranges', [OPEN, 'Output', 'Control', /^Control: /]),
   createScene('console-color-picker', [OPEN, 'Magenta', 'Colour picker']),

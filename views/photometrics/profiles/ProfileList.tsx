@@ -17,7 +17,9 @@ import {selectProfiles} from '../../../store/calculators/selectors';
 import {useAppSelector} from '../../../store/hooks';
 import {formatCandela} from '../figureText';
 import {messages} from '../messages';
+import {OutputColumns} from './OutputColumns';
 
+const CHECK_SIZE = 18;
 const GROUPS = ['own', 'manufacturer', 'unchecked', 'fixture'] as const;
 
 function getGroup({origin}: Profile): (typeof GROUPS)[number] {
@@ -43,10 +45,16 @@ function listItems(profiles: readonly Profile[]): (string | Profile)[] {
 
 interface ProfileListProps {
   selectedId: string | null | undefined;
+  /** Shows the figures in columns, which need a wide list. */
+  hasColumns?: boolean;
   onPress: (profileId: string) => void;
 }
 
-export function ProfileList({selectedId, onPress}: ProfileListProps) {
+export function ProfileList({
+  selectedId,
+  hasColumns,
+  onPress,
+}: ProfileListProps) {
   const {formatMessage} = useIntl();
   const profiles = useAppSelector(selectProfiles);
   const [query, setQuery] = useState('');
@@ -65,7 +73,10 @@ export function ProfileList({selectedId, onPress}: ProfileListProps) {
     return (
       <Row
         title={item.name}
-        subtitle={[item.detail, formatCandela(getCandela(item.output))]
+        subtitle={[
+          item.detail,
+          !hasColumns && formatCandela(getCandela(item.output)),
+        ]
           .filter(Boolean)
           .join(' · ')}
         isSelected={item.id === selectedId}
@@ -74,9 +85,16 @@ export function ProfileList({selectedId, onPress}: ProfileListProps) {
             {item.id === selectedId && (
               <Badge tone="accent" label={formatMessage(messages.inUse)} />
             )}
-            {item.origin === 'manufacturer' && (
-              <Icon icon={CheckCircleOutlined} size={18} color="success" />
-            )}
+            {hasColumns && <OutputColumns output={item.output} />}
+            <View style={styles.check}>
+              {item.origin === 'manufacturer' && (
+                <Icon
+                  icon={CheckCircleOutlined}
+                  size={CHECK_SIZE}
+                  color="success"
+                />
+              )}
+            </View>
           </>
         }
         onPress={() => onPress(item.id)}
@@ -108,4 +126,5 @@ export function ProfileList({selectedId, onPress}: ProfileListProps) {
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
+  check: {width: CHECK_SIZE},
 });

@@ -8,6 +8,7 @@ import {BottomBar} from '../../../components/BottomBar';
 import {Button} from '../../../components/Button';
 import {ActionSheet} from '../../../components/sheets/ActionSheet';
 import {useNavigation} from '../../../helpers/navigation';
+import {useIsWideLayout} from '../../../helpers/theme';
 import {useEntitlementGuard} from '../../../helpers/useEntitlementGuard';
 import {usePickFiles} from '../../../helpers/usePickFiles';
 import {selectProfile} from '../../../store/calculators/selectors';
@@ -45,6 +46,7 @@ export function ProfilesPanel({
     <>
       <ProfileList
         selectedId={solverProfileId}
+        hasColumns={useIsWideLayout()}
         onPress={profileId => {
           Keyboard.dismiss();
           setOpenProfileId(profileId);

@@ -5,6 +5,7 @@ import {Field} from '../../../components/forms/Field';
 import {ScrollContent} from '../../../components/ScrollContent';
 import {SegmentedControl} from '../../../components/SegmentedControl';
 import {useIsWideLayout} from '../../../helpers/theme';
+import {useIsLandscapePhone} from '../../../helpers/useIsLandscapePhone';
 import {useCalculatorState} from '../../../store/calculators/useCalculatorState';
 import {messages} from '../messages';
 import {BeamCard} from './BeamCard';
@@ -21,6 +22,7 @@ const UNKNOWNS = ['illuminance', 'distance', 'intensity'] as const;
 export function SolverPanel({onOpenModifiers}: {onOpenModifiers: () => void}) {
   const {formatMessage} = useIntl();
   const isWide = useIsWideLayout();
+  const isReadoutPinned = !useIsLandscapePhone();
   const [inputs, changeInputs] = useCalculatorState('solver');
   const solver = useSolver();
   const readout = (
@@ -29,8 +31,8 @@ export function SolverPanel({onOpenModifiers}: {onOpenModifiers: () => void}) {
   const falloff = solver.solution && <Falloff solution={solver.solution} />;
   return (
     <>
-      {/* On a phone the result stays in view above the fields and the keyboard. */}
-      {!isWide && (
+      {/* The result stays in view above the fields and the keyboard. */}
+      {isReadoutPinned && (
         <>
           {readout}
           <Separator />
@@ -40,7 +42,7 @@ export function SolverPanel({onOpenModifiers}: {onOpenModifiers: () => void}) {
         <Columns
           first={
             <>
-              {isWide && readout}
+              {!isReadoutPinned && readout}
               <BeamCard solution={solver.solution} />
               {isWide && falloff}
             </>
