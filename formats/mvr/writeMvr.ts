@@ -46,12 +46,15 @@ export async function writeMvr(
       sourcePath: await getGdtfPath(fileStore, fixtureType),
     });
   }
+  await task.yieldIfDue();
+  const getPlacement = createPlacementFinder(plots, patchEntries);
+  await task.yieldIfDue();
   const root = await createSceneElement(
     {
       showId: show.id,
       patchEntries,
       providerVersion: appVersion,
-      getPlacement: createPlacementFinder(plots, patchEntries),
+      getPlacement,
       getGdtfSpec: ({fixtureTypeId, missingTypeName}) =>
         sourcesByTypeId.get(fixtureTypeId)?.name ??
         (missingTypeName && `${missingTypeName}.gdtf`),

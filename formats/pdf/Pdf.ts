@@ -41,9 +41,14 @@ function parseFont(bytes: Uint8Array) {
   return font;
 }
 
-const loadFontFile = memoize((weight: FontWeight) => {
-  const bytes = decodeBase64(fontFiles[weight]);
-  return {bytes, parsedFont: parseFont(bytes)};
+const loadFontBytes = memoize((weight: FontWeight) =>
+  decodeBase64(fontFiles[weight]),
+);
+const loadParsedFont = memoize((weight: FontWeight) => {
+  const font = parseFont(loadFontBytes(weight));
+  // The first layout decodes the font's tables, which takes a step of its own.
+  font.layout('A');
+  return font;
 });
 
 /** The first call loads the library and the fonts, and lets task yield between them. */
@@ -53,15 +58,17 @@ export async function createPdf(
 ): Promise<Pdf> {
   await task.yieldIfDue();
   const document = await PDFDocument.create();
-  document.registerFontkit({create: parseFont});
   document.setTitle(title);
   document.setCreator(APP_NAME);
   const missingCharacters = new Set<string>();
 
   async function embedTypeface(weight: FontWeight) {
     await task.yieldIfDue();
-    const {bytes, parsedFont} = loadFontFile(weight);
+    const bytes = loadFontBytes(weight);
     await task.yieldIfDue();
+    const parsedFont = loadParsedFont(weight);
+    await task.yieldIfDue();
+    document.registerFontkit({create: () => parsedFont});
     return createTypeface(await document.embedFont(bytes, {subset: true}), {
       hasGlyph: codePoint => parsedFont.hasGlyphForCodePoint(codePoint),
       onMissingCharacter: character => missingCharacters.add(character),

@@ -1,4 +1,5 @@
 import CheckOutlined from '@ant-design/icons-svg/es/asn/CheckOutlined';
+import compact from 'lodash-es/compact';
 import {useMemo, useState} from 'react';
 import {useIntl} from 'react-intl';
 import {RowGroup} from '../../components/Card';
@@ -14,6 +15,7 @@ import {
 } from '../../formats/patch-list/columns';
 import {listColumnExamples} from '../../formats/patch-list/readListRows';
 import type {Table} from '../../formats/patch-list/readTable';
+import {useIsLargeText} from '../../helpers/theme';
 import {fieldNames, messages} from './messages';
 
 interface ColumnMapperProps {
@@ -31,6 +33,7 @@ interface ColumnChoice {
 
 export function ColumnMapper({table, mapping, onChange}: ColumnMapperProps) {
   const {formatMessage} = useIntl();
+  const isLargeText = useIsLargeText();
   const [editedField, setEditedField] = useState<ListField | null>(null);
   const choices = useMemo(
     (): ColumnChoice[] => [
@@ -60,8 +63,12 @@ export function ColumnMapper({table, mapping, onChange}: ColumnMapperProps) {
               hasChevron
               title={formatMessage(fieldNames[field])}
               titleColor={choice.index === undefined ? 'textMuted' : 'text'}
-              subtitle={choice.examples}
-              value={choice.heading}
+              subtitle={
+                isLargeText
+                  ? compact([choice.heading, choice.examples]).join(': ')
+                  : choice.examples
+              }
+              value={isLargeText ? undefined : choice.heading}
               onPress={() => setEditedField(field)}
             />
           );

@@ -1,5 +1,8 @@
+import QuestionCircleOutlined from '@ant-design/icons-svg/es/asn/QuestionCircleOutlined';
 import {useIntl} from 'react-intl';
 import {RowGroup} from '../../components/Card';
+import {FixtureIcon} from '../../components/fixtures/FixtureIcon';
+import {IconTile} from '../../components/IconTile';
 import {Row} from '../../components/Row';
 import {Section} from '../../components/Section';
 import type {TypeUsage} from '../../domain/imports/ImportReport';
@@ -41,6 +44,13 @@ export function EquipmentList({usages}: {usages: TypeUsage[]}) {
         {usages.slice(0, MAX_ROW_COUNT).map(({fixture, fixtureCount}) => (
           <Row
             key={fixture.entry.id}
+            leading={
+              fixture.fixtureType ? (
+                <FixtureIcon type={fixture.fixtureType} />
+              ) : (
+                <IconTile icon={QuestionCircleOutlined} color="warning" />
+              )
+            }
             title={getTypeName(fixture) || formatMessage(messages.noType)}
             subtitle={describeMakeAndMode(fixture)}
             value={formatMessage(messages.quantity, {count: fixtureCount})}

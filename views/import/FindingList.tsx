@@ -38,6 +38,7 @@ export function FindingList({report}: {report: ImportReport}) {
         {unreadableFiles.map(({name, error}, index) => (
           <Row
             key={index}
+            hasFullTitle
             icon={WarningOutlined}
             iconColor="danger"
             title={formatMessage(messages.unreadableFile, {name})}
@@ -47,6 +48,7 @@ export function FindingList({report}: {report: ImportReport}) {
         {findings.map(({kind, fixtureCount, names}) => (
           <Row
             key={kind}
+            hasFullTitle
             icon={kind === 'unpatched' ? InfoCircleOutlined : WarningOutlined}
             iconColor={kind === 'unpatched' ? 'data' : 'warning'}
             title={formatMessage(findingTitles[kind], {count: fixtureCount})}

@@ -78,6 +78,7 @@ export function TypeMatcher({groups, matches, onChange}: TypeMatcherProps) {
     return (
       <Row
         {...getMatchProps(match)}
+        hasFullTitle
         title={title}
         value={formatMessage(messages.quantity, {count: group.fixtureCount})}
         hasChevron={!match}

@@ -1,3 +1,5 @@
+import isEqual from 'lodash-es/isEqual';
+import {memo} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {Banner} from '../../components/Banner';
@@ -12,6 +14,9 @@ import {
 import {spacing} from '../../helpers/tokens';
 import {messages} from './messages';
 import type {PatchListing} from './usePatchListing';
+
+// A large show has over a hundred chips, and most edits change none of them.
+const ScopeChips = memo(ChipRow<PatchScope>, isEqual);
 
 /** The universe chips, the chosen universe's map, and a notice while a filter hides fixtures. */
 export function ListingHeader({
@@ -45,7 +50,7 @@ export function ListingHeader({
 
   return (
     <View style={styles.header}>
-      <ChipRow
+      <ScopeChips
         label={formatMessage(messages.scope)}
         options={options}
         value={scope}

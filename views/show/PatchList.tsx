@@ -1,7 +1,9 @@
+import {memo} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 import {CheckMark} from '../../components/forms/CheckMark';
 import {List} from '../../components/List';
-import {PatchRow} from '../../components/patch/PatchRow';
+import {PatchRow, type PatchRowProps} from '../../components/patch/PatchRow';
+import {describeWarnings} from '../../components/patch/patchText';
 import {NoResultsState} from '../../components/states/NoResultsState';
 import {Touchable} from '../../components/Touchable';
 import type {PatchFixture} from '../../domain/patch/PatchFixture';
@@ -18,6 +20,23 @@ import type {PatchSelection} from './usePatchSelection';
 const TABLE_MIN_WINDOW_HEIGHT = 600;
 const SIDEBAR_MIN_WINDOW_WIDTH = 1100;
 
+/** An edit replaces the patch and all its fixtures, but a row reads the patch only for its own warnings. */
+function areRowPropsEqual(
+  previous: PatchRowProps,
+  next: PatchRowProps,
+): boolean {
+  const {entry, fixtureType} = next.fixture;
+  return (
+    previous.fixture.entry === entry &&
+    previous.fixture.fixtureType === fixtureType &&
+    describeWarnings(previous.patch, entry.id) ===
+      describeWarnings(next.patch, entry.id)
+  );
+}
+
+const MemoizedRow = memo(PatchRow, areRowPropsEqual);
+const MemoizedTableRow = memo(PatchTableRow, areRowPropsEqual);
+
 export interface PatchListProps {
   listing: PatchListing;
   selection: PatchSelection;
@@ -30,7 +49,7 @@ export function PatchList({listing, selection}: PatchListProps) {
   const isTable = useIsWideLayout() && height >= TABLE_MIN_WINDOW_HEIGHT;
   const hasSidebar = isTable && width >= SIDEBAR_MIN_WINDOW_WIDTH;
   const {patch, fixtures, scope, filter, order, query} = listing;
-  const RowContent = isTable ? PatchTableRow : PatchRow;
+  const RowContent = isTable ? MemoizedTableRow : MemoizedRow;
   const header = <ListingHeader listing={listing} hasMap={!hasSidebar} />;
 
   function openCard({entry}: PatchFixture) {

@@ -1,18 +1,19 @@
 import chunk from 'lodash-es/chunk';
 import {useIntl} from 'react-intl';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import {Badge} from '../../components/Badge';
 import {Icon} from '../../components/icons/Icon';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {useNavigation} from '../../helpers/navigation';
-import {createThemedStyles, useIsWideLayout} from '../../helpers/theme';
+import {
+  createThemedStyles,
+  useIsLargeText,
+  useIsWideLayout,
+} from '../../helpers/theme';
 import {CORNER_RADIUS, spacing, type ColorName} from '../../helpers/tokens';
 import {messages} from './messages';
 import type {Tool} from './tools';
-
-/** From this text size, two tiles no longer fit side by side on a phone. */
-const SINGLE_COLUMN_FONT_SCALE = 1.3;
 
 interface ToolGridProps {
   tools: readonly Tool[];
@@ -29,8 +30,7 @@ export function ToolGrid({
 }: ToolGridProps) {
   const styles = useThemedStyles();
   const isWide = useIsWideLayout();
-  const {fontScale} = useWindowDimensions();
-  const phoneColumnCount = fontScale < SINGLE_COLUMN_FONT_SCALE ? 2 : 1;
+  const phoneColumnCount = useIsLargeText() ? 1 : 2;
   const columnCount = isWide ? wideColumnCount : phoneColumnCount;
 
   return chunk(tools, columnCount).map(rowTools => (

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {StatusDot} from '../../components/Badge';
 import {ScrollContent} from '../../components/ScrollContent';
 import {Section} from '../../components/Section';
+import {TrialBanner} from '../../components/subscription/TrialBanner';
 import {Text} from '../../components/Text';
 import {useObservable} from '../../helpers/useObservable';
 import {useSettingsButton} from '../../helpers/useSettingsButton';
@@ -26,6 +27,7 @@ export function Toolbox() {
 
   return (
     <ScrollContent isFullWidth>
+      <TrialBanner />
       <CurrentShowCard />
       <Section
         title={formatMessage(messages.showNetwork)}
