@@ -20,9 +20,9 @@ export const messages = defineScopedMessages('networkDevices', {
   nothingMessage:
     'Check that this is the rig’s network, and that the phone’s address is in the same range as the nodes.',
   noMatchesTitle: 'No devices match',
-  noMatchesMessage: 'The filter hides every device.',
+  noMatchesMessage: 'The filters hide every device.',
   filter: 'Filter',
-  clearFilter: 'Clear filter',
+  clearFilter: 'Clear filters',
   filtered: 'Showing {shownCount, number} of {totalCount, number} devices',
   searchLabel: 'Name, address or notes',
   all: 'All',
