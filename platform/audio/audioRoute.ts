@@ -70,6 +70,16 @@ export function onRouteChange(listener: () => void): Unsubscribe {
   return () => subscription.remove();
 }
 
+export function onInputPortChange(listener: () => void): Unsubscribe {
+  const initialRoute = getRoute();
+  return onRouteChange(async () => {
+    const [initial, current] = await Promise.all([initialRoute, getRoute()]);
+    if (current.input !== initial.input) {
+      listener();
+    }
+  });
+}
+
 export function onOutputDisconnected(listener: () => void): Unsubscribe {
   const subscription =
     NativeAudioRoute?.onBecomingNoisy(listener) ??

@@ -1,3 +1,4 @@
+import {Platform} from 'react-native';
 import {
   AudioRecorder,
   BitDepth,
@@ -9,6 +10,7 @@ import {createTemporaryPath} from '../../domain/files/paths';
 import {measureLevel} from '../../domain/scout/waveform';
 import type {FileStore} from '../../services/FileStore';
 import {MEMO_SAMPLE_RATE, type MemoRecorder} from '../../services/media/memos';
+import {onInputPortChange} from '../audio/audioRoute';
 import {openAudioSession} from '../audio/audioSession';
 import {unwrapResult} from '../audio/unwrapResult';
 
@@ -51,7 +53,15 @@ export function createMemoRecorder(fileStore: FileStore): MemoRecorder {
           ),
       );
 
+      // The library's Android recorder would write the new device's samples
+      // with the previous one's sample rate and channel count.
+      const unsubscribe =
+        Platform.OS === 'android'
+          ? onInputPortChange(onInterrupted)
+          : undefined;
+
       async function releaseRecorder() {
+        unsubscribe?.();
         recorder.clearOnAudioReady();
         recorder.clearOnError();
         await session.close();

@@ -1,9 +1,11 @@
+import {Platform} from 'react-native';
 import {AudioBuffer} from '../../test/fakes/libraries/audioApi';
 import {
   audioDevice,
   emitSystemEvent,
   resetAudioDevice,
 } from '../../test/fakes/libraries/audioDevice';
+import {devicesChanged} from '../../test/fakes/libraries/audioRoute';
 import {files, resetFileSystem} from '../../test/fakes/libraries/blobUtil';
 import {fileStore} from '../files/fileStore';
 import {createMemoPlayer} from './memoPlayer';
@@ -11,6 +13,10 @@ import {createMemoRecorder} from './memoRecorder';
 
 jest.mock('react-native-audio-api', () =>
   require('../../test/fakes/libraries/audioApi'),
+);
+jest.mock(
+  '@trimheight/audio-route',
+  () => require('../../test/fakes/libraries/audioRoute').audioRouteModule,
 );
 jest.mock('react-native-blob-util', () =>
   require('../../test/fakes/libraries/blobUtil'),
@@ -61,6 +67,40 @@ describe('memo recorder', () => {
     expect(await fileStore.readText((await recording.stop()).path)).toBe(
       'audio',
     );
+  });
+
+  describe('on Android', () => {
+    async function connectUsbDevice(
+      listName: 'availableInputs' | 'availableOutputs',
+    ) {
+      audioDevice.devicesInfo[listName] = [
+        {id: '1', name: 'USB', category: 'Other (11)'},
+      ];
+      devicesChanged.emit();
+      await new Promise(setImmediate);
+    }
+
+    beforeEach(() => {
+      jest.replaceProperty(Platform, 'OS', 'android');
+    });
+
+    test('is interrupted by a new microphone', async () => {
+      const {recording, onInterrupted} = await startRecording();
+
+      await connectUsbDevice('availableInputs');
+      await recording.stop();
+
+      expect(onInterrupted).toHaveBeenCalledWith();
+    });
+
+    test('is not interrupted by a new output', async () => {
+      const {recording, onInterrupted} = await startRecording();
+
+      await connectUsbDevice('availableOutputs');
+      await recording.stop();
+
+      expect(onInterrupted).not.toHaveBeenCalled();
+    });
   });
 
   test('releases the session when the recorder cannot start', async () => {

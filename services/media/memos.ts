@@ -10,7 +10,7 @@ export interface RecordedAudio {
 export interface RecordingListener {
   /** level is in 0..1. Called about ten times a second. */
   onLevel(level: number, durationMs: number): void;
-  /** A call, another app or a write error ended the input. stop still returns what was recorded. */
+  /** A call, another app, a device change or a write error ended the input. stop still returns what was recorded. */
   onInterrupted(error?: Error): void;
 }
 
