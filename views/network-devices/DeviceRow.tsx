@@ -47,6 +47,11 @@ function describeTraffic({protocols, report}: Device): string {
   });
 }
 
+/** Omits empty parts and lines. */
+function joinLines(...lines: string[][]): string {
+  return compact(lines.map(parts => compact(parts).join(' · '))).join('\n');
+}
+
 function TableCell({text, detail}: {text: string; detail: string | null}) {
   return (
     <View style={styles.cell}>
@@ -93,17 +98,18 @@ export const DeviceRow = memo(({device, isOnline, warning}: DeviceRowProps) => {
         ),
       };
     }
-    const detail = age || traffic;
+    const detail = age ? device.protocols.join(', ') : traffic;
     if (isLargeText) {
       return {
-        subtitle: compact([compact([label, ip]).join(' · '), detail]).join(
-          '\n',
-        ),
+        subtitle: joinLines([label, ip], [detail], [age]),
         subtitleColor: tone,
       };
     }
-    const separator = detail.length > MAX_INLINE_LENGTH ? '\n' : ' · ';
-    return {subtitle: compact([ip, detail]).join(separator), trailing: badge};
+    const subtitle =
+      detail.length > MAX_INLINE_LENGTH
+        ? joinLines([ip], [detail], [age])
+        : joinLines([ip, detail], [age]);
+    return {subtitle, trailing: badge};
   }
 
   return (

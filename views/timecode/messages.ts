@@ -52,7 +52,7 @@ export const messages = defineScopedMessages('timecode', {
   droppedLabel:
     'Drop frame skips frames 00 and 01 of this minute. Start at 02.',
   userBits: 'User bits',
-  userBitsMalformed: 'Use up to 8 digits, 0–9 and A–F',
+  userBitsMalformed: 'Use up to 8 digits and letters from A to F',
   level: 'Output level',
   levelHint: 'Before phone volume',
   offset: 'Latency offset',
