@@ -1,6 +1,7 @@
 import GatewayOutlined from '@ant-design/icons-svg/es/asn/GatewayOutlined';
 import {useState} from 'react';
 import {useIntl} from 'react-intl';
+import {StyleSheet, View} from 'react-native';
 import {ChipRow} from '../../components/Chip';
 import {plotMessages} from '../../components/plot/messages';
 import {PlotGrid} from '../../components/plot/PlotGrid';
@@ -10,6 +11,7 @@ import {NoResultsState} from '../../components/states/NoResultsState';
 import {StateView} from '../../components/states/StateView';
 import type {Plot, PlotKind} from '../../domain/plot/records';
 import {filterByQuery} from '../../domain/text/search';
+import {useIsWideLayout} from '../../helpers/theme';
 import {useAppSelector} from '../../store/hooks';
 import {selectTable} from '../../store/records/selectors';
 import {messages} from './messages';
@@ -25,6 +27,7 @@ interface PlotBrowserProps {
 export function PlotBrowser({plots, kind, onChangeKind}: PlotBrowserProps) {
   const {formatMessage} = useIntl();
   const shows = useAppSelector(state => selectTable(state, 'shows'));
+  const isWide = useIsWideLayout();
   const kindOptions = useKindOptions();
   const [query, setQuery] = useState('');
   const matches = filterByQuery(
@@ -45,20 +48,24 @@ export function PlotBrowser({plots, kind, onChangeKind}: PlotBrowserProps) {
     );
   return (
     <>
-      <SearchBar
-        label={formatMessage(messages.search)}
-        value={query}
-        onChangeText={setQuery}
-      />
-      <ChipRow
-        label={formatMessage(plotMessages.kind)}
-        options={[
-          {value: null, label: formatMessage(messages.all)},
-          ...kindOptions,
-        ]}
-        value={kind}
-        onChange={onChangeKind}
-      />
+      <View style={isWide && styles.wideFilters}>
+        <View style={isWide && styles.wideSearch}>
+          <SearchBar
+            label={formatMessage(messages.search)}
+            value={query}
+            onChangeText={setQuery}
+          />
+        </View>
+        <ChipRow
+          label={formatMessage(plotMessages.kind)}
+          options={[
+            {value: null, label: formatMessage(messages.all)},
+            ...kindOptions,
+          ]}
+          value={kind}
+          onChange={onChangeKind}
+        />
+      </View>
       {matches.length > 0 ? (
         <PlotGrid plots={matches} scrollResetKey={`${kind} ${query}`} />
       ) : (
@@ -67,3 +74,8 @@ export function PlotBrowser({plots, kind, onChangeKind}: PlotBrowserProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  wideFilters: {flexDirection: 'row'},
+  wideSearch: {flex: 1},
+});

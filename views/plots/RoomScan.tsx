@@ -100,6 +100,7 @@ export function RoomCapture() {
       />
       {isDiscarding && (
         <ConfirmSheet
+          isDestructive
           title={formatMessage(messages.discardTitle)}
           message={formatMessage(messages.discardMessage)}
           confirmLabel={formatMessage(messages.discard)}

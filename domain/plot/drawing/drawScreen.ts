@@ -10,6 +10,7 @@ import {toOutputBounds, type Viewport} from '../geometry/viewport';
 import {listFiguresIn} from '../hitTest';
 import {findAttachedRun} from '../plotIndex';
 import type {LabelField} from '../records';
+import {isToScale} from '../scale';
 import type {Figure, Scene} from '../Scene';
 import {getSymbolProperties} from '../symbolProperties';
 import {isPowerSource} from '../symbols/catalog';
@@ -84,6 +85,9 @@ function listLabelDependencies(
 ): unknown[] {
   if (element.type === 'label') {
     return [];
+  }
+  if (element.type === 'cable') {
+    return [plot.labelFields, isToScale(plot), context.lengthUnit];
   }
   return element.type === 'symbol' && !isPowerSource(element.symbolId)
     ? [

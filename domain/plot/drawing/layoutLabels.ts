@@ -1,4 +1,3 @@
-import sortBy from 'lodash-es/sortBy';
 import {
   clampToBounds,
   createCenteredBounds,
@@ -32,7 +31,7 @@ const MAX_SHIFT_COUNTS = {
   screen: {fixed: 0, adjacent: 3, distant: 10},
   paper: {fixed: 0, adjacent: 12, distant: 20},
 };
-const PLACEMENT_ORDER = {fixed: 0, adjacent: 1, distant: 2};
+const PLACEMENT_ORDER = ['fixed', 'adjacent', 'distant'] as const;
 /** In points. Smaller text is left out on screen. */
 const MIN_SCREEN_FONT_SIZE = 7;
 
@@ -149,7 +148,9 @@ function createLeader(
 
 /** Orders labels for placement: those with the least freedom come first. */
 export function sortLabels(labels: readonly Label[]): Label[] {
-  return sortBy(labels, label => PLACEMENT_ORDER[label.placement]);
+  return PLACEMENT_ORDER.flatMap(placement =>
+    labels.filter(label => label.placement === placement),
+  );
 }
 
 function shiftLabel(

@@ -3,7 +3,7 @@ import DeleteOutlined from '@ant-design/icons-svg/es/asn/DeleteOutlined';
 import SnippetsOutlined from '@ant-design/icons-svg/es/asn/SnippetsOutlined';
 import {useState} from 'react';
 import {useIntl} from 'react-intl';
-import {StyleSheet, useWindowDimensions} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {Button} from '../../../components/Button';
 import {ButtonRow} from '../../../components/ButtonRow';
 import {SelectField} from '../../../components/forms/SelectField';
@@ -23,9 +23,6 @@ import {RunFields} from './RunFields';
 import {SelectionActions, type SelectionProps} from './SelectionActions';
 import {getSharedValue} from './sharedSymbolFields';
 import {SymbolFields} from './SymbolFields';
-
-/** Above this text scale, three buttons have no room for icons. */
-const MAX_ICON_FONT_SCALE = 1.2;
 
 function SelectionFields({editor}: EditorProps) {
   const [element] = editor.selection;
@@ -80,8 +77,7 @@ function CommonFields({editor}: EditorProps) {
 export function Inspector({editor, onSelectSeveral}: SelectionProps) {
   const {formatMessage} = useIntl();
   const isWide = useIsWideLayout();
-  const hasIcons =
-    useWindowDimensions().fontScale <= MAX_ICON_FONT_SCALE && !isWide;
+  const hasIcons = !isWide;
   const {canPaste, copySelection, pasteElements} = useClipboard(editor);
   const [isExpanded, setIsExpanded] = useState(false);
   return (

@@ -105,8 +105,7 @@ export function PaletteSheet({
     <Sheet
       isFullHeight
       title={formatMessage(paletteMessages.title)}
-      onClose={onClose}
-      footer={!isSearching && <CustomSymbolButtons onCreate={pickTemplate} />}>
+      onClose={onClose}>
       <SearchBar
         label={formatMessage(paletteMessages.search)}
         value={query}
@@ -125,28 +124,28 @@ export function PaletteSheet({
           onChange={setCategory}
         />
       )}
-      {items.length === 0 ? (
-        emptyState
-      ) : (
-        <List
-          data={items}
-          numColumns={columnCount}
-          scrollResetKey={`${category} ${query}`}
-          keyExtractor={item => item.id}
-          renderItem={({item}) => (
-            <PaletteTile
-              item={item}
-              onPress={() => pickTemplate(item.template)}
-            />
-          )}
-          ItemSeparatorComponent={null}
-          contentContainerStyle={styles.grid}
-        />
-      )}
+      <List
+        ListEmptyComponent={emptyState}
+        ListFooterComponent={<CustomSymbolButtons onCreate={pickTemplate} />}
+        ListFooterComponentStyle={styles.footer}
+        data={items}
+        numColumns={columnCount}
+        scrollResetKey={`${category} ${query}`}
+        keyExtractor={item => item.id}
+        renderItem={({item}) => (
+          <PaletteTile
+            item={item}
+            onPress={() => pickTemplate(item.template)}
+          />
+        )}
+        ItemSeparatorComponent={null}
+        contentContainerStyle={styles.grid}
+      />
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
+  footer: {paddingHorizontal: spacing.xs, paddingVertical: spacing.sm},
   grid: {paddingHorizontal: spacing.md},
 });
