@@ -103,6 +103,15 @@ describe('the library', () => {
     expect(queryText(/In Tour \/ Venues/)).toBeOnTheScreen();
   });
 
+  test('clears the filters from the filter sheet', async () => {
+    await launchFiles();
+    await pressAll('Favourites', 'Sort and filter', 'Links');
+
+    await pressAll('Clear filters', 'Done');
+
+    expect(queryText('Rider.pdf')).toBeOnTheScreen();
+  });
+
   test('renames and categorizes a file', async () => {
     const {findItem} = await launchFiles();
     await pressAll('Actions for Rider.pdf', 'Rename or categorise');

@@ -1,6 +1,7 @@
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
+import {ButtonRow} from '../../components/ButtonRow';
 import {Chip} from '../../components/Chip';
 import {Section} from '../../components/Section';
 import {SegmentedControl} from '../../components/SegmentedControl';
@@ -17,10 +18,16 @@ const SORT_ORDERS = ['name', 'newest', 'largest'] as const;
 interface FilterSheetProps {
   kind: FileKind | null;
   onKindChange: (kind: FileKind | null) => void;
+  onClear: () => void;
   onClose: () => void;
 }
 
-export function FilterSheet({kind, onKindChange, onClose}: FilterSheetProps) {
+export function FilterSheet({
+  kind,
+  onKindChange,
+  onClear,
+  onClose,
+}: FilterSheetProps) {
   const {formatMessage} = useIntl();
   const dispatch = useAppDispatch();
   const sortOrder = useAppSelector(state => state.files.sortOrder);
@@ -29,11 +36,17 @@ export function FilterSheet({kind, onKindChange, onClose}: FilterSheetProps) {
       title={formatMessage(messages.filter)}
       onClose={onClose}
       footer={
-        <Button
-          variant="primary"
-          label={formatMessage(commonMessages.done)}
-          onPress={onClose}
-        />
+        <ButtonRow>
+          <Button
+            label={formatMessage(messages.clearFilters)}
+            onPress={onClear}
+          />
+          <Button
+            variant="primary"
+            label={formatMessage(commonMessages.done)}
+            onPress={onClose}
+          />
+        </ButtonRow>
       }>
       <Section title={formatMessage(messages.sortBy)}>
         <SegmentedControl

@@ -153,6 +153,7 @@ export function FolderBrowser({
         <FilterSheet
           kind={filter.kind}
           onKindChange={kind => setFilter({...filter, kind})}
+          onClear={clearFilter}
           onClose={() => setIsFilterOpen(false)}
         />
       )}

@@ -5,7 +5,7 @@ import {useState} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {BottomBar} from '../../components/BottomBar';
-import {Button, type ButtonProps} from '../../components/Button';
+import {Button} from '../../components/Button';
 import {List} from '../../components/List';
 import {usePictureColumnCount} from '../../components/PictureTile';
 import {useValueWhileVisible} from '../../components/plot/useValueWhileVisible';
@@ -60,13 +60,6 @@ export function Scouts() {
     openScreen('ScoutEditor', {scoutId: scout.id});
   }
 
-  const newScoutButton: ButtonProps = {
-    label: formatMessage(messages.newScout),
-    icon: PlusOutlined,
-    variant: 'primary',
-    onPress: guardAction(() => setIsCreating(true)),
-  };
-
   return (
     <>
       {hasScouts ? (
@@ -93,18 +86,22 @@ export function Scouts() {
               )}
             />
           )}
-          <BottomBar>
-            <Button {...newScoutButton} />
-          </BottomBar>
         </>
       ) : (
         <StateView
           icon={CompassOutlined}
           title={formatMessage(messages.emptyTitle)}
           message={formatMessage(messages.emptyMessage)}
-          actions={[newScoutButton]}
         />
       )}
+      <BottomBar>
+        <Button
+          variant="primary"
+          icon={PlusOutlined}
+          label={formatMessage(messages.newScout)}
+          onPress={guardAction(() => setIsCreating(true))}
+        />
+      </BottomBar>
       {isCreating && (
         <ScoutDetailsSheet
           onSubmit={addScout}

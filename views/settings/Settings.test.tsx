@@ -1,4 +1,5 @@
 import {act, waitFor} from '@testing-library/react-native';
+import {millisecondsInDay} from 'date-fns/constants';
 import {createFileItem} from '../../domain/files/records';
 import {createShow} from '../../domain/patch/records';
 import {PRODUCT_IDS} from '../../domain/subscription/products';
@@ -100,6 +101,17 @@ describe('sync', () => {
       'Studio',
     );
   });
+});
+
+test('shows the trial notice on a return to the app with 3 days left', async () => {
+  const {services} = await launchApp();
+  expect(getVisibleScreen().queryByText(/^Free trial/)).toBeNull();
+  await act(async () => services.lifecycle.isForeground.setValue(false));
+
+  jest.setSystemTime(Date.now() + 11 * millisecondsInDay);
+  await act(async () => services.lifecycle.isForeground.setValue(true));
+
+  await expectText('Free trial, 3 days left');
 });
 
 describe('the paywall', () => {

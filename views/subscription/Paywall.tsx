@@ -9,6 +9,7 @@ import {Text} from '../../components/Text';
 import {getYearlySavingPercent} from '../../domain/subscription/products';
 import {commonMessages} from '../../helpers/messages';
 import {useIsScreenVisible, useNavigation} from '../../helpers/navigation';
+import {useIsLargeText} from '../../helpers/theme';
 import {READABLE_WIDTH, spacing} from '../../helpers/tokens';
 import {useEntitlementSummary} from '../../helpers/useEntitlementSummary';
 import {useLoadedValue} from '../../helpers/useLoadedValue';
@@ -32,6 +33,8 @@ export function Paywall() {
   const {closeScreen} = useNavigation();
   const isVisible = useIsScreenVisible();
   const {height} = useWindowDimensions();
+  // Large text puts the benefits last, so that the plans stay in view.
+  const isLargeText = useIsLargeText();
   const {status, label} = useEntitlementSummary();
   const {runningKind, notice, startPurchase, startRestore} = useStoreRequests();
   const {
@@ -69,7 +72,7 @@ export function Paywall() {
             {status === 'expired' ? formatMessage(messages.expiredLead) : label}
           </Text>
         </View>
-        <Benefits />
+        {!isLargeText && <Benefits />}
         {state.kind === 'running' && (
           <LoadingState message={formatMessage(messages.loadingPrices)} />
         )}
@@ -94,6 +97,7 @@ export function Paywall() {
           isRestoring={runningKind === 'restore'}
           onRestore={startRestore}
         />
+        {isLargeText && <Benefits />}
       </ScrollContent>
       {notice && (
         <View style={styles.notice}>

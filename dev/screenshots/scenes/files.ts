@@ -99,6 +99,7 @@ export const scenes: Scene[] = [
     {cloud: 'conflicting'},
   ),
   createScene('subscription-trial', ['Settings', /^Subscription/]),
+  createScene('subscription-trial-ending', [], {entitlement: 'trialEnding'}),
   createScene('subscription-active', ['Settings', /^Subscription/], {
     entitlement: 'active',
   }),

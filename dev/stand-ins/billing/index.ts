@@ -1,3 +1,4 @@
+import {millisecondsInDay} from 'date-fns/constants';
 import type {BillingServices} from '../../../services/billing';
 import type {CoreServices} from '../../../services/CoreServices';
 import {createFakeBilling} from '../../FakeBilling';
@@ -6,7 +7,7 @@ import {defineControl} from '../../preview/controls';
 const entitlementControl = defineControl({
   name: 'entitlement',
   label: 'Subscription',
-  values: ['trial', 'active', 'expired'],
+  values: ['trial', 'trialEnding', 'active', 'expired'],
 });
 const appStoreControl = defineControl({
   name: 'appStore',
@@ -34,9 +35,22 @@ export function createBillingStandIns({clock}: CoreServices): BillingServices {
     }
   }
 
+  function applyEntitlement() {
+    const status = entitlementControl.getValue();
+    if (status === 'trialEnding') {
+      billing.setEntitlement({
+        status: 'trial',
+        trialEndsAt: clock.getTimeMs() + millisecondsInDay,
+        renewsAt: null,
+      });
+    } else {
+      billing.setStatus(status);
+    }
+  }
+
   applyStoreBehavior();
   appStoreControl.subscribe(applyStoreBehavior);
-  billing.setStatus(entitlementControl.getValue());
-  entitlementControl.subscribe(billing.setStatus);
+  applyEntitlement();
+  entitlementControl.subscribe(applyEntitlement);
   return {billing};
 }
