@@ -49,7 +49,9 @@ test('shows the cause of a failed write', async () => {
   await press('CSV');
   await press('Share');
 
-  expect(getVisibleScreen().getByText(/out of storage/)).toBeOnTheScreen();
+  expect(
+    await getVisibleScreen().findByText(/out of storage/),
+  ).toBeOnTheScreen();
 });
 
 test('explains a PDF that the preview cannot open', async () => {

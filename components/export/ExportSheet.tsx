@@ -86,6 +86,7 @@ export function ExportSheet({
         <RowGroup>
           <Row
             icon={isPdf ? FilePdfOutlined : FileOutlined}
+            hasFullTitle
             title={sanitizeFileName(format.fileName)}
             subtitle={format.description}
             accessory={

@@ -31,10 +31,7 @@ export function PdfJsView<Result>({
   const {formatMessage} = useIntl();
   const {fileStore, webView} = useServices();
   const {background} = useColors();
-  const html = useMemo(
-    () => createPdfJsPage({css, script}, background),
-    [background, css, script],
-  );
+  const html = useMemo(() => createPdfJsPage({css, script}), [css, script]);
   const [status, setStatus] = useState<'loading' | 'rendered' | PdfFailure>(
     'loading',
   );

@@ -1,3 +1,4 @@
+import {darkColors} from '../../helpers/tokens';
 import pdfJs from './pdfJs.generated.json';
 
 export interface PdfFailure {
@@ -25,6 +26,9 @@ export interface PageContent {
    */
   script: string;
 }
+
+/** The same in both themes, since a new page would lose the scroll position. */
+const BACKGROUND_COLOR = darkColors.surfaceRaised;
 
 // A classic script, so that it also reports a web view too old to parse pdf.js.
 const BRIDGE_SCRIPT = `
@@ -83,15 +87,12 @@ function loadDocument(onDocument) {
  * Returns a page that opens one PDF with pdf.js and can reach no network. The
  * two pdf.js modules register themselves as globals, and then need no worker URL.
  */
-export function createPdfJsPage(
-  {css, script}: PageContent,
-  backgroundColor: string,
-): string {
+export function createPdfJsPage({css, script}: PageContent): string {
   return `<!doctype html><html><head>
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1, minimum-scale=1, maximum-scale=8">
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; script-src 'unsafe-inline'; style-src 'unsafe-inline'; font-src data:; img-src data: blob:">
-<style>body {margin: 0; background: ${backgroundColor}} ${css}</style>
+<style>body {margin: 0; background: ${BACKGROUND_COLOR}} ${css}</style>
 </head><body>
 <script>${BRIDGE_SCRIPT}</script>
 <script type="module">${pdfJs.worker}</script>

@@ -44,12 +44,6 @@ function parseFont(bytes: Uint8Array) {
 const loadFontBytes = memoize((weight: FontWeight) =>
   decodeBase64(fontFiles[weight]),
 );
-const loadParsedFont = memoize((weight: FontWeight) => {
-  const font = parseFont(loadFontBytes(weight));
-  // The first layout decodes the font's tables, which takes a step of its own.
-  font.layout('A');
-  return font;
-});
 
 /** The first call loads the library and the fonts, and lets task yield between them. */
 export async function createPdf(
@@ -66,7 +60,10 @@ export async function createPdf(
     await task.yieldIfDue();
     const bytes = loadFontBytes(weight);
     await task.yieldIfDue();
-    const parsedFont = loadParsedFont(weight);
+    // Each document parses its own: subsetting caches glyphs without their code points.
+    const parsedFont = parseFont(bytes);
+    // The first layout decodes the font's tables, which takes a step of its own.
+    parsedFont.layout('A');
     await task.yieldIfDue();
     document.registerFontkit({create: () => parsedFont});
     return createTypeface(await document.embedFont(bytes, {subset: true}), {

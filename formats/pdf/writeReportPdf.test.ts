@@ -6,7 +6,7 @@ import {
 import {CanceledError, createTask} from '../../domain/tasks/Task';
 import {buildPatch, TEST_SHOW, type EntrySpec} from '../../test/patchBuilders';
 import {readPdfPages} from '../../test/readPdfPages';
-import {createPdf} from './Pdf';
+import {createPdf, savePdf} from './Pdf';
 import {fitColumnWidths} from './tableLayout';
 import {measureText, truncateText, wrapText} from './text';
 import {writeReportPdf} from './writeReportPdf';
@@ -121,4 +121,14 @@ describe('text in a box five digits wide', () => {
   test('truncates with an ellipsis', async () => {
     expect(truncateText('12345678', ...(await createBox()))).toBe('123…');
   });
+});
+
+test('a full stop stays searchable after an earlier PDF used it only inside a colon', async () => {
+  const earlierPdf = await createPdf('');
+  earlierPdf.regular.encodeText(':');
+  await savePdf(earlierPdf);
+
+  const {bytes} = await writePdf([['1/1', {label: 'No. 5'}]]);
+
+  expect(readPdfPages(bytes)[0].text).toContain('No. 5');
 });

@@ -55,18 +55,13 @@ export function AddressCard({fixture}: {fixture: PatchFixture}) {
         <BreakReadout key={start.dmxBreak} fixture={fixture} start={start} />
       ))}
       {entry.addresses.length === 0 && (
-        <View accessible>
-          <Text
-            variant="readout"
-            color="textMuted"
-            allowFontScaling={false}
-            style={styles.centered}>
-            {formatMessage(patchMessages.unpatched)}
-          </Text>
-          <Text color="textMuted" style={styles.centered}>
-            {formatMessage(messages.unpatchedHint)}
-          </Text>
-        </View>
+        <Text
+          variant="readout"
+          color="textMuted"
+          allowFontScaling={false}
+          style={styles.centered}>
+          {formatMessage(patchMessages.unpatched)}
+        </Text>
       )}
     </Card>
   );

@@ -11,6 +11,7 @@ import {getFixtureTitle} from '../../domain/patch/PatchFixture';
 import {sortFixtures} from '../../domain/patch/sortFixtures';
 import {commonMessages} from '../../helpers/messages';
 import {useNavigation} from '../../helpers/navigation';
+import {useIsWideLayout} from '../../helpers/theme';
 import {useKeepAwake} from '../../helpers/useKeepAwake';
 import {useTopBar} from '../../helpers/useTopBar';
 import type {ScreenProps} from '../../services/screens';
@@ -31,6 +32,7 @@ export function FixtureCard({
   const {formatMessage} = useIntl();
   const {openScreen, closeScreen} = useNavigation();
   const {haptics} = useServices();
+  const isWide = useIsWideLayout();
   const patch = useAppSelector(state =>
     selectPatch(
       state,
@@ -95,14 +97,17 @@ export function FixtureCard({
           second={
             <>
               <FixtureCheck key={entryId} fixture={fixture} />
-              {uniqBy(fixture.entry.addresses, 'universe').map(({universe}) => (
-                <UniverseMap
-                  key={universe}
-                  patch={patch}
-                  universe={universe}
-                  highlightedIds={new Set([entryId])}
-                />
-              ))}
+              {isWide &&
+                uniqBy(fixture.entry.addresses, 'universe').map(
+                  ({universe}) => (
+                    <UniverseMap
+                      key={universe}
+                      patch={patch}
+                      universe={universe}
+                      highlightedIds={new Set([entryId])}
+                    />
+                  ),
+                )}
               <FixtureDetails fixture={fixture} />
             </>
           }

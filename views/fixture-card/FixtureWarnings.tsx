@@ -2,7 +2,9 @@ import {useIntl} from 'react-intl';
 import {Banner} from '../../components/Banner';
 import {describeWarnings} from '../../components/patch/patchText';
 import {usePatchEdits} from '../../components/patch/usePatchEdits';
+import {assignAddresses} from '../../domain/patch/addressing';
 import {suggestAddresses} from '../../domain/patch/draftPatch';
+import {findNextFreeAddress} from '../../domain/patch/freeAddresses';
 import type {Patch} from '../../domain/patch/Patch';
 import {
   formatAddresses,
@@ -19,11 +21,12 @@ interface FixtureWarningsProps {
 }
 
 export function FixtureWarnings({
-  fixture: {entry, typeIssue},
+  fixture,
   patch,
   onEdit,
 }: FixtureWarningsProps) {
   const {formatMessage} = useIntl();
+  const {entry, typeIssue, footprint} = fixture;
   const {changeEntries} = usePatchEdits();
   const fixtureTypes = useAppSelector(state =>
     selectTable(state, 'fixtureTypes'),
@@ -43,8 +46,34 @@ export function FixtureWarnings({
     };
   }
 
+  function createPatchAction() {
+    const start =
+      footprint && findNextFreeAddress(patch.fixtures, 1, footprint);
+    if (!start) {
+      return {label: formatMessage(messages.setAddress), onPress: onEdit};
+    }
+    const [patchedEntry] = assignAddresses([fixture], {
+      start,
+      step: null,
+      wrapsUniverse: true,
+    });
+    return {
+      label: formatMessage(messages.patchAt, {
+        address: formatAddresses(patchedEntry),
+      }),
+      onPress: () => changeEntries([patchedEntry]),
+    };
+  }
+
   return (
     <>
+      {entry.addresses.length === 0 && footprint !== 0 && (
+        <Banner
+          tone="data"
+          message={formatMessage(messages.noAddress)}
+          action={createPatchAction()}
+        />
+      )}
       {patch.warningsByEntryId.has(entry.id) && (
         <Banner
           tone="warning"

@@ -11,7 +11,9 @@ export const messages = defineScopedMessages('fixtureCard', {
   slots: '{count, plural, one {Slot} other {Slots}} {slots}',
   absolute: 'Absolute {absolute}',
   onSwitches: 'Switches on: {numbers}',
-  unpatchedHint: 'Edit the fixture to give it an address.',
+  noAddress: 'It has no address yet.',
+  patchAt: 'Patch at {address}',
+  setAddress: 'Set address',
   moveTo: 'Move to {address}',
   missingType:
     'The imported file didn’t include this fixture type, so its footprint is unknown.',

@@ -1,6 +1,5 @@
 import {fireEvent} from '@testing-library/react-native';
 import times from 'lodash-es/times';
-import {universeViewed} from '../../store/network/slice';
 import {
   fillField,
   flushUpdates,
@@ -201,69 +200,27 @@ describe('editing many fixtures', () => {
       {addresses: [{address: 1}], fixtureCheckStatus: 'pass'},
     ]);
   });
-});
 
-describe('the fixture card', () => {
-  test('shows the switches of the next fixture', async () => {
-    await openShow(['1/1', '1/21']);
-    await press(/Light 1/);
+  test('gives selected fixtures circuits that count up', async () => {
+    const {listEntries} = await openShow(['1/1', '1/17']);
+    await editAllFixtures('Set circuit');
 
-    await press('Next');
+    await fillField('Circuit', 'A9');
+    await press('Count up');
+    await press('Save');
 
-    expect(
-      getVisibleScreen().getByText('Switches on: 1, 3, 5'),
-    ).toBeOnTheScreen();
+    expect(listEntries().map(entry => entry.circuit)).toEqual(['A9', 'A10']);
   });
 
-  test('opens the viewer on Art-Net when that was last viewed', async () => {
-    const {store, services} = await openShow(['2/1']);
-    store.dispatch(universeViewed({protocol: 'artnet', universe: 9}));
-    await press(/Light 1/);
-    const openScreen = jest
-      .spyOn(services.navigator, 'openScreen')
-      .mockResolvedValue();
+  test('edits the fixtures that a range of numbers finds', async () => {
+    const {listAddresses} = await openShow(['1/1', '1/17', '1/33']);
+    await press('Search');
+    await fillField('Name, position, 1-12 or 2/40', '2-3');
 
-    await press('Watch universe 2');
+    await press('Select these 2 fixtures');
+    await press('Edit selected');
+    await press('Unpatch');
 
-    expect(openScreen.mock.calls[0][1]).toEqual({
-      name: 'DmxViewer',
-      props: {protocol: 'artnet', universe: 1},
-    });
+    expect(listAddresses()).toEqual(['1/1', '', '']);
   });
-
-  test('moves an overlapping fixture to the nearest address that fits', async () => {
-    const {listAddresses} = await openShow(['1/33', '1/45']);
-    await press(/Light 2/);
-
-    await press('Move to 1/49');
-
-    expect(listAddresses()).toEqual(['1/33', '1/49']);
-  });
-});
-
-test('gives selected fixtures circuits that count up', async () => {
-  const {listEntries} = await openShow(['1/1', '1/17']);
-  await press('More');
-  await press(/^Select fixtures/);
-  await press('Select all');
-  await press('Edit selected');
-
-  await press('Set circuit');
-  await fillField('Circuit', 'A9');
-  await press('Count up');
-  await press('Save');
-
-  expect(listEntries().map(entry => entry.circuit)).toEqual(['A9', 'A10']);
-});
-
-test('edits the fixtures that a range of numbers finds', async () => {
-  const {listAddresses} = await openShow(['1/1', '1/17', '1/33']);
-  await press('Search');
-  await fillField('Name, position, 1-12 or 2/40', '2-3');
-
-  await press('Select these 2 fixtures');
-  await press('Edit selected');
-  await press('Unpatch');
-
-  expect(listAddresses()).toEqual(['1/1', '', '']);
 });

@@ -65,7 +65,11 @@ export const scenes: Scene[] = [
   ]),
   createScene('patch-edit', [OPEN_SHOW, /^104/, 'Edit']),
   createScene('patch-card', [OPEN_SHOW, /^104/]),
-  createScene('patch-card-unknown-type', [
+  createScene('patch-card-missing-type', [
+    ...OPEN_FAULTY_SHOW,
+    /Fixture type missing/,
+  ]),
+  createScene('patch-card-unpatched', [
     ...OPEN_FAULTY_SHOW,
     /^Unpatched ·/,
     /Unpatched$/,
