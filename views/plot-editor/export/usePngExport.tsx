@@ -1,11 +1,4 @@
-import {
-  startTransition,
-  useEffect,
-  useMemo,
-  useRef,
-  useState,
-  type Ref,
-} from 'react';
+import {useEffect, useMemo, useRef, useState, type Ref} from 'react';
 import {PixelRatio, StyleSheet, View} from 'react-native';
 import type Svg from 'react-native-svg';
 import {DrawListSvg} from '../../../components/plot/DrawListSvg';
@@ -55,11 +48,8 @@ export function usePngExport() {
     const imageUri =
       drawList.image &&
       `data:image/jpeg;base64,${encodeBase64(await fileStore.readFile(drawList.image.filePath))}`;
-    // A transition renders the thousands of labels of a large plot in slices.
     await new Promise<void>(onReady =>
-      startTransition(() =>
-        setRequest({drawList, pageSize, imageUri, onReady}),
-      ),
+      setRequest({drawList, pageSize, imageUri, onReady}),
     );
     if (!svgRef.current) {
       throw new CanceledError();
