@@ -36,6 +36,8 @@ const ENTER_DISTANCE = 32;
 const SHEET_RADIUS = 20;
 /** Below this height, as in landscape with the keyboard open, the header and footer scroll with the body. */
 const COMPACT_HEIGHT = 240;
+/** Below this height, as on a phone in landscape, a full-height sheet has no margin. */
+const COMPACT_LIST_HEIGHT = 400;
 
 interface SheetProps extends PropsWithChildren {
   title: string;
@@ -88,6 +90,7 @@ function SheetPanel({
   const styles = useThemedStyles();
   const isWide = useIsWideLayout();
   const [isCompact, setIsCompact] = useState(false);
+  const compactHeight = isFullHeight ? COMPACT_LIST_HEIGHT : COMPACT_HEIGHT;
   const hasFixedBars = isFullHeight || !isCompact;
   useHardwareBack(onClose);
 
@@ -122,7 +125,7 @@ function SheetPanel({
   return (
     <View
       onLayout={({nativeEvent}) =>
-        setIsCompact(nativeEvent.layout.height < COMPACT_HEIGHT)
+        setIsCompact(nativeEvent.layout.height < compactHeight)
       }
       style={[
         styles.overlay,
