@@ -7,6 +7,10 @@ import {spacing} from '../../helpers/tokens';
 import {useIsLandscapePhone} from '../../helpers/useIsLandscapePhone';
 import {MinHeightArea} from './MinHeightArea';
 
+const MIN_PANE_HEIGHT = 340;
+/** The swatches then share a row with the attribute groups. */
+const MIN_LANDSCAPE_PANE_HEIGHT = 290;
+
 /** Keeps the output switch and Blackout in view: around children, or beside them on a phone in landscape. */
 export function ConsoleLayout({
   live,
@@ -21,7 +25,10 @@ export function ConsoleLayout({
         </View>
         {hasSideColumn && <OutputButtons live={live} />}
       </View>
-      <MinHeightArea>{children}</MinHeightArea>
+      <MinHeightArea
+        minHeight={hasSideColumn ? MIN_LANDSCAPE_PANE_HEIGHT : MIN_PANE_HEIGHT}>
+        {children}
+      </MinHeightArea>
       {!hasSideColumn && <OutputButtons live={live} />}
     </View>
   );

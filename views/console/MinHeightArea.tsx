@@ -2,17 +2,18 @@ import type {PropsWithChildren} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useLayoutSize} from '../../helpers/useLayoutSize';
 
-const MIN_HEIGHT = 320;
-
-/** Gives children the free height. Below MIN_HEIGHT it scrolls rather than crush the faders. */
-export function MinHeightArea({children}: PropsWithChildren) {
+/** Gives children the free height. Below minHeight it scrolls rather than crush the faders. */
+export function MinHeightArea({
+  minHeight,
+  children,
+}: PropsWithChildren<{minHeight: number}>) {
   const {height, onLayout} = useLayoutSize();
   return (
     <ScrollView
       onLayout={onLayout}
-      scrollEnabled={height < MIN_HEIGHT}
+      scrollEnabled={height < minHeight}
       style={styles.area}>
-      <View style={{height: Math.max(height, MIN_HEIGHT)}}>{children}</View>
+      <View style={{height: Math.max(height, minHeight)}}>{children}</View>
     </ScrollView>
   );
 }
