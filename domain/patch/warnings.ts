@@ -1,4 +1,4 @@
-import {SLOT_COUNT, splitAbsoluteAddress} from './address';
+import {SLOT_COUNT} from './address';
 import type {SlotSpan} from './slotSpans';
 import {sortIndexesByKey} from './sortByInteger';
 
@@ -31,23 +31,27 @@ interface SpanColumns {
   entryIds: string[];
   starts: number[];
   ends: number[];
+  /** SLOT_COUNT, read once, since Metro turns each use of an import into a require call. */
+  slotCount: number;
 }
 
 /** The span at index starts inside the one at earlierIndex. */
 function createOverlap(
-  {entryIds, starts, ends}: SpanColumns,
+  {entryIds, starts, ends, slotCount}: SpanColumns,
   index: number,
   earlierIndex: number,
 ): OverlapWarning {
-  const {universe, address} = splitAbsoluteAddress(starts[index]);
+  const start = starts[index];
+  const end =
+    ends[index] < ends[earlierIndex] ? ends[index] : ends[earlierIndex];
+  const universeOffset = start - 1 - ((start - 1) % slotCount);
   return {
     kind: 'overlap',
     entryId: entryIds[index],
     otherEntryId: entryIds[earlierIndex],
-    universe,
-    firstSlot: address,
-    lastSlot:
-      address + Math.min(ends[index], ends[earlierIndex]) - starts[index],
+    universe: universeOffset / slotCount + 1,
+    firstSlot: start - universeOffset,
+    lastSlot: end - universeOffset,
   };
 }
 
@@ -86,7 +90,6 @@ export function createWarningFinder() {
   const entryIds: string[] = [];
   const starts: number[] = [];
   const ends: number[] = [];
-  // Metro turns each use of an import into a require call.
   const slotCount = SLOT_COUNT;
 
   function addSpan({entryId, universe, firstSlot, lastSlot}: SlotSpan): void {
@@ -104,7 +107,7 @@ export function createWarningFinder() {
 
   /** Returns one warning for each overflow, and then one for each overlapping pair that is compared. */
   function findWarnings(): PatchWarning[] {
-    return overflows.concat(findOverlaps({entryIds, starts, ends}));
+    return overflows.concat(findOverlaps({entryIds, starts, ends, slotCount}));
   }
 
   return {addSpan, findWarnings};
