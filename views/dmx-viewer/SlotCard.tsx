@@ -6,7 +6,7 @@ import {Sparkline} from '../../components/charts/Sparkline';
 import {Sheet} from '../../components/sheets/Sheet';
 import {Touchable} from '../../components/Touchable';
 import {NOT_DRIVEN} from '../../domain/network/merge';
-import {createThemedStyles} from '../../helpers/theme';
+import {createThemedStyles, useIsLargeText} from '../../helpers/theme';
 import {CORNER_RADIUS, spacing} from '../../helpers/tokens';
 import {MAX_LEVEL} from './levelText';
 import {messages} from './messages';
@@ -32,6 +32,7 @@ function SlotSparkline({viewer, slotIndex}: SlotProps) {
 export function SlotCard(props: SlotProps) {
   const {formatMessage} = useIntl();
   const styles = useThemedStyles();
+  const isLargeText = useIsLargeText();
   const [isDetailOpen, setIsDetailOpen] = useState(false);
   return (
     <>
@@ -39,7 +40,7 @@ export function SlotCard(props: SlotProps) {
         <View style={styles.summary}>
           <SlotSummary {...props} />
         </View>
-        <SlotSparkline {...props} />
+        {!isLargeText && <SlotSparkline {...props} />}
       </Touchable>
       {isDetailOpen && (
         <Sheet

@@ -27,6 +27,9 @@ const PROTOCOL_OPTIONS = (['sacn', 'artnet'] as const).map(value => ({
   label: PROTOCOL_NAMES[value],
 }));
 
+/** Keeps the selector on one line of a 360 pt screen. */
+const MAX_TITLE_FONT_SCALE = 1.2;
+
 interface UniverseSelectorProps {
   target: NetworkUniverse;
   onChange: (target: NetworkUniverse) => void;
@@ -79,14 +82,14 @@ export function UniverseSelector({
           <Text
             variant="rowTitle"
             numberOfLines={1}
-            maxFontSizeMultiplier={1.3}>
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
             {formatMessage(messages[`${protocol}Title`], {universe})}
           </Text>
           {protocol === 'artnet' && (
             <Text
               color="textMuted"
               numberOfLines={1}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={1}
               style={styles.detail}>
               {formatPortAddress(universe)}
               {showUniverse > 0 &&
