@@ -1,13 +1,9 @@
 import {useContext, useEffect, useEffectEvent} from 'react';
-import {
-  BACK_BUTTON_ID,
-  type TopBar,
-  type TopBarButton,
-} from '../services/Navigator';
+import {BACK_BUTTON_ID, type TopBar, type BarItem} from '../services/Navigator';
 import {useServices} from '../services/useServices';
 import {ScreenIdContext} from './navigation';
 
-export interface TopBarAction extends Omit<TopBarButton, 'id'> {
+export interface TopBarAction extends Omit<BarItem, 'id'> {
   onPress: () => void;
 }
 

@@ -4,7 +4,7 @@ import type {ScreenName, ScreenProps} from './screens';
 
 export const BACK_BUTTON_ID = 'back';
 
-export interface TopBarButton {
+export interface BarItem {
   id: string;
   /** Shown when there is no icon, and always read by screen readers. */
   label: string;
@@ -15,9 +15,9 @@ export interface TopBarButton {
 export interface TopBar {
   title: string;
   subtitle?: string;
-  leftButton?: TopBarButton;
+  leftButton?: BarItem;
   /** From left to right. */
-  rightButtons: TopBarButton[];
+  rightButtons: BarItem[];
   /** Turns the back swipe off, and reports Back as BACK_BUTTON_ID. */
   isBackIntercepted: boolean;
   isHidden?: boolean;

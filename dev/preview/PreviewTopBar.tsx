@@ -5,10 +5,10 @@ import {Touchable} from '../../components/Touchable';
 import {darkColors, MIN_TOUCH_SIZE, spacing} from '../../helpers/tokens';
 import {useObservable} from '../../helpers/useObservable';
 import {BAR_ICONS} from '../../services/barIcons';
-import {BACK_BUTTON_ID, type TopBarButton} from '../../services/Navigator';
+import {BACK_BUTTON_ID, type BarItem} from '../../services/Navigator';
 import type {PreviewNavigator} from './createPreviewNavigator';
 
-const BACK_BUTTON: TopBarButton = {
+const BACK_BUTTON: BarItem = {
   id: BACK_BUTTON_ID,
   icon: 'back',
   label: 'Back',
@@ -38,7 +38,7 @@ export function PreviewTopBar({
     }
   }
 
-  function renderButton({id, label, icon, isDisabled}: TopBarButton) {
+  function renderButton({id, label, icon, isDisabled}: BarItem) {
     return (
       <Touchable
         key={id}

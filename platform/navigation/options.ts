@@ -8,7 +8,7 @@ import {
   BACK_BUTTON_ID,
   type NavigationColors,
   type TopBar,
-  type TopBarButton,
+  type BarItem,
 } from '../../services/Navigator';
 import {BAR_IMAGES} from './barImages';
 
@@ -65,7 +65,7 @@ export function createDefaultOptions(colors: NavigationColors): Options {
   };
 }
 
-function createButtonOptions(button: TopBarButton): OptionsTopBarButton {
+function createButtonOptions(button: BarItem): OptionsTopBarButton {
   return {
     id: button.id,
     text: button.label,

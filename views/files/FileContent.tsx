@@ -1,7 +1,7 @@
 import {useCallback, useState} from 'react';
 import {useIntl} from 'react-intl';
 import type {ButtonProps} from '../../components/Button';
-import {ZoomableImage} from '../../components/media/ZoomableImage';
+import {PanZoomImage} from '../../components/media/PanZoomImage';
 import {PdfView} from '../../components/pdf/PdfView';
 import {ErrorState} from '../../components/states/ErrorState';
 import {LoadingState} from '../../components/states/LoadingState';
@@ -45,7 +45,7 @@ function ImageContent({item, path}: FileContentProps) {
       message={formatMessage(messages.imageFailedMessage)}
     />
   ) : (
-    <ZoomableImage
+    <PanZoomImage
       uri={fileStore.getUri(path)}
       label={item.name}
       onError={() => setHasFailed(true)}

@@ -11,8 +11,8 @@ import {useLoadedValue} from '../../helpers/useLoadedValue';
 import {measureStorage} from '../../store/files/measureStorage';
 import {selectDeletions} from '../../store/files/recentlyDeleted';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {DiskUsageBar} from './DiskUsageBar';
 import {messages} from './messages';
-import {StorageChart} from './StorageChart';
 
 export function StorageSection() {
   const {formatMessage, formatNumber} = useIntl();
@@ -42,7 +42,7 @@ export function StorageSection() {
             onPress={reload}
           />
         ) : (
-          <StorageChart usage={usage} />
+          <DiskUsageBar usage={usage} />
         )}
         <Row
           hasChevron

@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {ZoomableImage} from '../../../components/media/ZoomableImage';
+import {PanZoomImage} from '../../../components/media/PanZoomImage';
 import {createPictureSurface} from '../../../domain/scout/markup/surface';
 import type {MediaBlock} from '../../../domain/scout/records';
 import {useLayoutSize} from '../../../helpers/useLayoutSize';
@@ -27,7 +27,7 @@ export function MarkedPhoto({
   const surface = useMemo(() => createPictureSurface(width), [width]);
   const {markup, drawHandlers} = useDrawing(photo, surface, drawing);
   return (
-    <ZoomableImage
+    <PanZoomImage
       isFullResolution
       uri={fileStore.getUri(photo.filePath)}
       label={describeBlock(photo)}
@@ -41,6 +41,6 @@ export function MarkedPhoto({
         style={StyleSheet.absoluteFill}>
         <StrokeLayer markup={markup} surface={surface} />
       </View>
-    </ZoomableImage>
+    </PanZoomImage>
   );
 }

@@ -22,7 +22,7 @@ const SEGMENTS: {category: StorageCategory; color: ColorName}[] = [
 ];
 
 /** usage is undefined while it is being measured. */
-export function StorageChart({usage}: {usage: StorageUsage | undefined}) {
+export function DiskUsageBar({usage}: {usage: StorageUsage | undefined}) {
   const {formatMessage} = useIntl();
   const colors = useColors();
   const styles = useThemedStyles();

@@ -8,7 +8,7 @@ import {useLayoutSize} from '../../helpers/useLayoutSize';
 import {createDrawGesture, type DrawHandlers} from './drawGesture';
 import {useZoom} from './useZoom';
 
-interface ZoomableImageProps {
+interface PanZoomImageProps {
   uri: string;
   label: string;
   /** Upright width over height. With it, children cover exactly the image. */
@@ -24,7 +24,7 @@ interface ZoomableImageProps {
 }
 
 /** Fills its parent with an image that can be pinched, panned and double-tapped. */
-export function ZoomableImage({
+export function PanZoomImage({
   uri,
   label,
   aspectRatio,
@@ -33,7 +33,7 @@ export function ZoomableImage({
   onSwipe,
   onError,
   children,
-}: ZoomableImageProps) {
+}: PanZoomImageProps) {
   const styles = useThemedStyles();
   const {onLayout, ...viewport} = useLayoutSize();
   const content = aspectRatio
