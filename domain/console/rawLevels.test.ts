@@ -4,6 +4,7 @@ import {
   SPOT_TYPE,
   type TestPatch,
 } from '../../test/console/testRig';
+import {buildFixtureType} from '../fixtures/buildFixtureType';
 import {
   createChannelCountFixture,
   GENERIC_FIXTURES,
@@ -118,6 +119,24 @@ describe('a recorded look', () => {
     engine.apply(setRawValue(1, 255));
 
     expect(replayLook(engine, 3)).toEqual([255, 51, 51]);
+  });
+
+  test('leaves a virtual cell dimmer at full under a raw master', () => {
+    const batten = buildFixtureType({
+      name: 'Batten',
+      modes: [{name: 'Cells', channels: ['Dimmer', 'ColorAdd_R', 'Dimmer']}],
+    });
+    Object.assign(batten.modes[0].channels[2], {
+      cell: 'Cell 1',
+      offsets: [],
+      followerIndexes: [1],
+    });
+    const engine = createTestEngine({batten: [batten, '1/1']});
+    engine.apply(setRawValue(1, 255));
+
+    const {levels} = recordLook(engine.state, engine.rig);
+
+    expect(levels.batten).toMatchObject({Dimmer: 1, CellDimmer: 1});
   });
 
   test('keeps the coarse byte beside a raw fine byte', () => {

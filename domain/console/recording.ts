@@ -1,5 +1,6 @@
 import pickBy from 'lodash-es/pickBy';
 import type {ConsoleState} from './ConsoleState';
+import {isVirtual} from './dimmers';
 import {computeBaseLevels, getKeyName, mergeLevels, packLevels} from './levels';
 import {computeFaderLevels, computeRawLevels} from './rawLevels';
 import type {FixtureLevels, Look, LookLevels, PaletteKind} from './records';
@@ -22,7 +23,9 @@ function mergeRawValues(
   const levels =
     id in state.manualLevels
       ? computeBaseLevels(fixture, state, fadeProgress)
-      : layout.parameters.map(() => 0);
+      : layout.parameters.map(parameter =>
+          isVirtual(parameter) ? layout.defaultLevels[parameter.index] : 0,
+        );
   return mergeLevels(
     state.manualLevels[id] ?? packLevels(layout, levels),
     computeRawLevels(fixture, levels, address => state.rawValues.get(address)),

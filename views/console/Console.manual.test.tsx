@@ -1,7 +1,7 @@
-import {act} from '@testing-library/react-native';
-import {waitFor} from '@testing-library/react-native';
+import {act, waitFor} from '@testing-library/react-native';
 import {strFromU8} from 'fflate';
 import {CONFIRM_DELAY_MS} from '../../components/output/DelayedSheetButtons';
+import {buildFixtureType} from '../../domain/fixtures/buildFixtureType';
 import {
   expectText,
   openConsole,
@@ -15,6 +15,7 @@ import {
   turnOutputOn,
   typeLevel,
 } from '../../test/console/screenActions';
+import {createTestEntry} from '../../test/console/testRig';
 import {fillField, getVisibleScreen, press} from '../../test/launchApp';
 import * as levelControl from './controls/useLevelControl';
 
@@ -70,6 +71,27 @@ describe('fixtures', () => {
     await typeLevel('2 Key', '20');
 
     expect(await readSlots(4)).toEqual([255, 255, 255, 51]);
+  });
+
+  test('the dimmer of one cell leaves the other cells of a selection dark', async () => {
+    const blinder = buildFixtureType({
+      name: 'Blinder',
+      modes: [{name: 'Split', channels: ['Dimmer', 'Dimmer']}],
+    });
+    const {readSlots} = await openConsole({
+      ...SHOW_RECORDS,
+      fixtureTypes: [blinder],
+      patchEntries: [
+        createTestEntry(blinder, '1/1', {fixtureNumber: '1'}),
+        createTestEntry(blinder, '1/3', {fixtureNumber: '2'}),
+      ],
+    });
+    await pressEach(/^1 Blinder/, 'All', 'Select 2', 'All cells', /^Cell 2/);
+
+    await typeLevel('Dimmer', '20');
+    await turnOutputOn();
+
+    expect(await readSlots(4)).toEqual([0, 51, 0, 51]);
   });
 
   test('a reset is sent only after it is confirmed', async () => {

@@ -70,7 +70,6 @@ export function Console(props: ScreenProps['Console']) {
           ) : (
             <Panes
               workspace={workspace}
-
               onEditTypedFixture={editTypedFixture}
             />
           )}

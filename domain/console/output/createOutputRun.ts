@@ -73,7 +73,7 @@ export function createOutputRun(link: OutputLink) {
       }
       const universes = [...frame.keys()].sort((a, b) => a - b);
       link.listenTo(
-        union(universes, selectUniverses(expectedUniverses, timeMs)),
+        union(universes, selectUniverses(expectedUniverses)),
         timeMs,
       );
       peers.removeExpired(timeMs);

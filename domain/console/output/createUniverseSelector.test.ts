@@ -1,8 +1,5 @@
 import range from 'lodash-es/range';
-import {
-  createUniverseSelector,
-  OCCUPIED_RECHECK_INTERVAL_MS,
-} from './createUniverseSelector';
+import {createUniverseSelector} from './createUniverseSelector';
 
 const EXPECTED_UNIVERSES = range(1, 11);
 
@@ -17,20 +14,21 @@ function createSelector(occupiedUniverses: Set<number>) {
 test('leaves an occupied universe unless it is among the first eight', () => {
   const selectUniverses = createSelector(new Set([8, 9]));
 
-  expect(selectUniverses(EXPECTED_UNIVERSES, 0)).toEqual([...range(1, 9), 10]);
+  expect(selectUniverses(EXPECTED_UNIVERSES)).toEqual([...range(1, 9), 10]);
 });
 
-test('returns to a universe that it left only after the recheck interval', () => {
+test('does not rejoin a universe after its source has expired', () => {
   const occupiedUniverses = new Set([9]);
   const selectUniverses = createSelector(occupiedUniverses);
-  selectUniverses(EXPECTED_UNIVERSES, 0);
+  selectUniverses(EXPECTED_UNIVERSES);
 
   occupiedUniverses.clear();
 
-  expect(
-    selectUniverses(EXPECTED_UNIVERSES, OCCUPIED_RECHECK_INTERVAL_MS - 1),
-  ).not.toContain(9);
-  expect(
-    selectUniverses(EXPECTED_UNIVERSES, OCCUPIED_RECHECK_INTERVAL_MS),
-  ).toContain(9);
+  expect(selectUniverses(EXPECTED_UNIVERSES)).not.toContain(9);
+});
+
+test('selects at most 64 universes', () => {
+  const selectUniverses = createSelector(new Set());
+
+  expect(selectUniverses(range(1, 200))).toEqual(range(1, 65));
 });

@@ -115,7 +115,6 @@ export function EffectSheet({title, effect, rig, onClose}: EffectSheetProps) {
         label={formatMessage(messages.waveform)}
         options={WAVEFORMS.map(createOption)}
       />
-
       <FormTextField
         name="rate"
         label={formatMessage(messages.rate)}

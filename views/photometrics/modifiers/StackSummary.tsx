@@ -32,7 +32,7 @@ function describeColorShift(
   return resultKelvin
     ? intl.formatMessage(messages.kelvinChange, {
         sourceKelvin,
-        resultKelvin: Math.round(resultKelvin),
+        resultKelvin,
       })
     : formatMiredShift(miredShift);
 }

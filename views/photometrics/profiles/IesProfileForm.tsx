@@ -15,7 +15,7 @@ import {useAppDispatch} from '../../../store/hooks';
 import {saveRecords} from '../../../store/records/thunks';
 import {messages} from '../messages';
 import {DistributionChart} from './DistributionChart';
-import {OutputFacts} from './OutputFacts';
+import {OutputProperties} from './OutputProperties';
 
 const schema = object({name: createNameSchema()});
 
@@ -67,7 +67,7 @@ export function IesProfileForm({
       {output.isPeakOffAxis && (
         <Banner tone="warning" message={formatMessage(messages.offAxis)} />
       )}
-      <OutputFacts output={output} />
+      <OutputProperties output={output} />
       <DistributionChart analysis={analysis} />
     </FormScreen>
   );

@@ -10,7 +10,7 @@ import {profileChosen} from '../../../store/calculators/slice';
 import {useAppDispatch, useAppSelector} from '../../../store/hooks';
 import {selectRecord} from '../../../store/records/selectors';
 import {messages} from '../messages';
-import {OutputFacts} from './OutputFacts';
+import {OutputProperties} from './OutputProperties';
 import {OwnProfileActions} from './OwnProfileActions';
 import {SourceSection} from './SourceSection';
 
@@ -75,7 +75,7 @@ export function ProfileSheet({profile, onChosen, onClose}: ProfileSheetProps) {
           message={formatMessage(messages[caveat])}
         />
       ))}
-      <OutputFacts output={profile.output} />
+      <OutputProperties output={profile.output} />
       <SourceSection profile={profile} />
       {record && <OwnProfileActions record={record} onDeleted={onClose} />}
     </Sheet>

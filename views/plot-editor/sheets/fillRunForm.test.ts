@@ -46,3 +46,11 @@ test('the position of chosen entries replaces the default name', () => {
     applyEntries(createValuesAfter('LX1'), entries, emptyRun).positionName,
   ).toBe('Boom');
 });
+
+test('entries without a position keep the default name', () => {
+  const entries = [createPatchEntry({showId: 'show'})];
+
+  expect(
+    applyEntries(createValuesAfter('LX1'), entries, emptyRun).positionName,
+  ).toBe('LX2');
+});

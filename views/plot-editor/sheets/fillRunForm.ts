@@ -31,7 +31,7 @@ export type EntryGroup = [name: string, entries: PatchEntry[]];
 
 export interface FillValues {
   positionName: string;
-  /** The position name that the form last filled in. */
+  /** Used when the chosen entries have no position. */
   defaultPositionName: string;
   /** Patched fixtures to place. Empty when the symbols are new. */
   entries: PatchEntry[];
@@ -65,16 +65,17 @@ export function applyEntries(
   run: RunElement,
 ): FillValues {
   const {positionName = ''} = entries[0] ?? {};
+  const getDefaultName = ([entry]: PatchEntry[]) =>
+    entry?.positionName || values.defaultPositionName;
   const isNamedByUser =
-    run.text !== '' || values.positionName !== values.defaultPositionName;
+    run.text !== '' || values.positionName !== getDefaultName(values.entries);
   const takesAll =
     positionName !== '' ||
     (entries.length > 0 && entries.length < Number(values.count));
   return {
     ...values,
     entries,
-    defaultPositionName: positionName,
-    positionName: isNamedByUser ? values.positionName : positionName,
+    positionName: isNamedByUser ? values.positionName : getDefaultName(entries),
     count: takesAll ? String(entries.length) : values.count,
   };
 }
@@ -106,9 +107,10 @@ export function createInitialValues(
   );
   const findEntries = (positionName: string) =>
     groups.find(([, [entry]]) => entry.positionName === positionName)?.[1];
+  const name = run.text || getNextPositionName(plot, attachedRunId);
   const values = {
-    positionName: run.text,
-    defaultPositionName: '',
+    positionName: name,
+    defaultPositionName: name,
     entries: [],
     template: {
       ...createTemplate(symbolId, context),
@@ -122,13 +124,7 @@ export function createInitialValues(
     isReversed: false,
     rotationDeg: (Math.round(rotationDeg / 90) % 4) * 90,
   };
-  const name = run.text || getNextPositionName(plot, attachedRunId);
-  const initialValues = applyEntries(
-    values,
-    findEntries(name) ?? findEntries('') ?? [],
-    run,
-  );
-  return {...initialValues, positionName: name, defaultPositionName: name};
+  return applyEntries(values, findEntries(name) ?? findEntries('') ?? [], run);
 }
 
 export function listOffsets(

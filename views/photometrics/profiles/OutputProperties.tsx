@@ -6,7 +6,7 @@ import {formatAngles, formatCandela, listBeamWidths} from '../figureText';
 import {messages} from '../messages';
 import {useUnits} from '../useUnits';
 
-export function OutputFacts({output}: {output: LightOutput}) {
+export function OutputProperties({output}: {output: LightOutput}) {
   const {formatMessage} = useIntl();
   const units = useUnits();
   return (
