@@ -133,10 +133,11 @@ describe('a recorded look', () => {
     });
     const engine = createTestEngine({batten: [batten, '1/1']});
     engine.apply(setRawValue(1, 255));
+    engine.apply(fadeToLevels(recordLook(engine.state, engine.rig).levels));
 
-    const {levels} = recordLook(engine.state, engine.rig);
+    engine.setLevel('batten', 'ColorAdd_R', 1);
 
-    expect(levels.batten).toMatchObject({Dimmer: 1, CellDimmer: 1});
+    expect(engine.renderSlots(2, 10_000)).toEqual([255, 255]);
   });
 
   test('keeps the coarse byte beside a raw fine byte', () => {
