@@ -29,6 +29,12 @@ test('lists the fixture with the typed number before other matches', () => {
   expect(listNumbers(searchFixtures(fixtures, '2'))).toEqual(['2', '1']);
 });
 
+test('searches the text for a list of numbers that no fixture has', () => {
+  const {fixtures} = buildPatch('1/1', ['1/17', {color: 'L201 + L251'}]);
+
+  expect(listNumbers(searchFixtures(fixtures, '201 251'))).toEqual(['2']);
+});
+
 test('sorts fixture numbers naturally, with an empty one last', () => {
   const {fixtures} = buildPatch(
     ...['', '10', '7A', '7', '2'].map((fixtureNumber): EntrySpec => [

@@ -101,13 +101,15 @@ function createNumericMatcher(
     return fixture => owners.has(fixture);
   }
   const ranges = parseNumberRanges(query);
-  return (
-    ranges &&
-    (({entry}) => {
-      const number = parseInt(entry.fixtureNumber, 10);
-      return ranges.some(([min, max]) => min <= number && number <= max);
-    })
-  );
+  if (!ranges) {
+    return null;
+  }
+  const isInRanges = ({entry}: PatchFixture) => {
+    const number = parseInt(entry.fixtureNumber, 10);
+    return ranges.some(([min, max]) => min <= number && number <= max);
+  };
+  // Numbers that no fixture has can be text, such as the gels 201 + 251.
+  return fixtures.some(isInRanges) ? isInRanges : null;
 }
 
 /**

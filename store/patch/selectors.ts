@@ -1,22 +1,15 @@
 import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
 import {createPatch} from '../../domain/patch/Patch';
-import type {PatchEntry} from '../../domain/patch/records';
+import {hasSameItems} from '../records/hasSameItems';
 import {selectRecords, selectTable} from '../records/selectors';
 import type {RootState} from '../rootReducer';
-
-function areEntriesEqual(first: PatchEntry[], second: PatchEntry[]): boolean {
-  return (
-    first.length === second.length &&
-    first.every((entry, index) => entry === second[index])
-  );
-}
 
 // Each show has its own selector, so that an edit to one show rebuilds no other patch.
 const getEntrySelector = weakMapMemoize((showId: string | undefined) =>
   createSelector(
     [(state: RootState) => selectRecords(state, 'patchEntries')],
     entries => entries.filter(entry => entry.showId === showId),
-    {memoizeOptions: {resultEqualityCheck: areEntriesEqual}},
+    {memoizeOptions: {resultEqualityCheck: hasSameItems}},
   ),
 );
 

@@ -6,6 +6,7 @@ import {groupBlocksByTab, type TabContent} from '../../domain/scout/blocks';
 import type {Scout, ScoutBlock} from '../../domain/scout/records';
 import type {TabReference} from '../../domain/scout/scouts';
 import {createSearchKey, splitSearchTerms} from '../../domain/text/search';
+import {hasSameItems} from '../records/hasSameItems';
 import {selectRecord, selectRecords} from '../records/selectors';
 import type {RootState} from '../rootReducer';
 
@@ -30,13 +31,6 @@ const getBlockSearchKey = weakMapMemoize((block: ScoutBlock) =>
 /** Latest date first. */
 export function selectScouts(state: RootState): Scout[] {
   return sortScouts(selectRecords(state, 'scouts'));
-}
-
-function hasSameItems(first: unknown[], second: unknown[]): boolean {
-  return (
-    first.length === second.length &&
-    first.every((item, index) => item === second[index])
-  );
 }
 
 /** The selected array keeps its reference when a block of another scout changes. */

@@ -10,8 +10,8 @@ import {useNavigation} from '../../helpers/navigation';
 import {useShowToast} from '../../helpers/toast';
 import {useServices} from '../../services/useServices';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {saveCombinedDevice} from '../../store/network/saveCombinedDevice';
 import {selectRecords} from '../../store/records/selectors';
-import {saveRecords} from '../../store/records/thunks';
 import {describeAge} from './deviceText';
 import {messages} from './messages';
 
@@ -26,11 +26,10 @@ export function DuplicateBanner({device}: {device: Device}) {
   const duplicatePair = findDuplicatePair(device, devices);
 
   function combinePair(pair: DuplicatePair) {
-    const combined = combineDevices(pair);
-    const deleted = {...pair.newer, deletedAt: clock.getTimeMs()};
+    const {name} = combineDevices(pair);
     showToast({
-      message: formatMessage(messages.combined, {name: combined.name}),
-      onUndo: dispatch(saveRecords({devices: [combined, deleted]})),
+      message: formatMessage(messages.combined, {name}),
+      onUndo: dispatch(saveCombinedDevice(pair)),
     });
     return closeScreen();
   }

@@ -12,6 +12,8 @@ jest.mock('./markup/useDrawing', () => ({
   ...jest.requireActual('./markup/useDrawing'),
 }));
 
+const BACKSPACE_EVENT = {nativeEvent: {key: 'Backspace'}, preventDefault() {}};
+
 afterEach(() => jest.restoreAllMocks());
 
 describe('a scout with 200 photos', () => {
@@ -72,12 +74,24 @@ describe('text', () => {
     await press('Edit note');
 
     await fillField('Note text', '');
-    fireEvent(getVisibleScreen().getByLabelText('Note text'), 'keyPress', {
-      nativeEvent: {key: 'Backspace'},
-      preventDefault() {},
-    });
+    fireEvent(
+      getVisibleScreen().getByLabelText('Note text'),
+      'keyPress',
+      BACKSPACE_EVENT,
+    );
 
     expect(listBlocks()).toMatchObject([{body: '• '}]);
+  });
+
+  test('keeps a bullet on Backspace in an input that has reported no selection', async () => {
+    const {listBlocks} = await openEditor({Kitchen: [buildText('• ab\n• c')]});
+    await press('Edit note');
+    const input = getVisibleScreen().getByDisplayValue('ab');
+
+    fireEvent(input, 'focus');
+    fireEvent(input, 'keyPress', BACKSPACE_EVENT);
+
+    expect(listBlocks()).toMatchObject([{body: '• ab\n• c'}]);
   });
 
   test('lists a deleted note without its line prefixes', async () => {

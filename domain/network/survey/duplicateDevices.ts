@@ -45,7 +45,7 @@ function getEditedType({type, report}: Device): Device['type'] | undefined {
   return type === report?.type ? undefined : type;
 }
 
-/** Combines the newer report with the edits of both. It keeps the older id, which plots may refer to. */
+/** Combines the newer report with the edits of both. It keeps the older id. */
 export function combineDevices({older, newer}: DuplicatePair): Device {
   return {
     ...newer,

@@ -154,6 +154,7 @@ test.each([
   ['code one two three four five', 'code 12345'],
   ['oh seven seven double oh nine hundred one two three', '07700900123'],
   ['code one two three four two hundred amps', 'code 1234 200 A'],
+  ['breakers of 100 200 400 600', 'breakers of 100 200 400 600'],
   ['three quarter CTO', '3/4 CTO'],
   ['four ought feeder', '4/0 feeder'],
   ['sunset is five ten', 'sunset is 5:10'],

@@ -41,8 +41,9 @@ const TWO_PART_RATINGS: Record<string, number[]> = {
 const ACRONYM_PATTERN =
   /\b(hmi|led|dmx|cto|ctb|nd|rcd|gfci|swl|dp|dop)(s?)\b(?! to\b)/gi;
 const SPOKEN_DIGIT = String.raw`(?:double )?(?:\d(?:00)?|oh)\b(?![.,:]\d)`;
+/** Three hundreds in a row are a list of ratings. */
 const DIGIT_SEQUENCE_PATTERN = new RegExp(
-  String.raw`(?<![.,:])\b${SPOKEN_DIGIT}(?: ${SPOKEN_DIGIT}){3,}(?! (?:${SPOKEN_UNITS})\b)`,
+  String.raw`(?<![.,:])\b(?!(?:\d00 ){3})${SPOKEN_DIGIT}(?: ${SPOKEN_DIGIT}){3,}(?! (?:${SPOKEN_UNITS})\b)`,
   'gi',
 );
 const HOUR = String.raw`\b(1[0-2]|[1-9])`;

@@ -38,6 +38,13 @@ test.each([
   ['continues a list after an autocorrection', '• teh', 'the\n', '• the\n• |'],
   ['ends the list on an empty item', '• ', '\n', '|'],
   ['starts a paragraph after a heading', '# a', 'a\n', '# a\n|'],
+  [
+    'keeps the check mark of the item that it precedes',
+    '✓ a',
+    '\na',
+    '☐ \n✓ |a',
+  ],
+  ['keeps the heading that it precedes', '# a', '\na', '\n# |a'],
   ['adds a line to a paragraph', 'a', 'a\n', 'a\n|'],
 ])('Return %s', (_description, body, text, expected) => {
   const [segment] = splitSegments(body);

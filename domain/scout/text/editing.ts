@@ -96,12 +96,21 @@ export function replaceSegmentText(
     };
   }
   const style = getStyleAt(body, segment.start);
+  const newLinePrefix = style === 'heading' ? '' : LINE_PREFIXES[style];
+  if (text === `\n${segment.text}` && style !== 'paragraph') {
+    // The new line goes above, so that the text keeps its heading style or check mark.
+    const newLine = `${newLinePrefix}\n`;
+    const {prefixStart} = segment;
+    return {
+      body: body.slice(0, prefixStart) + newLine + body.slice(prefixStart),
+      cursorIndex: segment.start + newLine.length,
+    };
+  }
   // Autocorrection can replace the last word in the same change as Return.
-  const continuesList = insertedText.endsWith('\n') && style !== 'heading';
   const head =
     body.slice(0, segment.start + start) +
     insertedText +
-    (continuesList ? LINE_PREFIXES[style] : '');
+    (insertedText.endsWith('\n') ? newLinePrefix : '');
   return {
     body: head + body.slice(segment.start + end),
     cursorIndex: head.length,

@@ -40,7 +40,8 @@ export function SegmentInput({
   const {clock} = useServices();
   const colors = useColors();
   const inputRef = useRef<TextInput>(null);
-  const selectionEndRef = useRef(0);
+  // Until the input reports a selection, its cursor is at the end of its text.
+  const selectionEndRef = useRef(Infinity);
   const changeTimeMsRef = useRef(-Infinity);
   const {start, text} = segment;
   const requestedOffset =

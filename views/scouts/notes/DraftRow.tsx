@@ -1,6 +1,5 @@
 import SwapOutlined from '@ant-design/icons-svg/es/asn/SwapOutlined';
-import {useState} from 'react';
-import {memo} from 'react';
+import {memo, useState} from 'react';
 import {useIntl} from 'react-intl';
 import {View} from 'react-native';
 import {CheckMark} from '../../../components/forms/CheckMark';
