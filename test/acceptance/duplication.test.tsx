@@ -2,7 +2,7 @@ import {createMemoryFileStore} from '../../dev/stand-ins/core/MemoryFileStore';
 import {selectOwnedRecords} from '../../store/imports/selectShowContents';
 import {selectRecords} from '../../store/records/selectors';
 import {buildCompleteShow, SHOW_ID} from '../builders/show';
-import {launchApp, press} from '../launchApp';
+import {getVisibleScreen, launchApp, press} from '../launchApp';
 
 test('acceptance 10: a duplicate of a show with cues and plots has equal counts', async () => {
   const {store} = await launchApp({
@@ -19,6 +19,7 @@ test('acceptance 10: a duplicate of a show with cues and plots has equal counts'
   await press('All shows');
   await press(/for .?Hamlet/);
   await press('Duplicate');
+  await getVisibleScreen().findByText('Hamlet copy');
 
   const copy = selectRecords(store.getState(), 'shows').find(
     show => show.name === 'Hamlet copy',
