@@ -34,6 +34,8 @@ const INJECTED_GLOBALS = [
 
 const baseProject = {
   sandboxInjectedGlobals: INJECTED_GLOBALS,
+  // Libraries' pending callbacks still read globals after a test file ends.
+  testEnvironmentOptions: {globalsCleanup: 'off'},
   modulePathIgnorePatterns: ['<rootDir>/build/'],
   transform: {'\\.(m?js|tsx?)$': '<rootDir>/test/transformer.js'},
   transformIgnorePatterns: [
@@ -46,6 +48,8 @@ module.exports = {
   maxWorkers: '100%',
   // With a cold cache, the first test of a file also transforms every module that it loads.
   testTimeout: 300000,
+  // A worker can take longer than the default 500 ms just to free its heap.
+  workerGracefulExitTimeout: 5000,
   projects: [
     {
       ...baseProject,
