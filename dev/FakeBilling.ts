@@ -13,7 +13,7 @@ const PRODUCTS = [
   {id: PRODUCT_IDS.monthly, displayPrice: '£7.99', priceMicros: 7_990_000},
 ];
 
-export interface FakeBilling extends Billing {
+interface FakeBilling extends Billing {
   /** A slow store never answers. */
   connection: 'reachable' | 'unreachable' | 'slow';
   purchaseOutcome: PurchaseOutcome;

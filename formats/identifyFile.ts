@@ -40,7 +40,7 @@ const KINDS_BY_EXTENSION = new Map<string, PlainKind>([
   ['ies', 'ies'],
 ]);
 
-export type IdentifiedFile =
+type IdentifiedFile =
   | {kind: (typeof ARCHIVE_FORMATS)[number]['kind']; archive: Archive}
   | {kind: PlainKind};
 

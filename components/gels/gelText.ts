@@ -27,7 +27,7 @@ export function formatMiredShift(miredShift: number): string {
   });
 }
 
-export function formatGelKind({brand, category}: Gel): string {
+function formatGelKind({brand, category}: Gel): string {
   return [brand, intl.formatMessage(messages[category])]
     .filter(Boolean)
     .join(' ');

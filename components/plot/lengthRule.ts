@@ -18,7 +18,7 @@ export const LENGTH_INPUT_PROPS = {
   autoCapitalize: 'none',
 } as const;
 
-export interface LengthRule {
+interface LengthRule {
   unit: LengthUnit;
   minMeters?: number;
   isOptional?: boolean;

@@ -1,7 +1,7 @@
 export const MAX_PORT_ADDRESS = 32767;
 export const MAX_PORT_ADDRESS_PARTS = {net: 127, subnet: 15, universe: 15};
 
-export type PortAddressParts = typeof MAX_PORT_ADDRESS_PARTS;
+type PortAddressParts = typeof MAX_PORT_ADDRESS_PARTS;
 
 /** Masks each part, because some nodes repeat the subnet in the universe's high bits. */
 export function joinPortAddress({net, subnet, universe}: PortAddressParts) {

@@ -26,7 +26,7 @@ import {getProtectedSpans, type ValueSpan} from './protectedRanges';
 
 export const DIMMER = 'Dimmer';
 /** The name of a dimmer under a master. It rests at full, so that the master alone fades linearly. */
-export const CELL_DIMMER = 'CellDimmer';
+const CELL_DIMMER = 'CellDimmer';
 
 /** One channel of a mode, as the console drives it. */
 export interface Parameter {

@@ -8,7 +8,7 @@ import type {Effect, FixtureLevels} from './records';
 import type {RigFixture} from './Rig';
 
 /** The part of a frame that does not depend on time. With it, a frame looks up and allocates nothing per fixture. */
-export interface RenderPlan {
+interface RenderPlan {
   /** In the order of writing. */
   fixtures: FixturePlan[];
   effects: {

@@ -6,7 +6,7 @@ export interface DefinedChannel extends Omit<ModeChannel, 'definitionIndex'> {
   definition: ChannelDefinition;
 }
 
-export function isDimmer({definition}: DefinedChannel): boolean {
+function isDimmer({definition}: DefinedChannel): boolean {
   return getAttributeGroup(definition.attribute) === 'intensity';
 }
 

@@ -25,7 +25,7 @@ export interface LevelSource {
   isProtected(dmx: number): boolean;
 }
 
-export type CurveChannel = Pick<
+type CurveChannel = Pick<
   Curve,
   'fixtureTypeId' | 'modeName' | 'parameter' | 'address'
 >;

@@ -6,7 +6,7 @@ import type {
 } from '../../services/network/ShowNetwork';
 import {createObservable, type WritableObservable} from '../events/Observable';
 
-export interface WritableShowNetwork extends ShowNetwork {
+interface WritableShowNetwork extends ShowNetwork {
   activeInterface: WritableObservable<NetworkInterface | null>;
   setInterfaces(interfaces: NetworkInterface[]): void;
 }

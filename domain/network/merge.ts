@@ -6,7 +6,7 @@ export const NOT_DRIVEN = -1;
 
 type MergeInput = Pick<SourceSummary, 'levels' | 'priority' | 'slotPriorities'>;
 
-export interface Merge {
+interface Merge {
   levels: Int16Array;
   priorities: Int16Array;
 }
@@ -50,7 +50,7 @@ export function mergeSources(
 }
 
 /** winning: alone at the top priority. tied: shares it. outranked: below it, or not driving. */
-export type MergeStatus = 'winning' | 'tied' | 'outranked';
+type MergeStatus = 'winning' | 'tied' | 'outranked';
 
 export interface Contribution<Item> extends Merge {
   source: Item;

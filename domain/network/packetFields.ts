@@ -30,7 +30,7 @@ export function hasBytesAt(
   return true;
 }
 
-export interface TextField {
+interface TextField {
   offset: number;
   /** Includes the terminating NUL. */
   size: number;

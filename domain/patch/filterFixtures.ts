@@ -14,7 +14,7 @@ const INTEGER_PATTERN = /^\d+$/;
 export type PatchScope = 'all' | 'warnings' | 'faults' | 'unpatched' | number;
 
 /** A null field matches every fixture. */
-export interface FieldFilter {
+interface FieldFilter {
   positionName: string | null;
   typeName: string | null;
   checkStatus: FixtureCheckStatus | null;

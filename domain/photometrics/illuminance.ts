@@ -10,8 +10,7 @@ const DEFAULT_FAR_FIELD_METERS = 3;
 const MIN_DIFFUSE_BEAM_ANGLE_DEG = 90;
 
 /** How a level at some distance was obtained. */
-export type Basis =
-  'measured' | 'inverseSquare' | 'tooNear' | 'measuredTooNear';
+type Basis = 'measured' | 'inverseSquare' | 'tooNear' | 'measuredTooNear';
 
 /** An intensity in candela equals the lux at one meter. */
 function getReadings(intensity: Intensity): Reading[] {

@@ -6,7 +6,7 @@ const RADIANS_PER_DEGREE = Math.PI / 180;
 export type DimmerCurve = 'linear' | 'squareLaw';
 
 /** The quantity to solve for is null. */
-export interface Problem {
+interface Problem {
   output: LightOutput | null;
   distanceMeters: number | null;
   lux: number | null;

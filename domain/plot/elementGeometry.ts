@@ -36,7 +36,7 @@ export const MILLIMETERS_PER_METER = 1000;
 /** The height of a curved cable's arc, as a fraction of the distance between its ends. */
 const CABLE_SAG_RATIO = 0.14;
 
-export function getSymbolArtworkBounds(symbol: SymbolElement): Bounds {
+function getSymbolArtworkBounds(symbol: SymbolElement): Bounds {
   return getArtworkBounds(getSymbolDefinition(symbol.symbolId));
 }
 

@@ -34,7 +34,7 @@ const ROTATION_STEP_DEG = 5;
 const ROTATION_HANDLE_GAP = 34;
 
 /** A control point of the selection. */
-export interface Handle {
+interface Handle {
   position: Point;
   /** Set on the rotation handle, which has a stem towards the selection. */
   stemStart?: Point;

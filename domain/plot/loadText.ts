@@ -3,7 +3,7 @@ import type {LengthUnit} from '../units/length';
 import {formatWeight} from '../units/weight';
 import type {PowerLoad, RunLoad} from './loads';
 
-export const TEXT_SEPARATOR = ' · ';
+const TEXT_SEPARATOR = ' · ';
 
 export function joinTexts(
   texts: readonly (string | false | null | undefined)[],

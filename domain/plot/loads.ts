@@ -21,7 +21,7 @@ import {getSymbolProperties} from './symbolProperties';
 import {getSymbolDefinition, isPowerSource} from './symbols/catalog';
 
 /** Crews plan a continuous load at up to this fraction of the breaker. */
-export const CONTINUOUS_LOAD_FRACTION = 0.8;
+const CONTINUOUS_LOAD_FRACTION = 0.8;
 
 export interface RunLoad {
   structureKg: number;

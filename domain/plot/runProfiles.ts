@@ -1,7 +1,7 @@
 /** What a run can hold: fixtures hang on rigging, doors and windows sit in a wall. */
 export type Mount = 'rigging' | 'wall';
 
-export interface RunProfile {
+interface RunProfile {
   name: string;
   drawing:
     | 'pipe'

@@ -42,7 +42,7 @@ export interface SacnDataPacket {
   slots: Uint8Array;
 }
 
-export interface SacnSyncPacket {
+interface SacnSyncPacket {
   kind: 'sync';
   bytes: Uint8Array;
   sequence: number;
@@ -57,7 +57,7 @@ export interface SacnDiscoveryPacket {
   universes: number[];
 }
 
-export type SacnPacket = SacnDataPacket | SacnSyncPacket | SacnDiscoveryPacket;
+type SacnPacket = SacnDataPacket | SacnSyncPacket | SacnDiscoveryPacket;
 
 function isDataUniverse(universe: number): boolean {
   return universe >= 1 && universe <= MAX_UNIVERSE;

@@ -24,7 +24,7 @@ import {
 
 const LENGTH_FLAGS = 0x7000;
 
-export interface SacnSender {
+interface SacnSender {
   /** 16 bytes */
   cid: Uint8Array;
   sourceName: string;

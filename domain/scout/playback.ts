@@ -6,7 +6,7 @@ const POSITION_INTERVAL_MS = 100;
 
 type Memo = Pick<BlockOfKind<'memo'>, 'id' | 'filePath'>;
 
-export interface PlaybackState {
+interface PlaybackState {
   memoId: string | null;
   positionMs: number;
   isPlaying: boolean;

@@ -4,7 +4,7 @@ export const PRODUCT_IDS = {
   monthly: 'com.trimheight.app.monthly',
 };
 
-export type BillingPeriod = keyof typeof PRODUCT_IDS;
+type BillingPeriod = keyof typeof PRODUCT_IDS;
 
 export interface Product {
   id: string;

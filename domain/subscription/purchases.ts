@@ -5,7 +5,7 @@ import {getBillingPeriod} from './products';
 const MONTHS_PER_PERIOD = {monthly: 1, yearly: 12};
 
 /** A subscription as either store reports it. Times are Unix milliseconds. */
-export interface Purchase {
+interface Purchase {
   productId: string;
   state: string;
   purchasedAt: number;

@@ -21,7 +21,7 @@ import {
 } from './RecordVersion';
 import {getLocalVersion, type Snapshot} from './Replica';
 
-export interface Merge {
+interface Merge {
   /** Remote versions that replace the local ones. */
   winners: RemoteVersion[];
   /** Remote copies of the local versions. */

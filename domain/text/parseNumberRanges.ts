@@ -3,7 +3,7 @@ const LIST_SEPARATOR_PATTERN = /[\s,;+]+/;
 const RANGE_PATTERN = /^\d+(-\d*)?$/;
 
 /** Includes both ends. */
-export type NumberRange = [min: number, max: number];
+type NumberRange = [min: number, max: number];
 
 /** Parses `1-12, 20` or `1 thru 12 + 20`. A range without an end is its start. Returns null for other text. */
 export function parseNumberRanges(text: string): NumberRange[] | null {

@@ -11,8 +11,7 @@ export interface Timecode {
   frames: number;
 }
 
-export type TimecodeProblem =
-  'timeOutOfRange' | 'framesOutOfRange' | 'droppedLabel';
+type TimecodeProblem = 'timeOutOfRange' | 'framesOutOfRange' | 'droppedLabel';
 
 export function findTimecodeProblem(
   {hours, minutes, seconds, frames}: Timecode,

@@ -1,7 +1,7 @@
 import type {FileStore} from '../../services/FileStore';
 import {FILE_CHUNK_BYTES} from './readArchiveRange';
 
-export interface FileAppender {
+interface FileAppender {
   append(bytes: Uint8Array): Promise<void>;
   /** Writes the buffered bytes. Call it after the last append. */
   flush(): Promise<void>;

@@ -23,7 +23,7 @@ const UPRIGHT_MATRICES: Record<Orientation, Matrix> = {
   8: [0, 1, -1, 0, 1, 0],
 };
 
-export interface OrientedImage {
+interface OrientedImage {
   image: PDFImage;
   orientation: Orientation;
 }

@@ -1,7 +1,7 @@
 import {strFromU8} from 'fflate';
 
 /** The keyword lines before TILT= fit in this many bytes. */
-export const IES_HEADER_LENGTH = 16 * 1024;
+const IES_HEADER_LENGTH = 16 * 1024;
 
 /** The only line that every LM-63 version requires. It may follow a UTF-8 byte order mark. */
 export const TILT_LINE_PATTERN =

@@ -13,7 +13,7 @@ const PHOTOMETRIC_TYPES = ['C', 'B', 'A'] as const;
 const FEET_UNIT_CODE = 1;
 const LUMINAIRE_FIELD_COUNT = 13;
 
-export type IesProblem =
+type IesProblem =
   | 'tooLarge'
   | 'noTilt'
   | 'notNumber'

@@ -1,7 +1,7 @@
 import partition from 'lodash-es/partition';
 import {createSearchKey} from '../../domain/text/search';
 import {getCellText} from './cells';
-import type {Table} from './readTable';
+import type {Table} from './Table';
 
 const SAMPLE_ROW_COUNT = 50;
 
@@ -158,7 +158,7 @@ export function recognizeColumns(table: Table): ColumnMapping {
 }
 
 /** The columns of one DMX break. */
-export type BreakColumns = Pick<ColumnMapping, 'universe' | 'address'>;
+type BreakColumns = Pick<ColumnMapping, 'universe' | 'address'>;
 
 /** Finds "Break 2 universe", "Break 2 address" and so on, as the app's own patch sheet names them. */
 export function recognizeFurtherBreaks(

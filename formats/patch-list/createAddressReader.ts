@@ -3,7 +3,7 @@ import {createAddressNormalizer} from './addressNotation';
 import {cleanCell, getCellText} from './cells';
 import {recognizeFurtherBreaks, type ColumnMapping} from './columns';
 import {isBareSlot, parseListAddresses} from './parseListAddresses';
-import type {Table, TableRow} from './readTable';
+import type {Table, TableRow} from './Table';
 
 /** Matches "Universe 2" and "Universe 2: FOH", and not "Universe 1-4". */
 const UNIVERSE_HEADING_PATTERN =

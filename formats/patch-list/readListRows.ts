@@ -7,7 +7,7 @@ import type {Task} from '../../domain/tasks/Task';
 import {cleanCell, getCellText, normalizeNumber} from './cells';
 import type {ColumnMapping, ListField} from './columns';
 import {createAddressReader, type RowAddresses} from './createAddressReader';
-import type {Table, TableRow} from './readTable';
+import type {Table, TableRow} from './Table';
 
 const TOTAL_PATTERN = /^(sub|grand )?totals?\b/i;
 const EXAMPLE_ROW_COUNT = 50;

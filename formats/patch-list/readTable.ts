@@ -7,6 +7,7 @@ import {MAX_FIXTURE_COUNT} from '../../domain/patch/Patch';
 import type {Task} from '../../domain/tasks/Task';
 import type {FileStore} from '../../services/FileStore';
 import {matchHeadings} from './columns';
+import type {TableRow, Table} from './Table';
 
 const DELIMITERS = [',', '\t', ';', '|'];
 /** The text that is parsed in one step. No row may be longer. */
@@ -18,21 +19,6 @@ const EOS_SECTION_END_PATTERN = /^(END|START)_[A-Z_]+[,;]*$/m;
 const UNUSED_QUOTE = '\0';
 /** Decoding as UTF-8 leaves NUL in UTF-16 text, and U+FFFD in a legacy code page. */
 const WRONG_ENCODING_CHARACTERS = ['\0', '\ufffd'];
-
-export interface TableRow {
-  /** From 1, as a spreadsheet shows it. */
-  rowNumber: number;
-  cells: string[];
-}
-
-export interface Table {
-  /** The rows above the headings. */
-  titleRows: TableRow[];
-  /** One per column. All are empty when the file has no heading row. */
-  headings: string[];
-  /** The rows below the headings, without the blank ones. */
-  rows: TableRow[];
-}
 
 interface TextSection {
   text: string;

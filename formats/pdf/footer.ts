@@ -9,7 +9,7 @@ export const FOOTER_TOP = 46;
 const FOOTER_BASELINE = 28;
 const FOOTER_GAP = 24;
 
-export function formatPrintDate(timeMs: number): string {
+function formatPrintDate(timeMs: number): string {
   return format(timeMs, 'd MMM yyyy, HH:mm');
 }
 

@@ -89,7 +89,7 @@ export function drawText(
   );
 }
 
-export interface RowText {
+interface RowText {
   text: string;
   style: Omit<TextStyle, 'color'> & Pick<TextPlacement, 'x' | 'align'>;
 }

@@ -20,8 +20,8 @@ import {drawPlotOnPage} from '../plot-pdf/drawPlotOnPage';
 import {type PageFlow, type Printable} from './PageFlow';
 import type {PhotoPainter} from './photoPainter';
 import {preparePictureRow, type Picture} from './pictureRow';
+import type {ScoutReport} from './ScoutReport';
 import {prepareTextBlock} from './textBlock';
-import type {ScoutReport} from './writeScoutPdf';
 
 interface PrintContext extends Pick<ScoutReport, 'plots' | 'plotContext'> {
   flow: PageFlow;

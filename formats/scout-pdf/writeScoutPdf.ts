@@ -1,32 +1,19 @@
-import type {PlotContext} from '../../domain/plot/PlotContext';
-import type {Plot} from '../../domain/plot/records';
-import {isMediaBlock, type TabContent} from '../../domain/scout/blocks';
-import type {Scout} from '../../domain/scout/records';
+import {isMediaBlock} from '../../domain/scout/blocks';
 import type {Task} from '../../domain/tasks/Task';
 import {drawFooters} from '../pdf/footer';
 import {inks} from '../pdf/inks';
-import {getPageSize, type OfficePaperName} from '../pdf/paperSizes';
+import {getPageSize} from '../pdf/paperSizes';
 import {createPdf, savePdf, type PdfFile} from '../pdf/Pdf';
 import {PageFlow, type Printable} from './PageFlow';
 import {createPhotoPainter, type PhotoServices} from './photoPainter';
 import {prepareBlocks} from './prepareBlocks';
+import type {ScoutReport} from './ScoutReport';
 import {prepareSunSection} from './sunSection';
 import {printTitlePage, type ContentsEntry} from './titlePage';
 
 const BLOCK_GAP = 12;
 const SECTION_GAP = 14;
 const HEADING_HEIGHT = 36;
-
-export interface ScoutReport {
-  scout: Scout;
-  contents: TabContent[];
-  includesSun: boolean;
-  /** A linked plot that is not among these has been deleted. */
-  plots: readonly Plot[];
-  plotContext: PlotContext;
-  paperName: OfficePaperName;
-  timeMs: number;
-}
 
 function printHeading(
   flow: PageFlow,

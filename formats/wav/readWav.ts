@@ -15,7 +15,7 @@ export class WavError extends Error {
   name = 'WavError';
 }
 
-export interface WavHeader {
+interface WavHeader {
   formatCode: number;
   sampleRate: number;
   channelCount: number;
@@ -25,7 +25,7 @@ export interface WavHeader {
   dataLength: number;
 }
 
-export interface WavAudio {
+interface WavAudio {
   sampleRate: number;
   /** Samples in -1..1. */
   channels: Float32Array[];

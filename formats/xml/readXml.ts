@@ -8,7 +8,7 @@ import type {XmlElement} from './XmlElement';
 
 const TEXT_CHUNK_LENGTH = 16 * 1024;
 
-export interface XmlOptions {
+interface XmlOptions {
   /** Elements below the root that are left out of the tree, with their descendants. */
   skippedNames?: ReadonlySet<string>;
 }

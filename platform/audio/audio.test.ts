@@ -1,8 +1,11 @@
 import {Platform} from 'react-native';
 import {
+  audioInstances,
+  resetAudioApi,
+} from '../../test/fakes/libraries/audioApi';
+import {
   audioDevice,
   emitSystemEvent,
-  resetAudioDevice,
 } from '../../test/fakes/libraries/audioDevice';
 import {
   becomingNoisy,
@@ -33,7 +36,7 @@ async function startInput() {
   const stream = openInput(listener);
   openStreams.push(stream);
   await flushPromises();
-  return {listener, stream, recorder: audioDevice.recorders[0]};
+  return {listener, stream, recorder: audioInstances.recorders[0]};
 }
 
 async function startOutput() {
@@ -48,13 +51,13 @@ async function startOutput() {
   stream.setGain(0.25);
   openStreams.push(stream);
   await flushPromises();
-  return {listener, stream, context: audioDevice.contexts[0]};
+  return {listener, stream, context: audioInstances.contexts[0]};
 }
 
 afterEach(async () => {
   openStreams.splice(0).forEach(stream => stream.close());
   await flushPromises();
-  resetAudioDevice();
+  resetAudioApi();
   jest.restoreAllMocks();
 });
 
@@ -115,7 +118,7 @@ describe('input', () => {
 
 describe('input on Android', () => {
   const listRecordingStates = () =>
-    audioDevice.recorders.map(recorder => recorder.isRecording());
+    audioInstances.recorders.map(recorder => recorder.isRecording());
 
   beforeEach(() => {
     jest.replaceProperty(Platform, 'OS', 'android');

@@ -19,7 +19,7 @@ const SESSION_OPTIONS: Record<AudioPurpose, SessionOptions> = {
 /** Each purpose's options also serve the purposes after it. */
 const PURPOSES_BY_PRIORITY = ['measurement', 'recording', 'playback'] as const;
 
-export interface AudioSession {
+interface AudioSession {
   /** Call it after the recorder or context has stopped. A second call does nothing. */
   close(): Promise<void>;
 }

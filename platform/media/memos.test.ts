@@ -1,9 +1,12 @@
 import {Platform} from 'react-native';
-import {AudioBuffer} from '../../test/fakes/libraries/audioApi';
+import {
+  audioInstances,
+  resetAudioApi,
+  AudioBuffer,
+} from '../../test/fakes/libraries/audioApi';
 import {
   audioDevice,
   emitSystemEvent,
-  resetAudioDevice,
 } from '../../test/fakes/libraries/audioDevice';
 import {devicesChanged} from '../../test/fakes/libraries/audioRoute';
 import {files, resetFileSystem} from '../../test/fakes/libraries/blobUtil';
@@ -27,7 +30,7 @@ const memoRecorder = createMemoRecorder(fileStore);
 
 beforeEach(() => {
   resetFileSystem();
-  resetAudioDevice();
+  resetAudioApi();
 });
 
 describe('memo recorder', () => {
@@ -35,7 +38,7 @@ describe('memo recorder', () => {
     files.set('/cache/AudioAPI/recording.wav', Buffer.from('audio'));
     const listener = {onLevel: jest.fn(), onInterrupted: jest.fn()};
     const recording = await memoRecorder.startRecording(listener);
-    return {...listener, recording, recorder: audioDevice.recorders[0]};
+    return {...listener, recording, recorder: audioInstances.recorders[0]};
   }
 
   test('records 16 kHz, 16-bit mono WAV', async () => {
@@ -116,12 +119,12 @@ describe('memo player', () => {
   const options = {startMs: 2000, onEnded: jest.fn(), onInterrupted: jest.fn()};
 
   test('plays from startMs and reports the position', async () => {
-    audioDevice.files.set(
+    audioInstances.files.set(
       fileStore.getUri('files/memo.wav'),
       new AudioBuffer({length: 160_000, sampleRate: 16_000}),
     );
     const playback = await memoPlayer.startPlayback('files/memo.wav', options);
-    const [context] = audioDevice.contexts;
+    const [context] = audioInstances.contexts;
 
     context.currentTime += 1.5;
 

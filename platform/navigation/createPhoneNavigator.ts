@@ -16,7 +16,7 @@ import {createDefaultOptions, createTopBarOptions} from './options';
 const SCREEN_COMPONENT_NAME = 'Screen';
 const SYSTEM_BACK_BUTTON_IDS = ['RNN.back', 'RNN.hardwareBackButton'];
 
-export interface PhoneNavigator extends Navigator {
+interface PhoneNavigator extends Navigator {
   /** Registers the screens, and shows the tabs on each launch. */
   start(app: AppDefinition): void;
 }

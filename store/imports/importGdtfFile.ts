@@ -7,7 +7,7 @@ import {saveRecords} from '../records/thunks';
 import type {AppThunk} from '../rootReducer';
 
 /** What GDTF Share knows about a download and the file does not. */
-export type FixtureOrigin = Partial<
+type FixtureOrigin = Partial<
   Pick<FixtureType, 'source' | 'libraryRevisionId' | 'revision'>
 >;
 

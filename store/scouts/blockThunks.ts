@@ -45,7 +45,7 @@ export function setBlockBody(blockId: string, body: string): AppThunk {
   };
 }
 
-export interface BlockDestination {
+interface BlockDestination {
   tabId: string;
   /** The end of the tab by default. */
   index?: number;

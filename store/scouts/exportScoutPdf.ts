@@ -1,10 +1,8 @@
 import type {Scout} from '../../domain/scout/records';
 import {createSubtask, type Task} from '../../domain/tasks/Task';
 import type {PdfFile} from '../../formats/pdf/Pdf';
-import {
-  writeScoutPdf,
-  type ScoutReport,
-} from '../../formats/scout-pdf/writeScoutPdf';
+import type {ScoutReport} from '../../formats/scout-pdf/ScoutReport';
+import {writeScoutPdf} from '../../formats/scout-pdf/writeScoutPdf';
 import {selectPaperName} from '../paperwork/slice';
 import {selectPlotContext} from '../plots/selectors';
 import {selectRecords} from '../records/selectors';
@@ -15,7 +13,7 @@ import {selectTabContents} from './selectors';
 const WRITE_CHUNK_BYTES = 768 * 1024;
 const LAYOUT_PROGRESS_FRACTION = 0.6;
 
-export interface ScoutExportOptions {
+interface ScoutExportOptions {
   scout: Scout;
   tabIds: readonly string[];
   includesSun: boolean;

@@ -5,8 +5,8 @@ import {syncStateChanged, type SyncProblem} from './slice';
 import {createSyncProblem} from './thunks';
 
 export const EDIT_DELAY_MS = 10_000;
-export const POLL_INTERVAL_MS = 120_000;
-export const FIRST_RETRY_DELAY_MS = 15_000;
+const POLL_INTERVAL_MS = 120_000;
+const FIRST_RETRY_DELAY_MS = 15_000;
 const MAX_RETRY_DELAY_MS = 900_000;
 
 function getSessionProblem({

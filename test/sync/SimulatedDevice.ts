@@ -21,7 +21,7 @@ const WRITE_METHOD_PATTERN = /^(set|remove|write|move|delete|upload|download)/;
 export type Fault =
   'crashBefore' | 'crashAfter' | 'failBefore' | 'failAfter' | null;
 
-export interface Environment {
+interface Environment {
   remoteFiles: Map<string, Uint8Array>;
   stateStorage: Services['stateStorage'];
   getTimeMs(): number;

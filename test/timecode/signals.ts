@@ -12,7 +12,7 @@ import {
 
 export const SAMPLE_RATE = 48000;
 
-export interface SignalOptions {
+interface SignalOptions {
   rateName?: FrameRateName;
   start?: string;
   userBits?: number;
@@ -52,7 +52,7 @@ export function decodeLtc(samples: Float32Array, sampleRate = SAMPLE_RATE) {
 }
 
 /** Returns a seeded source of roughly Gaussian noise with unit variance. */
-export function createNoise(seed: number): () => number {
+function createNoise(seed: number): () => number {
   let state = seed;
   function getUniform() {
     state = (state * 48271) % 2147483647;

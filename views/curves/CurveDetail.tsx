@@ -12,7 +12,7 @@ import {useEntitlementGuard} from '../../helpers/useEntitlementGuard';
 import {useTopBar} from '../../helpers/useTopBar';
 import {CurveExportSheet} from './CurveExportSheet';
 import {CurveResults} from './CurveResults';
-import {describeChannel} from './curveText';
+import {describeCurveChannel} from './curveText';
 import {messages} from './messages';
 import {ReadingSheet} from './ReadingSheet';
 import {useCurve} from './useCurve';
@@ -31,7 +31,7 @@ export function CurveDetail({curveId}: {curveId: string}) {
 
   useTopBar({
     title: curve?.name ?? formatMessage(messages.title),
-    subtitle: curve && describeChannel(curve, fixtureType),
+    subtitle: curve && describeCurveChannel(curve, fixtureType),
     rightButtons: curve && [
       {
         icon: 'edit',

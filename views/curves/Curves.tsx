@@ -22,7 +22,7 @@ import {useAppSelector} from '../../store/hooks';
 import {selectRecords, selectTable} from '../../store/records/selectors';
 import {selectIsLocked} from '../../store/subscription/slice';
 import {CurveExportSheet} from './CurveExportSheet';
-import {describeChannel} from './curveText';
+import {describeCurveChannel} from './curveText';
 import {messages} from './messages';
 
 /** After expiry, opens the paywall once. Closing it leaves the curves to view and export. */
@@ -62,7 +62,7 @@ export function Curves() {
         icon={LineChartOutlined}
         iconColor="accent"
         title={curve.name}
-        subtitle={`${describeChannel(curve, fixtureTypes[curve.fixtureTypeId ?? ''])} · ${readingCount}`}
+        subtitle={`${describeCurveChannel(curve, fixtureTypes[curve.fixtureTypeId ?? ''])} · ${readingCount}`}
         trailing={
           isWide && (
             <Sparkline values={curve.points.map(point => point.reading)} />

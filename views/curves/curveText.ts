@@ -3,7 +3,7 @@ import {getAttributeLabel} from '../../domain/fixtures/attributes';
 import type {FixtureType} from '../../domain/fixtures/FixtureType';
 
 /** Returns text such as "Quad Par 12 · Dimmer". */
-export function describeChannel(
+export function describeCurveChannel(
   curve: Curve,
   fixtureType: FixtureType | undefined,
 ): string {

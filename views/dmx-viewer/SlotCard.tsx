@@ -10,7 +10,8 @@ import {createThemedStyles, useIsLargeText} from '../../helpers/theme';
 import {CORNER_RADIUS, spacing} from '../../helpers/tokens';
 import {MAX_LEVEL} from './levelText';
 import {messages} from './messages';
-import {SlotDetail, SlotSummary, type SlotProps} from './SlotDetail';
+import {SlotDetail, SlotSummary} from './SlotDetail';
+import type {SlotProps} from './SlotProps';
 import {useViewerState} from './useViewerState';
 
 function SlotSparkline({viewer, slotIndex}: SlotProps) {

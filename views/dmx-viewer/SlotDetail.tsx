@@ -23,14 +23,10 @@ import {useAppSelector} from '../../store/hooks';
 import {selectSettings} from '../../store/settings';
 import {formatSlotLevel, MAX_LEVEL} from './levelText';
 import {messages} from './messages';
+import type {SlotProps} from './SlotProps';
 import {SlotSources} from './SlotSources';
 import {useUniversePatch} from './useUniversePatch';
 import {useViewerState} from './useViewerState';
-
-export interface SlotProps {
-  viewer: Viewer;
-  slotIndex: number;
-}
 
 export function SlotSummary({viewer, slotIndex}: SlotProps) {
   const {formatMessage} = useIntl();

@@ -20,7 +20,7 @@ import {useAppSelector} from '../../store/hooks';
 import {selectSettings} from '../../store/settings';
 import {formatSlotLevel} from './levelText';
 import {messages} from './messages';
-import type {SlotProps} from './SlotDetail';
+import type {SlotProps} from './SlotProps';
 import {useViewerState} from './useViewerState';
 
 function describePriority(

@@ -24,8 +24,8 @@ import {AddBar} from './AddBar';
 import {describeEntry, formatFolderPath} from './describeEntry';
 import {EmptyListState} from './EmptyListState';
 import {EntryRow} from './EntryRow';
+import {FileFilterSheet} from './FileFilterSheet';
 import {FilterBar} from './FilterBar';
-import {FilterSheet} from './FilterSheet';
 import {messages} from './messages';
 import {PreviewPane} from './PreviewPane';
 import {useEntryActions} from './useEntryActions';
@@ -150,7 +150,7 @@ export function FolderBrowser({
         />
       )}
       {isFilterOpen && (
-        <FilterSheet
+        <FileFilterSheet
           kind={filter.kind}
           onKindChange={kind => setFilter({...filter, kind})}
           onClear={clearFilter}

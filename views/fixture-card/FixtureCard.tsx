@@ -20,7 +20,7 @@ import {useAppSelector} from '../../store/hooks';
 import {selectPatch} from '../../store/patch/selectors';
 import {selectTable} from '../../store/records/selectors';
 import {AddressCard} from './AddressCard';
-import {FixtureCheck} from './FixtureCheck';
+import {CheckResultControls} from './CheckResultControls';
 import {FixtureDetails} from './FixtureDetails';
 import {FixtureWarnings} from './FixtureWarnings';
 import {messages} from './messages';
@@ -96,7 +96,7 @@ export function FixtureCard({
           }
           second={
             <>
-              <FixtureCheck key={entryId} fixture={fixture} />
+              <CheckResultControls key={entryId} fixture={fixture} />
               {isWide &&
                 uniqBy(fixture.entry.addresses, 'universe').map(
                   ({universe}) => (

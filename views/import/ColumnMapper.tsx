@@ -14,7 +14,7 @@ import {
   type ListField,
 } from '../../formats/patch-list/columns';
 import {listColumnExamples} from '../../formats/patch-list/readListRows';
-import type {Table} from '../../formats/patch-list/readTable';
+import type {Table} from '../../formats/patch-list/Table';
 import {useIsLargeText} from '../../helpers/theme';
 import {fieldNames, messages} from './messages';
 

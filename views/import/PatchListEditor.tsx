@@ -5,7 +5,7 @@ import {BottomBar} from '../../components/BottomBar';
 import {Button} from '../../components/Button';
 import {ModeBar} from '../../components/ModeBar';
 import {ScrollContent} from '../../components/ScrollContent';
-import type {Table} from '../../formats/patch-list/readTable';
+import type {Table} from '../../formats/patch-list/Table';
 import {useNavigation} from '../../helpers/navigation';
 import {useIsWideLayout} from '../../helpers/theme';
 import {useTopBar} from '../../helpers/useTopBar';

@@ -8,7 +8,8 @@ import {
 } from '../../domain/imports/ImportReport';
 import type {Task} from '../../domain/tasks/Task';
 import {createListShow} from '../../formats/patch-list/createListShow';
-import {readTable, type Table} from '../../formats/patch-list/readTable';
+import {readTable} from '../../formats/patch-list/readTable';
+import type {Table} from '../../formats/patch-list/Table';
 import {useTask} from '../../helpers/useTask';
 import type {NamedFile} from '../../services/FileStore';
 import {useServices} from '../../services/useServices';

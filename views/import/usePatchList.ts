@@ -14,7 +14,7 @@ import {
   readListRows,
   type PatchList,
 } from '../../formats/patch-list/readListRows';
-import type {Table} from '../../formats/patch-list/readTable';
+import type {Table} from '../../formats/patch-list/Table';
 import {useLoadedValue} from '../../helpers/useLoadedValue';
 import {selectAvailableFixtureTypes} from '../../store/fixtures/selectors';
 import {useAppSelector} from '../../store/hooks';

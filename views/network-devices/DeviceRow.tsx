@@ -17,7 +17,7 @@ import {useServices} from '../../services/useServices';
 import type {AddressWarning} from './deviceGroups';
 import {
   describeAge,
-  describeUniverses,
+  describeUniversesByProtocol,
   DEVICE_ICONS,
   getTypeLabel,
 } from './deviceText';
@@ -37,7 +37,8 @@ interface DeviceRowProps {
 function describeTraffic({protocols, report}: Device): string {
   const count = uniqBy(report?.ports, 'portNumber').length;
   const parts = [
-    describeUniverses(report?.sentUniverses ?? []) || protocols.join(', '),
+    describeUniversesByProtocol(report?.sentUniverses ?? []) ||
+      protocols.join(', '),
     count > 0 && intl.formatMessage(messages.portCount, {count}),
   ];
   return truncate(compact(parts).join(' · '), {

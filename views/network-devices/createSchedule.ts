@@ -3,7 +3,7 @@ import type {Device} from '../../domain/network/records';
 import type {Show} from '../../domain/patch/records';
 import type {Report, ReportCell} from '../../domain/report/Report';
 import {intl} from '../../helpers/intl';
-import {describeUniverses, getTypeLabel} from './deviceText';
+import {describeUniversesByProtocol, getTypeLabel} from './deviceText';
 import {messages} from './messages';
 
 const COLUMNS: [
@@ -15,11 +15,14 @@ const COLUMNS: [
   ['ip', ({ip}) => ip],
   ['mac', ({mac}) => mac],
   ['protocol', ({protocols}) => protocols.join(', ')],
-  ['sends', ({report}) => describeUniverses(report?.sentUniverses ?? [])],
+  [
+    'sends',
+    ({report}) => describeUniversesByProtocol(report?.sentUniverses ?? []),
+  ],
   [
     'outputs',
     ({report}) =>
-      describeUniverses(
+      describeUniversesByProtocol(
         report?.ports.filter(({direction}) => direction === 'output') ?? [],
       ),
   ],

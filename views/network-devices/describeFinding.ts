@@ -4,7 +4,7 @@ import type {Scan} from '../../domain/network/survey/startScan';
 import {PROTOCOL_NAMES} from '../../domain/network/universes';
 import {formatNumberRanges} from '../../domain/text/formatNumberRanges';
 import {intl} from '../../helpers/intl';
-import {describeUniverses} from './deviceText';
+import {describeUniversesByProtocol} from './deviceText';
 import {rigCheckMessages as messages} from './messages';
 import type {TimedScan} from './useScan';
 
@@ -76,7 +76,7 @@ export function describeFinding(finding: Finding, {networkInterface}: Scan) {
         ports: formatNumberRanges(
           finding.ports.map(({portNumber}) => portNumber),
         ),
-        universes: describeUniverses(finding.ports),
+        universes: describeUniversesByProtocol(finding.ports),
       });
     case 'offByOne':
       return formatTexts('offByOne', 'offByOneHint', {

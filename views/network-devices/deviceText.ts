@@ -31,7 +31,7 @@ export function listTypeOptions() {
 }
 
 /** Returns "sACN 1–4, 6 · Art-Net 0". */
-export function describeUniverses(
+export function describeUniversesByProtocol(
   universes: readonly NetworkUniverse[],
 ): string {
   return Object.values(groupBy(universes, 'protocol'))

@@ -10,8 +10,8 @@ import type {ScreenProps} from '../../services/screens';
 import {useAppSelector} from '../../store/hooks';
 import {selectPatch} from '../../store/patch/selectors';
 import {selectRecord} from '../../store/records/selectors';
-import {FilterSheet} from './FilterSheet';
 import {messages} from './messages';
+import {PatchFilterSheet} from './PatchFilterSheet';
 import {PatchPanel} from './PatchPanel';
 import {ShowExportSheet} from './ShowExportSheet';
 import {ShowMenu} from './ShowMenu';
@@ -77,7 +77,7 @@ export function Show({showId}: ScreenProps['Show']) {
         <ShowExportSheet show={show} patch={patch} onClose={closeSheet} />
       )}
       {sheetName === 'filter' && (
-        <FilterSheet listing={listing} onClose={closeSheet} />
+        <PatchFilterSheet listing={listing} onClose={closeSheet} />
       )}
       <ShowMenu
         show={show}

@@ -9,7 +9,7 @@ import {fieldMessages, messages} from './messages';
 const REFERENCE_SUFFIX_PATTERN = /(Ids?|Path)$/;
 const TIME_FIELD_PATTERN = /At$|^lastSeen$/;
 
-export interface Difference {
+interface Difference {
   label: string;
   /** The two texts are equal when the values are too complex to show. */
   currentText: string;

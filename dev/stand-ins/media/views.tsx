@@ -21,7 +21,7 @@ const FILL_STYLE = {
 } as const;
 
 /** Records a slow zoom into picture. */
-export function recordPicture(
+function recordPicture(
   fileStore: FileStore,
   picture: HTMLCanvasElement,
 ): VideoRecording {

@@ -36,7 +36,7 @@ export interface Output {
   setExpectedUniverses(universes: readonly number[]): void;
 }
 
-export interface FrameSource {
+interface FrameSource {
   renderFrame(): Frame;
   /** Returns the last frame of a run, which many nodes go on holding. */
   renderFinalFrame(): Frame;

@@ -1,5 +1,5 @@
 /** E1.31 and Art-Net both ask for a repeat every 800 to 1000 ms. */
-export const KEEP_ALIVE_INTERVAL_MS = 850;
+const KEEP_ALIVE_INTERVAL_MS = 850;
 /** A change is sent this many times in a row, in case a packet is lost. */
 const CHANGE_SEND_COUNT = 4;
 

@@ -66,8 +66,6 @@ function createMeter(protocol: Protocol) {
   };
 }
 
-export type Detector = ReturnType<typeof createDetector>;
-
 /** Counts the traffic of every known protocol. It never sends. */
 export function createDetector({clock, transport}: LiveServices) {
   const meters = PROTOCOLS.map(createMeter);

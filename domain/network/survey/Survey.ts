@@ -23,8 +23,6 @@ export interface SurveyResult {
   isLimitReached: boolean;
 }
 
-export type Survey = ReturnType<typeof createSurvey>;
-
 /** Tracks every host and source of the network from its packets. Times are monotonic. */
 export function createSurvey() {
   const receiver = createReceiver();

@@ -14,7 +14,7 @@ import {
 
 /** Steps per point for shapes that are already in output coordinates. */
 const OUTPUT_RESOLUTION = 20;
-export const STYLE_COUNT = PEN_NAMES.length * INKS.length;
+const STYLE_COUNT = PEN_NAMES.length * INKS.length;
 
 export interface Shape {
   pen: PenName;

@@ -35,9 +35,9 @@ export interface Label {
   leaderStart?: Point;
 }
 
-export const RIGHT: Point = {x: 1, y: 0};
+const RIGHT: Point = {x: 1, y: 0};
 export const DOWN: Point = {x: 0, y: 1};
-export const LEFT: Point = {x: -1, y: 0};
+const LEFT: Point = {x: -1, y: 0};
 export const UP: Point = {x: 0, y: -1};
 
 /** Returns the nearest axis direction. A diagonal counts as vertical, which suits lines of text. */

@@ -11,7 +11,7 @@ const MIN_DETAILED_SIZE = 7;
 /** On screen, truss has no lacing below this many points per meter. */
 const MIN_LACING_SCALE = 8;
 /** On screen, layers share their batches when they would otherwise exceed this count. */
-export const MAX_SCREEN_BATCH_COUNT = 60;
+const MAX_SCREEN_BATCH_COUNT = 60;
 
 export interface FigureStyle {
   viewport: Viewport;

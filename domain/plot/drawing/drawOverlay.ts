@@ -46,7 +46,7 @@ const MAX_LINE_COUNT = 30;
 /** With more figures in view, their ports are too close together to tell apart. */
 const MAX_PORTED_FIGURE_COUNT = 120;
 
-export interface Overlay {
+interface Overlay {
   preview: Preview;
   selectedIds: readonly string[];
   hasHandles: boolean;

@@ -27,7 +27,7 @@ import type {Label} from './Label';
 import type {PlacedLabel} from './layoutLabels';
 
 /** Each line of text is a native view. */
-export const MAX_SCREEN_LINE_COUNT = 280;
+const MAX_SCREEN_LINE_COUNT = 280;
 const MIN_GRID_SPACING = 24;
 
 // In points per meter. Zooming in adds, in turn, the labels of runs, the
@@ -37,7 +37,7 @@ const SYMBOL_LABEL_SCALE = 22;
 const FULL_LABEL_SCALE = 50;
 const COMPACT_FIELDS: LabelField[] = ['fixtureNumber', 'unitNumber'];
 
-export interface ScreenDrawing {
+interface ScreenDrawing {
   drawList: DrawList;
   labels: PlacedLabel[];
 }

@@ -5,7 +5,7 @@ const CELL_SIZE = 32;
 /** Exceeds the row count of the largest sheet. */
 const COLUMN_STRIDE = 4096;
 
-export interface OccupancyGrid {
+interface OccupancyGrid {
   isFree(bounds: Bounds): boolean;
   occupy(bounds: Bounds): void;
 }

@@ -1,6 +1,6 @@
 export const POINTS_PER_MILLIMETER = 72 / 25.4;
 
-export interface Pen {
+interface Pen {
   /** The printed width. 0 draws no outline. */
   widthMm: number;
   dashMm?: number[];

@@ -30,8 +30,8 @@ import {
 type FieldTexts = Partial<Record<LabelField, string>>;
 
 // In the order of drafting practice, outwards from the body.
-export const FRONT_FIELDS: LabelField[] = ['color', 'purpose'];
-export const REAR_FIELDS: LabelField[] = [
+const FRONT_FIELDS: LabelField[] = ['color', 'purpose'];
+const REAR_FIELDS: LabelField[] = [
   'circuit',
   'address',
   'fixtureNumber',

@@ -7,7 +7,7 @@ import type {Plot} from '../records';
 import {replaceElements} from './replaceElements';
 import {listMovedElements} from './transformElements';
 
-export interface Alignment {
+interface Alignment {
   axis: keyof Point;
   mode: 'start' | 'center' | 'end' | 'distribute';
 }

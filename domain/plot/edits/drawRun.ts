@@ -18,10 +18,7 @@ import {addElements} from './addElements';
 import {createPointSnap} from './dragElements';
 import {createRunGeometry, getRunEnds, reshapeRun} from './reshapeRun';
 
-export interface RunStyle extends Pick<
-  RunElement,
-  'id' | 'profileId' | 'runShape'
-> {
+interface RunStyle extends Pick<RunElement, 'id' | 'profileId' | 'runShape'> {
   /** Null leaves the length to the drag. */
   lengthMeters: number | null;
   layerId?: string;

@@ -12,7 +12,7 @@ const CLEARANCE_METERS = 0.3;
 /** Fractions of the spacing, in order of preference. */
 const SHIFT_FRACTIONS = [0, 0.5, 0.25, -0.25];
 
-export interface RunSpacing {
+interface RunSpacing {
   count: number;
   /** Null spreads the fixtures evenly over the run. */
   spacingMeters: number | null;

@@ -14,7 +14,7 @@ import {addElements} from './addElements';
 import {attachSymbol} from './attachments';
 import {updateElements} from './replaceElements';
 
-export interface HangRequest {
+interface HangRequest {
   run: RunElement;
   /** Becomes the name of the run, and the position of its patched fixtures. */
   positionName: string;

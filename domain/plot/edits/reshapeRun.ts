@@ -23,7 +23,7 @@ import {replaceElements} from './replaceElements';
 /** The depth of a new bend or curve, as a fraction of the distance between the ends. */
 const DEFAULT_BEND_RATIO = 0.15;
 
-export type RunGeometry = Pick<RunElement, 'points' | 'runShape'>;
+type RunGeometry = Pick<RunElement, 'points' | 'runShape'>;
 
 export function getRunEnds({points}: RunGeometry): [Point, Point] {
   return [points[0], points[points.length - 1]];

@@ -17,11 +17,11 @@ export interface Centerline {
   length: number;
 }
 
-export interface Pose extends Point {
+interface Pose extends Point {
   directionDeg: number;
 }
 
-export interface Projection {
+interface Projection {
   /** Along the centerline, from its start. */
   offset: number;
   /** From the centerline to the projected point. */

@@ -150,7 +150,7 @@ export function createRow(
   return {height, draw};
 }
 
-export function createGap(height: number): Block {
+function createGap(height: number): Block {
   return {height, draw: () => createDrawList([])};
 }
 

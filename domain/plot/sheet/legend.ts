@@ -28,7 +28,7 @@ const SAMPLE_PEN_SCALE = 0.6;
 /** In font sizes per meter. */
 const MAX_SAMPLE_SCALE = 8;
 
-export interface LegendEntry {
+interface LegendEntry {
   sample: PlotElement;
   name: string;
   details: string;

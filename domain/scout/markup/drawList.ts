@@ -75,7 +75,7 @@ export function createStrokePaths(
   return listStrokes(markup).map(stroke => createStrokePath(stroke, surface));
 }
 
-export interface HighlightRun extends TextSpan {
+interface HighlightRun extends TextSpan {
   color: string | undefined;
 }
 

@@ -17,7 +17,7 @@ export const SUN_EVENT_LABELS = {
   dusk: 'Last light',
 };
 
-export interface SunEvent {
+interface SunEvent {
   name: keyof typeof SUN_EVENT_LABELS;
   /** A local time, or a range of two. */
   time: string;

@@ -2,7 +2,7 @@ import type {TextRange} from '../markup/Mark';
 import {LINE_PREFIXES, parseLines, type Line, type LineStyle} from './lines';
 
 /** The range is that of the replaced characters in the old text. */
-export interface TextEdit extends TextRange {
+interface TextEdit extends TextRange {
   insertedText: string;
 }
 

@@ -6,7 +6,7 @@ const POWER_SMOOTHING = 1 / 16;
 /** Bounds the effect of a click or a jump in level. */
 const MAX_TIMING_ERROR = 2;
 
-export type EdgeListener = (edge: number, position: number) => void;
+type EdgeListener = (edge: number, position: number) => void;
 
 /**
  * A phase-locked loop that measures the signal's edge at every half bit. An edge is the sum of the

@@ -5,7 +5,7 @@ import {encodeFrameBits, HALF_BITS_PER_FRAME} from './frameBits';
 /** A linear ramp of this length has the 40 µs rise time (10% to 90%) of SMPTE ST 12-1. */
 const RAMP_DURATION_SECONDS = 50e-6;
 
-export interface LtcSignal {
+interface LtcSignal {
   frameRate: FrameRate;
   sampleRate: number;
   userBits: number;

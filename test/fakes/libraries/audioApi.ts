@@ -1,4 +1,4 @@
-import {audioDevice, type Listener} from './audioDevice';
+import {audioDevice, resetAudioDevice, type Listener} from './audioDevice';
 
 // Replaces react-native-audio-api.
 
@@ -6,6 +6,22 @@ export const FileFormat = {Wav: 0, Caf: 1, M4A: 2, Flac: 3};
 export const BitDepth = {Bit16: 0, Bit24: 1, Bit32: 2};
 export const IOSAudioQuality = {Min: 0, Low: 1, Medium: 2, High: 3, Max: 4};
 export const FlacCompressionLevel = {L0: 0, L5: 5};
+
+function createInstanceRegistry() {
+  return {
+    /** The audio that decodeAudioData finds at each file:// URI. */
+    files: new Map<string, AudioBuffer>(),
+    contexts: [] as AudioContext[],
+    recorders: [] as AudioRecorder[],
+  };
+}
+
+export const audioInstances = createInstanceRegistry();
+
+export function resetAudioApi(): void {
+  resetAudioDevice();
+  Object.assign(audioInstances, createInstanceRegistry());
+}
 
 export const AudioManager = {
   getDevicePreferredSampleRate: () => audioDevice.sampleRate,
@@ -132,7 +148,7 @@ class SourceNode {
 
 export async function decodeAudioData(uri: string): Promise<AudioBuffer> {
   // An Android release build reads a bare path as a bundled asset.
-  const buffer = uri.startsWith('file://') && audioDevice.files.get(uri);
+  const buffer = uri.startsWith('file://') && audioInstances.files.get(uri);
   if (!buffer) {
     throw new Error(`Failed to decode ${uri}`);
   }
@@ -150,7 +166,7 @@ export class AudioContext {
 
   constructor({sampleRate = audioDevice.sampleRate} = {}) {
     this.sampleRate = sampleRate;
-    audioDevice.contexts.push(this);
+    audioInstances.contexts.push(this);
   }
 
   createBuffer(_channelCount: number, length: number, sampleRate: number) {
@@ -198,7 +214,7 @@ export class AudioRecorder {
   private errorListener: ((event: {message: string}) => void) | null = null;
 
   constructor() {
-    audioDevice.recorders.push(this);
+    audioInstances.recorders.push(this);
   }
 
   enableFileOutput(options: object = {}) {

@@ -1,5 +1,3 @@
-import type {AudioBuffer, AudioContext, AudioRecorder} from './audioApi';
-
 // The state behind audioApi.ts. Tests read it and drive it.
 
 export type Listener = (event: never) => void;
@@ -29,16 +27,12 @@ function createDeviceState() {
       size: 0.03,
       duration: 1,
     },
-    /** The audio that decodeAudioData finds at each file:// URI. */
-    files: new Map<string, AudioBuffer>(),
     devicesInfo: {
       availableInputs: [] as DeviceInfo[],
       availableOutputs: [] as DeviceInfo[],
       currentInputs: [] as DeviceInfo[],
       currentOutputs: [] as DeviceInfo[],
     },
-    contexts: [] as AudioContext[],
-    recorders: [] as AudioRecorder[],
     listeners: new Set<{name: string; listener: Listener}>(),
   };
 }

@@ -2,8 +2,6 @@ import {createMemoryTransport} from '../../../dev/stand-ins/network/MemoryTransp
 import type {TimedPacket} from '../../../dev/stand-ins/network/parseCapture';
 import type {ShowNetwork} from '../../../services/network/ShowNetwork';
 
-export type {TimedPacket};
-
 export type FakeTransport = ReturnType<typeof createFakeTransport>;
 
 export function createFakeTransport(showNetwork: ShowNetwork) {

@@ -18,7 +18,7 @@ import {CORNER_RADIUS} from '../../../helpers/tokens';
 import type {EditorProps} from '../Editor';
 import {inspectorMessages} from './messages';
 import {
-  LoadFields,
+  SymbolLoadFields,
   RotationField,
   SymbolTextField,
   TemplateField,
@@ -87,7 +87,9 @@ export function MultipleFields({editor}: EditorProps) {
       {symbols.length > 0 && (
         <RotationField editor={editor} symbols={symbols} />
       )}
-      {fixtures.length > 0 && <LoadFields editor={editor} symbols={fixtures} />}
+      {fixtures.length > 0 && (
+        <SymbolLoadFields editor={editor} symbols={fixtures} />
+      )}
     </>
   );
 }

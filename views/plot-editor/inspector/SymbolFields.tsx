@@ -14,7 +14,7 @@ import {FixtureFields, type SymbolProps} from './FixtureFields';
 import {inspectorMessages} from './messages';
 import {PositionFields} from './PositionFields';
 import {
-  LoadFields,
+  SymbolLoadFields,
   RotationField,
   SymbolTextField,
   TemplateField,
@@ -52,7 +52,7 @@ export function SymbolFields({editor, symbol}: SymbolProps) {
         <RotationField editor={editor} symbols={[symbol]} />
       </FieldRow>
       {ports.length > 0 && !isPowerSource(symbol.symbolId) && (
-        <LoadFields editor={editor} symbols={[symbol]} />
+        <SymbolLoadFields editor={editor} symbols={[symbol]} />
       )}
       <FieldRow>
         <LengthField

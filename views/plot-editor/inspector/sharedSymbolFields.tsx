@@ -105,7 +105,7 @@ export function RotationField({editor, symbols}: SymbolsProps) {
   );
 }
 
-export function LoadFields({editor, symbols}: SymbolsProps) {
+export function SymbolLoadFields({editor, symbols}: SymbolsProps) {
   const {formatMessage} = useIntl();
   const weightUnit = WEIGHT_UNITS[editor.context.lengthUnit];
 

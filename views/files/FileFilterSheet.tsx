@@ -15,19 +15,19 @@ import {messages} from './messages';
 
 const SORT_ORDERS = ['name', 'newest', 'largest'] as const;
 
-interface FilterSheetProps {
+interface FileFilterSheetProps {
   kind: FileKind | null;
   onKindChange: (kind: FileKind | null) => void;
   onClear: () => void;
   onClose: () => void;
 }
 
-export function FilterSheet({
+export function FileFilterSheet({
   kind,
   onKindChange,
   onClear,
   onClose,
-}: FilterSheetProps) {
+}: FileFilterSheetProps) {
   const {formatMessage} = useIntl();
   const dispatch = useAppDispatch();
   const sortOrder = useAppSelector(state => state.files.sortOrder);

@@ -16,7 +16,7 @@ import {commonMessages} from '../../helpers/messages';
 import {messages} from './messages';
 import type {PatchListing} from './usePatchListing';
 
-export function FilterSheet({
+export function PatchFilterSheet({
   listing,
   onClose,
 }: {

@@ -15,7 +15,7 @@ import {useAppDispatch} from '../../store/hooks';
 import {updateRecord} from '../../store/records/thunks';
 import {messages} from './messages';
 
-export function FixtureCheck({fixture}: {fixture: PatchFixture}) {
+export function CheckResultControls({fixture}: {fixture: PatchFixture}) {
   const {formatMessage} = useIntl();
   const dispatch = useAppDispatch();
   const [isNotingFault, setIsNotingFault] = useState(false);
