@@ -99,7 +99,8 @@ describe('input', () => {
     openInput({onSamples: jest.fn(), onStop: jest.fn()}).close();
     await flushPromises();
 
-    expect(audioDevice).toMatchObject({recorders: [], isSessionActive: false});
+    expect(audioInstances.recorders).toEqual([]);
+    expect(audioDevice.isSessionActive).toBe(false);
   });
 
   test('keeps its session when an output closes', async () => {

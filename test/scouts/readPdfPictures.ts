@@ -2,7 +2,7 @@ import round from 'lodash-es/round';
 import {execFileSync} from 'node:child_process';
 import path from 'node:path';
 
-interface Drawings {
+export interface Drawings {
   pictures: {
     pageNumber: number;
     left: number;
