@@ -52,6 +52,7 @@ export function FieldRow({children}: PropsWithChildren) {
 export const useFieldStyles = createThemedStyles(colors => ({
   field: {gap: 6},
   row: {flexDirection: 'row', gap: spacing.sm},
+  value: {flex: 1, paddingVertical: spacing.xs},
   cell: {flex: 1},
   box: {
     minHeight: CONTROL_HEIGHT,

@@ -34,7 +34,7 @@ export function PickerField({
         <Text
           color={text ? 'text' : 'textMuted'}
           numberOfLines={2}
-          style={styles.cell}>
+          style={styles.value}>
           {text ?? placeholder}
         </Text>
         <Icon icon={DownOutlined} size={14} color="textMuted" />

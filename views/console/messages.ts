@@ -115,7 +115,7 @@ export const messages = defineScopedMessages('console', {
   fault: 'Fault',
   unchecked: 'Not checked',
   passCount: 'Passed',
-  faultCount: 'Faults',
+  faultCount: '{count, plural, one {Fault} other {Faults}}',
   uncheckedCount: 'To do',
   continueCheck: 'Continue check',
   checkSelection: 'Check the {count} selected',

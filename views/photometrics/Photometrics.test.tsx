@@ -228,7 +228,7 @@ describe('Profiles', () => {
     await press(/^Import an IES file/);
 
     expect(
-      await getVisibleScreen().findByText('Couldn’t import Cut.ies'),
+      await getVisibleScreen().findByText('Couldn’t import “Cut.ies”'),
     ).toBeOnTheScreen();
     expect(getVisibleScreen().getByText(/stops early/)).toBeOnTheScreen();
   });

@@ -142,7 +142,7 @@ export const messages = defineScopedMessages('photometrics', {
 
   iesTitle: 'Import IES',
   iesReading: 'Reading {name}',
-  iesFailed: 'Couldn’t import {name}',
+  iesFailed: 'Couldn’t import “{name}”',
   iesAdded: 'Added “{name}” to Photometrics',
   distribution: 'Intensity across the beam',
   mainPlane: 'Main plane',

@@ -25,7 +25,7 @@ export function CheckTotals({fixtures}: {fixtures: PatchFixture[]}) {
             {formatNumber(counts[status])}
           </Text>
           <Text variant="caption" color="textMuted">
-            {formatMessage(messages[`${status}Count`])}
+            {formatMessage(messages[`${status}Count`], {count: counts[status]})}
           </Text>
         </Card>
       ))}
