@@ -114,7 +114,10 @@ function listLevelPackets(
   frame: number,
 ): UdpPacket[] {
   const {isUnicast, lossInterval, protocols, universes} = sender;
-  if (isUnicast || (lossInterval && frame % lossInterval === 0)) {
+  // The middle frame of each interval is lost, since no receiver can detect the loss of a sample's last frame.
+  const isLost =
+    lossInterval && frame % lossInterval === Math.floor(lossInterval / 2);
+  if (isUnicast || isLost) {
     return [];
   }
   return protocols.flatMap(protocol =>
