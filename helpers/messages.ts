@@ -4,6 +4,7 @@ import {defineScopedMessages} from './intl';
 export const commonMessages = defineScopedMessages('common', {
   appName: 'Trimheight',
   cancel: 'Cancel',
+  clearFilters: 'Clear filters',
   close: 'Close',
   create: 'Create',
   delete: 'Delete',

@@ -8,6 +8,7 @@ import {
   isFilterActive,
   type FileFilter,
 } from '../../domain/files/listEntries';
+import {commonMessages} from '../../helpers/messages';
 import {messages} from './messages';
 
 interface EmptyListStateProps {
@@ -30,7 +31,10 @@ export function EmptyListState({
         title={formatMessage(messages.noMatchTitle)}
         message={formatMessage(messages.noMatchMessage)}
         actions={[
-          {label: formatMessage(messages.clearFilters), onPress: onClearFilter},
+          {
+            label: formatMessage(commonMessages.clearFilters),
+            onPress: onClearFilter,
+          },
         ]}
       />
     );

@@ -1,13 +1,10 @@
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
-import {Button} from '../../components/Button';
-import {ButtonRow} from '../../components/ButtonRow';
 import {Chip} from '../../components/Chip';
 import {Section} from '../../components/Section';
 import {SegmentedControl} from '../../components/SegmentedControl';
-import {Sheet} from '../../components/sheets/Sheet';
+import {FilterSheet} from '../../components/sheets/FilterSheet';
 import {FILE_KINDS, type FileKind} from '../../domain/files/records';
-import {commonMessages} from '../../helpers/messages';
 import {spacing} from '../../helpers/tokens';
 import {filesStateChanged} from '../../store/files/slice';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
@@ -32,22 +29,10 @@ export function FileFilterSheet({
   const dispatch = useAppDispatch();
   const sortOrder = useAppSelector(state => state.files.sortOrder);
   return (
-    <Sheet
+    <FilterSheet
       title={formatMessage(messages.filter)}
       onClose={onClose}
-      footer={
-        <ButtonRow>
-          <Button
-            label={formatMessage(messages.clearFilters)}
-            onPress={onClear}
-          />
-          <Button
-            variant="primary"
-            label={formatMessage(commonMessages.done)}
-            onPress={onClose}
-          />
-        </ButtonRow>
-      }>
+      onClear={onClear}>
       <Section title={formatMessage(messages.sortBy)}>
         <SegmentedControl
           label={formatMessage(messages.sortBy)}
@@ -73,7 +58,7 @@ export function FileFilterSheet({
           ))}
         </View>
       </Section>
-    </Sheet>
+    </FilterSheet>
   );
 }
 

@@ -12,7 +12,6 @@ export const messages = defineScopedMessages('files', {
     'Add files and links, then share the whole folder with your crew as one bundle.',
   noMatchTitle: 'Nothing matches',
   noMatchMessage: 'No file here fits these filters.',
-  clearFilters: 'Clear filters',
   itemCount: '{count, plural, =0 {Empty} one {# item} other {# items}}',
   location: 'In {path}',
 

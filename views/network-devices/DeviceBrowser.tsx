@@ -8,6 +8,7 @@ import {Button} from '../../components/Button';
 import {StateView} from '../../components/states/StateView';
 import type {Device} from '../../domain/network/records';
 import {createNetworkPlot} from '../../domain/plot/createNetworkPlot';
+import {commonMessages} from '../../helpers/messages';
 import {useNavigation} from '../../helpers/navigation';
 import {spacing} from '../../helpers/tokens';
 import {useEntitlementGuard} from '../../helpers/useEntitlementGuard';
@@ -67,7 +68,7 @@ export function DeviceBrowser({
             totalCount: allDevices.length,
           })}
           action={{
-            label: formatMessage(messages.clearFilter),
+            label: formatMessage(commonMessages.clearFilters),
             onPress: onClearFilter,
           }}
         />

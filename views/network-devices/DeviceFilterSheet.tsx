@@ -1,12 +1,9 @@
 import {useIntl} from 'react-intl';
-import {Button} from '../../components/Button';
-import {ButtonRow} from '../../components/ButtonRow';
 import {Field} from '../../components/forms/Field';
 import {SearchField} from '../../components/SearchField';
 import {SegmentedControl} from '../../components/SegmentedControl';
-import {Sheet} from '../../components/sheets/Sheet';
+import {FilterSheet} from '../../components/sheets/FilterSheet';
 import {PROTOCOL_NAMES} from '../../domain/network/universes';
-import {commonMessages} from '../../helpers/messages';
 import {NO_FILTER, type DeviceFilter} from './deviceGroups';
 import {listTypeOptions} from './deviceText';
 import {messages} from './messages';
@@ -29,22 +26,10 @@ export function DeviceFilterSheet({
     label: name,
   }));
   return (
-    <Sheet
+    <FilterSheet
       title={formatMessage(messages.filter)}
       onClose={onClose}
-      footer={
-        <ButtonRow>
-          <Button
-            label={formatMessage(messages.clearFilter)}
-            onPress={() => onChange(NO_FILTER)}
-          />
-          <Button
-            variant="primary"
-            label={formatMessage(commonMessages.done)}
-            onPress={onClose}
-          />
-        </ButtonRow>
-      }>
+      onClear={() => onChange(NO_FILTER)}>
       <SearchField
         label={formatMessage(messages.searchLabel)}
         value={filter.query}
@@ -66,6 +51,6 @@ export function DeviceFilterSheet({
           onChange={protocol => onChange({...filter, protocol})}
         />
       </Field>
-    </Sheet>
+    </FilterSheet>
   );
 }

@@ -22,7 +22,6 @@ export const messages = defineScopedMessages('networkDevices', {
   noMatchesTitle: 'No devices match',
   noMatchesMessage: 'The filters hide every device.',
   filter: 'Filter',
-  clearFilter: 'Clear filters',
   filtered: 'Showing {shownCount, number} of {totalCount, number} devices',
   searchLabel: 'Name, address or notes',
   all: 'All',

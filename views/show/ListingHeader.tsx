@@ -11,6 +11,7 @@ import {
   isInScope,
   type PatchScope,
 } from '../../domain/patch/filterFixtures';
+import {commonMessages} from '../../helpers/messages';
 import {spacing} from '../../helpers/tokens';
 import {messages} from './messages';
 import type {PatchListing} from './usePatchListing';
@@ -70,7 +71,7 @@ export function ListingHeader({
               totalCount: patch.fixtures.length,
             })}
             action={{
-              label: formatMessage(messages.clearFilters),
+              label: formatMessage(commonMessages.clearFilters),
               onPress: () => listing.setFilter(EMPTY_FIELD_FILTER),
             }}
           />

@@ -1,18 +1,15 @@
 import uniq from 'lodash-es/uniq';
 import {useIntl} from 'react-intl';
-import {Button} from '../../components/Button';
-import {ButtonRow} from '../../components/ButtonRow';
 import {SelectField} from '../../components/forms/SelectField';
 import type {Option} from '../../components/Option';
 import {patchMessages} from '../../components/patch/messages';
 import {SegmentedControl} from '../../components/SegmentedControl';
-import {Sheet} from '../../components/sheets/Sheet';
+import {FilterSheet} from '../../components/sheets/FilterSheet';
 import {EMPTY_FIELD_FILTER} from '../../domain/patch/filterFixtures';
 import {getTypeName, type PatchFixture} from '../../domain/patch/PatchFixture';
 import {FIXTURE_CHECK_STATUSES} from '../../domain/patch/records';
 import {SORT_KEYS} from '../../domain/patch/sortFixtures';
 import {sortNaturally} from '../../domain/text/naturalOrder';
-import {commonMessages} from '../../helpers/messages';
 import {messages} from './messages';
 import type {PatchListing} from './usePatchListing';
 
@@ -44,22 +41,10 @@ export function PatchFilterSheet({
   }
 
   return (
-    <Sheet
+    <FilterSheet
       title={formatMessage(messages.sortAndFilter)}
       onClose={onClose}
-      footer={
-        <ButtonRow>
-          <Button
-            label={formatMessage(messages.clearFilters)}
-            onPress={() => setFilter(EMPTY_FIELD_FILTER)}
-          />
-          <Button
-            variant="primary"
-            label={formatMessage(commonMessages.done)}
-            onPress={onClose}
-          />
-        </ButtonRow>
-      }>
+      onClear={() => setFilter(EMPTY_FIELD_FILTER)}>
       <SelectField
         label={formatMessage(messages.sortBy)}
         options={SORT_KEYS.map(key => ({
@@ -102,6 +87,6 @@ export function PatchFilterSheet({
         value={filter.checkStatus}
         onChange={checkStatus => setFilter({...filter, checkStatus})}
       />
-    </Sheet>
+    </FilterSheet>
   );
 }

@@ -30,7 +30,6 @@ export const messages = defineScopedMessages('show', {
   any: 'Any',
   none: 'None',
   filtered: 'Showing {count, number} of {totalCount, number} fixtures',
-  clearFilters: 'Clear filters',
   numberColumn: 'No.',
   select: 'Select fixtures',
   selectHint: 'Readdress, change or delete many at once',
